@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { me, role, tokens, ward } from '../schemas/accounts';
+import { accountId, byId, listOf, newPassword, password, resetCode, text } from '../schemas/fields';
+
+export const authApi = defineEndpoints({
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Log in',
+    access: 'public',
+    body: z.object({ account_id: accountId, password }),
+    response: tokens.extend({
+      device_key: z.string(),
+      user_id: z.string(),
+      role,
+      must_change_password: z.boolean(),
+    }),
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    body: z.object({ refresh_token: z.string().max(200) }),
+    response: tokens,
+  },
+  logout: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this session',
+    access: 'user',
+    duringSetup: true,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/change-password',
+    summary: 'Change the password and end every other session',
+    access: 'user',
+    duringSetup: true,
+    body: z.object({ current_password: password, new_password: newPassword }),
+  },
+});
+
+export const recoveryApi = defineEndpoints({
+  forgot: {
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Send a reset code by SMS',
+    access: 'public',
+    body: z.object({ account_id: accountId }),
+    response: z.object({ expires_in_s: z.int(), resend_in_s: z.int() }),
+  },
+  reset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Set a new password with a reset code',
+    access: 'public',
+    body: z.object({ account_id: accountId, code: resetCode, new_password: newPassword }),
+  },
+});
+
+export const accountApi = defineEndpoints({
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: 'user',
+    duringSetup: true,
+    response: me,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change how the user is alerted',
+    access: 'user',
+    body: z.object({ sms_alerts: z.boolean().optional(), push_token: text('A push token', 200).nullish() }),
+  },
+  wards: {
+    method: 'GET',
+    path: '/wards',
+    summary: "The guardian's wards, by name",
+    access: 'guardian',
+    response: listOf(ward),
+  },
+  answerInvitation: {
+    method: 'POST',
+    path: '/wards/:id/invitation',
+    summary: 'Accept or decline a link to a ward of another school',
+    access: 'guardian',
+    params: byId,
+    body: z.object({ accept: z.boolean() }),
+  },
+});

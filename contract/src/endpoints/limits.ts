@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { amountMinor, byId, id, limitMinor, listOf, paged } from '../schemas/fields';
+import {
+  category,
+  decline,
+  extra,
+  limitChange,
+  limits,
+  period,
+  shortfall,
+  spendDay,
+  spendEvent,
+  spending,
+} from '../schemas/limits';
+
+/** Guardians read a ward's; a student reads their own. */
+const read = { method: 'GET', access: 'user', params: byId } as const;
+const change = { access: 'guardian', params: byId } as const;
+const blocked = z.object({ categories: z.array(category).max(20) });
+const byDecline = byId.extend({ decline_id: id });
+
+export const limitApi = defineEndpoints({
+  get: { ...read, path: '/wards/:id/limits', summary: "A ward's limits and spending", response: limits },
+  save: {
+    ...change,
+    method: 'PUT',
+    path: '/wards/:id/limits',
+    summary: 'Change limits: an absent field is unchanged and null clears',
+    body: z.object({
+      daily_minor: limitMinor.nullish(),
+      weekly_minor: limitMinor.nullish(),
+      monthly_minor: limitMinor.nullish(),
+      version: z.int32().min(0).optional(),
+    }),
+    response: limits,
+  },
+  history: {
+    ...read,
+    path: '/wards/:id/limits/history',
+    summary: 'Who changed which limit, block or extra',
+    query: paged,
+    response: listOf(limitChange),
+  },
+  spendDays: {
+    ...read,
+    path: '/wards/:id/spend-days',
+    summary: 'Spending per day in the current week and month',
+    response: listOf(spendDay),
+  },
+  spendEvents: {
+    ...read,
+    path: '/wards/:id/spend-events',
+    summary: 'The recent purchases and refunds that a preview of other limits replays',
+    response: listOf(spendEvent),
+  },
+  blockedCategories: {
+    ...read,
+    path: '/wards/:id/blocked-categories',
+    summary: 'Blocked categories',
+    response: blocked,
+  },
+  saveBlockedCategories: {
+    ...change,
+    method: 'PUT',
+    path: '/wards/:id/blocked-categories',
+    summary: 'Replace the blocked categories',
+    body: blocked,
+    response: blocked,
+  },
+  blockCategory: {
+    ...change,
+    method: 'PUT',
+    path: '/wards/:id/blocked-categories/:category',
+    summary: "Block or unblock one category, leaving another guardian's changes alone",
+    params: byId.extend({ category }),
+    body: z.object({ blocked: z.boolean() }),
+    response: blocked,
+  },
+  extras: { ...read, path: '/wards/:id/extras', summary: 'The extras in force', response: listOf(extra) },
+  grantExtra: {
+    ...change,
+    method: 'POST',
+    path: '/wards/:id/extras',
+    summary: 'Allow more for the current day, week or month',
+    body: z.object({ period, amount_minor: amountMinor }),
+    response: z.object({ spending }),
+  },
+  withdrawExtra: {
+    ...change,
+    method: 'DELETE',
+    path: '/wards/:id/extras/:extra_id',
+    summary: 'Withdraw an extra',
+    params: byId.extend({ extra_id: id }),
+    response: z.object({ spending }),
+  },
+  declines: {
+    ...read,
+    path: '/wards/:id/declines',
+    summary: 'Declined attempts',
+    query: paged,
+    response: listOf(decline),
+  },
+  allowDecline: {
+    ...change,
+    method: 'POST',
+    path: '/wards/:id/declines/:decline_id/allow',
+    summary: 'Grant exactly what a refused purchase lacks, once',
+    params: byDecline,
+    response: z.object({
+      spending,
+      /** Empty on a repeat, or when no limit blocks the purchase any more. */
+      granted: z.array(shortfall),
+      /** How much the wallet itself lacks for the purchase. */
+      balance_short_minor: z.int(),
+    }),
+  },
+  askToAllow: {
+    method: 'POST',
+    path: '/wards/:id/declines/:decline_id/ask',
+    summary: 'Ask the guardians to allow a refused purchase',
+    access: 'student',
+    params: byDecline,
+    response: decline,
+  },
+  refuseRequest: {
+    ...change,
+    method: 'POST',
+    path: '/wards/:id/declines/:decline_id/refuse',
+    summary: "Answer no to a student's request",
+    params: byDecline,
+    response: decline,
+  },
+});

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { wristband } from '../schemas/accounts';
+import { bandPin, bandSerial, byId } from '../schemas/fields';
+import { ticket } from '../schemas/tickets';
+
+const action = { method: 'POST', access: 'guardian', params: byId, response: wristband } as const;
+
+export const wristbandApi = defineEndpoints({
+  activate: {
+    ...action,
+    path: '/wards/:id/wristband/activate',
+    summary: 'Activate a band, marking the previous one lost',
+    body: z.object({ serial: bandSerial, pin: bandPin }),
+  },
+  suspend: { ...action, path: '/wards/:id/wristband/suspend', summary: 'Suspend the band' },
+  resume: { ...action, path: '/wards/:id/wristband/resume', summary: 'Resume a suspended band' },
+  lost: { ...action, path: '/wards/:id/wristband/lost', summary: 'Report the band lost, for good' },
+  setPin: {
+    ...action,
+    path: '/wards/:id/wristband/pin',
+    summary: 'Set a new band PIN',
+    body: z.object({ pin: bandPin }),
+  },
+  reportMissing: {
+    method: 'POST',
+    path: '/wards/:id/wristband/missing',
+    summary: 'Tell the guardians and the school that the band is missing',
+    access: 'student',
+    params: byId,
+    response: ticket,
+  },
+});

@@ -1,0 +1,21 @@
+/** A point in time as `Date.toISOString` writes it. In that one form, `<` and `>` compare instants correctly. */
+export type Instant = string;
+/** A calendar date in Accra, YYYY-MM-DD. */
+export type Day = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const SESSION_IDLE_MS = 30 * MINUTE_MS;
+export const TOPUP_APPROVAL_MS = 3 * MINUTE_MS;
+
+export function plus(instant: Instant, ms: number): Instant {
+  return new Date(Date.parse(instant) + ms).toISOString();
+}
+
+/** Rounded up, so that whoever waits this long is never early. */
+export function secondsUntil(deadline: Instant, now: Instant): number {
+  return Math.max(0, Math.ceil((Date.parse(deadline) - Date.parse(now)) / SECOND_MS));
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { amountMinor, byId } from '../schemas/fields';
+import { schoolPolicy } from '../schemas/schools';
+
+const reconciliation = z.object({
+  balanced: z.boolean(),
+  wallets_checked: z.int(),
+  problems: z.array(z.object({ kind: z.string(), wallet_id: z.string().nullable(), message: z.string() })),
+});
+export type Reconciliation = z.infer<typeof reconciliation>;
+
+export const staffSchoolApi = defineEndpoints({
+  policy: {
+    method: 'GET',
+    path: '/admin/schools/:id/policy',
+    summary: "A school's policy",
+    access: 'staff',
+    params: byId,
+    response: schoolPolicy,
+  },
+  savePolicy: {
+    method: 'PUT',
+    path: '/admin/schools/:id/policy',
+    summary: 'Change any fields of the policy',
+    access: 'staff',
+    params: byId,
+    body: schoolPolicy
+      .omit({ school_id: true })
+      .extend({ min_topup_minor: amountMinor, max_topup_minor: amountMinor })
+      .partial(),
+    response: schoolPolicy,
+  },
+  reconcile: {
+    method: 'GET',
+    path: '/admin/schools/:id/reconciliation',
+    summary: "Check a school's wallets against their entries, transactions and spend rows",
+    access: 'staff',
+    params: byId,
+    response: reconciliation,
+  },
+  reconcileAll: {
+    method: 'GET',
+    path: '/admin/reconciliation',
+    summary: 'Check every wallet',
+    access: 'support',
+    response: reconciliation,
+  },
+});

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { id, password, requiredText } from '../schemas/fields';
+import { school } from '../schemas/schools';
+
+export const username = requiredText('The username', 60).toLowerCase();
+export const staffRole = z.enum(['school', 'support']);
+export type StaffRole = z.infer<typeof staffRole>;
+
+export const staffSessionApi = defineEndpoints({
+  login: {
+    method: 'POST',
+    path: '/admin/login',
+    summary: 'Log in as staff',
+    access: 'public',
+    body: z.object({ username, password }),
+    response: z.object({ access_token: z.string() }),
+  },
+  logout: { method: 'POST', path: '/admin/logout', summary: 'End this staff session', access: 'staff' },
+  me: {
+    method: 'GET',
+    path: '/admin/me',
+    summary: 'The signed-in staff member and the schools they act in',
+    access: 'staff',
+    response: z.object({ id, username: z.string(), role: staffRole, schools: z.array(school) }),
+  },
+});
