@@ -1,0 +1,68 @@
+import { toDecimal, type TopUpFailure } from '@school-wallet/contract';
+import { z } from 'zod';
+import type { HttpAnswer } from '../http-client';
+import type { DefiniteFailure, PaymentStatus } from './provider';
+
+/** A code, id or amount from a network, sent as text or as a number, and safe to store and show. */
+export const word = z
+  .union([z.string(), z.number()])
+  .transform(String)
+  .pipe(z.string().regex(/^[\w .:/-]{1,100}$/));
+
+/** For fields that only add detail: a garbled one must not hide the rest of the answer. */
+export const optionalWord = word.optional().catch(undefined);
+
+export const failed = (reason: TopUpFailure, detail: string): DefiniteFailure => ({
+  state: 'failed',
+  reason,
+  detail,
+});
+
+export const notKnown = (detail: string) => ({ state: 'unknown', detail }) as const;
+
+export const describe = (answer: HttpAnswer, code?: string) =>
+  `HTTP ${answer.status}${code ? ` ${code}` : ''}`;
+
+/** Turns a list of each reason's codes into a look-up by code, without regard to case. */
+export function reasonsByCode(codes: Partial<Record<TopUpFailure, string[]>>) {
+  const reasons = new Map(
+    Object.entries(codes).flatMap(([reason, list]) =>
+      list.map((code) => [code.toLowerCase(), reason as TopUpFailure] as const),
+    ),
+  );
+  return (code: string | undefined) => reasons.get(code?.toLowerCase() ?? '');
+}
+
+/** "50.00" is "50" and "5.50" is "5.5". */
+export const withoutTrailingZeros = (decimal: string) => decimal.replace(/(\.\d*[1-9])0+$|\.0*$/, '$1');
+
+interface ReportedPayment {
+  networkTransactionId?: string;
+  amount?: unknown;
+  currency?: unknown;
+}
+
+/** A payment that the network calls complete, held against what we asked for. */
+export function succeeded(
+  { networkTransactionId, amount, currency }: ReportedPayment,
+  asked: { amountMinor: number; currency: string },
+): PaymentStatus {
+  const askedAmount = toDecimal(asked.amountMinor);
+  const read = (value: unknown, absent: string) =>
+    value === undefined ? absent : (optionalWord.parse(value) ?? '(unreadable)');
+  const paidAmount = read(amount, askedAmount);
+  const paidCurrency = read(currency, asked.currency).toUpperCase();
+
+  const agrees =
+    withoutTrailingZeros(paidAmount) === withoutTrailingZeros(askedAmount) && paidCurrency === asked.currency;
+  return {
+    state: 'success',
+    networkTransactionId,
+    ...(!agrees && {
+      mismatch: `Asked for ${asked.currency} ${askedAmount}; the network reports ${paidCurrency} ${paidAmount}`,
+    }),
+  };
+}
+
+/** What a statement line says. It is fixed, since networks refuse punctuation and have no need of a child's name. */
+export const PAYMENT_DESCRIPTION = 'School Wallet top up';
