@@ -1,0 +1,38 @@
+import { Button, Group, Row, Screen, Text } from '@/components/common';
+import { useAnswerNotificationQuestion } from '@/hooks/auth/session';
+import { useIsGuardian } from '@/store/session';
+
+export function SetupNotificationsScreen() {
+  const answer = useAnswerNotificationQuestion();
+  const guardian = useIsGuardian();
+  return (
+    <Screen
+      title="Allow notifications?"
+      subtitle="Step 2 of 2"
+      footer={
+        <>
+          <Button
+            label="Allow notifications"
+            loading={answer.isPending}
+            onPress={() => answer.mutate(true)}
+          />
+          <Button label="Not now" variant="link" onPress={() => answer.mutate(false)} />
+        </>
+      }
+    >
+      <Text color="muted">While the app is open, we can tell you when:</Text>
+      <Group>
+        <Row
+          icon="plus"
+          tone="success"
+          title={guardian ? 'A top-up arrives or fails' : 'Money reaches your wallet'}
+        />
+        <Row icon="shopping-bag" title={guardian ? 'A purchase is large or refused' : 'Your limits change'} />
+        <Row icon="watch" tone="warning" title="A wristband is suspended" />
+      </Group>
+      <Text variant="small" color="muted">
+        If you say no, these show as banners inside the app.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { NewPasswordForm } from '@/components/auth/NewPasswordForm';
+import { Screen, Text } from '@/components/common';
+import type { ScreenProps } from '@/navigation/routes';
+import { toast } from '@/services/toast';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+  return (
+    <Screen>
+      <Text color="muted">Any other phone that uses this account will be logged out.</Text>
+      <NewPasswordForm
+        currentLabel="Current password"
+        onChanged={() => {
+          toast('Password changed');
+          navigation.goBack();
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { messageOf } from '@/api/errors';
+import { radius, space, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/common/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+interface Props {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  /** Buttons, under the words. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone = 'info', icon = ICONS[tone], title, message, children }: Props) {
+  const { ground, ink } = useColors().tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <Icon name={icon} color={ink} />
+      <View style={styles.words}>
+        {!!title && (
+          <Text variant="label" style={{ color: ink }}>
+            {title}
+          </Text>
+        )}
+        {!!message && (
+          <Text variant="small" style={{ color: ink }}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Shows why a write failed, or nothing. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  return error ? <Notice tone="danger" message={messageOf(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
+  words: { flex: 1, gap: 2 },
+});

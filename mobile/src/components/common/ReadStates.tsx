@@ -1,0 +1,117 @@
+import { dayOf, formatDate, formatTime } from '@school-wallet/contract';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { hasCode, messageOf } from '@/api/errors';
+import { MESSAGES } from '@/constants/messages';
+import { space, type Tone } from '@/constants/theme';
+import type { Read } from '@/hooks/common/reads';
+import { useColors } from '@/hooks/common/theme';
+import { useServerNow } from '@/hooks/common/time';
+import { toServerTime } from '@/store/clock';
+import { useOnline } from '@/store/connection';
+import { Button } from './Button';
+import { IconDisc, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+interface EmptyProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone = 'neutral', title, message, children }: EmptyProps) {
+  return (
+    <Column gap="md" style={styles.centred}>
+      <IconDisc name={icon} tone={tone} size={56} />
+      <Text variant="strong" center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text variant="small" color="muted" center>
+          {message}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+export function Loading() {
+  return (
+    <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} style={styles.centred} />
+  );
+}
+
+/** Draws a read's data, or says why there is none yet. */
+export function QueryView<Data>({
+  query,
+  children,
+}: {
+  query: Read<Data>;
+  children: (data: Data) => ReactNode;
+}) {
+  const online = useOnline();
+  // What the server now denies must not live on from the cache.
+  const gone = hasCode(query.error, 'not_found', 'forbidden');
+  if (query.data !== undefined && !gone) return children(query.data);
+  if (!online)
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={MESSAGES.offline}
+        message="This will load when you are back online."
+      />
+    );
+  if (!query.error) return <Loading />;
+  return (
+    <EmptyState icon="alert-circle" tone="danger" title={messageOf(query.error)}>
+      <Button
+        label="Try again"
+        variant="secondary"
+        compact
+        loading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
+  );
+}
+
+/** Says how old the figures on screen are, when they could not be refreshed. */
+export function Freshness({ queries }: { queries: readonly Read[] }) {
+  const online = useOnline();
+  const now = useServerNow();
+  const shown = queries.filter((query) => query.data !== undefined);
+  const failed = shown.filter((query) => query.error && !hasCode(query.error, 'not_found', 'forbidden'));
+  if (shown.length === 0 || (online && failed.length === 0)) return null;
+
+  const readAt = toServerTime(Math.min(...shown.map((query) => query.dataUpdatedAt)));
+  const day = dayOf(readAt) === dayOf(now) ? '' : ` on ${formatDate(readAt)}`;
+  return (
+    <Notice
+      tone="warning"
+      icon="wifi-off"
+      title={online ? messageOf(failed[0]?.error) : MESSAGES.offline}
+      message={`Last updated ${formatTime(readAt)}${day}`}
+    >
+      {online && (
+        <Button
+          label="Try again"
+          variant="link"
+          compact
+          style={styles.retry}
+          loading={failed.some((query) => query.isFetching)}
+          onPress={() => failed.forEach((query) => query.refetch())}
+        />
+      )}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', paddingVertical: space.xl, paddingHorizontal: space.base },
+  retry: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -1,0 +1,27 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typography } from '@/constants/theme';
+import { useColors } from '@/hooks/common/theme';
+
+export type TextColor =
+  'text' | 'muted' | 'primary' | 'success' | 'warning' | 'danger' | 'onFill' | 'onHeroMuted';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', center, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        typography[variant],
+        { color: colors[color], flexShrink: 1 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

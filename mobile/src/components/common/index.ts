@@ -1,0 +1,16 @@
+export { Badge } from './Badge';
+export { Button, IconButton, WriteButton } from './Button';
+export { Card, Section } from './Card';
+export { Chips, Segments } from './Choices';
+export { Icon, IconDisc, type IconName } from './Icon';
+export { Column, Inline } from './Layout';
+export { ErrorNotice, Notice } from './Notice';
+export { PagedList } from './PagedList';
+export { PasswordChecklist, PasswordField } from './PasswordField';
+export { PickerField, Select } from './Picker';
+export { EmptyState, QueryView } from './ReadStates';
+export { DetailRow, Group, Row, SwitchRow } from './Rows';
+export { Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { Text } from './Text';
+export { AmountField, TextField } from './TextField';

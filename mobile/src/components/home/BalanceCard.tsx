@@ -1,0 +1,60 @@
+import { formatMoney, type Wallet } from '@school-wallet/contract';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Badge, Text } from '@/components/common';
+import { radius, space } from '@/constants/theme';
+import { useColors, useLargeText } from '@/hooks/common/theme';
+
+/** The one coloured card of a screen. Text inside takes the colours `onFill` and `onHeroMuted`. */
+export function BalanceCard({
+  label,
+  wallet,
+  children,
+}: {
+  label: string;
+  wallet: Wallet;
+  children?: ReactNode;
+}) {
+  const colors = useColors();
+  const largeText = useLargeText();
+  return (
+    <LinearGradient
+      colors={[colors.heroFrom, colors.heroTo]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Svg aria-hidden width={180} height={180} style={styles.rings}>
+        {[34, 58, 82].map((r) => (
+          <Circle
+            key={r}
+            cx={90}
+            cy={90}
+            r={r}
+            fill="none"
+            stroke={colors.onFill}
+            strokeOpacity={0.08}
+            strokeWidth={12}
+          />
+        ))}
+      </Svg>
+      <Text variant="label" color="onHeroMuted">
+        {label}
+      </Text>
+      <Text variant={largeText ? 'title' : 'display'} color="onFill">
+        {formatMoney(wallet.balance_minor)}
+      </Text>
+      {wallet.status === 'frozen' && (
+        <Badge label="Frozen. Ask the school about it." tone="warning" icon="lock" />
+      )}
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.lg, borderRadius: radius.card, overflow: 'hidden' },
+  rings: { position: 'absolute', top: -60, right: -50 },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  formatInAccra,
+  formatMoney,
+  formatTime,
+  TRANSACTION_SIGNS,
+  TRANSACTION_TYPE_NAMES,
+  type Transaction,
+} from '@school-wallet/contract';
+import { View } from 'react-native';
+import { Row, Text } from '@/components/common';
+import { useLargeText } from '@/hooks/common/theme';
+import { signedAmount, STATUS_NAMES, TYPE_ICONS } from './wording';
+
+interface Props {
+  transaction: Transaction;
+  /** For a list with no day headings. */
+  withDate?: boolean;
+  /** Whose wallet it is, in a list of several. */
+  owner?: string;
+}
+
+/** Opens the receipt. Put it in a Group. */
+export function TransactionRow({ transaction, withDate, owner }: Props) {
+  const navigation = useNavigation();
+  const alignItems = useLargeText() ? 'flex-start' : 'flex-end';
+  const { id, type, status, counterparty, created_at, balance_after_minor } = transaction;
+  const incoming = TRANSACTION_SIGNS[type] > 0;
+  const when = withDate ? formatInAccra(created_at, 'D MMM, HH:mm') : formatTime(created_at);
+  const kind = status === 'success' ? TRANSACTION_TYPE_NAMES[type] : STATUS_NAMES[status];
+
+  return (
+    <Row
+      icon={TYPE_ICONS[type]}
+      tone={incoming ? 'success' : 'neutral'}
+      title={counterparty}
+      subtitle={[when, owner, kind].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Receipt', { transactionId: id })}
+      trailing={
+        <View style={{ alignItems }}>
+          <Text variant="label" color={incoming ? 'success' : 'text'}>
+            {signedAmount(transaction)}
+          </Text>
+          <Text variant="caption" color="muted">
+            Bal. {formatMoney(balance_after_minor)}
+          </Text>
+        </View>
+      }
+    />
+  );
+}

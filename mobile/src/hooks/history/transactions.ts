@@ -1,0 +1,36 @@
+import type { Page, Transaction } from '@school-wallet/contract';
+import type { InfiniteData } from '@tanstack/react-query';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { walletCalls, type TransactionFilter } from '@/api/wallets';
+import { usePagedRead, useRead } from '@/hooks/common/reads';
+
+export const useHistory = (filter: TransactionFilter) =>
+  usePagedRead(queryKeys.history(filter), (cursor) => walletCalls.transactions(filter, cursor));
+
+/** The newest few, five unless the filter gives a limit. */
+export const useRecentTransactions = (filter: TransactionFilter = {}) =>
+  useRead({
+    queryKey: queryKeys.recentTransactions(filter),
+    queryFn: () => walletCalls.transactions({ limit: 5, ...filter }),
+    select: (page) => page.items,
+  });
+
+/** Starts from the row that was tapped, so a receipt opens at once, and offline too. */
+export const useReceipt = (id: string) =>
+  useRead<Transaction>({
+    queryKey: queryKeys.receipt(id),
+    queryFn: () => walletCalls.transaction(id),
+    initialData: () => findListed(id)?.transaction,
+    initialDataUpdatedAt: () => findListed(id)?.readAt,
+  });
+
+function findListed(id: string) {
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: queryKeys.transactions })) {
+    const data = state.data as Page<Transaction> | InfiniteData<Page<Transaction>> | undefined;
+    const pages = data && ('pages' in data ? data.pages : [data]);
+    const transaction = pages?.flatMap((page) => page.items).find((item) => item.id === id);
+    if (transaction) return { transaction, readAt: state.dataUpdatedAt };
+  }
+  return undefined;
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface DialogState {
+  open: (Question & { resolve: (confirmed: boolean) => void }) | null;
+  /** The mounted hosts, innermost last. */
+  hosts: string[];
+}
+
+export const useDialog = create<DialogState>(() => ({ open: null, hosts: [] }));
+
+export function answerDialog(confirmed: boolean): void {
+  const { open } = useDialog.getState();
+  useDialog.setState({ open: null });
+  open?.resolve(confirmed);
+}
+
+/** Asks a yes-or-no question in the app's own dialog. Dismissing it answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  answerDialog(false);
+  return new Promise((resolve) => useDialog.setState({ open: { ...question, resolve } }));
+}

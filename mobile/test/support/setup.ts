@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { phone } from './phone';
+import { server } from './server';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://wallet.test';
+axios.defaults.adapter = server.adapter;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Feather', () => 'Feather');
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
+jest.mock('expo-notifications', () => require('./phone').notifications);
+
+beforeEach(async () => {
+  require('./process').killApp();
+  jest.clearAllMocks();
+  server.reset();
+  phone.reset();
+  await AsyncStorage.clear();
+});
+
+afterAll(() => require('./process').killApp());
