@@ -1,1 +1,6 @@
-export const historyScreens = () => null;
+import { Stack } from '@/navigation/routes';
+import { ReceiptScreen } from './ReceiptScreen';
+
+export const historyScreens = () => (
+  <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
+);

@@ -1,27 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { firstName } from '@school-wallet/contract';
-import { Card, EmptyState, QueryView, Screen, Section } from '@/components/common';
+import { QueryView, Screen, Section } from '@/components/common';
 import { BalanceCard } from '@/components/home/BalanceCard';
+import { InvitationCard } from '@/components/home/InvitationCard';
+import { NoWards } from '@/components/home/NoWards';
 import { QuickActions } from '@/components/home/QuickActions';
 import { Bell } from '@/components/notification/Bell';
 import { EarlierPaymentNotice } from '@/components/payment/EarlierPaymentNotice';
+import { OpenTopUps } from '@/components/topup/OpenTopUps';
 import { WardCard } from '@/components/ward/WardCard';
 import { useMe, useWards } from '@/hooks/account/account';
+import { useOpenTopUps } from '@/hooks/topup/topups';
 
 export function GuardianHomeScreen() {
   const { navigate } = useNavigation();
   const me = useMe();
   const wards = useWards();
+  const openTopUps = useOpenTopUps();
 
   return (
     <Screen
       title={me.data ? `Hello, ${firstName(me.data.full_name)}` : 'Hello'}
       action={<Bell />}
-      queries={[me, wards]}
+      queries={[me, wards, openTopUps]}
     >
       <EarlierPaymentNotice />
       <QueryView query={me}>
-        {({ wallet }) => (
+        {({ wallet, invitations }) => (
           <>
             <BalanceCard label="Your wallet" wallet={wallet} />
             <QuickActions
@@ -36,19 +41,14 @@ export function GuardianHomeScreen() {
                 },
               ]}
             />
+            <OpenTopUps query={openTopUps} />
             <Section title="Your wards">
+              {invitations?.map((invitation) => (
+                <InvitationCard key={invitation.ward_id} invitation={invitation} />
+              ))}
               <QueryView query={wards}>
                 {(list) =>
-                  list.length > 0 ? (
-                    list.map((ward) => <WardCard key={ward.id} ward={ward} />)
-                  ) : (
-                    <Card>
-                      <EmptyState
-                        icon="users"
-                        title="No wards linked yet. Ask your school to link your ward."
-                      />
-                    </Card>
-                  )
+                  list.length > 0 ? list.map((ward) => <WardCard key={ward.id} ward={ward} />) : <NoWards />
                 }
               </QueryView>
             </Section>

@@ -1,15 +1,12 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useColors } from '@/hooks/common/theme';
+import Svg, { Path, Rect } from 'react-native-svg';
 import mark from '../../../assets/mark.json';
 
-/** A wallet under a mortarboard. The app's icons are drawn from the same shapes. */
+/** A wallet under a mortarboard. The app's icons are drawn from the same file. */
 export function Logo({ size }: { size: number }) {
-  const colors = useColors();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Rect width={100} height={100} rx={24} fill={colors.primaryFill} />
-      <Path d={mark.path} fill={colors.onFill} fillRule="evenodd" />
-      <Circle {...mark.clasp} fill={colors.onFill} />
+      <Rect width={100} height={100} rx={24} fill={mark.ground} />
+      <Path d={mark.path} fill={mark.ink} />
     </Svg>
   );
 }

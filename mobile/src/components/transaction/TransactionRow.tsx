@@ -10,7 +10,8 @@ import {
 import { View } from 'react-native';
 import { Row, Text } from '@/components/common';
 import { useLargeText } from '@/hooks/common/theme';
-import { signedAmount, STATUS_NAMES, TYPE_ICONS } from './wording';
+import { signedAmount, STATUS_NAMES } from '@/services/receipt';
+import { TYPE_ICONS } from './icons';
 
 interface Props {
   transaction: Transaction;

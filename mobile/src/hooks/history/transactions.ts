@@ -1,9 +1,11 @@
 import type { Page, Transaction } from '@school-wallet/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import { useMutation, type InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { walletCalls, type TransactionFilter } from '@/api/wallets';
 import { usePagedRead, useRead } from '@/hooks/common/reads';
+import { receiptHtml } from '@/services/receipt';
+import { sharePdf } from '@/services/share-pdf';
 
 export const useHistory = (filter: TransactionFilter) =>
   usePagedRead(queryKeys.history(filter), (cursor) => walletCalls.transactions(filter, cursor));
@@ -23,6 +25,13 @@ export const useReceipt = (id: string) =>
     queryFn: () => walletCalls.transaction(id),
     initialData: () => findListed(id)?.transaction,
     initialDataUpdatedAt: () => findListed(id)?.readAt,
+  });
+
+export const useShareReceipt = () =>
+  useMutation({
+    meta: { refreshes: false },
+    mutationFn: ({ transaction, owner }: { transaction: Transaction; owner?: string }) =>
+      sharePdf(receiptHtml(transaction, owner), `Receipt ${transaction.reference}`),
   });
 
 function findListed(id: string) {

@@ -1,0 +1,76 @@
+import { TRANSACTION_TYPE_NAMES, type Transaction } from '@school-wallet/contract';
+import {
+  Badge,
+  Button,
+  Column,
+  DetailRow,
+  Group,
+  IconDisc,
+  Inline,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+} from '@/components/common';
+import { TYPE_ICONS } from '@/components/transaction/icons';
+import { useKnownWallets } from '@/hooks/account/wallets';
+import { useReceipt, useShareReceipt } from '@/hooks/history/transactions';
+import type { ScreenProps } from '@/navigation/routes';
+import { receiptLines, signedAmount, STATUS_NAMES } from '@/services/receipt';
+
+const STATUS_TONES = {
+  success: 'success',
+  pending: 'warning',
+  failed: 'danger',
+  reversed: 'warning',
+} as const;
+
+export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
+  const receipt = useReceipt(route.params.transactionId);
+  const wallets = useKnownWallets();
+  const share = useShareReceipt();
+
+  function show(transaction: Transaction) {
+    const { type, status, reference, wallet_id } = transaction;
+    const owner = wallets.find(wallet_id)?.ownerName;
+    return (
+      <>
+        <Column gap="sm" style={{ alignItems: 'center' }}>
+          <IconDisc name={TYPE_ICONS[type]} size={56} />
+          <Text variant="display" center>
+            {signedAmount(transaction)}
+          </Text>
+          <Inline wrap style={{ justifyContent: 'center' }}>
+            <Text color="muted">{TRANSACTION_TYPE_NAMES[type]}</Text>
+            <Badge label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />
+          </Inline>
+        </Column>
+        <Group>
+          {receiptLines(transaction, owner).map((line) => (
+            <DetailRow key={line.label} {...line} />
+          ))}
+        </Group>
+        {share.isError && <Notice tone="danger" message="The PDF could not be made or shared. Try again." />}
+        <Column gap="sm">
+          <Button
+            label="Share as PDF"
+            icon="share"
+            loading={share.isPending}
+            onPress={() => share.mutate({ transaction, owner })}
+          />
+          <Button
+            label="Report a problem"
+            variant="link"
+            onPress={() => navigation.navigate('NewTicket', { reference, category: 'payment' })}
+          />
+        </Column>
+      </>
+    );
+  }
+
+  return (
+    <Screen queries={[receipt]}>
+      <QueryView query={receipt}>{show}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  formatMoney,
+  formatPhone,
+  NETWORK_NAMES,
+  NETWORKS,
+  type Me,
+  type Ward,
+} from '@school-wallet/contract';
+import { AmountField, Chips, Column, PickerField, TextField, WriteButton } from '@/components/common';
+import { PaymentError } from '@/components/payment/PaymentError';
+import { QuickAmounts } from '@/components/payment/QuickAmounts';
+import { WalletField } from '@/components/payment/WalletField';
+import { AS_TYPED, withAmount } from '@/components/payment/wording';
+import { ownWallet, wardWallets } from '@/hooks/account/wallets';
+import { typedPayment } from '@/hooks/common/forms';
+import { useTopUpForm } from '@/hooks/topup/topup-form';
+import { useNetworks, useOpenTopUps, usePolicy, useSavedNumbers } from '@/hooks/topup/topups';
+
+const QUICK_AMOUNTS = [1000, 2000, 5000, 10_000];
+
+export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; walletId?: string }) {
+  const wallets = [...wardWallets(wards), ownWallet(me)];
+  // With several wards nothing is chosen for the guardian, so money cannot go to the wrong child by default.
+  const preset =
+    wallets.find(({ wallet }) => wallet.id === walletId) ?? (wards.length < 2 ? wallets[0] : undefined);
+  const saved = useSavedNumbers().data;
+  const available = useNetworks().data ?? NETWORKS;
+  const open = useOpenTopUps().data;
+  const { form, typed, number, mayNotMatch, submit, isPending, error } = useTopUpForm({
+    walletId: preset?.wallet.id ?? '',
+    me,
+    saved,
+    open,
+  });
+  const { control, setValue } = form;
+
+  const target = wallets.find(({ wallet }) => wallet.id === typed.target_wallet_id);
+  const policy = usePolicy(target?.wardId).data;
+  const amount = typedPayment.safeParse(typed.amount_minor).data;
+  const networkUp = available.some((network) => network === typed.network);
+
+  return (
+    <>
+      <WalletField
+        control={control}
+        name="target_wallet_id"
+        label="Wallet to top up"
+        wallets={wallets}
+        holds="wallet"
+      />
+      <Column gap="sm">
+        <AmountField
+          large
+          control={control}
+          name="amount_minor"
+          label="Amount"
+          hint={policy && `${formatMoney(policy.min_topup_minor)} to ${formatMoney(policy.max_topup_minor)}`}
+        />
+        <QuickAmounts
+          amounts={QUICK_AMOUNTS.filter(
+            (minor) => !policy || (minor >= policy.min_topup_minor && minor <= policy.max_topup_minor),
+          )}
+          value={amount}
+          onPick={(text) => setValue('amount_minor', text, AS_TYPED)}
+        />
+      </Column>
+      <PickerField
+        control={control}
+        name="network"
+        label="Network"
+        warning={networkUp ? undefined : 'This network cannot take top-ups yet. Choose another.'}
+        options={NETWORKS.map((network) => ({
+          value: network,
+          label: NETWORK_NAMES[network] + (available.includes(network) ? '' : ' (unavailable)'),
+        }))}
+      />
+      <Column gap="sm">
+        <TextField
+          control={control}
+          name="msisdn"
+          label="MoMo number"
+          inputMode="tel"
+          autoComplete="tel"
+          placeholder="024 123 4567"
+          warning={mayNotMatch ? 'Number may not match network' : undefined}
+        />
+        {saved && saved.length > 1 && (
+          <Chips
+            label="Saved numbers"
+            options={saved.map((entry) => ({
+              value: entry,
+              label: entry.label || formatPhone(entry.msisdn),
+            }))}
+            value={saved.find((entry) => entry.msisdn === number)}
+            onChange={({ msisdn, network }) => {
+              setValue('msisdn', formatPhone(msisdn), AS_TYPED);
+              setValue('network', network, AS_TYPED);
+            }}
+          />
+        )}
+      </Column>
+      <PaymentError error={error} />
+      <WriteButton
+        label={withAmount('Top up', amount)}
+        disabled={!networkUp}
+        loading={isPending}
+        onPress={submit}
+      />
+    </>
+  );
+}
