@@ -17,6 +17,11 @@ jest.mock(
 jest.mock('@expo/vector-icons/Feather', () => 'Feather');
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 jest.mock('expo-notifications', () => require('./phone').notifications);
@@ -27,6 +32,7 @@ beforeEach(async () => {
   server.reset();
   phone.reset();
   await AsyncStorage.clear();
+  await require('@/services/activity').activity.load();
 });
 
 afterAll(() => require('./process').killApp());
