@@ -18,7 +18,7 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   {
-    plugins: { import: importPlugin },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
     languageOptions: { globals: globals.node },
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
