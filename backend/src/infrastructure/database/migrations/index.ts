@@ -1,0 +1,12 @@
+import { accounts } from './0001-accounts';
+import { money } from './0002-money';
+import { limits } from './0003-limits';
+import { messages } from './0004-messages';
+
+/** A migration that has been released is never edited; a change is a new one. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accounts': accounts,
+  '0002-money': money,
+  '0003-limits': limits,
+  '0004-messages': messages,
+};

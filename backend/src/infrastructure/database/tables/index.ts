@@ -1,0 +1,7 @@
+import type { AccountTables } from './accounts';
+import type { LimitTables } from './limits';
+import type { MessageTables } from './messages';
+import type { MoneyTables } from './money';
+
+/** The schema as Kysely sees it. Times are read and written as `Instant` strings. */
+export interface Tables extends AccountTables, MoneyTables, LimitTables, MessageTables {}

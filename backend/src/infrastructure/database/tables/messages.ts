@@ -1,0 +1,41 @@
+import type {
+  Instant,
+  NotificationKind,
+  NotificationSubject,
+  Ticket,
+  TicketMessage,
+} from '@school-wallet/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+type Row<Fields> = Omit<Fields, 'id'> & { id: Generated<string>; seq: GeneratedAlways<number> };
+
+export interface MessageTables {
+  notifications: Row<{
+    user_id: string;
+    kind: NotificationKind;
+    title: string;
+    body: string;
+    subject: NotificationSubject;
+    /** How many events were folded into it. */
+    times: Generated<number>;
+    read: Generated<boolean>;
+    created_at: Instant;
+  }>;
+  sms_messages: Row<{
+    user_id: string | null;
+    phone: string | null;
+    kind: string;
+    urgent: boolean;
+    /** Held only while the message waits. */
+    sealed_text: string | null;
+    status:
+      'waiting' | 'sent' | 'delivered' | 'undelivered' | 'refused' | 'expired' | 'cancelled' | 'withheld';
+    detail: string | null;
+    attempts: Generated<number>;
+    next_attempt_at: Instant;
+    expires_at: Instant;
+    created_at: Instant;
+  }>;
+  tickets: Row<Ticket & { school_id: string }>;
+  ticket_messages: Row<TicketMessage>;
+}
