@@ -1,0 +1,55 @@
+import type { Invitation, Me, School, Wallet, Ward } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import { visibleOwnerIds } from '../../common/access';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { found } from '../../common/errors';
+import { isOpenRequest } from '../limits/declines';
+import { loadStandings, spendingOf } from '../limits/standing';
+import { currentBandOf } from '../wristband/bands';
+
+const SCHOOL = sql<School>`(
+  select json_build_object('id', id, 'name', name, 'phone', phone) from schools where id = users.school_id)`;
+const BAND = currentBandOf(sql.ref('users.id'));
+const INVITATIONS = sql<Invitation[]>`(
+  select coalesce(json_agg(json_build_object(
+    'ward_id', ward.id, 'ward_name', ward.full_name, 'school_name', schools.name, 'relationship', relationship)), '[]')
+  from guardian_links join users ward on ward.id = student_id join schools on schools.id = ward.school_id
+  where guardian_id = users.id and status = 'invited')`;
+
+export async function describeMe(context: Context, user: UserCaller): Promise<Me> {
+  const { rows } = await sql<Me & { wallet: Wallet }>`
+    select id, account_id, role, full_name, phone, must_change_password, sms_alerts, created_at, ${SCHOOL} as school,
+      (select to_json(wallets) from wallets where owner_id = users.id) as wallet,
+      ${user.role === 'student' ? sql`${BAND} as wristband` : sql`${INVITATIONS} as invitations`}
+    from users where id = ${user.id}`.execute(context.db);
+  const me = found(rows[0]);
+  if (user.role === 'guardian') return me;
+
+  const now = context.clock.now();
+  const standing = found((await loadStandings(context, [user.id], now))[0]);
+  // The standing's wallet, so that the balance and what can be spent are of the same moment.
+  return { ...me, wallet: standing.wallet, spending: spendingOf(standing, now) };
+}
+
+/** Two statements, however many wards there are. */
+export async function listWards(context: Context, guardian: UserCaller): Promise<Ward[]> {
+  const now = context.clock.now();
+  const { rows } = await sql<Omit<Ward, 'wallet' | 'spending'>>`
+    select id, full_name, ${SCHOOL} as school, ${BAND} as wristband, (
+      select json_build_object('decline_id', declines.id, 'amount_minor', amount_minor, 'merchant', name)
+      from declines join merchants on merchants.id = merchant_id
+      where student_id = users.id and ${isOpenRequest(now)} limit 1) as open_request
+    from users where id = any(${visibleOwnerIds(guardian)}) and role = 'student' order by full_name, id`.execute(
+    context.db,
+  );
+  const standings = await loadStandings(
+    context,
+    rows.map((ward) => ward.id),
+    now,
+  );
+  return rows.map((ward) => {
+    const standing = found(standings.find(({ id }) => id === ward.id));
+    return { ...ward, wallet: standing.wallet, spending: spendingOf(standing, now) };
+  });
+}

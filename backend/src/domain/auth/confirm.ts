@@ -1,0 +1,43 @@
+import type { Confirmation } from '@school-wallet/contract';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { ApiError } from '../../common/errors';
+import { hashToken } from '../../common/random';
+import { lockSubject, tryPassword } from './lock';
+
+/** Answers the hash that the password matched. A wrong one counts toward the login lock. */
+export async function confirmPassword(context: Context, user: UserCaller, password: string): Promise<string> {
+  const { password_hash } = await context.db
+    .selectFrom('users')
+    .select('password_hash')
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
+  const right = await tryPassword(
+    context,
+    lockSubject(context, 'user', user.accountId),
+    password_hash,
+    password,
+  );
+  if (!right) throw new ApiError('wrong_password');
+  return password_hash;
+}
+
+/** Send and Pay need the password, or the key that this session's phone keeps behind its screen lock. */
+export async function confirmPayment(
+  context: Context,
+  user: UserCaller,
+  { password, device_key }: Confirmation,
+) {
+  if (password !== undefined) return void (await confirmPassword(context, user, password));
+  if (device_key === undefined) {
+    throw new ApiError('invalid_request', 'Confirm this payment with your password.', { field: 'password' });
+  }
+  const session = await context.db
+    .selectFrom('sessions')
+    .select('device_key_hash')
+    .where('id', '=', user.sessionId)
+    .executeTakeFirst();
+  if (session?.device_key_hash !== hashToken(device_key)) {
+    throw new ApiError('wrong_password', 'This phone could not confirm the payment. Use your password.');
+  }
+}

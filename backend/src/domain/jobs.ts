@@ -1,0 +1,28 @@
+import { HOUR_MS, plus } from '@school-wallet/contract';
+import type { Context } from '../common/context';
+import { pruneKeys } from '../common/idempotency';
+import type { Job } from '../infrastructure/jobs';
+import { pruneLocks } from './auth/lock';
+import { pruneSessions } from './auth/sessions';
+import { pruneNotifications } from './notification/inbox';
+import { pruneSms, smsJob } from './notification/sms-delivery';
+import { topUpPollJob } from './topup/follow-up';
+
+const PRUNINGS = [pruneSessions, pruneLocks, pruneKeys, pruneNotifications, pruneSms];
+
+function createPruneJob(): Job<Context> {
+  let dueAt = '';
+  return {
+    name: 'prune',
+    async isDue({ clock }) {
+      if (clock.now() < dueAt) return false;
+      dueAt = plus(clock.now(), HOUR_MS);
+      return true;
+    },
+    async run(context) {
+      for (const prune of PRUNINGS) await prune(context);
+    },
+  };
+}
+
+export const createJobs = (): Job<Context>[] => [topUpPollJob, smsJob, createPruneJob()];

@@ -1,0 +1,116 @@
+import {
+  CATEGORY_NAMES,
+  CURRENT_PERIOD_NAMES,
+  firstName,
+  formatMoney,
+  type LimitChange,
+  type NotificationKind,
+} from '@school-wallet/contract';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { mapPage, pageBySeq } from '../../common/paging';
+import { notify } from '../notification/notify';
+import type { Standing } from './standing';
+
+export type Guardian = Pick<UserCaller, 'id' | 'fullName'>;
+export type Change = Pick<LimitChange, 'kind'> &
+  Partial<Pick<LimitChange, 'period' | 'category' | 'from_minor' | 'to_minor' | 'blocked'>> & {
+    version?: number;
+  };
+
+export function summarise({
+  kind,
+  period,
+  category,
+  from_minor: from = null,
+  to_minor: to = null,
+  blocked,
+}: Change) {
+  if (category) return `${blocked ? 'blocked' : 'unblocked'} ${CATEGORY_NAMES[category]}`;
+  if (kind === 'extra' && period) {
+    const difference = (to ?? 0) - (from ?? 0);
+    const verb = difference > 0 ? 'allowed' : 'withdrew';
+    return `${verb} an extra ${formatMoney(Math.abs(difference))} for ${CURRENT_PERIOD_NAMES[period]}`;
+  }
+  if (kind === 'policy') {
+    return to === null
+      ? `turned ${period} limits off, so the limit of ${formatMoney(from ?? 0)} no longer applies`
+      : `turned ${period} limits on, so the limit of ${formatMoney(to)} applies again`;
+  }
+  if (to === null) return `removed the ${period} limit of ${formatMoney(from ?? 0)}`;
+  if (from === null) return `set a ${period} limit of ${formatMoney(to)}`;
+  return `${to > from ? 'raised' : 'lowered'} the ${period} limit from ${formatMoney(from)} to ${formatMoney(to)}`;
+}
+
+export function describeChanges(actorName: string, changes: readonly Change[]): string {
+  return `${actorName} ${new Intl.ListFormat('en-GB').format(changes.map(summarise))}.`;
+}
+
+export async function writeChanges(
+  { db, clock }: Context,
+  guardian: Guardian,
+  studentId: string,
+  changes: Change[],
+) {
+  if (changes.length === 0) return;
+  const common = { student_id: studentId, actor_name: guardian.fullName, created_at: clock.now() };
+  await db
+    .insertInto('limit_changes')
+    .values(changes.map((change) => ({ ...change, ...common })))
+    .execute();
+}
+
+/** Adds to the ward's history, and tells the student and the other guardians. */
+export async function recordChanges(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
+  if (changes.length === 0) return;
+  await writeChanges(context, guardian, ward.id, changes);
+  const notice = {
+    kind: 'limits_changed' as NotificationKind,
+    body: describeChanges(guardian.fullName, changes),
+    subject: { ward_id: ward.id },
+  };
+  await notify(context, [
+    { ...notice, to: { user: ward.id }, title: 'Your limits changed' },
+    {
+      ...notice,
+      to: { guardiansOf: ward.id, except: guardian.id },
+      title: `${firstName(ward.fullName)}'s limits changed`,
+    },
+  ]);
+}
+
+const changesOf = ({ db }: Context, studentId: string) =>
+  db
+    .selectFrom('limit_changes')
+    .select([
+      'id',
+      'kind',
+      'period',
+      'category',
+      'from_minor',
+      'to_minor',
+      'blocked',
+      'actor_name',
+      'created_at',
+    ])
+    .where('student_id', '=', studentId);
+
+const withSummary = (row: Omit<LimitChange, 'summary'>): LimitChange => ({ ...row, summary: summarise(row) });
+
+export async function listChanges(context: Context, studentId: string, cursor: string | undefined) {
+  return mapPage(await pageBySeq(changesOf(context, studentId), 'limit_changes', cursor), withSummary);
+}
+
+/** The latest few changes to the limits that someone holding this version has not seen, oldest first. */
+export async function changesSince(
+  context: Context,
+  studentId: string,
+  version: number,
+): Promise<LimitChange[]> {
+  const rows = await changesOf(context, studentId)
+    .where('version', '>', version)
+    .orderBy('seq', 'desc')
+    .limit(6)
+    .execute();
+  return rows.reverse().map(withSummary);
+}

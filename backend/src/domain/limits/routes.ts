@@ -1,0 +1,63 @@
+import { limitApi } from '@school-wallet/contract';
+import { visibleStudent } from '../../common/access';
+import { wholeList } from '../../common/paging';
+import type { Router } from '../../common/router';
+import { setBlocks } from './blocks';
+import { listChanges } from './changes';
+import { listDeclines } from './declines';
+import { grantExtra, listExtras, withdrawExtra } from './extras';
+import { limitsOf, saveLimits } from './limits';
+import { allowDecline, askToAllow, refuseRequest } from './requests';
+import { listSpendDays, listSpendEvents } from './spend-rows';
+import { readStanding } from './standing';
+
+export function limitRoutes(router: Router): void {
+  router.handle(limitApi.get, async (context, { caller, params }) =>
+    limitsOf(await readStanding(context, caller, params.id)),
+  );
+  router.mutate(limitApi.save, (context, { caller, params, body }) =>
+    saveLimits(context, caller, params.id, body),
+  );
+  router.handle(limitApi.history, async (context, { caller, params, query }) =>
+    listChanges(context, (await visibleStudent(context, caller, params.id)).id, query.cursor),
+  );
+  router.handle(limitApi.spendDays, async (context, { caller, params }) =>
+    wholeList(await listSpendDays(context, (await visibleStudent(context, caller, params.id)).wallet_id)),
+  );
+  router.handle(limitApi.spendEvents, async (context, { caller, params }) =>
+    wholeList(await listSpendEvents(context, (await visibleStudent(context, caller, params.id)).wallet_id)),
+  );
+
+  router.handle(limitApi.blockedCategories, async (context, { caller, params }) => ({
+    categories: (await readStanding(context, caller, params.id)).standing.blockedCategories,
+  }));
+  router.mutate(limitApi.saveBlockedCategories, (context, { caller, params, body }) =>
+    setBlocks(context, caller, params.id, (category) => body.categories.includes(category)),
+  );
+  router.mutate(limitApi.blockCategory, (context, { caller, params, body }) =>
+    setBlocks(context, caller, params.id, (category) =>
+      category === params.category ? body.blocked : undefined,
+    ),
+  );
+
+  router.handle(limitApi.extras, async (context, { caller, params }) =>
+    wholeList(await listExtras(context, await readStanding(context, caller, params.id))),
+  );
+  router.mutate(limitApi.grantExtra, (context, { caller, params, body }) =>
+    grantExtra(context, caller, params.id, body),
+  );
+  router.mutate(limitApi.withdrawExtra, (context, { caller, params }) =>
+    withdrawExtra(context, caller, params.id, params.extra_id),
+  );
+
+  router.handle(limitApi.declines, async (context, { caller, params, query }) =>
+    listDeclines(context, (await visibleStudent(context, caller, params.id)).id, query.cursor),
+  );
+  router.mutate(limitApi.allowDecline, (context, { caller, params }) =>
+    allowDecline(context, caller, params),
+  );
+  router.mutate(limitApi.askToAllow, (context, { caller, params }) => askToAllow(context, caller, params));
+  router.mutate(limitApi.refuseRequest, (context, { caller, params }) =>
+    refuseRequest(context, caller, params),
+  );
+}

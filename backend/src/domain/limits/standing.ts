@@ -1,0 +1,121 @@
+import {
+  computeSpending,
+  forEachPeriod,
+  PERIODS,
+  periodsAt,
+  type Category,
+  type Instant,
+  type Period,
+  type PeriodFacts,
+  type Spending,
+  type Wallet,
+} from '@school-wallet/contract';
+import { sql, type Expression } from 'kysely';
+import { visibleStudent } from '../../common/access';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { found } from '../../common/errors';
+import { Ledger } from '../wallet/ledger';
+
+/** Where a student stands against their limits at one moment. */
+export interface Standing {
+  id: string;
+  fullName: string;
+  schoolId: string;
+  wallet: Wallet;
+  version: number;
+  blockedCategories: Category[];
+  periods: Record<Period, PeriodFacts>;
+}
+
+export function spendingOf({ wallet, periods }: Standing, now: Instant): Spending {
+  return computeSpending(
+    { balanceMinor: wallet.balance_minor, frozen: wallet.status === 'frozen', periods },
+    now,
+  );
+}
+
+type StandingRow = Omit<Wallet, 'id'> & {
+  wallet_id: string;
+  full_name: string;
+  school_id: string;
+  version: number | null;
+  blocked: Category[];
+} & Record<`allow_${Period}`, boolean> &
+  Record<`${Period}_${'minor' | 'purchases' | 'refunds' | 'extra'}`, number | null>;
+
+const sums = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
+const SPEND_SUMS = sums(
+  (period) => `sum(purchases_minor) filter (where day >= bounds.${period}) as ${period}_purchases,
+    sum(refunds_minor) filter (where day >= bounds.${period}) as ${period}_refunds`,
+);
+const EXTRA_SUMS = sums(
+  (period) => `sum(amount_minor) filter (where period = '${period}') as ${period}_extra`,
+);
+
+/** One statement for any number of students, whose cost does not depend on how long their history is. */
+export async function loadStandings(
+  { db }: Context,
+  ids: readonly string[] | Expression<string[]>,
+  now: Instant,
+) {
+  const { daily, weekly, monthly } = periodsAt(now);
+  const { rows } = await sql<StandingRow>`
+    select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
+      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, spend.*, extra.*,
+      array(select category from blocked_categories where student_id = users.id order by category) as blocked
+    from users
+    join wallets on owner_id = users.id
+    join school_policies on school_policies.school_id = users.school_id
+    left join spending_limits on student_id = users.id
+    cross join (values (${daily.firstDay}::date, ${weekly.firstDay}::date, ${monthly.firstDay}::date))
+      as bounds(daily, weekly, monthly)
+    cross join lateral (
+      select ${SPEND_SUMS} from daily_spend
+      where wallet_id = wallets.id and day between least(bounds.weekly, bounds.monthly) and bounds.daily) spend
+    cross join lateral (
+      select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
+    where users.id = any(${ids}) and role = 'student'`.execute(db);
+
+  return rows.map((row): Standing => ({
+    id: row.owner_id,
+    fullName: row.full_name,
+    schoolId: row.school_id,
+    wallet: {
+      id: row.wallet_id,
+      owner_id: row.owner_id,
+      balance_minor: row.balance_minor,
+      currency: row.currency,
+      status: row.status,
+    },
+    version: row.version ?? 0,
+    blockedCategories: row.blocked,
+    periods: forEachPeriod((period) => ({
+      allowed: row[`allow_${period}`],
+      limitMinor: row[`${period}_minor`],
+      extraMinor: row[`${period}_extra`] ?? 0,
+      purchasesMinor: row[`${period}_purchases`] ?? 0,
+      refundsMinor: row[`${period}_refunds`] ?? 0,
+    })),
+  }));
+}
+
+export interface StandingNow {
+  standing: Standing;
+  now: Instant;
+}
+
+async function standingAt(context: Context, studentId: string, now: Instant): Promise<StandingNow> {
+  return { standing: found((await loadStandings(context, [studentId], now))[0]), now };
+}
+
+export async function readStanding(context: Context, user: Pick<UserCaller, 'id'>, studentId: string) {
+  return standingAt(context, (await visibleStudent(context, user, studentId)).id, context.clock.now());
+}
+
+/** Takes the lock that purchases take, so a change to what a student may spend falls cleanly between two of them. */
+export async function lockStanding(context: Context, user: Pick<UserCaller, 'id'>, studentId: string) {
+  const student = await visibleStudent(context, user, studentId);
+  const { now } = await Ledger.open(context, [student.id]);
+  return standingAt(context, student.id, now);
+}

@@ -1,0 +1,28 @@
+import { fields, notificationApi, type Endpoint } from '@school-wallet/contract';
+import { z } from 'zod';
+import type { Router } from '../../common/router';
+import { deliveryReportPath } from '../../infrastructure/sms/gateway';
+import { listNotifications, markRead, unreadNotifications } from './inbox';
+import { recordDeliveryReport } from './sms-delivery';
+
+const deliveryReport = {
+  method: 'GET',
+  path: deliveryReportPath(':id'),
+  summary: "The SMS gateway's report on a message",
+  access: 'public',
+  params: fields.byId,
+  query: z.object({ event: z.coerce.number().int() }),
+} as const satisfies Endpoint;
+
+export function notificationRoutes(router: Router): void {
+  router.handle(notificationApi.list, (context, { caller, query }) =>
+    listNotifications(context, caller.id, query.cursor),
+  );
+  router.handle(notificationApi.unread, (context, { caller }) => unreadNotifications(context, caller.id));
+  router.mutate(notificationApi.markRead, (context, { caller, body }) =>
+    markRead(context, caller.id, body.ids),
+  );
+  router.handle(deliveryReport, (context, { params, query }) =>
+    recordDeliveryReport(context, params.id, query.event),
+  );
+}

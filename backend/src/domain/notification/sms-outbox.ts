@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, plus, type Instant } from '@school-wallet/contract';
+import type { Context } from '../../common/context';
+import { toSmsText } from './sms-text';
+
+export const SMS_JOB = 'send-sms';
+const DEFAULT_LIFE_MS = 12 * HOUR_MS;
+
+export interface SmsDraft {
+  userId: string | null;
+  phone: string | null;
+  /** What staff see in place of the text. */
+  kind: string;
+  text: string;
+  /** Goes ahead of other messages. */
+  urgent?: boolean;
+  expiresAt?: Instant;
+  /** Why it is recorded but not sent. */
+  withheld?: string;
+}
+
+/** Stores a message, encrypted, in the caller's transaction. A job sends it. */
+export async function queueSms(context: Context, draft: SmsDraft): Promise<string> {
+  const [id, now] = [randomUUID(), context.clock.now()];
+  const withheld = draft.phone === null ? 'The account has no phone number.' : draft.withheld;
+  const sealed = context.secrets.seal(toSmsText(draft.text));
+  await context.db
+    .insertInto('sms_messages')
+    .values({
+      id,
+      user_id: draft.userId,
+      phone: draft.phone,
+      kind: draft.kind,
+      urgent: draft.urgent ?? false,
+      sealed_text: withheld ? null : sealed,
+      status: withheld ? 'withheld' : 'waiting',
+      detail: withheld ?? null,
+      next_attempt_at: now,
+      expires_at: draft.expiresAt ?? plus(now, DEFAULT_LIFE_MS),
+      created_at: now,
+    })
+    .execute();
+  context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
+  return id;
+}
+
+/** Texts one guardian, or all of a student's, unless they have turned alerts off. */
+export async function queueSmsAlert(
+  context: Context,
+  to: { user: string } | { guardiansOf: string },
+  alert: Pick<SmsDraft, 'kind' | 'text'>,
+): Promise<void> {
+  const { db } = context;
+  const willing = db
+    .selectFrom('users')
+    .select(['id', 'phone'])
+    .where('sms_alerts', '=', true)
+    .where('closed_at', 'is', null);
+  const guardiansOf = (studentId: string) =>
+    db
+      .selectFrom('guardian_links')
+      .select('guardian_id')
+      .where('student_id', '=', studentId)
+      .where('active', '=', true);
+  const readers =
+    'user' in to ? willing.where('id', '=', to.user) : willing.where('id', 'in', guardiansOf(to.guardiansOf));
+  for (const { id, phone } of await readers.execute())
+    await queueSms(context, { ...alert, userId: id, phone });
+}

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { dayOf, isOverHalfDailyLimit, judgePurchase, PERIODS, type Refusal } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import { Answer } from '../../common/answer';
+import { createBatcher } from '../../common/batcher';
+import { inTransaction, type Context } from '../../common/context';
+import { ApiError, found } from '../../common/errors';
+import { claimId, findAnswers, replay, storeAnswers, type Claim } from '../../common/idempotency';
+import { isDatabaseAway } from '../../infrastructure/database/failures';
+import { addToSpend, type SpendChange } from '../limits/spend-rows';
+import { loadStandings, spendingOf, type Standing } from '../limits/standing';
+import { notify, type Notice } from '../notification/notify';
+import { Ledger } from '../wallet/ledger';
+import { PinChecks } from '../wristband/pin-checks';
+import { overHalfNotice, recordDeclines, type Declined } from './alerts';
+import { receiptFor, type Order } from './order';
+
+/** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
+class Checkout {
+  private readonly spend: SpendChange[] = [];
+  private readonly notices: Notice[] = [];
+  private readonly declined: Declined[] = [];
+
+  private constructor(
+    private readonly context: Context,
+    private readonly ledger: Ledger,
+    private readonly pins: PinChecks,
+    private readonly standings: ReadonlyMap<string, Standing>,
+  ) {}
+
+  static async open(context: Context, orders: readonly Order[]): Promise<Checkout> {
+    const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
+    const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
+    const payers = sql<
+      string[]
+    >`${studentIds}::uuid[] || array(select student_id from wristbands where serial = any(${serials}))`;
+
+    const ledger = await Ledger.open(context, payers);
+    const pins = await PinChecks.load(context, serials, ledger.ownerIds);
+    const standings = await loadStandings(context, ledger.ownerIds, ledger.now);
+    const byStudent = new Map(
+      standings.map((standing) => [standing.id, { ...standing, wallet: ledger.walletOf(standing.id) }]),
+    );
+    return new Checkout(context, ledger, pins, byStudent);
+  }
+
+  decide(order: Order): Answer {
+    const { payer, merchant, amountMinor } = order;
+    const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
+    const student = studentId === undefined ? undefined : this.standings.get(studentId);
+    if (!student) return Answer.of(new ApiError('band_not_active'));
+
+    const spending = spendingOf(student, this.ledger.now);
+    const refusal =
+      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin)) ||
+      judgePurchase({
+        amountMinor,
+        spending,
+        balanceMinor: student.wallet.balance_minor,
+        blockedCategories: student.blockedCategories,
+        merchant: {
+          category: merchant.category,
+          approved: merchant.approved && merchant.school_id === student.schoolId,
+        },
+      });
+    if (refusal) return this.refuse(order, student, refusal);
+
+    const [transaction] = this.ledger.add({
+      amountMinor,
+      channel: payer.channel,
+      sides: [{ wallet: student.wallet, type: 'purchase', counterparty: merchant.name }],
+      outside: { type: 'merchant', id: merchant.id },
+    });
+    for (const period of PERIODS) student.periods[period].purchasesMinor += amountMinor;
+    this.spend.push({
+      wallet_id: student.wallet.id,
+      day: dayOf(this.ledger.now),
+      purchases_minor: amountMinor,
+    });
+    if (isOverHalfDailyLimit(spending, amountMinor)) {
+      this.notices.push(overHalfNotice(student, transaction, spendingOf(student, this.ledger.now)));
+    }
+    return Answer.of(receiptFor(order, transaction, student.fullName));
+  }
+
+  private refuse(order: Order, student: Standing, refusal: Refusal): Answer {
+    const id = randomUUID();
+    this.declined.push({ id, order, student, refusal });
+    const periods = refusal.periods.length > 0 ? refusal.periods : undefined;
+    return Answer.of(new ApiError(refusal.reason, refusal.message, { periods, decline_id: id }));
+  }
+
+  async write(): Promise<void> {
+    await this.ledger.post();
+    await addToSpend(this.context, this.spend);
+    await notify(this.context, this.notices);
+    await recordDeclines(this.context, this.declined, this.ledger.now);
+    await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
+  }
+}
+
+/** The only path by which a purchase is made. Every check and every write for these orders is one transaction. */
+export function checkOut(outer: Context, orders: readonly Order[]): Promise<Answer[]> {
+  return inTransaction(outer, async (context) => {
+    const checkout = await Checkout.open(context, orders);
+    // Read under the locks, so a repeat that raced its original finds it here.
+    const stored = await findAnswers(
+      context,
+      orders.map((order) => order.claim),
+    );
+    const fresh: { claim: Claim; answer: Answer }[] = [];
+    const answers = orders.map((order) => {
+      const { claim } = order;
+      const earlier = stored.get(claimId(claim));
+      if (earlier) return replay(earlier, claim);
+      const answer = checkout.decide(order);
+      stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
+      fresh.push({ claim, answer });
+      return answer;
+    });
+    await checkout.write();
+    await storeAnswers(context, fresh);
+    return answers;
+  });
+}
+
+/** Purchases that arrive together share one commit. If that fails, each is tried alone, so one cannot fail another. */
+export function createCheckoutQueue(context: Context): (order: Order) => Promise<Answer> {
+  return createBatcher({
+    lanes: 2,
+    maxSize: 100,
+    run: (orders: Order[]) => checkOut(context, orders),
+    retryAlone: (error) => !isDatabaseAway(error),
+  });
+}

@@ -1,0 +1,23 @@
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { limitRoutes } from './limits/routes';
+import { notificationRoutes } from './notification/routes';
+import { purchaseRoutes } from './purchase/routes';
+import { schoolRoutes } from './school/routes';
+import { supportRoutes } from './support/routes';
+import { topUpRoutes } from './topup/routes';
+import { walletRoutes } from './wallet/routes';
+import { wristbandRoutes } from './wristband/routes';
+
+export const ROUTES = [
+  accountRoutes,
+  authRoutes,
+  limitRoutes,
+  notificationRoutes,
+  purchaseRoutes,
+  schoolRoutes,
+  supportRoutes,
+  topUpRoutes,
+  walletRoutes,
+  wristbandRoutes,
+];

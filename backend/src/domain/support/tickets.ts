@@ -1,0 +1,104 @@
+import type { ParsedInputOf, supportApi, Ticket, TicketMessage, TicketThread } from '@school-wallet/contract';
+import { visibleWallets } from '../../common/access';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { found } from '../../common/errors';
+
+export const TICKET_COLUMNS = [
+  'tickets.id',
+  'tickets.user_id',
+  'tickets.category',
+  'tickets.subject',
+  'tickets.status',
+  'tickets.txn_reference',
+  'tickets.created_at',
+  'tickets.updated_at',
+] as const;
+const MESSAGE_COLUMNS = ['id', 'ticket_id', 'author', 'body', 'created_at'] as const;
+
+export const ticketsOf = ({ db }: Context, userId: string) =>
+  db.selectFrom('tickets').select(TICKET_COLUMNS).where('user_id', '=', userId);
+
+export async function ownTicket(context: Context, user: UserCaller, id: string): Promise<Ticket> {
+  return found(await ticketsOf(context, user.id).where('id', '=', id).executeTakeFirst());
+}
+
+/**
+ * The school of the user's payment with this reference. A top-up that never credited counts, as it is what people
+ * ask about. Any other reference, perhaps the network's own from an SMS, is kept as typed and routes nowhere.
+ */
+async function schoolOfReference(context: Context, user: UserCaller, reference: string) {
+  const { db } = context;
+  const walletIds = db
+    .selectFrom('transactions')
+    .select('wallet_id')
+    .where('reference', '=', reference)
+    .where('wallet_id', 'in', visibleWallets(context, user).select('wallets.id'))
+    .unionAll(
+      db
+        .selectFrom('topups')
+        .select('target_wallet_id as wallet_id')
+        .where('reference', '=', reference)
+        .where('payer_id', '=', user.id),
+    );
+  const owner = await db
+    .selectFrom('wallets')
+    .innerJoin('users', 'users.id', 'owner_id')
+    .select('school_id')
+    .where('wallets.id', 'in', walletIds)
+    // A transfer has two wallets, and it concerns the student's school.
+    .orderBy('role', 'desc')
+    .executeTakeFirst();
+  return owner?.school_id;
+}
+
+export async function openTicket(
+  context: Context,
+  user: UserCaller,
+  draft: ParsedInputOf<typeof supportApi.open>['body'],
+) {
+  const now = context.clock.now();
+  const reference = draft.txn_reference || null;
+  const ticket = await context.db
+    .insertInto('tickets')
+    .values({
+      user_id: user.id,
+      school_id: (reference && (await schoolOfReference(context, user, reference))) ?? user.schoolId,
+      category: draft.category,
+      subject: draft.subject,
+      status: 'open',
+      txn_reference: reference,
+      created_at: now,
+      updated_at: now,
+    })
+    .returning(TICKET_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await addMessage(context, ticket.id, 'user', draft.message);
+  return ticket;
+}
+
+/** The ticket then waits on the other side. */
+export async function addMessage(
+  { db, clock }: Context,
+  ticketId: string,
+  author: TicketMessage['author'],
+  body: string,
+) {
+  const now = clock.now();
+  const status = author === 'user' ? 'open' : 'answered';
+  await db.updateTable('tickets').set({ status, updated_at: now }).where('id', '=', ticketId).execute();
+  return db
+    .insertInto('ticket_messages')
+    .values({ ticket_id: ticketId, author, body, created_at: now })
+    .returning(MESSAGE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function threadOf<T extends Ticket>({ db }: Context, ticket: T): Promise<T & TicketThread> {
+  const messages = db
+    .selectFrom('ticket_messages')
+    .select(MESSAGE_COLUMNS)
+    .where('ticket_id', '=', ticket.id)
+    .orderBy('seq');
+  return { ...ticket, messages: await messages.execute() };
+}

@@ -1,0 +1,43 @@
+import type { Network, SavedMomo } from '@school-wallet/contract';
+import type { Context } from '../../common/context';
+import { ApiError, found } from '../../common/errors';
+
+const MAX_SAVED_NUMBERS = 10;
+const COLUMNS = ['id', 'network', 'msisdn', 'label'] as const;
+
+export function listSavedNumbers({ db }: Context, userId: string): Promise<SavedMomo[]> {
+  return db
+    .selectFrom('saved_momo')
+    .select(COLUMNS)
+    .where('user_id', '=', userId)
+    .orderBy('seq', 'desc')
+    .execute();
+}
+
+export async function saveNumber(
+  context: Context,
+  userId: string,
+  number: { network: Network; msisdn: string; label?: string },
+) {
+  const others = (await listSavedNumbers(context, userId)).filter((saved) => saved.msisdn !== number.msisdn);
+  if (others.length >= MAX_SAVED_NUMBERS) {
+    throw new ApiError('limit_reached', `You can save up to ${MAX_SAVED_NUMBERS} numbers. Delete one first.`);
+  }
+  return context.db
+    .insertInto('saved_momo')
+    .values({ user_id: userId, ...number, label: number.label ?? '' })
+    .onConflict((conflict) => conflict.columns(['user_id', 'msisdn']).doUpdateSet(number))
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteNumber({ db }: Context, userId: string, id: string): Promise<void> {
+  found(
+    await db
+      .deleteFrom('saved_momo')
+      .where('id', '=', id)
+      .where('user_id', '=', userId)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+}

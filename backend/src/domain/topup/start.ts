@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import {
+  formatMoney,
+  plus,
+  TOPUP_APPROVAL_MS,
+  type ParsedInputOf,
+  type topUpApi,
+} from '@school-wallet/contract';
+import { visibleWallet } from '../../common/access';
+import type { UserCaller } from '../../common/callers';
+import type { Context } from '../../common/context';
+import { ApiError } from '../../common/errors';
+import { newReference } from '../../common/random';
+import { policyOfOwner } from '../school/policy';
+import { Ledger } from '../wallet/ledger';
+import { nextPollAt, sendRequest } from './follow-up';
+import { addToTimeline, toTopUp, topUpsOf, UNANSWERED } from './records';
+
+const MAX_AWAITING_APPROVAL = 5;
+
+type TopUpDraft = ParsedInputOf<typeof topUpApi.start>['body'];
+
+/** Stores the request and answers at once. The network is called only after the commit, in the background. */
+export async function startTopUp(context: Context, payer: Pick<UserCaller, 'id'>, draft: TopUpDraft) {
+  const target = await visibleWallet(context, payer, draft.target_wallet_id);
+  // The payer's own wallet is locked too, so that requests made at once are counted one after another.
+  const ledger = await Ledger.open(context, [payer.id, target.owner_id]);
+  const { now } = ledger;
+  if (ledger.walletOf(target.owner_id).status === 'frozen') throw new ApiError('wallet_frozen');
+
+  const { min_topup_minor, max_topup_minor } = await policyOfOwner(context, target.owner_id);
+  if (draft.amount_minor < min_topup_minor || draft.amount_minor > max_topup_minor) {
+    const message = `A top-up must be between ${formatMoney(min_topup_minor)} and ${formatMoney(max_topup_minor)}.`;
+    throw new ApiError('amount_out_of_range', message, {
+      field: 'amount_minor',
+      min_topup_minor,
+      max_topup_minor,
+    });
+  }
+  if (!context.momo[draft.network])
+    throw new ApiError('network_unavailable', undefined, { field: 'network' });
+  const awaiting = topUpsOf(context, payer.id)
+    .where(UNANSWERED)
+    .where('created_at', '>', plus(now, -TOPUP_APPROVAL_MS));
+  if ((await awaiting.execute()).length >= MAX_AWAITING_APPROVAL) throw new ApiError('too_many_open');
+
+  const row = await context.db
+    .insertInto('topups')
+    .values({
+      ...draft,
+      payer_id: payer.id,
+      status: 'awaiting_approval',
+      provider_ref: randomUUID(),
+      reference: newReference(),
+      next_poll_at: nextPollAt({ created_at: now }, now),
+      created_at: now,
+      updated_at: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addToTimeline(context, row.id, 'Initiated by the payer');
+  context.afterCommit((outside) => sendRequest(outside, row));
+  return toTopUp(row, now);
+}

@@ -1,0 +1,136 @@
+import { firstName, type Wristband } from '@school-wallet/contract';
+import { sql, type Expression } from 'kysely';
+import type { Context } from '../../common/context';
+import { ApiError } from '../../common/errors';
+import { notify } from '../notification/notify';
+import { Ledger } from '../wallet/ledger';
+
+export interface BandOwner {
+  id: string;
+  full_name: string;
+  school_id: string;
+}
+
+/** A guardian, or the school, which has no user id. */
+export interface BandActor {
+  id?: string;
+  fullName: string;
+}
+
+/** The band in use, or else the one lost most recently. */
+const IN_USE_FIRST = sql`status = 'lost', activated_at desc`;
+
+export function currentBandOf(studentId: Expression<string>) {
+  return sql<Wristband | null>`(
+    select json_build_object('serial', serial, 'status', status) from wristbands
+    where student_id = ${studentId} order by ${IN_USE_FIRST} limit 1)`;
+}
+
+/** Four digits cannot be protected by a slow hash, only by a secret that the database does not hold. */
+export function hashPin({ secrets }: Context, serial: string, pin: string): string {
+  return secrets.digest('band pin', `${serial} ${pin}`);
+}
+
+/** A band changes only under its student's wallet lock, which every purchase with it holds too. */
+async function lockBand(context: Context, student: BandOwner) {
+  await Ledger.open(context, [student.id]);
+  return context.db
+    .selectFrom('wristbands')
+    .select(['serial', 'status'])
+    .where('student_id', '=', student.id)
+    .orderBy(IN_USE_FIRST)
+    .limit(1)
+    .executeTakeFirst();
+}
+
+function requireUsable(band: Wristband | undefined): Wristband {
+  if (!band) throw new ApiError('band_not_active', 'No band has been activated yet.');
+  if (band.status === 'lost') throw new ApiError('band_lost');
+  return band;
+}
+
+function updateBand(
+  { db }: Context,
+  band: Wristband,
+  change: { status?: Wristband['status']; pin_hash?: string },
+) {
+  return db
+    .updateTable('wristbands')
+    .set({ ...change, wrong_pins: 0 })
+    .where('serial', '=', band.serial)
+    .returning(['serial', 'status'])
+    .executeTakeFirstOrThrow();
+}
+
+function announce(context: Context, actor: BandActor, student: BandOwner, happened: string) {
+  const notice = {
+    kind: happened === 'suspended' ? 'band_suspended' : 'band_changed',
+    body: `By ${actor.fullName}.`,
+    subject: { ward_id: student.id },
+  } as const;
+  return notify(context, [
+    { ...notice, to: { user: student.id }, title: `Your band was ${happened}` },
+    {
+      ...notice,
+      to: { guardiansOf: student.id, except: actor.id },
+      title: `${firstName(student.full_name)}'s band was ${happened}`,
+    },
+  ]);
+}
+
+export async function activateBand(
+  context: Context,
+  actor: BandActor,
+  student: BandOwner,
+  serial: string,
+  pin: string,
+) {
+  const previous = await lockBand(context, student);
+  if (previous) await updateBand(context, previous, { status: 'lost' });
+  const band = await context.db
+    .updateTable('wristbands')
+    .set({
+      student_id: student.id,
+      status: 'active',
+      pin_hash: hashPin(context, serial, pin),
+      activated_at: context.clock.now(),
+    })
+    .where('serial', '=', serial)
+    .where('school_id', '=', student.school_id)
+    .where('status', '=', 'unassigned')
+    .returning(['serial', 'status'])
+    .executeTakeFirst();
+  // Thrown, so that the previous band is not left lost.
+  if (!band) throw new ApiError('band_unavailable', undefined, { field: 'serial' });
+  await announce(context, actor, student, previous ? 'replaced' : 'activated');
+  return band;
+}
+
+export async function suspendBand(context: Context, actor: BandActor, student: BandOwner) {
+  const band = requireUsable(await lockBand(context, student));
+  if (band.status !== 'active') throw new ApiError('band_not_active', 'This band is already suspended.');
+  await announce(context, actor, student, 'suspended');
+  return updateBand(context, band, { status: 'suspended' });
+}
+
+export async function resumeBand(context: Context, actor: BandActor, student: BandOwner) {
+  const band = requireUsable(await lockBand(context, student));
+  if (band.status === 'suspended') await announce(context, actor, student, 'resumed');
+  return updateBand(context, band, { status: 'active' });
+}
+
+export async function reportBandLost(context: Context, actor: BandActor, student: BandOwner) {
+  const band = requireUsable(await lockBand(context, student));
+  await announce(context, actor, student, 'reported lost');
+  return updateBand(context, band, { status: 'lost' });
+}
+
+export async function setBandPin(context: Context, actor: BandActor, student: BandOwner, pin: string) {
+  const band = requireUsable(await lockBand(context, student));
+  await announce(context, actor, student, 'given a new PIN');
+  return updateBand(context, band, { pin_hash: hashPin(context, band.serial, pin) });
+}
+
+export async function requireBandInUse(context: Context, student: BandOwner): Promise<Wristband> {
+  return requireUsable(await lockBand(context, student));
+}

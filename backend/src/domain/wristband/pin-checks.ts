@@ -1,0 +1,88 @@
+import { firstName, plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../common/context';
+import { asJson } from '../../infrastructure/database/sql';
+import { notify } from '../notification/notify';
+import { queueSmsAlert } from '../notification/sms-outbox';
+import { smsName } from '../notification/sms-text';
+import { hashPin } from './bands';
+
+const WRONG_PINS_BEFORE_SUSPENSION = 5;
+
+interface Band extends Wristband {
+  student_id: string;
+  pin_hash: string;
+  wrong_pins: number;
+}
+
+/** The bands presented at tills in one transaction, with the wrong PINs counted against them so far. */
+export class PinChecks {
+  private readonly changed = new Set<Band>();
+
+  private constructor(
+    private readonly context: Context,
+    private readonly bands: ReadonlyMap<string, Band>,
+  ) {}
+
+  /** Only the bands of these students, whose wallets the caller has locked. */
+  static async load(context: Context, serials: readonly string[], lockedStudentIds: readonly string[]) {
+    if (serials.length === 0) return new PinChecks(context, new Map());
+    const { rows } = await sql<Band>`
+      select serial, status, student_id, pin_hash, wrong_pins from wristbands where serial = any(${serials})`.execute(
+      context.db,
+    );
+    const locked = new Set(lockedStudentIds);
+    return new PinChecks(
+      context,
+      new Map(rows.filter((band) => locked.has(band.student_id)).map((band) => [band.serial, band])),
+    );
+  }
+
+  studentOf(serial: string): string | undefined {
+    return this.bands.get(serial)?.student_id;
+  }
+
+  check(serial: string, pin: string): Refusal | undefined {
+    const band = this.bands.get(serial);
+    if (band?.status !== 'active') return plainRefusal('band_not_active');
+    const wrongPins = hashPin(this.context, serial, pin) === band.pin_hash ? 0 : band.wrong_pins + 1;
+    if (wrongPins !== band.wrong_pins) this.changed.add(band);
+    band.wrong_pins = wrongPins;
+    if (wrongPins === 0) return undefined;
+
+    const left = WRONG_PINS_BEFORE_SUSPENSION - wrongPins;
+    if (left <= 0) band.status = 'suspended';
+    const consequence =
+      left > 0
+        ? `${left} ${left === 1 ? 'try' : 'tries'} left.`
+        : 'The band is now suspended until a guardian resumes it.';
+    return { ...plainRefusal('wrong_pin'), message: `Wrong band PIN. ${consequence}` };
+  }
+
+  async save(nameOf: (studentId: string) => string): Promise<void> {
+    if (this.changed.size === 0) return;
+    const bands = [...this.changed];
+    await sql`
+      update wristbands set status = band.status, wrong_pins = band.wrong_pins
+      from json_to_recordset(${asJson(bands)}) as band(serial text, status text, wrong_pins integer)
+      where wristbands.serial = band.serial`.execute(this.context.db);
+    for (const { status, student_id } of bands) {
+      if (status === 'suspended')
+        await announceSuspension(this.context, student_id, firstName(nameOf(student_id)));
+    }
+  }
+}
+
+async function announceSuspension(context: Context, studentId: string, name: string): Promise<void> {
+  const notice = {
+    kind: 'band_suspended',
+    body: 'The wrong PIN was entered five times in a row. A guardian can resume the band.',
+    subject: { ward_id: studentId },
+  } as const;
+  await notify(context, [
+    { ...notice, to: { user: studentId }, title: 'Your band was suspended' },
+    { ...notice, to: { guardiansOf: studentId }, title: `${name}'s band was suspended` },
+  ]);
+  const text = `School Wallet: ${smsName(name)}'s band was suspended after five wrong PINs. Open the app to resume it or report it lost.`;
+  await queueSmsAlert(context, { guardiansOf: studentId }, { kind: 'band_suspended', text });
+}
