@@ -1,0 +1,40 @@
+import { rmSync } from 'node:fs';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, vi } from 'vitest';
+import { demoSettings, readSettings } from '../../src/config/settings';
+import { startDemo } from '../../src/demo/start';
+import { createClient } from './client';
+import { testEnvironment } from './process';
+import { createSchool } from './school';
+
+/**
+ * A demo backend in this process for the tests of one file. Its clock stands still until a test moves it, so a
+ * test can sit on the last second of a day however slow the machine is.
+ */
+export function useBackend(overrides = {}, outside = {}) {
+  let now = '2027-03-01T09:00:00.000Z';
+  let env;
+  const backend = {
+    now: () => now,
+    setTime: (instant) => void (now = new Date(instant).toISOString()),
+    advance: (ms) => backend.setTime(Date.parse(now) + ms),
+    school: (options) => createSchool(backend.url, options),
+    client: (token) => createClient(backend.url, token),
+    sql: async (strings, ...values) => (await sql(strings, ...values).execute(backend.context.db)).rows,
+  };
+  beforeAll(async () => {
+    env = await testEnvironment(overrides);
+    Object.assign(backend, await startDemo(readSettings(demoSettings, env), outside));
+    backend.context.clock.now = backend.now;
+  });
+  afterAll(async () => {
+    await backend.stop?.();
+    rmSync(env.DATA_DIR, { recursive: true, force: true });
+  });
+  return backend;
+}
+
+/** Waits for background work: repeats `check` until it stops throwing. */
+export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 50 });
+
+export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
