@@ -58,7 +58,8 @@ export const goTo = (name, params) => act(async () => navigationRef.navigate(nam
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // Not the handler's own promise, which may be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {

@@ -1,0 +1,67 @@
+import { accountCalls } from '@/api/account';
+import { notificationCalls } from '@/api/notifications';
+import { queryClient } from '@/api/query-client';
+import { wristbandCalls } from '@/api/wristbands';
+import { apiUrl } from '@/constants/api-url';
+import { MAX_READS } from '@/services/saved-reads';
+import { logIn } from '@/services/session';
+import { serve } from './support/app';
+import { answer, noAnswer, server } from './support/server';
+
+const SUSPEND = 'POST /wards/w/wristband/suspend';
+const suspend = () => wristbandCalls.suspend('w').catch(() => {});
+const keys = () => server.requests(SUSPEND).map(({ key }) => key);
+
+beforeEach(async () => {
+  serve();
+  await logIn('GUARD2345', 'secret123');
+  server.on(SUSPEND, noAnswer);
+});
+
+test('a write sent again after no answer keeps its key, until it is answered', async () => {
+  await suspend();
+  await notificationCalls.markRead().catch(() => {});
+  server.on(SUSPEND, {});
+  await suspend();
+  await suspend();
+
+  const [first, retry, next] = keys();
+  expect(retry).toBe(first);
+  expect(next).not.toBe(first);
+});
+
+test('the same write after a different one is new, not a retry', async () => {
+  server.on('POST /wards/w/wristband/resume', {});
+  await suspend();
+  await wristbandCalls.resume('w');
+  await suspend();
+
+  expect(new Set(keys()).size).toBe(2);
+});
+
+test.each([200, 401, 502])("someone else's page with status %i is no answer", async (status) => {
+  server.on('GET /me', answer(status, '<html>Buy a data bundle</html>'));
+  await expect(accountCalls.me()).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test("the cache drops its oldest reads, but never Home's", () => {
+  queryClient.setQueryData(['me'], {}, { updatedAt: 1 });
+  for (let n = 2; n < 300; n++) queryClient.setQueryData(['receipt', n], {}, { updatedAt: n });
+
+  expect(queryClient.getQueryCache().getAll()).toHaveLength(MAX_READS);
+  expect(queryClient.getQueryData(['me'])).toBeDefined();
+  expect(queryClient.getQueryData(['receipt', 299])).toBeDefined();
+});
+
+test('the address must be https outside development', () => {
+  const https = process.env.EXPO_PUBLIC_API_URL;
+  try {
+    process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:3000/';
+    expect(apiUrl()).toBe('http://127.0.0.1:3000');
+    globalThis.__DEV__ = false;
+    expect(apiUrl).toThrow('must start with https://');
+  } finally {
+    globalThis.__DEV__ = true;
+    process.env.EXPO_PUBLIC_API_URL = https;
+  }
+});
