@@ -6,9 +6,10 @@ import { pruneLocks } from './auth/lock';
 import { pruneSessions } from './auth/sessions';
 import { pruneNotifications } from './notification/inbox';
 import { pruneSms, smsJob } from './notification/sms-delivery';
+import { pruneRecoveries } from './recovery/records';
 import { topUpPollJob } from './topup/follow-up';
 
-const PRUNINGS = [pruneSessions, pruneLocks, pruneKeys, pruneNotifications, pruneSms];
+const PRUNINGS = [pruneSessions, pruneLocks, pruneKeys, pruneNotifications, pruneSms, pruneRecoveries];
 
 function createPruneJob(): Job<Context> {
   let dueAt = '';

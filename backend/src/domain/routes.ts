@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import { limitRoutes } from './limits/routes';
 import { notificationRoutes } from './notification/routes';
 import { purchaseRoutes } from './purchase/routes';
+import { recoveryRoutes } from './recovery/routes';
 import { schoolRoutes } from './school/routes';
 import { supportRoutes } from './support/routes';
 import { topUpRoutes } from './topup/routes';
@@ -15,6 +16,7 @@ export const ROUTES = [
   limitRoutes,
   notificationRoutes,
   purchaseRoutes,
+  recoveryRoutes,
   schoolRoutes,
   supportRoutes,
   topUpRoutes,

@@ -2,6 +2,7 @@ import { audit } from '../../common/audit';
 import type { UserCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
 import { ApiError } from '../../common/errors';
+import { cancelResetCode } from '../recovery/cancel';
 import { confirmPassword } from './confirm';
 import { chosenPasswordColumns, hashPassword, requireStrongPassword, weakPassword } from './passwords';
 import { endUserSessions } from './sessions';
@@ -38,6 +39,7 @@ export async function changePassword(
     .executeTakeFirst();
   if (!changed) throw new ApiError('wrong_password');
   await endUserSessions(context, user.id, user.sessionId);
+  await cancelResetCode(context, user.accountId);
   await audit(context, {
     actor: `user:${user.id}`,
     action: 'changed password',

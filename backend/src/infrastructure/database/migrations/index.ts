@@ -2,6 +2,7 @@ import { accounts } from './0001-accounts';
 import { money } from './0002-money';
 import { limits } from './0003-limits';
 import { messages } from './0004-messages';
+import { recovery } from './0005-recovery';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0002-money': money,
   '0003-limits': limits,
   '0004-messages': messages,
+  '0005-recovery': recovery,
 };

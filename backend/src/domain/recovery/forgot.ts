@@ -1,0 +1,27 @@
+import { randomInt } from 'node:crypto';
+import { SECOND_MS } from '@school-wallet/contract';
+import type { Context } from '../../common/context';
+import { CODE_LIFE_MS, waitsOf, withNewCode } from './caps';
+import { cancelWaitingCode, queueCode, reasonToWithhold } from './messages';
+import { auditStep, hashCode, openRecovery, saveRecovery } from './records';
+import { refusalToSend } from './refusals';
+
+const drawCode = () => String(randomInt(1_000_000)).padStart(6, '0');
+
+export async function sendCode(context: Context, accountId: string) {
+  const recovery = await openRecovery(context, accountId);
+  const { user, now } = recovery;
+  const refusal = refusalToSend(recovery.state, now);
+  if (refusal) throw refusal;
+
+  const code = drawCode();
+  const withheld = await reasonToWithhold(context, recovery);
+  // A code that nobody was sent must not be guessable either, so it is stored in a form that no six digits match.
+  const hash = hashCode(context, recovery, withheld ? `unsent ${code}` : code);
+  const state = withNewCode(recovery.state, hash, now);
+  await saveRecovery(context, recovery, state);
+  await cancelWaitingCode(context, user?.id);
+  await queueCode(context, recovery, code, withheld);
+  await auditStep(context, recovery, 'asked for a reset code', { withheld });
+  return { expires_in_s: CODE_LIFE_MS / SECOND_MS, resend_in_s: waitsOf(state, now).gap };
+}

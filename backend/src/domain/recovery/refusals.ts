@@ -1,0 +1,51 @@
+import type { Instant } from '@school-wallet/contract';
+import { ApiError } from '../../common/errors';
+import type { RecoveryState } from '../../infrastructure/database/tables/recovery';
+import { triesLeft, waitsOf } from './caps';
+
+const count = (amount: number, unit: string) => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
+
+/** Rounded up, so that coming back at the stated time works. */
+function inWords(seconds: number): string {
+  const [minutes, hours] = [Math.ceil(seconds / 60), Math.ceil(seconds / 3600)];
+  if (minutes < 60) return count(minutes, 'minute');
+  return hours <= 48 ? count(hours, 'hour') : count(Math.ceil(hours / 24), 'day');
+}
+
+const comeBackIn = (seconds: number) =>
+  `Try again in ${inWords(seconds)}, or ask your school for a temporary password.`;
+
+/** What to do once the tries are gone: a new code helps only while no daily or yearly cap stands in its way. */
+function afterLastTry(state: RecoveryState, now: Instant): string {
+  const { sendCap, guessCap, longest } = waitsOf(state, now);
+  return sendCap > 0 || guessCap > 0 ? comeBackIn(longest) : 'Ask for a new code.';
+}
+
+export function noTriesLeft(state: RecoveryState, now: Instant): ApiError {
+  return new ApiError('too_many_tries', `Too many wrong codes were tried. ${afterLastTry(state, now)}`, {
+    retry_after_s: Math.max(1, waitsOf(state, now).longest),
+  });
+}
+
+export function refusalToSend(state: RecoveryState, now: Instant): ApiError | undefined {
+  const { gap, sendCap, guessCap, longest } = waitsOf(state, now);
+  if (guessCap > 0) return noTriesLeft(state, now);
+  if (sendCap > 0) {
+    const message = `Too many codes were asked for. ${comeBackIn(longest)}`;
+    return new ApiError('too_many_codes', message, { retry_after_s: longest });
+  }
+  return gap > 0 ? new ApiError('too_soon', undefined, { retry_after_s: gap }) : undefined;
+}
+
+/** `state` already counts this guess. */
+export function wrongCode(state: RecoveryState, hash: string, now: Instant): ApiError {
+  const tries_left = triesLeft(state, now);
+  // Also for a replaced code: pointing at the latest SMS would be no help now.
+  if (tries_left === 0) {
+    const message = `That code is not right, and no tries are left. ${afterLastTry(state, now)}`;
+    return new ApiError('invalid_code', message, { tries_left });
+  }
+  if (state.replaced.includes(hash)) return new ApiError('code_replaced', undefined, { tries_left });
+  const left = tries_left === 1 ? '1 try left' : `${tries_left} tries left`;
+  return new ApiError('invalid_code', `That code is not right. ${left}.`, { tries_left });
+}
