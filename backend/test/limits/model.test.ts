@@ -1,0 +1,160 @@
+import { limitApi, walletApi } from '@school-wallet/contract';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { useBackend } from '../support/backend';
+
+const backend = useBackend();
+const PERIODS = ['daily', 'weekly', 'monthly'];
+const HOUR = 3_600_000;
+
+/** Shares no code with the product: it names periods by arithmetic and adds the whole history up every time. */
+class NaiveModel {
+  balance = 20_000;
+  history = [];
+  limits = { daily: null, weekly: null, monthly: null };
+  allowed = { daily: true, weekly: true, monthly: true };
+
+  total(type, period) {
+    const days = (time) => Math.floor(Date.parse(time) / (24 * HOUR));
+    // 1 January 1970 was a Thursday.
+    const nameOf = {
+      daily: days,
+      weekly: (time) => Math.floor((days(time) + 3) / 7),
+      monthly: (time) => time.slice(0, 7),
+    }[period];
+    const counted = this.history.filter(
+      (event) => event.type === type && nameOf(event.at) === nameOf(backend.now()),
+    );
+    return counted.reduce((sum, event) => sum + event.amount, 0);
+  }
+
+  figures(period) {
+    const limit = this.allowed[period] ? this.limits[period] : null;
+    const extra = limit === null ? 0 : this.total(`${period} extra`, period);
+    const spent = Math.max(0, this.total('purchase', period) - this.total('refund', period));
+    const remaining = limit === null ? null : Math.max(0, limit + extra - spent);
+    return {
+      allowed: this.allowed[period],
+      limit_minor: limit,
+      extra_minor: extra,
+      spent_minor: spent,
+      remaining_minor: remaining,
+    };
+  }
+
+  blocking(amount) {
+    return PERIODS.filter((period) => amount > (this.figures(period).remaining_minor ?? Infinity));
+  }
+
+  spending() {
+    const remainders = PERIODS.map((period) => this.figures(period).remaining_minor ?? Infinity);
+    const periods = Object.fromEntries(PERIODS.map((period) => [period, this.figures(period)]));
+    return { can_spend_now_minor: Math.min(this.balance, ...remainders), ...periods };
+  }
+
+  record(type, amount, more = {}) {
+    this.history.push({ type, amount, at: backend.now(), ...more });
+  }
+}
+
+const ACTIONS = {
+  async purchase({ school, model }, { amount, pick }) {
+    const { ward, guardian, canteen } = school;
+    const blocking = model.blocking(amount);
+    const inApp = async () => {
+      await ward.ok(walletApi.merchants);
+      const body = {
+        merchant_id: canteen.id,
+        amount_minor: amount,
+        device_key: (await ward.session()).device_key,
+      };
+      return ward.call(walletApi.purchase, { body });
+    };
+    const { body, code } = await (pick % 3 === 0 ? inApp() : school.buy(ward, amount));
+    if (blocking.length === 0) {
+      expect(code).toBe(amount > model.balance ? 'insufficient_balance' : undefined);
+      if (code) return;
+      model.balance -= amount;
+      return model.record('purchase', amount, { reference: body.reference, left: amount });
+    }
+    expect(body.error).toMatchObject({ code: 'limit_exceeded', details: { periods: blocking } });
+    if (pick % 2 === 0) return;
+    await guardian.ok(limitApi.allowDecline, {
+      params: { id: ward.id, decline_id: body.error.details.decline_id },
+    });
+    for (const period of blocking) {
+      const { spent_minor, limit_minor, extra_minor } = model.figures(period);
+      model.record(`${period} extra`, spent_minor + amount - limit_minor - extra_minor);
+    }
+  },
+  async refund({ school, model }, { amount, pick }) {
+    const sales = model.history.filter(({ type }) => type === 'purchase');
+    const sale = sales[pick % sales.length];
+    if (!sale) return;
+    const part = pick % 2 === 0 ? sale.amount : Math.ceil(amount / 3);
+    expect((await school.refund(sale.reference, part)).code).toBe(
+      part > sale.left ? 'refund_too_large' : undefined,
+    );
+    if (part > sale.left) return;
+    sale.left -= part;
+    model.balance += part;
+    model.record('refund', part);
+  },
+  async limit({ school, model }, { amount, period, pick }) {
+    const value = [null, 0, amount, amount * 2, amount * 3, amount * 5][pick % 6];
+    const { code } = await school.guardian.call(limitApi.save, {
+      params: school.ward,
+      body: { [`${period}_minor`]: value },
+    });
+    expect(code).toBe(model.allowed[period] || value === null ? undefined : 'period_not_allowed');
+    if (model.allowed[period]) model.limits[period] = value;
+  },
+  async extra({ school, model }, { amount, period }) {
+    const { code } = await school.guardian.call(limitApi.grantExtra, {
+      params: school.ward,
+      body: { period, amount_minor: amount },
+    });
+    if (!model.allowed[period]) return expect(code).toBe('period_not_allowed');
+    expect(code).toBe(model.limits[period] === null ? 'no_limit_set' : undefined);
+    if (!code) model.record(`${period} extra`, amount);
+  },
+  async policy({ school, model }, { period, pick }) {
+    model.allowed[period] = pick % 3 > 0;
+    await school.setPolicy({ [`allow_${period}`]: model.allowed[period] });
+  },
+  jump(_, { pick }) {
+    const toMidnight = 24 * HOUR - (Date.parse(backend.now()) % (24 * HOUR));
+    backend.advance([toMidnight - 1, toMidnight, 5 * HOUR, 30 * HOUR, 75 * HOUR, 220 * HOUR][pick % 6]);
+  },
+};
+
+const step = fc.record({
+  action: fc.constantFrom(
+    ...Array(5).fill('purchase'),
+    'refund',
+    'refund',
+    'limit',
+    'limit',
+    'extra',
+    'policy',
+    'jump',
+    'jump',
+  ),
+  amount: fc.integer({ min: 1, max: 15 }).map((cedis) => cedis * 100),
+  period: fc.constantFrom(...PERIODS),
+  pick: fc.nat(),
+});
+
+test('every verdict and figure agrees with a model that adds up the whole history', async () => {
+  const play = async (steps) => {
+    const [school, model] = [await backend.school({ wards: 1 }), new NaiveModel()];
+    await school.equip(school.ward, model.balance);
+    for (const next of steps) {
+      await ACTIONS[next.action]({ school, model }, next);
+      expect(await school.spendingOf(school.ward)).toMatchObject(model.spending());
+    }
+    expect((await school.reconcile()).problems).toEqual([]);
+  };
+  const steps = fc.noBias(fc.array(step, { minLength: 70, maxLength: 80 }));
+  await fc.assert(fc.asyncProperty(steps, play), { seed: 31, numRuns: 5, endOnFailure: true });
+});
