@@ -1,27 +1,27 @@
-import closeWithGrace from 'close-with-grace';
 import { program } from 'commander';
+import { addOperatorCommands } from './cli/operator';
+import { addServerCommands } from './cli/servers';
 import { StartupError } from './common/startup-error';
-import { demoSettings, readSettings } from './config/settings';
-import { readSample } from './demo/sample';
-import { startDemo } from './demo/start';
-import { welcome } from './demo/welcome';
 
-program.name('school-wallet');
+/** A fault that the operator can mend gets a sentence. Any other gets its stack but not its fields, which can hold row values. */
+function explain(error: unknown): string {
+  if (error instanceof StartupError) return error.message;
+  if (!(error instanceof Error)) return String(error);
+  if ('syscall' in error && error.syscall === 'listen') {
+    return `Cannot listen (${error.message}). Stop whatever uses that address, or set another HOST or PORT.`;
+  }
+  return error.stack ?? error.message;
+}
+
 program
-  .command('demo')
-  .description('run with play money, stand-ins and a sample school')
-  .action(async () => {
-    const backend = await startDemo(readSettings(demoSettings, process.env));
-    closeWithGrace({ delay: 15_000 }, async ({ err }) => {
-      if (err) backend.context.log.error({ err }, 'stopping after an unexpected error');
-      await backend.stop();
-    });
-    console.log(welcome(backend.url, await readSample(backend.context)));
-  });
+  .name('school-wallet')
+  .description('School wallets topped up by Mobile Money. Settings come from the environment.');
+addServerCommands(program);
+addOperatorCommands(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

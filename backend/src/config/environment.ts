@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { StartupError } from '../common/startup-error';
 
 type Values<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
 
-export class SettingsError extends Error {
+class SettingsError extends StartupError {
   constructor(readonly problems: string[]) {
-    super(['The settings need attention:', ...problems.map((problem) => `  - ${problem}`)].join('\n'));
+    super(['These settings need putting right:', ...problems.map((problem) => `  ${problem}`)].join('\n'));
   }
 }
 
@@ -16,7 +17,9 @@ export class Environment {
   constructor(variables: Record<string, string | undefined>) {
     // An env file's blank line `NAME=` means "not set".
     this.variables = Object.fromEntries(
-      Object.entries(variables).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
+      Object.entries(variables)
+        .map(([name, value = '']) => [name, String(value).trim()] as const)
+        .filter(([, value]) => value !== ''),
     );
   }
 

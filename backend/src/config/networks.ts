@@ -1,5 +1,6 @@
 import { createPublicKey } from 'node:crypto';
 import { z } from 'zod';
+import type { Mode } from '../infrastructure/database/migrate';
 import { createAirtelTigoProvider } from '../infrastructure/momo/airteltigo';
 import { createMtnProvider } from '../infrastructure/momo/mtn';
 import type { MomoProviders } from '../infrastructure/momo/provider';
@@ -7,8 +8,6 @@ import { createTelecelProvider } from '../infrastructure/momo/telecel';
 import type { SmsGateway } from '../infrastructure/sms/gateway';
 import { createKannelGateway } from '../infrastructure/sms/kannel';
 import { credential, httpUrl, secureUrl, wholeNumber, type Environment } from './environment';
-
-type Mode = 'demo' | 'live';
 
 const SANDBOX_URL = /sandbox/i;
 const PRODUCTION_URL = /^https:\/\/(proxy\.momoapi\.mtn\.com|openapi\.m-pesa\.com\/openapi)\b/;
@@ -76,7 +75,7 @@ export function readNetworkSettings(environment: Environment, mode: Mode) {
     }),
   };
 }
-export type NetworkSettings = ReturnType<typeof readNetworkSettings>;
+type NetworkSettings = ReturnType<typeof readNetworkSettings>;
 
 interface ClientOptions {
   publicUrl?: string;

@@ -17,3 +17,13 @@ export async function startSimulators(options = {}) {
     close: () => Promise.all([mtn.close(), telecel.close(), airteltigo.close()]),
   };
 }
+
+/** Sends a simulator's callback to the backend at `backendUrl`, whatever address the network was given. */
+export function deliver({ url, method, headers, body }, backendUrl, network) {
+  const { pathname } = new URL(url ?? `/callbacks/momo/${network}`, backendUrl);
+  return fetch(backendUrl + pathname, {
+    method,
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+}
