@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { createContext, type Context } from './common/context';
 import type { Settings } from './config/settings';
@@ -25,6 +26,29 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
+const FOLLOW_UP_GRACE_MS = 2000;
+
+/** Answers a function that waits for the work which `afterCommit` has started. */
+function trackFollowUps(context: Context): () => Promise<void> {
+  const running = new Set<Promise<void>>();
+  const start = context.afterCommit;
+  context.afterCommit = (work) =>
+    start((outside) => {
+      const done = Promise.resolve(work(outside));
+      running.add(done);
+      return done.finally(() => running.delete(done));
+    });
+  return async () => {
+    while (running.size > 0) await Promise.allSettled(running);
+  };
+}
+
+/** Node closes only the connections that are idle at first. The others would stay open long after their answer. */
+async function closeServer(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  await app.close().finally(() => clearInterval(sweep));
+}
+
 export async function startBackend(settings: Settings, parts: BackendParts): Promise<Backend> {
   const { database, clock, secrets, log, momo, sms } = parts;
   const jobs = new JobRunner(database.pool, log);
@@ -43,10 +67,14 @@ export async function startBackend(settings: Settings, parts: BackendParts): Pro
     trustProxy: parts.trustProxy ?? false,
     extend: parts.extend,
   });
+  const followUpsDone = trackFollowUps(context);
   const stop = async () => {
-    await app.close();
+    await closeServer(app);
+    // A request to a network gets a moment to land. One that is cut off is settled later by polling.
+    await Promise.race([followUpsDone(), sleep(FOLLOW_UP_GRACE_MS, undefined, { ref: false })]);
     Object.values(momo).forEach((provider) => provider.close?.());
     await jobs.stop();
+    await followUpsDone();
     await database.close();
   };
   try {
