@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
 import { amountMinor, bandPin, bandSerial, id, instant, listOf, paged, reference } from '../schemas/fields';
+import { walletApi } from './wallets';
 
 const sale = z.object({
   id,
@@ -33,6 +34,7 @@ export const tillApi = defineEndpoints({
     body: z.object({ reference, amount_minor: amountMinor }),
     response: z.object({ reference: z.string(), amount_minor: z.int() }),
   },
+  settle: { ...walletApi.settlePayment, path: '/terminal/settle', access: 'till' },
   sales: {
     method: 'GET',
     path: '/terminal/sales',

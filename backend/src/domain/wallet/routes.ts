@@ -1,4 +1,4 @@
-import { walletApi } from '@school-wallet/contract';
+import { tillApi, walletApi } from '@school-wallet/contract';
 import { visibleWallet } from '../../common/access';
 import { settleKey } from '../../common/idempotency';
 import type { Router } from '../../common/router';
@@ -19,8 +19,10 @@ export function walletRoutes(router: Router): void {
     (context, { caller, body }) => confirmPayment(context, caller, body),
     (context, { caller, body }) => sendToWard(context, caller, body),
   );
-  router.handle(walletApi.settlePayment, async (context, { caller, body }) => {
-    const { status, json } = await settleKey(context, caller.id, body.key);
-    return { status, body: JSON.parse(json ?? 'null') as unknown };
-  });
+  for (const settle of [walletApi.settlePayment, tillApi.settle]) {
+    router.handle(settle, async (context, { caller, body }) => {
+      const { status, json } = await settleKey(context, caller.id, body.key);
+      return { status, body: JSON.parse(json ?? 'null') as unknown };
+    });
+  }
 }

@@ -1,0 +1,101 @@
+import { MINUTE_MS, SESSION_IDLE_MS, type ResponseOf } from '@school-wallet/contract';
+import { staffSessionApi } from '@school-wallet/contract/staff';
+import { useEffect } from 'react';
+import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
+import { call } from '../api/client';
+import { useRead } from '../api/queries';
+import { chosenSchoolId, staffToken, useStored } from '../api/stored';
+import { Choice } from '../parts/Form';
+import { Loaded } from '../parts/Loaded';
+import { LoginPage } from './LoginPage';
+import { PAGES } from './pages';
+import { ActingIn } from './school';
+
+function logOut(): void {
+  // If the server cannot be told, the session still ends there by falling idle.
+  call(staffSessionApi.logout, {}).catch(() => undefined);
+  staffToken.set(null);
+}
+
+/** Judged by the time of the last touch, since timers stop while a computer sleeps. */
+function useIdleLogOut(): void {
+  useEffect(() => {
+    let touchedAt = Date.now();
+    const check = () => Date.now() - touchedAt >= SESSION_IDLE_MS && logOut();
+    const touch = () => {
+      check();
+      touchedAt = Date.now();
+    };
+    const listening = new AbortController();
+    for (const event of ['pointerdown', 'keydown']) addEventListener(event, touch, listening);
+    const timer = setInterval(check, MINUTE_MS / 4);
+    return () => {
+      listening.abort();
+      clearInterval(timer);
+    };
+  }, []);
+}
+
+function Shell({ me }: { me: ResponseOf<typeof staffSessionApi.me> }) {
+  const [location, navigate] = useLocation();
+  const chosenId = useStored(chosenSchoolId);
+  const school = me.schools.find(({ id }) => id === chosenId) ?? me.schools[0];
+  const isSupport = me.role === 'support';
+  return (
+    <div className="shell">
+      <aside>
+        <strong>School Wallet</strong>
+        {isSupport ? (
+          <Choice
+            name="school"
+            label="School"
+            options={Object.fromEntries(me.schools.map(({ id, name }) => [id, name]))}
+            value={school?.id}
+            onChange={(event) => {
+              chosenSchoolId.set(event.target.value);
+              navigate(`/${location.split('/')[1]}`);
+            }}
+          />
+        ) : (
+          <p className="muted">{school?.name}</p>
+        )}
+        <nav aria-label="Sections">
+          {PAGES.filter(({ menu }) => menu).map(({ path, menu }) => (
+            <Link key={path} href={path} aria-current={location.startsWith(path) ? 'page' : undefined}>
+              {menu}
+            </Link>
+          ))}
+        </nav>
+        <div className="actions">
+          <span className="muted">{me.username}</span>
+          <button className="outline small" onClick={logOut}>
+            Log out
+          </button>
+        </div>
+      </aside>
+      <main key={school?.id}>
+        {school ? (
+          <ActingIn value={{ school, isSupport }}>
+            <Switch>
+              {PAGES.map(({ path, component }) => (
+                <Route key={path} path={path} component={component} />
+              ))}
+              <Redirect to={PAGES[0].path} replace />
+            </Switch>
+          </ActingIn>
+        ) : (
+          <p className="notice warning">There is no school yet. Whoever runs the server can create one.</p>
+        )}
+      </main>
+    </div>
+  );
+}
+
+function SignedIn() {
+  useIdleLogOut();
+  return <Loaded query={useRead(staffSessionApi.me, {})}>{(me) => <Shell me={me} />}</Loaded>;
+}
+
+export function StaffConsole() {
+  return useStored(staffToken) ? <SignedIn /> : <LoginPage />;
+}

@@ -1,0 +1,184 @@
+main {
+  min-width: 0;
+  padding: 1.5rem 1rem;
+}
+main.narrow {
+  max-width: 30rem;
+  margin-inline: auto;
+}
+.heading,
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem;
+}
+.heading {
+  justify-content: space-between;
+  margin-bottom: 1rem;
+}
+.heading > :is(h1, h2) {
+  margin: 0;
+  overflow-wrap: anywhere;
+}
+.end .actions {
+  justify-content: end;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(24rem, 100%), 1fr));
+  align-items: start;
+  column-gap: 1rem;
+}
+
+.field {
+  max-width: 32rem;
+}
+.field > label {
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+form.inline {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  column-gap: 0.5rem;
+}
+form.inline .field {
+  flex: 1 1 10rem;
+}
+form.inline .actions {
+  margin: 1.6875rem 0 1rem;
+}
+form.inline .notice {
+  order: 1;
+  width: 100%;
+}
+.masked {
+  -webkit-text-security: disc;
+}
+
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.75rem 2rem;
+}
+.facts dt {
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+.facts dd {
+  margin: 0;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+.messages {
+  padding: 0;
+}
+.messages li {
+  margin-bottom: 0.5rem;
+  padding: 0.75rem 1rem;
+  border-radius: 0.75rem;
+  background: var(--page);
+  list-style: none;
+}
+.messages li.ours {
+  margin-left: 2rem;
+  background: color-mix(in srgb, var(--fill) 10%, var(--card));
+}
+.messages small {
+  color: var(--muted);
+}
+.messages p {
+  margin: 0;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+.messages .actions {
+  margin-top: 0.5rem;
+}
+
+.shell aside {
+  display: flex;
+  flex-direction: column;
+  gap: 0.25rem;
+  padding: 1.5rem 1rem 1rem;
+  border: solid var(--line);
+  border-width: 0 0 1px;
+  background: var(--card);
+}
+.shell aside > strong {
+  font-size: 1.125rem;
+}
+.shell aside .actions {
+  justify-content: space-between;
+  margin-top: auto;
+}
+.shell nav {
+  flex-wrap: wrap;
+  justify-content: start;
+}
+.shell nav a {
+  padding: 0.5rem 0.75rem;
+  border-radius: 0.75rem;
+  color: var(--text);
+  text-decoration: none;
+}
+.shell nav a:is(:hover, [aria-current]) {
+  background: color-mix(in srgb, var(--fill) 10%, var(--card));
+  color: var(--link);
+}
+.shell nav a[aria-current] {
+  font-weight: 600;
+}
+@media (min-width: 52rem) {
+  .shell {
+    display: grid;
+    grid-template-columns: 14rem minmax(0, 76rem);
+  }
+  .shell aside {
+    position: sticky;
+    top: 0;
+    height: 100vh;
+    overflow-y: auto;
+    border-width: 0 1px 0 0;
+  }
+  .shell nav {
+    flex-direction: column;
+  }
+  .shell main {
+    padding-inline: 2rem;
+  }
+}
+
+.till {
+  max-width: 68rem;
+  margin-inline: auto;
+}
+.till input {
+  font-size: 1.375rem;
+  font-weight: 600;
+  height: auto;
+}
+.result {
+  min-height: 8.5rem;
+  margin-bottom: 1rem;
+  padding: 1rem 1.25rem;
+  border: 2px solid var(--tone);
+  border-radius: 1rem;
+}
+.result.quiet {
+  border-color: var(--line);
+}
+.result strong {
+  font-size: clamp(1.5rem, 6vw, 2.25rem);
+}
+.result p {
+  margin: 0;
+  color: var(--text);
+  font-size: 1.25rem;
+}
+.result button {
+  margin-top: 0.75rem;
+}
