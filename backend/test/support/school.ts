@@ -51,8 +51,12 @@ export const staffAt = (url, staff) =>
  * to another process.
  */
 export async function createSchool(url, { wards = 2 } = {}) {
+  return schoolAt(url, await createClient(url).ok(demoApi.createSchool, { body: { wards } }));
+}
+
+/** The same for a school that exists, described as `POST /demo/schools` describes one. */
+export function schoolAt(url, made) {
   const nobody = createClient(url);
-  const made = await nobody.ok(demoApi.createSchool, { body: { wards } });
   const [guardian, otherGuardian] = made.guardians.map((user) => userAt(url, user));
   const students = made.wards.map((user) => userAt(url, user));
   const [canteen, bookshop, kiosk] = made.merchants.map((merchant) => ({
