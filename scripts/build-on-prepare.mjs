@@ -4,7 +4,8 @@ import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
 const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
-const isForAnotherProject = realpathSync(project) !== realpathSync('.');
+const isForAnotherProject =
+  process.env.npm_config_global === 'true' || realpathSync(project) !== realpathSync('.');
 
 if (command === 'pack' || command === 'publish' || isForAnotherProject) {
   // The outer npm's own settings would send these commands to its project.
