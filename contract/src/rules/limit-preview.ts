@@ -1,7 +1,7 @@
-import type { SpendDay, SpendEvent, Spending } from '../schemas/limits';
+import type { PeriodSpending, SpendDay, SpendEvent, Spending } from '../schemas/limits';
 import type { Wallet } from '../schemas/wallets';
 import { addDays, dayOf, periodsAt, startOfDay } from './calendar';
-import { computeSpending, shortfallsFor, spentOf } from './spending';
+import { computeSpending, shortfallsFor, spentOf, type Shortfall } from './spending';
 import type { Day, Instant } from './time';
 import { forEachPeriod, PERIODS, type Period } from './vocabulary';
 
@@ -37,6 +37,31 @@ export function spendingUnder(
     { balanceMinor: wallet.balance_minor, frozen: wallet.status === 'frozen', periods },
     now,
   );
+}
+
+/** Today's figures as they would be with one more extra. */
+export function spendingWithExtra(
+  extra: Shortfall,
+  spending: Spending,
+  wallet: Wallet,
+  now: Instant,
+): Spending {
+  const figures = spending[extra.period];
+  const raised = { ...figures, extra_minor: figures.extra_minor + extra.amount_minor };
+  const limits = forEachPeriod((period) => spending[period].limit_minor);
+  return spendingUnder(limits, { ...spending, [extra.period]: raised }, wallet, now);
+}
+
+/** The limit with its extras; null when there is no limit. */
+export function allowanceOf({ limit_minor, extra_minor }: PeriodSpending): number | null {
+  return limit_minor === null ? null : limit_minor + extra_minor;
+}
+
+/** How much of the allowance is spent, from 0 to 1. An allowance of zero is all used. */
+export function shareUsed(figures: PeriodSpending): number | null {
+  const allowance = allowanceOf(figures);
+  if (allowance === null) return null;
+  return figures.spent_minor >= allowance ? 1 : figures.spent_minor / allowance;
 }
 
 class PeriodTotals {

@@ -1,20 +1,62 @@
-import { firstName } from '@school-wallet/contract';
-import { QueryView, Screen } from '@/components/common';
-import { BalanceCard } from '@/components/home/BalanceCard';
+import { useNavigation } from '@react-navigation/native';
+import { CATEGORY_NAMES, firstName } from '@school-wallet/contract';
+import { Button, Notice, QueryView, Screen } from '@/components/common';
+import { leadingDecline, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
+import { CanSpendCard } from '@/components/limits/CanSpendCard';
+import { DeclineCard } from '@/components/limits/DeclineCard';
+import { LimitsSection } from '@/components/limits/LimitsSection';
+import { listed } from '@/components/limits/wording';
 import { Bell } from '@/components/notification/Bell';
 import { EarlierPaymentNotice } from '@/components/payment/EarlierPaymentNotice';
-import { useMe } from '@/hooks/account/account';
+import { OwnBand } from '@/components/wristband/OwnBand';
+import { useServerNow } from '@/hooks/common/time';
+import { useRecentTransactions } from '@/hooks/history/transactions';
+import { useDeclines } from '@/hooks/limits/declines';
+import { useBlockedCategories, useExtras } from '@/hooks/limits/limits';
+import { useOwnStanding } from '@/hooks/limits/ward';
 
 export function StudentHomeScreen() {
-  const me = useMe();
+  const { navigate } = useNavigation();
+  const { id, query: me } = useOwnStanding();
+  const recent = useRecentTransactions();
+  const declines = useDeclines(id);
+  const extras = useExtras(id);
+  const blocked = useBlockedCategories(id);
+  const leading = leadingDecline(useServerNow(), declines.data, recent.data);
+  const blockedNames = blocked.data?.map((category) => CATEGORY_NAMES[category]) ?? [];
+
   return (
     <Screen
       title={me.data ? `Hello, ${firstName(me.data.full_name)}` : 'Hello'}
       action={<Bell />}
-      queries={[me]}
+      queries={[me, recent, declines, extras, blocked]}
     >
       <EarlierPaymentNotice />
-      <QueryView query={me}>{({ wallet }) => <BalanceCard label="Your balance" wallet={wallet} />}</QueryView>
+      <QueryView query={me}>
+        {(student) => (
+          <>
+            <CanSpendCard student={student} />
+            {leading && <DeclineCard key={leading.id} studentId={id} decline={leading} />}
+            <Button label="Pay" icon="shopping-bag" onPress={() => navigate('Pay')} />
+            {blockedNames.length > 0 && (
+              <Notice
+                tone="neutral"
+                icon="slash"
+                message={`Blocked by a guardian: ${listed(blockedNames)}.`}
+              />
+            )}
+            <LimitsSection title="Your limits" student={student} extras={extras.data} />
+            <RecentTransactions
+              title="Recent payments"
+              empty="No payments yet."
+              walletId={student.wallet.id}
+              query={recent}
+            />
+            <RecentDeclines studentId={id} declines={declines.data} except={leading} />
+            <OwnBand key={student.wristband?.serial} student={student} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,15 +1,105 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney, type Ward } from '@school-wallet/contract';
-import { Card, Inline, Text } from '@/components/common';
+import { firstName, formatMoney, type Spending, type Ward } from '@school-wallet/contract';
+import { Pressable, View } from 'react-native';
+import { Badge, Button, Column, Group, Icon, Inline, Text } from '@/components/common';
+import { Answer } from '@/components/limits/Answer';
+import { Gauge } from '@/components/limits/Gauge';
+import { AwaitedFigures } from '@/components/limits/Periods';
+import { SpentOfLimit, usageColor } from '@/components/limits/Ring';
+import { describeLeft, limitedPeriods } from '@/components/limits/wording';
+import { BandBadge } from '@/components/wristband/BandBadge';
+import { space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/common/theme';
+import { useIsToday } from '@/hooks/limits/ward';
 
 export function WardCard({ ward }: { ward: Ward }) {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
+  const styles = useStyles();
+  const { id: wardId, wallet, spending, open_request: request } = ward;
+  const name = firstName(ward.full_name);
+  const isToday = useIsToday(spending);
+
   return (
-    <Card onPress={() => navigation.navigate('WardDetail', { wardId: ward.id })}>
-      <Inline spread>
-        <Text variant="strong">{ward.full_name}</Text>
-        <Text variant="heading">{formatMoney(ward.wallet.balance_minor)}</Text>
+    <Group>
+      <Pressable
+        role="button"
+        onPress={() => navigate('WardDetail', { wardId })}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
+        <Inline>
+          <View style={styles.grown}>
+            <Text variant="heading">{ward.full_name}</Text>
+            <Inline spread style={styles.balance}>
+              <Text variant="small" color="muted">
+                Balance <Text variant="label">{formatMoney(wallet.balance_minor)}</Text>
+              </Text>
+            </Inline>
+          </View>
+          <Icon name="chevron-right" />
+        </Inline>
+        {isToday ? (
+          <Today spending={spending} />
+        ) : (
+          <AwaitedFigures period="daily" limitMinor={spending.daily.limit_minor} />
+        )}
+        <Inline wrap>
+          <BandBadge band={ward.wristband} />
+          {wallet.status === 'frozen' && <Badge tone="warning" icon="lock" label="Wallet frozen" />}
+          {wallet.balance_minor === 0 && <Badge tone="warning" icon="alert-triangle" label="Wallet empty" />}
+        </Inline>
+      </Pressable>
+      {request && isToday && (
+        <Column gap="xs" style={styles.request}>
+          <Text variant="strong">
+            {name} asks to spend {formatMoney(request.amount_minor)} at {request.merchant}
+          </Text>
+          <Answer key={request.decline_id} ward={ward} refusal={request} asked />
+        </Column>
+      )}
+      <Inline wrap gap="xs" style={styles.actions}>
+        <Button
+          compact
+          variant="link"
+          icon="plus"
+          label={`Top up ${name}`}
+          onPress={() => navigate('TopUp', { walletId: wallet.id })}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="link"
+          icon="sliders"
+          label="Edit limits"
+          accessibilityLabel={`Edit limits for ${ward.full_name}`}
+          onPress={() => navigate('LimitsEditor', { wardId })}
+          style={styles.action}
+        />
       </Inline>
-    </Card>
+    </Group>
   );
 }
+
+/** Today's spend, and what is left of the limit that is nearest to stopping it. */
+function Today({ spending }: { spending: Spending }) {
+  const left = (period: 'daily' | 'weekly' | 'monthly') => spending[period].remaining_minor ?? 0;
+  const limited = limitedPeriods(spending);
+  const tightest = limited.findLast((period) => limited.every((other) => left(period) <= left(other)));
+  return (
+    <Gauge figures={spending[limited[0] ?? 'daily']}>
+      <SpentOfLimit figures={spending.daily} suffix="spent today" />
+      <Text variant="label" color={tightest ? usageColor(spending[tightest]) : 'muted'}>
+        {tightest ? describeLeft(tightest, left(tightest)) : 'No limits set'}
+      </Text>
+    </Gauge>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  summary: { gap: space.md, padding: space.base },
+  pressed: { backgroundColor: colors.fill },
+  grown: { flex: 1 },
+  balance: { marginTop: 2 },
+  request: { padding: space.base, backgroundColor: colors.tones.warning.ground },
+  actions: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  action: { flexGrow: 1 },
+}));

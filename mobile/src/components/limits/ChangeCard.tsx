@@ -1,0 +1,64 @@
+import {
+  CATEGORY_NAMES,
+  formatDateTime,
+  formatMoney,
+  PERIOD_NAMES,
+  type LimitChange,
+} from '@school-wallet/contract';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, IconDisc, Inline, Text, type IconName } from '@/components/common';
+import type { Tone } from '@/constants/theme';
+import { useLargeText } from '@/hooks/common/theme';
+
+function headline(change: LimitChange): [title: string, icon: IconName, tone: Tone] {
+  const { kind, period, category, blocked, from_minor: from, to_minor: to } = change;
+  if (category) {
+    const name = CATEGORY_NAMES[category];
+    return blocked ? [`${name} blocked`, 'slash', 'danger'] : [`${name} unblocked`, 'check', 'success'];
+  }
+  const name = period ? PERIOD_NAMES[period] : 'Spending';
+  const rose = (to ?? 0) > (from ?? 0);
+  if (kind === 'policy') return [`${name} limits turned ${to === null ? 'off' : 'on'}`, 'home', 'neutral'];
+  if (kind === 'extra')
+    return rose
+      ? [`${name} extra allowed`, 'gift', 'success']
+      : [`${name} extra withdrawn`, 'gift', 'neutral'];
+  if (to === null) return [`${name} limit removed`, 'unlock', 'neutral'];
+  if (from === null) return [`${name} limit set`, 'sliders', 'info'];
+  return rose
+    ? [`${name} limit raised`, 'arrow-up', 'success']
+    : [`${name} limit lowered`, 'arrow-down', 'warning'];
+}
+
+export function ChangeCard({ change }: { change: LimitChange }) {
+  const largeText = useLargeText();
+  const { kind, actor_name, summary, created_at } = change;
+  const [title, icon, tone] = headline(change);
+  const when = formatDateTime(created_at);
+  const amount = (minor: number | null) => {
+    if (kind === 'extra' && !minor) return 'No extra';
+    return minor === null ? 'No limit' : formatMoney(minor);
+  };
+  return (
+    <Card>
+      <Inline gap="md" accessible role="group" aria-label={`${actor_name} ${summary}, ${when}`}>
+        {!largeText && <IconDisc name={icon} tone={tone} />}
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {kind !== 'block' && (
+            <Inline wrap style={styles.amounts}>
+              <Text color="muted">{amount(change.from_minor)}</Text>
+              <Icon name="arrow-right" size={16} />
+              <Text variant="strong">{amount(change.to_minor)}</Text>
+            </Inline>
+          )}
+          <Text variant="caption" color="muted">
+            {actor_name} · {when}
+          </Text>
+        </View>
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1, gap: 2 }, amounts: { rowGap: 0 } });

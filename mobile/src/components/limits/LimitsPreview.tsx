@@ -1,0 +1,55 @@
+import {
+  countRefusedUnder,
+  formatMoney,
+  PREVIEW_DAYS,
+  type DraftLimits,
+  type SpendEvent,
+  type Spending,
+} from '@school-wallet/contract';
+import { Card, Icon, Inline, Text } from '@/components/common';
+import { useColors } from '@/hooks/common/theme';
+import { useServerNow } from '@/hooks/common/time';
+
+interface Props {
+  name: string;
+  draft: DraftLimits;
+  /** Today's figures under the draft, when today's are known. */
+  spending?: Spending;
+  events?: SpendEvent[];
+}
+
+function describeReplay({ refused, purchases }: ReturnType<typeof countRefusedUnder>): string {
+  if (purchases === 0) return `No purchases in the last ${PREVIEW_DAYS} days to try these limits on.`;
+  const total = `${purchases} purchase${purchases === 1 ? '' : 's'}`;
+  return `${refused || 'None'} of ${total} in the last ${PREVIEW_DAYS} days would have been refused.`;
+}
+
+/** What the typed limits would mean, now and over the recent past. */
+export function LimitsPreview({ name, draft, spending, events }: Props) {
+  const colors = useColors();
+  const now = useServerNow();
+  const replay = events && countRefusedUnder(draft, events, now);
+  if (!spending && !replay) return null;
+  return (
+    <Card>
+      {spending && (
+        <Inline spread>
+          <Text variant="label">{name} could spend now</Text>
+          <Text variant="heading" color={spending.can_spend_now_minor > 0 ? 'primary' : 'danger'}>
+            {formatMoney(spending.can_spend_now_minor)}
+          </Text>
+        </Inline>
+      )}
+      {replay && (
+        <Inline aria-live="polite">
+          {replay.refused > 0 ? (
+            <Icon name="alert-triangle" color={colors.warning} />
+          ) : (
+            <Icon name="check-circle" color={replay.purchases > 0 ? colors.success : colors.muted} />
+          )}
+          <Text variant="small">{describeReplay(replay)}</Text>
+        </Inline>
+      )}
+    </Card>
+  );
+}

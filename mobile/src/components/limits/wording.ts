@@ -1,0 +1,54 @@
+import {
+  CURRENT_PERIOD_NAMES,
+  describeReset,
+  formatMoney,
+  PERIODS,
+  type Period,
+  type PeriodSpending,
+  type Spending,
+} from '@school-wallet/contract';
+
+export const PERIOD_UNITS: Record<Period, string> = { daily: 'day', weekly: 'week', monthly: 'month' };
+
+export const capitalise = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+export const periodTitle = (period: Period) => capitalise(CURRENT_PERIOD_NAMES[period]);
+
+/** "daily", "daily and weekly", "daily, weekly and monthly". */
+export const listed = (words: readonly string[]) =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
+export const limitedPeriods = (spending: Spending) =>
+  PERIODS.filter((period) => spending[period].limit_minor !== null);
+
+export const describeLeft = (period: Period, remainingMinor: number) =>
+  `${formatMoney(remainingMinor)} left ${CURRENT_PERIOD_NAMES[period]}`;
+
+/** Why "Can spend now" is no higher. */
+export function describeHold(spending: Spending): string {
+  const { held_by: holder, can_spend_now_minor: canSpend } = spending;
+  if (holder === 'frozen') return 'Nothing can be spent while the wallet is frozen.';
+  if (holder === 'balance') {
+    if (canSpend === 0) return 'The wallet is empty.';
+    return limitedPeriods(spending).length > 0
+      ? 'The whole balance. The limits would allow more.'
+      : 'The whole balance. No limit is set.';
+  }
+  const { limit_minor, resets_at } = spending[holder];
+  if (limit_minor === 0 && canSpend === 0) return `The ${holder} limit is set to zero.`;
+  const reset = describeReset(holder, resets_at);
+  return canSpend === 0
+    ? `The ${holder} limit is used up. It resets ${reset}.`
+    : `Held by the ${holder} limit, which resets ${reset}.`;
+}
+
+/** What a period's figures would not add up without. */
+export function explainFigures(figures: PeriodSpending): string[] {
+  const { limit_minor, extra_minor, purchases_minor, refunds_minor } = figures;
+  const notes: string[] = [];
+  if (extra_minor > 0)
+    notes.push(`${formatMoney(limit_minor ?? 0)} limit + ${formatMoney(extra_minor)} extra`);
+  if (refunds_minor > 0)
+    notes.push(`${formatMoney(purchases_minor)} bought − ${formatMoney(refunds_minor)} refunded`);
+  return notes;
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { firstName, wristbandApi, type Ward } from '@school-wallet/contract';
+import { hasCode } from '@/api/errors';
+import { ErrorNotice, Notice, TextField, WriteButton } from '@/components/common';
+import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { useActivateBand } from '@/hooks/wristband/wristband';
+import { toast } from '@/services/toast';
+import { isInUse } from './BandBadge';
+import { PinField } from './PinField';
+
+export function ActivateForm({ ward }: { ward: Ward }) {
+  const navigation = useNavigation();
+  const name = firstName(ward.full_name);
+  const form = useZodForm(wristbandApi.activate.body, { serial: '', pin: '' });
+  const release = useLeaveGuard(form.formState.isDirty);
+  const activate = useActivateBand(ward.id);
+  const oldBand = activate.isSuccess ? null : ward.wristband;
+
+  const submit = form.handleSubmit((band) =>
+    activate.mutate(band, {
+      onSuccess: () => {
+        toast(`${name}'s band is ready to use.`);
+        release();
+        navigation.goBack();
+      },
+      onError: (error) => {
+        if (hasCode(error, 'band_unavailable'))
+          form.setError('serial', { message: error.message }, { shouldFocus: true });
+      },
+    }),
+  );
+
+  return (
+    <>
+      {isInUse(oldBand) && (
+        <Notice
+          tone="warning"
+          title={`This replaces band ${oldBand.serial}`}
+          message="The old band is marked lost and can never be used again."
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="serial"
+        label="Band serial"
+        hint="The 10 letters and digits printed on the band."
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('pin')}
+      />
+      <PinField control={form.control} name="pin" label="Band PIN" wearer={name} />
+      {!hasCode(activate.error, 'band_unavailable') && <ErrorNotice error={activate.error} />}
+      <WriteButton label="Activate" loading={activate.isPending} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { firstName, type Ward } from '@school-wallet/contract';
+import { useState } from 'react';
+import { ErrorNotice, Group, Row, WriteButton } from '@/components/common';
+import { useBandAction } from '@/hooks/wristband/wristband';
+import { useOnline } from '@/store/connection';
+import { confirm } from '@/store/dialog';
+import { isInUse } from './BandBadge';
+import { PinSheet } from './PinSheet';
+
+export function BandActions({ ward }: { ward: Ward }) {
+  const { navigate } = useNavigation();
+  const band = ward.wristband;
+  const action = useBandAction(ward.id);
+  const disabled = !useOnline() || action.isPending;
+  const [settingPin, setSettingPin] = useState(false);
+  const activate = () => navigate('ActivateBand', { wardId: ward.id });
+
+  async function reportLost() {
+    const agreed = await confirm({
+      title: 'Report this band lost?',
+      message: `This cannot be undone: ${firstName(ward.full_name)} will need a new band, even if this one turns up. If it might, suspend it instead.`,
+      confirmLabel: 'Report lost',
+      destructive: true,
+    });
+    if (agreed) action.mutate('lost');
+  }
+
+  if (!isInUse(band)) return <WriteButton label="Activate a band" onPress={activate} />;
+  const active = band.status === 'active';
+  return (
+    <>
+      <ErrorNotice error={action.error} />
+      <WriteButton
+        label={active ? 'Suspend' : 'Resume'}
+        icon={active ? 'pause' : 'play'}
+        variant={active ? 'secondary' : 'primary'}
+        loading={action.isPending}
+        onPress={() => action.mutate(active ? 'suspend' : 'resume')}
+      />
+      <Group>
+        <Row icon="key" title="Set a new PIN" disabled={disabled} onPress={() => setSettingPin(true)} />
+        <Row icon="refresh-cw" title="Activate a new band" disabled={disabled} onPress={activate} />
+        <Row icon="x" tone="danger" title="Report lost" disabled={disabled} onPress={reportLost} />
+      </Group>
+      {settingPin && <PinSheet ward={ward} onClose={() => setSettingPin(false)} />}
+    </>
+  );
+}

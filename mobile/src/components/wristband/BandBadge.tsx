@@ -1,0 +1,26 @@
+import type { Wristband } from '@school-wallet/contract';
+import { Badge, Row, type IconName } from '@/components/common';
+import type { Tone } from '@/constants/theme';
+
+const LOOKS: Record<Wristband['status'], { label: string; tone: Tone; icon: IconName }> = {
+  unassigned: { label: 'No band', tone: 'neutral', icon: 'watch' },
+  active: { label: 'Band active', tone: 'success', icon: 'watch' },
+  suspended: { label: 'Band suspended', tone: 'warning', icon: 'pause' },
+  lost: { label: 'Band lost', tone: 'danger', icon: 'x' },
+};
+
+export const lookOf = (band: Wristband | null) => LOOKS[band?.status ?? 'unassigned'];
+
+/** Active or suspended: the band that a new one would replace. */
+export const isInUse = (band: Wristband | null): band is Wristband =>
+  band?.status === 'active' || band?.status === 'suspended';
+
+export function BandBadge({ band }: { band: Wristband | null }) {
+  return <Badge {...lookOf(band)} />;
+}
+
+export function BandRow({ band, onPress }: { band: Wristband | null; onPress?: () => void }) {
+  const { label, ...look } = lookOf(band);
+  const subtitle = band ? `Serial ${band.serial}` : 'A guardian can activate one from the school.';
+  return <Row {...look} title={label} subtitle={subtitle} onPress={onPress} />;
+}

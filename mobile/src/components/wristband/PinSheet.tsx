@@ -1,0 +1,24 @@
+import { firstName, wristbandApi, type Ward } from '@school-wallet/contract';
+import { ErrorNotice, Sheet, WriteButton } from '@/components/common';
+import { useZodForm } from '@/hooks/common/forms';
+import { useSetBandPin } from '@/hooks/wristband/wristband';
+import { toast } from '@/services/toast';
+import { PinField } from './PinField';
+
+export function PinSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) {
+  const name = firstName(ward.full_name);
+  const form = useZodForm(wristbandApi.setPin.body, { pin: '' });
+  const setPin = useSetBandPin(ward.id);
+  const onSuccess = () => {
+    toast(`PIN changed. Remember to tell ${name}.`);
+    onClose();
+  };
+  const submit = form.handleSubmit(({ pin }) => setPin.mutate(pin, { onSuccess }));
+  return (
+    <Sheet visible title="Set a new PIN" onClose={onClose}>
+      <PinField control={form.control} name="pin" label="New band PIN" wearer={name} autoFocus />
+      <ErrorNotice error={setPin.error} />
+      <WriteButton label="Save PIN" loading={setPin.isPending} onPress={submit} />
+    </Sheet>
+  );
+}

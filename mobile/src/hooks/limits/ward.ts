@@ -1,0 +1,48 @@
+import { isSpendingCurrent, SECOND_MS, type Spending, type Ward } from '@school-wallet/contract';
+import { useEffect } from 'react';
+import { accountCalls } from '@/api/account';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { useWards } from '@/hooks/account/account';
+import { useRead, type Read } from '@/hooks/common/reads';
+import { useServerNow } from '@/hooks/common/time';
+import { useAccount } from '@/store/session';
+
+/** What a guardian and the student alike know about the student. */
+export type Student = Omit<Ward, 'open_request'>;
+
+/** One of the guardian's wards; null when the link has ended. */
+export function useWard(wardId: string): Read<Ward | null> {
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useWards();
+  const ward = data && (data.find(({ id }) => id === wardId) ?? null);
+  return { data: ward, error, dataUpdatedAt, isFetching, refetch };
+}
+
+const RETRY_MS = 5 * SECOND_MS;
+
+/** False from midnight until the new day's figures arrive, which it asks for. */
+export function useIsToday(spending: Spending | undefined): boolean {
+  const now = useServerNow();
+  const outdated = spending !== undefined && !isSpendingCurrent(spending, now);
+  useEffect(() => {
+    if (!outdated) return;
+    const refresh = () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    refresh();
+    // The phone may reach midnight a moment before the server does.
+    const timer = setInterval(refresh, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [outdated]);
+  return !outdated;
+}
+
+/** The signed-in student, who reads about themselves what a guardian reads about a ward. */
+export function useOwnStanding() {
+  const id = useAccount()?.userId ?? '';
+  const query = useRead({
+    queryKey: queryKeys.me,
+    queryFn: accountCalls.me,
+    select: ({ spending, wristband = null, ...me }): Student | undefined =>
+      spending && { ...me, spending, wristband },
+  });
+  return { id, query };
+}

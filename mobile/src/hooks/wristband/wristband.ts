@@ -1,0 +1,28 @@
+import type { Ward, Wristband } from '@school-wallet/contract';
+import { useMutation } from '@tanstack/react-query';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { wristbandCalls } from '@/api/wristbands';
+
+/** Any of a guardian's band actions. The band it answers with is on screen at once. */
+function useBandChange<Input>(wardId: string, change: (input: Input) => Promise<Wristband>) {
+  return useMutation({
+    mutationFn: change,
+    onSuccess: (wristband) =>
+      queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
+        wards?.map((ward) => (ward.id === wardId ? { ...ward, wristband } : ward)),
+      ),
+  });
+}
+
+export const useActivateBand = (wardId: string) =>
+  useBandChange(wardId, (band: { serial: string; pin: string }) => wristbandCalls.activate(wardId, band));
+
+export const useBandAction = (wardId: string) =>
+  useBandChange(wardId, (action: 'suspend' | 'resume' | 'lost') => wristbandCalls[action](wardId));
+
+export const useSetBandPin = (wardId: string) =>
+  useBandChange(wardId, (pin: string) => wristbandCalls.setPin(wardId, pin));
+
+export const useReportMissing = (studentId: string) =>
+  useMutation({ mutationFn: () => wristbandCalls.reportMissing(studentId) });
