@@ -14,7 +14,7 @@ const ICONS = {
   'notification.png': { pixels: 96, margin: -10, ground: 'none' },
 };
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+const browser = await chromium.launch({ executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium' });
 for (const [name, { pixels, margin, ground }] of Object.entries(ICONS)) {
   const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
   const box = [-margin, -margin, 100 + 2 * margin, 100 + 2 * margin].join(' ');

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 export const OWN_PASSWORD = 'kenkey and fish 42';
@@ -48,8 +47,33 @@ export async function setTextSize(page: Page, percent: number) {
   await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
 }
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+/** From Home to the approval screen. `number` replaces the default one. */
+export async function topUp(page: Page, wallet: string, amount: string, number?: string) {
+  await button(page, 'Top up').click();
+  await page.getByRole('radio', { name: wallet }).click();
+  await field(page, 'Amount').fill(amount);
+  if (number) await field(page, 'MoMo number').fill(number);
+  await button(page, /^Top up GHS/).click();
 }
+
+/** From Home to the confirmation sheet. */
+export async function startSending(page: Page, ward: string, amount: string, note = '') {
+  await button(page, 'Send').click();
+  await page.getByRole('radio', { name: ward }).click();
+  await field(page, 'Amount').fill(amount);
+  await field(page, 'Note (optional)').fill(note);
+  await button(page, /^Send GHS/).click();
+}
+
+export async function confirmPayment(page: Page, user: User) {
+  await field(page, 'Your password').fill(user.password);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Send|Pay) GHS/ })
+    .click();
+}
+
+/** The rows of History, each of which ends with the balance after it. */
+export const historyRows = (page: Page) => button(page, /Bal\. GHS/);
+
+export { expectAccessible } from './fixtures';

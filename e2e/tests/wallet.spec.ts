@@ -1,0 +1,188 @@
+import { formatInAccra, MINUTE_MS, periodsAt, plus, walletApi } from '@school-wallet/contract';
+import { WAITING_NUMBER } from '../../backend/test/support/school';
+import {
+  button,
+  confirmPayment,
+  field,
+  historyRows,
+  logIn,
+  logOut,
+  openTab,
+  startSending,
+  text,
+  topUp,
+} from '../support/app';
+import { expect, expectAccessible, test } from '../support/fixtures';
+
+test('from first login to the receipt of a lunch', async ({ page, school }) => {
+  const { guardian, ward } = school;
+  await page.goto('/');
+  await expect(button(page, 'Log in')).toBeVisible();
+  await expectAccessible(page);
+  await logIn(page, guardian);
+
+  await topUp(page, ward.full_name, '50');
+  await expect(text(page, 'Approve the prompt on your phone')).toBeVisible();
+  await expectAccessible(page);
+  await expect(text(page, 'Top-up successful')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(button(page, new RegExp(ward.full_name))).toContainText('GHS 50.00');
+  await expectAccessible(page);
+
+  await topUp(page, 'My wallet', '30');
+  await button(page, 'Done').click();
+  await startSending(page, ward.full_name, '12,50');
+  await expectAccessible(page);
+  await confirmPayment(page, guardian);
+  await expect(text(page, '−GHS 12.50')).toBeVisible();
+  await page.getByRole('link', { name: /back/i }).click();
+  await expect(text(page, 'GHS 17.50')).toBeVisible();
+
+  await school.giveBand(ward);
+  const { body: lunch } = await school.buy(ward, 850);
+  await logOut(page);
+  expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(
+    guardian.full_name,
+  );
+
+  await logIn(page, ward);
+  await openTab(page, 'History');
+  await expect(historyRows(page)).toHaveCount(3);
+  await expectAccessible(page);
+  await historyRows(page).first().click();
+  for (const fact of [lunch.reference, '−GHS 8.50', 'GHS 54.00', /^Wristband$/, 'Successful'])
+    await expect(text(page, fact)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('GHS 1,500 and odd text read the same on every screen and in the PDF', async ({ page, school }) => {
+  const note = `<b>Ama's</b> "kɔkɔɔ" & bɛtɛ 🍲`;
+  const amount = 'GHS 1,500.00';
+  await page.addInitScript(() => {
+    window.print = () =>
+      (top.printed = { text: document.body.textContent, bold: document.querySelectorAll('b').length });
+  });
+  await logIn(page, school.guardian);
+  await topUp(page, 'My wallet', '1,500');
+  await expect(text(page, 'Top-up successful')).toBeVisible();
+  await expect(text(page, amount).first()).toBeVisible();
+  await button(page, 'Done').click();
+
+  await startSending(page, school.ward.full_name, '1500', note);
+  await confirmPayment(page, school.guardian);
+  await expect(text(page, note)).toBeVisible();
+  await expect(text(page, `−${amount}`)).toBeVisible();
+  await button(page, 'Share as PDF').click();
+  await expect
+    .poll(() => page.evaluate(() => window.printed))
+    .toEqual({ text: expect.stringContaining(note), bold: 0 });
+  expect(await page.evaluate(() => window.printed.text)).toContain(`Amount${amount}`);
+
+  await page.goto('/app/history');
+  await expect(historyRows(page).filter({ hasText: amount })).toHaveCount(3);
+});
+
+test('a phone in New York files 00:30 on the 1st under the 1st', async ({ page, school, backend }) => {
+  await school.equip(school.ward, 2000);
+  const bought = plus(periodsAt(await backend.clock.now()).monthly.resetsAt, 30 * MINUTE_MS);
+  await backend.clock.moveTo(bought);
+  await school.buy(school.ward, 500);
+  await backend.clock.nextMorning();
+  await backend.clock.nextMorning();
+
+  await logIn(page, school.guardian);
+  await openTab(page, 'History');
+  await button(page, 'Filter').click();
+  await page.getByRole('combobox', { name: 'Type' }).selectOption('Purchase');
+  for (const end of ['From', 'To']) await page.getByLabel(end, { exact: true }).fill(bought.slice(0, 10));
+  await expectAccessible(page);
+  await button(page, 'Show results').click();
+
+  await expect(historyRows(page)).toHaveText([/00:30.*−GHS 5\.00/]);
+  await expect(
+    page.getByRole('heading', { name: formatInAccra(bought, 'dddd [1] MMMM YYYY') }),
+  ).toBeVisible();
+});
+
+test('an open top-up shows on Home after a restart, and another asks first', async ({ page, school }) => {
+  const { body: open } = await school.startTopUp(school.ward, 2000);
+  await logIn(page, school.guardian);
+  await page.reload();
+  await expect(text(page, open.reference)).toBeVisible();
+
+  await topUp(page, school.ward.full_name, '20', WAITING_NUMBER);
+  await expect(text(page, 'Start another top-up?')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: /back/i }).click();
+  await button(page, 'Discard').click();
+
+  await button(page, new RegExp(open.reference)).click();
+  await school.answerPrompt(open, 'decline');
+  await expect(text(page, 'Top-up failed')).toBeVisible();
+});
+
+test('offline, Send is disabled and History and receipts still open; online, Send is back', async ({
+  page,
+  context,
+  school,
+}) => {
+  const { reference } = await school.fund(school.guardian, 2000);
+  await logIn(page, school.guardian);
+  await openTab(page, 'History');
+  await expect(historyRows(page)).toHaveCount(1);
+  await context.setOffline(true);
+
+  await expect(text(page, /^Last updated \d\d:\d\d$/)).toBeVisible();
+  await historyRows(page).click();
+  await expect(text(page, reference)).toBeVisible();
+  await page.goBack();
+  await openTab(page, 'Home');
+  await button(page, 'Send').click();
+  await field(page, 'Amount').fill('5');
+  await expect(button(page, 'Send GHS 5.00')).toBeDisabled();
+
+  await context.setOffline(false);
+  await expect(button(page, 'Send GHS 5.00')).toBeEnabled();
+});
+
+test.describe('when the connection breaks during Send', () => {
+  const transfers = async (school) =>
+    (await school.guardian.ok(walletApi.transactions, { query: { type: 'transfer_out' } })).items;
+
+  async function sendAndLose(page, school, { arrives }) {
+    await school.fund(school.guardian, 5000);
+    await logIn(page, school.guardian);
+    await page.route('**/payments/settle', (route) => route.abort());
+    await page.route('**/transfers', async (route) => {
+      if (arrives) await route.fetch();
+      await route.abort();
+    });
+    await startSending(page, school.ward.full_name, '15');
+    await confirmPayment(page, school.guardian);
+    await expect(text(page, "Can't connect, try again")).toBeVisible();
+    await page.unrouteAll();
+  }
+
+  for (const arrives of [true, false]) {
+    test(`trying again pays once if the request ${arrives ? 'arrived' : 'was lost'}`, async ({
+      page,
+      school,
+    }) => {
+      await sendAndLose(page, school, { arrives });
+      await confirmPayment(page, school.guardian);
+
+      await expect(text(page, '−GHS 15.00')).toBeVisible();
+      expect(await transfers(school)).toHaveLength(1);
+    });
+  }
+
+  test('Home tells the outcome after a restart', async ({ page, school }) => {
+    await sendAndLose(page, school, { arrives: true });
+    await page.goto('/app/home');
+
+    await expect(text(page, 'Your payment of GHS 15.00 went through')).toBeVisible();
+    expect(await transfers(school)).toHaveLength(1);
+  });
+});
