@@ -1,4 +1,11 @@
-import { DAY_MS, MINUTE_MS, plus, secondsUntil, type Instant } from '@school-wallet/contract';
+import {
+  DAY_MS,
+  plus,
+  RESEND_GAP_MS,
+  RESET_CODE_LIFE_MS,
+  secondsUntil,
+  type Instant,
+} from '@school-wallet/contract';
 import type { RecoveryState } from '../../infrastructure/database/tables/recovery';
 
 /** At most `most` events in any stretch of `withinMs`. */
@@ -7,9 +14,8 @@ interface Cap {
   withinMs: number;
 }
 
-export const CODE_LIFE_MS = 10 * MINUTE_MS;
 export const CODES_PER_PHONE: Cap = { most: 20, withinMs: DAY_MS };
-const RESEND_GAP: Cap = { most: 1, withinMs: MINUTE_MS };
+const RESEND_GAP: Cap = { most: 1, withinMs: RESEND_GAP_MS };
 const SENDS_PER_DAY: Cap = { most: 5, withinMs: DAY_MS };
 const GUESSES_PER_CODE = 5;
 const GUESSES_PER_DAY: Cap = { most: 10, withinMs: DAY_MS };
@@ -47,7 +53,7 @@ export function triesLeft({ code, guesses }: RecoveryState, now: Instant): numbe
 export function withNewCode(state: RecoveryState, hash: string, now: Instant): RecoveryState {
   const replaced = state.code ? [...state.replaced, state.code.hash] : state.replaced;
   return {
-    code: { hash, expiresAt: plus(now, CODE_LIFE_MS), guesses: 0 },
+    code: { hash, expiresAt: plus(now, RESET_CODE_LIFE_MS), guesses: 0 },
     replaced: replaced.slice(1 - SENDS_PER_DAY.most),
     sends: [...counted(state.sends, SENDS_PER_DAY, now), now],
     guesses: state.guesses,

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { SECOND_MS } from '@school-wallet/contract';
+import { RESET_CODE_LIFE_MS, SECOND_MS } from '@school-wallet/contract';
 import type { Context } from '../../common/context';
-import { CODE_LIFE_MS, waitsOf, withNewCode } from './caps';
+import { waitsOf, withNewCode } from './caps';
 import { cancelWaitingCode, queueCode, reasonToWithhold } from './messages';
 import { auditStep, hashCode, openRecovery, saveRecovery } from './records';
 import { refusalToSend } from './refusals';
@@ -23,5 +23,5 @@ export async function sendCode(context: Context, accountId: string) {
   await cancelWaitingCode(context, user?.id);
   await queueCode(context, recovery, code, withheld);
   await auditStep(context, recovery, 'asked for a reset code', { withheld });
-  return { expires_in_s: CODE_LIFE_MS / SECOND_MS, resend_in_s: waitsOf(state, now).gap };
+  return { expires_in_s: RESET_CODE_LIFE_MS / SECOND_MS, resend_in_s: waitsOf(state, now).gap };
 }

@@ -1,10 +1,10 @@
-import { plus } from '@school-wallet/contract';
+import { plus, RESET_CODE_LIFE_MS } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../common/context';
 import { notify } from '../notification/notify';
 import { queueSms } from '../notification/sms-outbox';
 import { smsName } from '../notification/sms-text';
-import { CODE_LIFE_MS, CODES_PER_PHONE } from './caps';
+import { CODES_PER_PHONE } from './caps';
 import type { RecoveringUser, Recovery } from './records';
 
 const CODE_KIND = 'reset_code';
@@ -42,7 +42,7 @@ export async function queueCode(context: Context, { user, now }: Recovery, code:
     kind: CODE_KIND,
     text: `${code} is the School Wallet code to reset ${whosePassword(user?.full_name)}. It works for ten minutes. Never share it, even with the school.`,
     urgent: true,
-    expiresAt: plus(now, CODE_LIFE_MS),
+    expiresAt: plus(now, RESET_CODE_LIFE_MS),
     withheld,
   });
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '@school-wallet/contract';
+import { ERRORS, type Instant } from '@school-wallet/contract';
 import { ApiError } from '../../common/errors';
 import type { RecoveryState } from '../../infrastructure/database/tables/recovery';
 import { triesLeft, waitsOf } from './caps';
@@ -15,15 +15,17 @@ function inWords(seconds: number): string {
 const comeBackIn = (seconds: number) =>
   `Try again in ${inWords(seconds)}, or ask your school for a temporary password.`;
 
-/** What to do once the tries are gone: a new code helps only while no daily or yearly cap stands in its way. */
-function afterLastTry(state: RecoveryState, now: Instant): string {
+/** Once the tries are gone, a new code helps only while no daily or yearly cap stands in its way. */
+function afterLastTry(state: RecoveryState, now: Instant) {
   const { sendCap, guessCap, longest } = waitsOf(state, now);
-  return sendCap > 0 || guessCap > 0 ? comeBackIn(longest) : 'Ask for a new code.';
+  const capped = sendCap > 0 || guessCap > 0;
+  return { capped, wait: Math.max(1, longest), advice: capped ? comeBackIn(longest) : 'Ask for a new code.' };
 }
 
 export function noTriesLeft(state: RecoveryState, now: Instant): ApiError {
-  return new ApiError('too_many_tries', `Too many wrong codes were tried. ${afterLastTry(state, now)}`, {
-    retry_after_s: Math.max(1, waitsOf(state, now).longest),
+  const { wait, advice } = afterLastTry(state, now);
+  return new ApiError('too_many_tries', `Too many wrong codes were tried. ${advice}`, {
+    retry_after_s: wait,
   });
 }
 
@@ -42,10 +44,11 @@ export function wrongCode(state: RecoveryState, hash: string, now: Instant): Api
   const tries_left = triesLeft(state, now);
   // Also for a replaced code: pointing at the latest SMS would be no help now.
   if (tries_left === 0) {
-    const message = `That code is not right, and no tries are left. ${afterLastTry(state, now)}`;
-    return new ApiError('invalid_code', message, { tries_left });
+    const { capped, wait, advice } = afterLastTry(state, now);
+    const message = `That code is not right, and no tries are left. ${advice}`;
+    return new ApiError('invalid_code', message, { tries_left, ...(capped && { retry_after_s: wait }) });
   }
-  if (state.replaced.includes(hash)) return new ApiError('code_replaced', undefined, { tries_left });
+  const code = state.replaced.includes(hash) ? 'code_replaced' : 'invalid_code';
   const left = tries_left === 1 ? '1 try left' : `${tries_left} tries left`;
-  return new ApiError('invalid_code', `That code is not right. ${left}.`, { tries_left });
+  return new ApiError(code, `${ERRORS[code].message} ${left}.`, { tries_left });
 }
