@@ -5,6 +5,7 @@ import { typography } from '@/constants/theme';
 import { useColors, useScheme } from '@/hooks/common/theme';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { PATHS, Stack, type StackParams } from '@/navigation/routes';
+import { resumeRecovery } from '@/services/recovery';
 import { useAccount, type Account } from '@/store/session';
 import { loginScreens, setupScreens } from './auth/screens';
 import { historyScreens } from './history/screens';
@@ -67,6 +68,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={resumeRecovery}
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · School Wallet` }}

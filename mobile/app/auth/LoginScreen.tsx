@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
 } from '@/components/common';
+import { NoticeAction } from '@/components/recovery/NoticeAction';
 import { space } from '@/constants/theme';
 import { useLogIn } from '@/hooks/auth/session';
 import { useZodForm } from '@/hooks/common/forms';
@@ -47,6 +48,7 @@ export function LoginScreen({ navigation, route: { params } }: ScreenProps<'Logi
   // The lock is one account's: someone else can still log in on this phone.
   const lockedFor = useCountdown(variables?.account_id === accountId ? lock?.retryAt : null);
   const submit = form.handleSubmit((values) => isPending || lockedFor > 0 || mutate(values));
+  const recover = () => navigation.navigate('ForgotPassword', accountId ? { accountId } : undefined);
 
   return (
     <Screen
@@ -87,7 +89,11 @@ export function LoginScreen({ navigation, route: { params } }: ScreenProps<'Logi
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
-      {lockedFor > 0 && <Notice tone="danger" icon="lock" message={lock?.message} />}
+      {lockedFor > 0 && (
+        <Notice tone="danger" icon="lock" message={lock?.message}>
+          <NoticeAction label="Reset your password now" onPress={recover} />
+        </Notice>
+      )}
       {!lock && <ErrorNotice error={error} />}
       <Column gap="sm">
         <Button
@@ -96,11 +102,7 @@ export function LoginScreen({ navigation, route: { params } }: ScreenProps<'Logi
           loading={isPending}
           onPress={submit}
         />
-        <Button
-          label="Forgot password"
-          variant="link"
-          onPress={() => navigation.navigate('ForgotPassword', accountId ? { accountId } : undefined)}
-        />
+        <Button label="Forgot password" variant="link" onPress={recover} />
       </Column>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { authApi, recoveryApi } from '@school-wallet/contract';
+import { authApi } from '@school-wallet/contract';
 import { call, type BodyOf } from './client';
 import type { Credentials } from './credentials';
 import { send } from './transport';
@@ -8,6 +8,4 @@ export const authCalls = {
   /** Takes the session, because the phone has let go of it before the server is told. */
   logout: (session: Credentials) => session.authorise((token) => send(authApi.logout, {}, { token })),
   changePassword: (body: BodyOf<typeof authApi.changePassword>) => call(authApi.changePassword, { body }),
-  forgot: (body: BodyOf<typeof recoveryApi.forgot>) => call(recoveryApi.forgot, { body }),
-  reset: (body: BodyOf<typeof recoveryApi.reset>) => call(recoveryApi.reset, { body }),
 };

@@ -16,7 +16,7 @@ export type StackParams = {
   SetupNotifications: undefined;
 
   ForgotPassword: { accountId?: string } | undefined;
-  ResetPassword: { accountId: string };
+  ResetPassword: { accountId: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TopUp: { walletId?: string } | undefined;

@@ -1,8 +1,9 @@
-import { fields, passwordFormProblem } from '@school-wallet/contract';
+import { fields } from '@school-wallet/contract';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '@/api/errors';
 import { Column, ErrorNotice, PasswordChecklist, PasswordField, WriteButton } from '@/components/common';
+import { typedNewPassword } from '@/hooks/auth/new-password';
 import { useChangePassword } from '@/hooks/auth/session';
 import { useZodForm } from '@/hooks/common/forms';
 import { useAccount } from '@/store/session';
@@ -17,10 +18,7 @@ interface Props {
 const schemaFor = (accountId?: string) =>
   z.object({
     current_password: fields.password,
-    new_password: fields.newPassword.superRefine((password, context) => {
-      const problem = passwordFormProblem(password, accountId);
-      if (problem) context.addIssue(problem);
-    }),
+    new_password: typedNewPassword(accountId),
   });
 
 export function NewPasswordForm({ currentLabel, knownCurrent, onChanged }: Props) {

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Text } from '@/components/common';
+import { Field, useFieldStyles, type FieldProps } from '@/components/common/Field';
+import { size, space, typography } from '@/constants/theme';
+
+export const CODE_LENGTH = 6;
+const BOXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
+
+/** A whole code pasted after earlier digits replaces them. Spaces, and the words of a copied SMS, fall away. */
+function codeFrom(typed: string, before: string): string {
+  const digits = typed.replace(/\D/g, '');
+  const pasted = digits.startsWith(before) && digits.length >= before.length + CODE_LENGTH;
+  return digits.slice(pasted ? before.length : 0).slice(0, CODE_LENGTH);
+}
+
+type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
+  autoFocus: boolean;
+  onTyped: () => void;
+  onSubmit: () => void;
+};
+
+/** One real input lies over six drawn boxes, so paste, autofill and screen readers meet an ordinary field. */
+export function CodeField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  autoFocus,
+  onTyped,
+  onSubmit,
+}: Props<Values, Parsed>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const code: string = value;
+  const [focused, setFocused] = useState(false);
+  const look = useFieldStyles();
+  const current = focused ? Math.min(code.length, CODE_LENGTH - 1) : undefined;
+
+  return (
+    <Field label={label} error={error?.message}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {BOXES.map((index) => (
+            <View
+              key={index}
+              style={[
+                look.box,
+                styles.box,
+                error && look.invalid,
+                index === current && !error && look.focused,
+              ]}
+            >
+              <Text variant="title">{code[index]}</Text>
+            </View>
+          ))}
+        </View>
+        {/* No maxLength: it would cut "004 217" short before the space is dropped. */}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={code}
+          onChangeText={(typed) => {
+            onTyped();
+            onChange(codeFrom(typed, code));
+          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onSubmitEditing={() => onSubmit()}
+          autoFocus={autoFocus}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoCorrect={false}
+          returnKeyType="done"
+          selectionColor="transparent"
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: space.sm },
+  box: { flex: 1, justifyContent: 'center', minHeight: size.control + space.sm },
+  input: {
+    // iOS gives no touches to a view that is fully transparent.
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: typography.body.fontSize,
+    // The unseen digits take no width, so a tap on any box puts the caret after the last one.
+    letterSpacing: -typography.body.fontSize / 2,
+    padding: 0,
+  },
+});
