@@ -35,7 +35,7 @@ test('from first login to the receipt of a lunch', async ({ page, school }) => {
   await expectAccessible(page);
   await confirmPayment(page, guardian);
   await expect(text(page, '−GHS 12.50')).toBeVisible();
-  await page.getByRole('link', { name: /back/i }).click();
+  await button(page, 'Done').click();
   await expect(text(page, 'GHS 17.50')).toBeVisible();
 
   await school.giveBand(ward);

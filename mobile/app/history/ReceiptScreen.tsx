@@ -28,6 +28,7 @@ const STATUS_TONES = {
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const receipt = useReceipt(route.params.transactionId);
   const wallets = useKnownWallets();
+  const justPaid = route.params.after === 'paying';
   const share = useShareReceipt();
 
   function show(transaction: Transaction) {
@@ -36,7 +37,11 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
     return (
       <>
         <Column gap="sm" style={{ alignItems: 'center' }}>
-          <IconDisc name={TYPE_ICONS[type]} size={56} />
+          <IconDisc
+            name={justPaid ? 'check' : TYPE_ICONS[type]}
+            tone={justPaid ? 'success' : 'info'}
+            size={56}
+          />
           <Text variant="display" center>
             {signedAmount(transaction)}
           </Text>
@@ -45,6 +50,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
             <Badge label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />
           </Inline>
         </Column>
+        {justPaid && <Button label="Done" onPress={navigation.goBack} />}
         <Group>
           {receiptLines(transaction, owner).map((line) => (
             <DetailRow key={line.label} {...line} />
@@ -55,6 +61,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
           <Button
             label="Share as PDF"
             icon="share"
+            variant={justPaid ? 'secondary' : 'primary'}
             loading={share.isPending}
             onPress={() => share.mutate({ transaction, owner })}
           />

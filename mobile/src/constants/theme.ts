@@ -77,14 +77,22 @@ export const space = { xs: 4, sm: 8, md: 12, base: 16, lg: 24, xl: 32 } as const
 export const radius = { sm: 8, control: 12, card: 16, sheet: 24, full: 999 } as const;
 export const size = { touch: 44, control: 52, column: 560 } as const;
 
-const font = (fontSize: number, lineHeight: number, fontWeight: '400' | '500' | '600' | '700') => ({
-  fontSize: fontSize * TEXT_SCALE,
-  lineHeight: lineHeight * TEXT_SCALE,
+/** A balance is large already, and enlarged further it would break across lines. */
+export const DISPLAY_MAX_SCALE = 1.25;
+
+const font = (
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: '400' | '500' | '600' | '700',
+  scale = TEXT_SCALE,
+) => ({
+  fontSize: fontSize * scale,
+  lineHeight: lineHeight * scale,
   fontWeight,
 });
 
 export const typography = {
-  display: font(34, 42, '700'),
+  display: font(34, 42, '700', Math.min(TEXT_SCALE, DISPLAY_MAX_SCALE)),
   title: font(24, 31, '700'),
   heading: font(18, 24, '700'),
   strong: font(16, 22, '600'),

@@ -22,7 +22,7 @@ export type StackParams = {
   TopUp: { walletId?: string } | undefined;
   TopUpStatus: { topUpId: string };
   Send: { wardId?: string } | undefined;
-  Receipt: { transactionId: string };
+  Receipt: { transactionId: string; after?: 'paying' };
 
   WardDetail: { wardId: string };
   LimitsEditor: { wardId: string };

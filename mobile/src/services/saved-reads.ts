@@ -35,6 +35,7 @@ export async function openSavedReads(userId: string): Promise<void> {
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     dropOldestReads();
+    if (event.query.meta?.saved === false) return;
     void persister.persistClient({ buster, timestamp: Date.now(), clientState: snapshot() });
   });
   stopSaving = () => {

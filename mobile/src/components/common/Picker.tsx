@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   holder: { paddingRight: space.sm, overflow: 'hidden' },
   picker: {
     borderWidth: 0,
+    fontFamily: 'System',
     paddingVertical: 0,
     paddingHorizontal: space.sm,
     outlineStyle: undefined,

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { typography } from '@/constants/theme';
+import { DISPLAY_MAX_SCALE, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
 export type TextColor =
@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color = 'text', center, style, ...rest 
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? DISPLAY_MAX_SCALE : undefined}
       {...rest}
       style={[
         typography[variant],

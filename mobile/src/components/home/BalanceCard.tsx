@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Badge, Text } from '@/components/common';
 import { radius, space } from '@/constants/theme';
-import { useColors, useLargeText } from '@/hooks/common/theme';
+import { useColors } from '@/hooks/common/theme';
 
 /** The one coloured card of a screen. Text inside takes the colours `onFill` and `onHeroMuted`. */
 export function BalanceCard({
@@ -18,7 +18,6 @@ export function BalanceCard({
   children?: ReactNode;
 }) {
   const colors = useColors();
-  const largeText = useLargeText();
   return (
     <LinearGradient
       colors={[colors.heroFrom, colors.heroTo]}
@@ -43,7 +42,7 @@ export function BalanceCard({
       <Text variant="label" color="onHeroMuted">
         {label}
       </Text>
-      <Text variant={largeText ? 'title' : 'display'} color="onFill">
+      <Text variant="display" color="onFill">
         {formatMoney(wallet.balance_minor)}
       </Text>
       {wallet.status === 'frozen' && (

@@ -63,7 +63,7 @@ export function TopUpOutcome({
         {explain(topUp)}
       </Text>
       {stage === 'waiting' && (
-        <Text variant="label" color="primary" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text variant="label" color="primary" role="timer" center style={{ fontVariant: ['tabular-nums'] }}>
           {secondsLeft > 0 ? `Waiting for approval · ${formatCountdown(secondsLeft)}` : 'Checking…'}
         </Text>
       )}

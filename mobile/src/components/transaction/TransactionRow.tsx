@@ -6,6 +6,7 @@ import {
   TRANSACTION_SIGNS,
   TRANSACTION_TYPE_NAMES,
   type Transaction,
+  type TransactionType,
 } from '@school-wallet/contract';
 import { View } from 'react-native';
 import { Row, Text } from '@/components/common';
@@ -21,6 +22,13 @@ interface Props {
   owner?: string;
 }
 
+const TITLE_PREFIXES: Partial<Record<TransactionType, string>> = {
+  transfer_in: 'From ',
+  transfer_out: 'To ',
+};
+/** Named even where the owner takes the room, since a merchant's row is otherwise read as a purchase. */
+const SURPRISING: TransactionType[] = ['refund', 'reversal'];
+
 /** Opens the receipt. Put it in a Group. */
 export function TransactionRow({ transaction, withDate, owner }: Props) {
   const navigation = useNavigation();
@@ -28,14 +36,14 @@ export function TransactionRow({ transaction, withDate, owner }: Props) {
   const { id, type, status, counterparty, created_at, balance_after_minor } = transaction;
   const incoming = TRANSACTION_SIGNS[type] > 0;
   const when = withDate ? formatInAccra(created_at, 'D MMM, HH:mm') : formatTime(created_at);
-  const kind = status === 'success' ? TRANSACTION_TYPE_NAMES[type] : STATUS_NAMES[status];
+  const kind = owner && !SURPRISING.includes(type) ? undefined : TRANSACTION_TYPE_NAMES[type];
 
   return (
     <Row
       icon={TYPE_ICONS[type]}
       tone={incoming ? 'success' : 'neutral'}
-      title={counterparty}
-      subtitle={[when, owner, kind].filter(Boolean).join(' · ')}
+      title={(TITLE_PREFIXES[type] ?? '') + counterparty}
+      subtitle={[when, owner, status === 'success' ? kind : STATUS_NAMES[status]].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Receipt', { transactionId: id })}
       trailing={
         <View style={{ alignItems }}>

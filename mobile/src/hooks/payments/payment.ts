@@ -19,7 +19,7 @@ import { useOnline } from '@/store/connection';
 export function resultRoute(payment: Payment) {
   return isTopUp(payment)
     ? (['TopUpStatus', { topUpId: payment.id }] as const)
-    : (['Receipt', { transactionId: payment.id }] as const);
+    : (['Receipt', { transactionId: payment.id, after: 'paying' }] as const);
 }
 
 /** Sends a top-up, transfer or purchase under a saved key, then puts its result in place of the form. */
