@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/common';
 import { useColors } from '@/hooks/common/theme';
+import { usePush } from '@/hooks/notification/push';
 import type { TabParams } from '@/navigation/routes';
 import { haptics } from '@/services/haptics';
 import { useIsGuardian } from '@/store/session';
@@ -24,6 +25,7 @@ const BAR_HEIGHT = 58;
 export function Tabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  usePush();
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: haptics.tick }}

@@ -1,25 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { DetailRow, Group, QueryView, Row, Screen } from '@/components/common';
+import { Button, Group, QueryView, Row, Screen } from '@/components/common';
+import { AlertSettings } from '@/components/profile/AlertSettings';
+import { Identity } from '@/components/profile/Identity';
 import { useMe } from '@/hooks/account/account';
 import { askToLogOut } from '@/hooks/auth/session';
+import { useIsGuardian } from '@/store/session';
 
 export function ProfileScreen() {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const me = useMe();
+  const guardian = useIsGuardian();
   return (
-    <Screen title="Profile" queries={[me]}>
-      <QueryView query={me}>
-        {({ full_name, account_id }) => (
-          <Group>
-            <DetailRow label="Name" value={full_name} />
-            <DetailRow label="Account ID" value={account_id} />
-          </Group>
-        )}
-      </QueryView>
+    <Screen
+      title="Profile"
+      queries={[me]}
+      footer={<Button label="Log out" icon="log-out" variant="dangerSoft" onPress={askToLogOut} />}
+    >
+      <QueryView query={me}>{(user) => <Identity me={user} />}</QueryView>
       <Group>
-        <Row icon="lock" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
-        <Row icon="log-out" tone="danger" title="Log out" onPress={askToLogOut} />
+        {guardian && (
+          <Row icon="smartphone" title="Saved MoMo numbers" onPress={() => navigate('SavedNumbers')} />
+        )}
+        <Row icon="lock" title="Change password" onPress={() => navigate('ChangePassword')} />
       </Group>
+      <AlertSettings me={me.data} />
     </Screen>
   );
 }

@@ -29,4 +29,5 @@ export const queryKeys = {
   ticket: (id: string) => ['ticket', id],
   notifications: ['notifications'],
   unreadNotifications: ['unread-notifications'],
+  notificationPermission: ['notification-permission'],
 } as const;

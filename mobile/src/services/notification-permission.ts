@@ -3,17 +3,23 @@ import { Platform } from 'react-native';
 
 export const NOTIFICATION_CHANNEL = 'wallet';
 
+export async function openNotificationChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL, {
+    name: 'Wallet activity',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export const notificationPermission = {
   isGranted: async () => (await Notifications.getPermissionsAsync()).granted,
 
+  /** False once the phone shows no more prompts, which leaves only its settings. */
+  canAsk: async () => (await Notifications.getPermissionsAsync()).canAskAgain,
+
   async request(): Promise<boolean> {
     // Android 13 shows its prompt only once the app has a channel.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL, {
-        name: 'Wallet activity',
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await openNotificationChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 };

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 const connectionListeners = new Set();
 const appStateListeners = new Set();
+const tapListeners = new Set();
 const connection = () => ({ isConnected: phone.online, isInternetReachable: phone.online });
 
 export const phone = {
@@ -18,6 +19,8 @@ export const phone = {
       screenLock: false,
       passesLockCheck: true,
       allowsNotifications: false,
+      promptsForNotifications: true,
+      lastTap: null,
     });
     phone.keychain.clear();
     AppState.addEventListener = (_type, listener) => {
@@ -28,6 +31,12 @@ export const phone = {
   setOnline(online) {
     phone.online = online;
     connectionListeners.forEach((listener) => listener(connection()));
+  },
+  /** Taps what the app gave to scheduleNotificationAsync. */
+  tapNotification(request) {
+    const response = { notification: { request: JSON.parse(JSON.stringify(request)) } };
+    phone.lastTap = response;
+    tapListeners.forEach((listener) => listener(response));
   },
   setAppState(state) {
     appStateListeners.forEach((listener) => listener(state));
@@ -63,7 +72,10 @@ export const localAuthentication = {
   ),
 };
 
-const permission = async () => ({ granted: phone.allowsNotifications });
+const permission = async () => ({
+  granted: phone.allowsNotifications,
+  canAskAgain: phone.promptsForNotifications,
+});
 
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
@@ -73,5 +85,10 @@ export const notifications = {
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(async () => 'notification'),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getLastNotificationResponse: () => phone.lastTap,
+  clearLastNotificationResponse: () => void (phone.lastTap = null),
+  addNotificationResponseReceivedListener(listener) {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
+  },
 };

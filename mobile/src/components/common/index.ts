@@ -14,3 +14,4 @@ export { Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
 export { AmountField, TextField } from './TextField';
+export { When } from './When';

@@ -23,6 +23,14 @@ export const typedAmount = z.string().transform((typed, context) => {
 
 export const typedPayment = typedAmount.pipe(fields.amountMinor);
 
+export const askToDiscard = () =>
+  confirm({
+    title: 'Discard what you entered?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+
 /**
  * Asks before the user goes back from a form with unsaved input. `navigation.replace` passes unasked;
  * to go back after a save, call the returned function first.
@@ -32,15 +40,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data: { action } }) => {
-    const leave =
-      released.current ||
-      action.type === 'REPLACE' ||
-      (await confirm({
-        title: 'Discard what you entered?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
+    const leave = released.current || action.type === 'REPLACE' || (await askToDiscard());
     if (leave) navigation.dispatch(action);
   });
 

@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Notification } from '@school-wallet/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { notificationCalls } from '@/api/notifications';
+import { queryKeys } from '@/api/query-keys';
+import { usePagedRead, useRead } from '@/hooks/common/reads';
+import { destinationOf, type Destination } from '@/navigation/destinations';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { useIsGuardian } from '@/store/session';
+
+export const useNotifications = () => usePagedRead(queryKeys.notifications, notificationCalls.list);
+
+export const useUnreadCount = () =>
+  useRead({ queryKey: queryKeys.unreadNotifications, queryFn: notificationCalls.unread }).data?.count ?? 0;
+
+export const useMarkAllRead = () => useMutation({ mutationFn: () => notificationCalls.markRead() });
+
+export function isOnScreen({ name, params }: Destination): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return route?.name === name && JSON.stringify(route.params) === JSON.stringify(params);
+}
+
+/** Marks a notification read and shows what it is about. Offline, it still opens and stays unread. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const navigation = useNavigation();
+  const role = useIsGuardian() ? 'guardian' : 'student';
+  const { mutate: markRead } = useMutation({ mutationFn: (id: string) => notificationCalls.markRead([id]) });
+
+  return useCallback(
+    (notification) => {
+      if (!notification.read) markRead(notification.id);
+      const destination = destinationOf(notification, role);
+      if (isOnScreen(destination)) return;
+      // Pushed, so that a form in progress is still there on the way back.
+      const go = destination.name === 'Tabs' ? StackActions.popTo : StackActions.push;
+      navigation.dispatch(go(destination.name, destination.params));
+    },
+    [markRead, navigation, role],
+  );
+}

@@ -1,0 +1,41 @@
+import type { Me } from '@school-wallet/contract';
+import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { accountCalls } from '@/api/account';
+import { messageOf } from '@/api/errors';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { topUpCalls } from '@/api/topups';
+import { useRead } from '@/hooks/common/reads';
+import { notificationPermission } from '@/services/notification-permission';
+import { toast } from '@/services/toast';
+
+export const useSaveNumber = () => useMutation({ mutationFn: topUpCalls.saveNumber });
+
+export const useDeleteNumber = () => useMutation({ mutationFn: topUpCalls.deleteNumber });
+
+export const useSetSmsAlerts = () =>
+  useMutation({
+    mutationFn: accountCalls.setSmsAlerts,
+    onSuccess: (_answer, sms_alerts) =>
+      queryClient.setQueryData<Me>(queryKeys.me, (me) => me && { ...me, sms_alerts }),
+    onError: (error) => toast(messageOf(error), 'error'),
+  });
+
+/** Read again whenever the app returns, as it does from the phone's settings. */
+export function useNotificationPermission() {
+  const permission = useRead({
+    queryKey: queryKeys.notificationPermission,
+    queryFn: notificationPermission.isGranted,
+    networkMode: 'always',
+    meta: { saved: false },
+  });
+  const granted = permission.data === true;
+  const { mutate } = useMutation({
+    mutationFn: async () => {
+      if (!granted && (await notificationPermission.canAsk())) await notificationPermission.request();
+      else await Linking.openSettings();
+    },
+  });
+  return { granted, change: () => mutate() };
+}

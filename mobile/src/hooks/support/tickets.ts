@@ -1,0 +1,29 @@
+import type { TicketThread } from '@school-wallet/contract';
+import { useMutation } from '@tanstack/react-query';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { ticketCalls } from '@/api/tickets';
+import { usePagedRead, useRead } from '@/hooks/common/reads';
+
+export const useTickets = () => usePagedRead(queryKeys.tickets, ticketCalls.list);
+
+export const useTicket = (id: string) =>
+  useRead({ queryKey: queryKeys.ticket(id), queryFn: () => ticketCalls.thread(id) });
+
+export const useOpenTicket = () => useMutation({ mutationFn: ticketCalls.open });
+
+export const useReply = (id: string) =>
+  useMutation({
+    mutationFn: (body: string) => ticketCalls.reply(id, body),
+    // Shown at once, since the field that held it is emptied. A retry's answer may be there already.
+    onSuccess: (sent) =>
+      queryClient.setQueryData<TicketThread>(
+        queryKeys.ticket(id),
+        (thread) =>
+          thread && {
+            ...thread,
+            status: 'open',
+            messages: [...thread.messages.filter((message) => message.id !== sent.id), sent],
+          },
+      ),
+  });

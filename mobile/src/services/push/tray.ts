@@ -1,0 +1,42 @@
+import type { Notification } from '@school-wallet/contract';
+import * as Notifications from 'expo-notifications';
+import { NOTIFICATION_CHANNEL, openNotificationChannel } from '@/services/notification-permission';
+import type { PushHandler } from './push-service';
+
+// Without a handler, nothing is shown while the app is in front, which is the only time it has news.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** The phone's own notifications. They outlive a session, so each names the account it is for. */
+export const tray = {
+  async show(userId: string, event: Notification): Promise<void> {
+    // Permission may have been given in the phone's settings, before the app made its channel.
+    await openNotificationChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: event.id,
+      content: { title: event.title, body: event.body, data: { userId, event } },
+      trigger: { channelId: NOTIFICATION_CHANNEL },
+    });
+  },
+
+  /** Includes the tap that started the app, or that led to Login. */
+  onTap(userId: string, handler: PushHandler): () => void {
+    function handle(response: Notifications.NotificationResponse | null) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      const { data } = response.notification.request.content;
+      if (data?.userId === userId) handler(data.event as Notification);
+    }
+    handle(Notifications.getLastNotificationResponse());
+    const taps = Notifications.addNotificationResponseReceivedListener(handle);
+    return () => taps.remove();
+  },
+
+  clear: (): void => void Notifications.dismissAllNotificationsAsync().catch(() => {}),
+};
