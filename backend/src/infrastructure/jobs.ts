@@ -15,6 +15,23 @@ export interface Job<Context> {
   run(context: Context): Promise<void>;
 }
 
+/** One process at a time, because two that create the same queues at once deadlock. */
+async function createQueues(pool: pg.Pool, names: readonly string[]): Promise<void> {
+  const client = await pool.connect();
+  const db = { executeSql: (text: string, values: unknown[]) => client.query(text, values) };
+  const installer = new PgBoss({ db, schedule: false, supervise: false });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('job queues'))`);
+    await installer.start();
+    // "short" keeps at most one waiting, however many processes ask.
+    for (const name of names) await installer.createQueue(name, { name, policy: 'short', retryLimit: 0 });
+    await client.query('select pg_advisory_unlock_all()');
+  } finally {
+    await installer.stop({ graceful: false });
+    client.release();
+  }
+}
+
 export class JobRunner {
   private readonly boss: PgBoss;
   private readonly workerIds = new Map<string, string>();
@@ -22,7 +39,7 @@ export class JobRunner {
   private ticking: Promise<void> | undefined;
 
   constructor(
-    pool: pg.Pool,
+    private readonly pool: pg.Pool,
     private readonly log: Log,
   ) {
     this.boss = new PgBoss({
@@ -35,10 +52,12 @@ export class JobRunner {
   }
 
   async start<Context>(jobs: readonly Job<Context>[], context: Context): Promise<void> {
+    await createQueues(
+      this.pool,
+      jobs.map((job) => job.name),
+    );
     await this.boss.start();
     for (const job of jobs) {
-      // "short" keeps at most one waiting, however many processes ask.
-      await this.boss.createQueue(job.name, { name: job.name, policy: 'short', retryLimit: 0 });
       const work = () => job.run(context).catch(this.report);
       this.workerIds.set(job.name, await this.boss.work(job.name, { pollingIntervalSeconds: 30 }, work));
     }
