@@ -5,6 +5,8 @@ export class Answer {
   constructor(
     readonly status: number,
     readonly json: string | null,
+    /** Another only for a read, which is never stored. */
+    readonly contentType = 'application/json; charset=utf-8',
   ) {}
 
   static of(result: unknown): Answer {

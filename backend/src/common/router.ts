@@ -7,7 +7,7 @@ import {
 } from '@school-wallet/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { Answer } from './answer';
-import { audit } from './audit';
+import { audit, schoolOfSubject } from './audit';
 import type { Caller, CallerWith } from './callers';
 import type { Context } from './context';
 import { ApiError } from './errors';
@@ -38,8 +38,8 @@ const withoutConfirmation = (name: string, value: unknown) =>
 
 function send(reply: FastifyReply, result: unknown): void {
   if (result instanceof ApiError) throw result;
-  const { status, json } = Answer.of(result);
-  if (json !== null) void reply.type('application/json; charset=utf-8');
+  const { status, json, contentType } = Answer.of(result);
+  if (json !== null) void reply.type(contentType);
   void reply.code(status).send(json ?? undefined);
 }
 
@@ -155,7 +155,7 @@ async function auditStaffChange(
   await audit(context, {
     actor: `staff:${caller.username}`,
     action: `${endpoint.method} ${endpoint.path}`,
-    schoolId: caller.schoolId,
+    schoolId: caller.schoolId ?? (params.id && (await schoolOfSubject(context, params.id))),
     subjectId: params.id,
     details: { params, body: endpoint.body && request.body },
   });

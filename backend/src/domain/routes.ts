@@ -5,6 +5,7 @@ import { notificationRoutes } from './notification/routes';
 import { purchaseRoutes } from './purchase/routes';
 import { recoveryRoutes } from './recovery/routes';
 import { schoolRoutes } from './school/routes';
+import { staffRoutes } from './staff/routes';
 import { supportRoutes } from './support/routes';
 import { topUpRoutes } from './topup/routes';
 import { walletRoutes } from './wallet/routes';
@@ -18,6 +19,7 @@ export const ROUTES = [
   purchaseRoutes,
   recoveryRoutes,
   schoolRoutes,
+  staffRoutes,
   supportRoutes,
   topUpRoutes,
   walletRoutes,

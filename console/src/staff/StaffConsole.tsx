@@ -7,6 +7,7 @@ import { useRead } from '../api/queries';
 import { chosenSchoolId, staffToken, useStored } from '../api/stored';
 import { Choice } from '../parts/Form';
 import { Loaded } from '../parts/Loaded';
+import { ShownOnce } from '../parts/ShownOnce';
 import { LoginPage } from './LoginPage';
 import { PAGES } from './pages';
 import { ActingIn } from './school';
@@ -87,6 +88,7 @@ function Shell({ me }: { me: ResponseOf<typeof staffSessionApi.me> }) {
           <p className="notice warning">There is no school yet. Whoever runs the server can create one.</p>
         )}
       </main>
+      <ShownOnce />
     </div>
   );
 }

@@ -57,7 +57,8 @@ dialog > article {
   max-width: 32rem;
 }
 
-button {
+button,
+button[type] {
   margin: 0;
   font-weight: 600;
 }
@@ -78,6 +79,10 @@ button.danger {
   button.small {
     min-height: 44px;
   }
+}
+
+[type='checkbox'] {
+  border-radius: 0.25rem;
 }
 
 th,

@@ -1,2 +1,7 @@
+export * from './accounts';
+export * from './campus';
+export * from './money';
+export * from './reports';
 export * from './schools';
 export * from './session';
+export * from './tickets';

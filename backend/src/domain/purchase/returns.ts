@@ -16,7 +16,13 @@ export function findPurchase({ db }: Context, reference: string) {
     .innerJoin('wallets', 'wallets.id', 'wallet_id')
     .innerJoin('users', 'users.id', 'owner_id')
     .selectAll('transactions')
-    .select(['owner_id', 'users.full_name', 'users.school_id', RETURNED_MINOR.as('returned_minor')])
+    .select([
+      'owner_id',
+      'users.full_name',
+      'users.school_id',
+      'closed_at',
+      RETURNED_MINOR.as('returned_minor'),
+    ])
     .where('reference', '=', reference)
     .where('type', '=', 'purchase')
     .$narrowType<{ merchant_id: string }>()
@@ -27,7 +33,11 @@ type Purchase = NonNullable<Awaited<ReturnType<typeof findPurchase>>>;
 /** Refunds and reversals take the same lock, and only then look at what has been given back. */
 async function lockPurchase(context: Context, { owner_id, reference }: Purchase) {
   const ledger = await Ledger.open(context, [owner_id]);
-  return { ledger, purchase: found(await findPurchase(context, reference)) };
+  const purchase = found(await findPurchase(context, reference));
+  if (purchase.closed_at !== null) {
+    throw new ApiError('not_possible', "This student's account is closed, so no money can go back into it.");
+  }
+  return { ledger, purchase };
 }
 
 async function giveBack(

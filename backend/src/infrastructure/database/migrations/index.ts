@@ -3,6 +3,7 @@ import { money } from './0002-money';
 import { limits } from './0003-limits';
 import { messages } from './0004-messages';
 import { recovery } from './0005-recovery';
+import { staff } from './0006-staff';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0003-limits': limits,
   '0004-messages': messages,
   '0005-recovery': recovery,
+  '0006-staff': staff,
 };

@@ -1,0 +1,23 @@
+import type { AuditEntry } from '@school-wallet/contract/staff';
+import type { Page } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../common/context';
+import { pageBySeq } from '../../common/paging';
+import { within, type Scope } from './scope';
+
+const ABOUT = sql<string | null>`coalesce(
+  (select full_name from users where id = subject_id), (select name from merchants where id = subject_id),
+  (select subject from tickets where id = subject_id), (select reference from topups where id = subject_id),
+  (select name from schools where id = subject_id))`;
+
+export function auditTrail(
+  { db }: Context,
+  scope: Scope,
+  { subject, cursor }: { subject?: string; cursor?: string },
+): Promise<Page<AuditEntry>> {
+  const all = db
+    .selectFrom('audit_events')
+    .select(['actor', 'action', 'details', 'created_at', ABOUT.as('about')])
+    .where(within(scope, 'school_id'));
+  return pageBySeq(subject ? all.where('subject_id', '=', subject) : all, 'audit_events', cursor);
+}

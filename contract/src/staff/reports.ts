@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { DAY_MS } from '../rules/time';
+import { day, id, instant, listOf } from '../schemas/fields';
+import { network } from '../schemas/topups';
+import { inSchool, schoolList } from './scope';
+
+const MAX_DAYS = 366;
+
+const dateRange = inSchool
+  .extend({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end date is before the start.' })
+  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_DAYS * DAY_MS, {
+    path: ['to'],
+    error: `A statement covers at most ${MAX_DAYS} days.`,
+  });
+
+const statement = z.object({
+  merchants: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      school_name: z.string(),
+      sales: z.int(),
+      sales_minor: z.int(),
+      refunds_minor: z.int(),
+      reversals_minor: z.int(),
+      net_minor: z.int(),
+    }),
+  ),
+  networks: z.array(z.object({ network, topups: z.int(), amount_minor: z.int() })),
+  payouts: z.array(
+    z.object({
+      created_at: instant,
+      reference: z.string(),
+      full_name: z.string(),
+      school_name: z.string(),
+      reason: z.string().nullable(),
+      amount_minor: z.int(),
+    }),
+  ),
+});
+export type Statement = z.infer<typeof statement>;
+
+export const STATEMENT_SHEETS = ['merchants', 'networks', 'topups', 'payouts'] as const;
+export type StatementSheet = (typeof STATEMENT_SHEETS)[number];
+
+const auditEntry = z.object({
+  actor: z.string(),
+  action: z.string(),
+  /** The name of the account, merchant, ticket or school that it concerns. */
+  about: z.string().nullable(),
+  details: z.record(z.string(), z.unknown()),
+  created_at: instant,
+});
+export type AuditEntry = z.infer<typeof auditEntry>;
+
+export const staffReportApi = defineEndpoints({
+  statement: {
+    method: 'GET',
+    path: '/admin/statement',
+    summary: "Each merchant's sales, each network's top-ups and the payouts between two dates, both included",
+    access: 'staff',
+    query: dateRange,
+    response: statement,
+  },
+  statementCsv: {
+    method: 'GET',
+    path: '/admin/statement/:sheet',
+    summary: 'One part of the statement as text/csv; `topups` lists each one',
+    access: 'staff',
+    params: z.object({ sheet: z.enum(STATEMENT_SHEETS) }),
+    query: dateRange,
+    response: z.string(),
+  },
+  audit: {
+    method: 'GET',
+    path: '/admin/audit',
+    summary: 'The audit trail, or that of one account',
+    access: 'staff',
+    query: schoolList.extend({ subject: id.optional() }),
+    response: listOf(auditEntry),
+  },
+});
