@@ -7,16 +7,16 @@ import { Badge, Text } from '@/components/common';
 import { radius, space } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
-/** The one coloured card of a screen. Text inside takes the colours `onFill` and `onHeroMuted`. */
-export function BalanceCard({
-  label,
-  wallet,
-  children,
-}: {
+interface Props {
   label: string;
   wallet: Wallet;
+  /** Shown in place of the balance. */
+  amountMinor?: number;
   children?: ReactNode;
-}) {
+}
+
+/** The one coloured card of a screen. Text inside takes the colours `onFill` and `onHeroMuted`. */
+export function BalanceCard({ label, wallet, amountMinor = wallet.balance_minor, children }: Props) {
   const colors = useColors();
   return (
     <LinearGradient
@@ -43,7 +43,7 @@ export function BalanceCard({
         {label}
       </Text>
       <Text variant="display" color="onFill">
-        {formatMoney(wallet.balance_minor)}
+        {formatMoney(amountMinor)}
       </Text>
       {wallet.status === 'frozen' && (
         <Badge label="Frozen. Ask the school about it." tone="warning" icon="lock" />
