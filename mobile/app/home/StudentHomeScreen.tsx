@@ -18,7 +18,7 @@ import { useOwnStanding } from '@/hooks/limits/ward';
 export function StudentHomeScreen() {
   const { navigate } = useNavigation();
   const { id, query: me } = useOwnStanding();
-  const recent = useRecentTransactions();
+  const recent = useRecentTransactions({ type: 'purchase' });
   const declines = useDeclines(id);
   const extras = useExtras(id);
   const blocked = useBlockedCategories(id);

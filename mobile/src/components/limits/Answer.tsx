@@ -42,7 +42,6 @@ export function Answer({ ward, refusal: { decline_id, amount_minor, merchant }, 
         <Button
           compact
           label="Allow"
-          icon="check"
           accessibilityLabel={`Allow ${purchase}`}
           variant={asked ? 'primary' : 'secondary'}
           loading={allow.isPending}
@@ -72,4 +71,4 @@ export function Answer({ ward, refusal: { decline_id, amount_minor, merchant }, 
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '40%' } });

@@ -31,7 +31,7 @@ export function BlockedCategories({ ward, query }: { ward: Ward; query: Read<Cat
   return (
     <Section title="Blocked categories">
       <Text variant="small" color="muted">
-        Switch one on to stop {name} buying it. It applies at once.
+        A block stops {name} buying these, at once.
       </Text>
       <ErrorNotice error={block.error} />
       <QueryView query={query}>
@@ -43,7 +43,7 @@ export function BlockedCategories({ ward, query }: { ward: Ward; query: Read<Cat
               return (
                 <SwitchRow
                   key={category}
-                  title={`Block ${CATEGORY_NAMES[category].toLowerCase()}`}
+                  title={`Block ${category === 'other' ? 'other purchases' : CATEGORY_NAMES[category].toLowerCase()}`}
                   icon={blocked ? 'slash' : ICONS[category]}
                   tone={blocked ? 'danger' : 'neutral'}
                   value={blocked}

@@ -79,7 +79,7 @@ export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void 
       </Column>
       {!!after && (
         <Notice
-          tone={after.held_by === period ? 'info' : 'warning'}
+          tone={after.can_spend_now_minor - spending.can_spend_now_minor === amount ? 'info' : 'warning'}
           title={`${name} could then spend ${formatMoney(after.can_spend_now_minor)}`}
           message={describeHold(after)}
         />

@@ -1,16 +1,15 @@
-import type { PeriodSpending } from '@school-wallet/contract';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/components/common';
 import { useLargeText } from '@/hooks/common/theme';
 import { Ring } from './Ring';
 
 /** A ring with its words beside it. Large text needs the ring's room. */
-export function Gauge({ figures, children }: { figures?: PeriodSpending; children: ReactNode }) {
+export function Gauge({ children, ...ring }: ComponentProps<typeof Ring> & { children: ReactNode }) {
   const largeText = useLargeText();
   return (
-    <Inline gap="base">
-      {!largeText && <Ring figures={figures} />}
+    <Inline gap="md">
+      {!largeText && <Ring {...ring} />}
       <View style={styles.words}>{children}</View>
     </Inline>
   );

@@ -1,63 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  CURRENT_PERIOD_NAMES,
   firstName,
-  formatMoney,
   overshadowedLimits,
-  PERIOD_NAMES,
   PERIODS,
   spendingUnder,
   usualSpending,
   type Limits,
-  type Period,
   type SpendEvent,
   type Ward,
 } from '@school-wallet/contract';
 import { useMemo } from 'react';
 import { hasCode } from '@/api/errors';
-import { AmountField, Button, ErrorNotice, IconButton, Notice, Text, WriteButton } from '@/components/common';
-import { AS_TYPED } from '@/components/payment/wording';
+import { Button, ErrorNotice, Group, Notice, Text, WriteButton } from '@/components/common';
 import { useLeaveGuard } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
 import { useIsToday } from '@/hooks/limits/ward';
 import { toast } from '@/services/toast';
 import { confirm } from '@/store/dialog';
+import { LimitField } from './LimitField';
 import { LimitsPreview } from './LimitsPreview';
 import { LimitsOff } from './Periods';
-import { listed, PERIOD_UNITS } from './wording';
+import { listed } from './wording';
 
 export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limits; events?: SpendEvent[] }) {
   const navigation = useNavigation();
   const name = firstName(ward.full_name);
   const now = useServerNow();
   const isToday = useIsToday(limits.spending);
-  const { form, periods, changed, draft, parsed, readable, save, discard } = useLimitsEditor(ward.id, limits);
+  const editor = useLimitsEditor(ward.id, limits);
+  const { form, periods, changed, draft, readable, save, discard } = editor;
   const release = useLeaveGuard(changed.length > 0);
   const usual = useMemo(() => events && usualSpending(events, now), [events, now]);
   const preview = isToday ? spendingUnder(draft, limits.spending, ward.wallet, now) : undefined;
+  const overshadowed = overshadowedLimits(draft);
   const turnedOff = PERIODS.filter((period) => !periods.includes(period));
-
-  function hintFor(period: Period) {
-    const remaining = preview?.[period].remaining_minor ?? null;
-    const habit = usual?.[period];
-    return [
-      remaining !== null && `Leaves ${formatMoney(remaining)} ${CURRENT_PERIOD_NAMES[period]}.`,
-      habit && `Usually spends ${formatMoney(habit)} a ${PERIOD_UNITS[period]}.`,
-    ]
-      .filter(Boolean)
-      .join(' ');
-  }
-
-  function warningFor(period: Period) {
-    const limit = draft[period];
-    const spent = preview?.[period].spent_minor ?? 0;
-    const tighter = overshadowedLimits(draft).find((each) => each.period === period)?.tighter;
-    if (limit === 0) return `Zero stops all of ${name}'s spending, meals too.`;
-    if (limit !== null && limit < spent && preview?.[period].remaining_minor === 0)
-      return `${name} has already spent ${formatMoney(spent)} ${CURRENT_PERIOD_NAMES[period]}, so nothing would be left.`;
-    return tighter && `This is above the ${tighter} limit. The tighter one wins.`;
-  }
 
   function leave() {
     release();
@@ -88,28 +65,18 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
   if (periods.length === 0) return <LimitsOff student={ward} />;
   return (
     <>
-      {periods.map((period) => (
-        <AmountField
-          key={period}
-          control={form.control}
-          name={period}
-          label={`${PERIOD_NAMES[period]} limit`}
-          placeholder="No limit"
-          selectTextOnFocus
-          returnKeyType="done"
-          hint={hintFor(period)}
-          warning={parsed[period].error?.issues[0]?.message ?? warningFor(period)}
-          trailing={
-            parsed[period].data !== null && (
-              <IconButton
-                icon="x"
-                label={`Remove the ${period} limit`}
-                onPress={() => form.setValue(period, '', AS_TYPED)}
-              />
-            )
-          }
-        />
-      ))}
+      <Group>
+        {periods.map((period) => (
+          <LimitField
+            key={period}
+            editor={editor}
+            period={period}
+            figures={preview?.[period]}
+            usualMinor={usual?.[period]}
+            tighter={overshadowed.find((each) => each.period === period)?.tighter}
+          />
+        ))}
+      </Group>
       {turnedOff.length > 0 && (
         <Text variant="small" color="muted">
           {ward.school.name} does not use {listed(turnedOff)} limits.

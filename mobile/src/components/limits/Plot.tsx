@@ -52,7 +52,6 @@ export function Plot({ points, limitMinor }: { points: Point[]; limitMinor: numb
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Svg width="100%" height={HEIGHT}>
         <Line {...across(0)} stroke={colors.border} />
-        <Line {...across(top / 2)} stroke={colors.fill} />
         {limitMinor !== null && <Line {...across(limitMinor)} stroke={colors.danger} {...DASHES} />}
         <Polygon points={`${line} ${x(today)},${y(0)}`} fill={colors.primary} fillOpacity={0.12} />
         <Polyline

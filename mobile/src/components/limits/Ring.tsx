@@ -8,9 +8,10 @@ import {
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, Text } from '@/components/common';
+import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
-const SIZE = 60;
+const SIZE = 64;
 const STROKE = 6;
 const RADIUS = (SIZE - STROKE) / 2;
 const LENGTH = 2 * Math.PI * RADIUS;
@@ -23,7 +24,7 @@ export function usageColor(figures: PeriodSpending) {
 }
 
 /** How much of a limit is used. Without `figures` it waits for them. Words beside it must say the same. */
-export function Ring({ figures }: { figures?: PeriodSpending }) {
+export function Ring({ figures, caption }: { figures?: PeriodSpending; caption?: string }) {
   const colors = useColors();
   const share = figures ? shareUsed(figures) : null;
   const color = figures ? colors[usageColor(figures)] : colors.muted;
@@ -50,6 +51,11 @@ export function Ring({ figures }: { figures?: PeriodSpending }) {
         )}
       </Svg>
       {centre()}
+      {caption && (
+        <Text variant="caption" color="muted" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
@@ -67,5 +73,6 @@ export function SpentOfLimit({ figures, suffix }: { figures: PeriodSpending; suf
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  caption: { marginTop: -space.xs },
   fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

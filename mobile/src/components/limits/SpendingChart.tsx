@@ -36,6 +36,7 @@ export function SpendingChart({ spending, days }: { spending: Spending; days: Re
   const onlyMonthly = spending.weekly.limit_minor === null && spending.monthly.limit_minor !== null;
   const [period, setPeriod] = useState<ChartPeriod>(onlyMonthly ? 'monthly' : 'weekly');
   const allowance = allowanceOf(spending[period]);
+  const limitName = spending[period].extra_minor > 0 ? 'Limit with extra' : 'Limit';
 
   function draw(rows: SpendDay[]) {
     const points = cumulativeSpending(rows, period, now);
@@ -47,7 +48,7 @@ export function SpendingChart({ spending, days }: { spending: Spending; days: Re
             <Text variant="small" color="muted">
               <Text variant="heading">{formatMoney(total)}</Text> so far
             </Text>
-            {allowance !== null && <LimitKey label={`Limit ${formatMoney(allowance)}`} />}
+            {allowance !== null && <LimitKey label={`${limitName} ${formatMoney(allowance)}`} />}
           </Inline>
           <Plot points={points} limitMinor={allowance} />
         </Column>

@@ -39,7 +39,7 @@ export function describeHold(spending: Spending): string {
   const reset = describeReset(holder, resets_at);
   return canSpend === 0
     ? `The ${holder} limit is used up. It resets ${reset}.`
-    : `Held by the ${holder} limit, which resets ${reset}.`;
+    : `Left of the ${holder} limit. It resets ${reset}.`;
 }
 
 /** What a period's figures would not add up without. */

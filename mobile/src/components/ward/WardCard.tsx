@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, formatMoney, type Spending, type Ward } from '@school-wallet/contract';
-import { Pressable, View } from 'react-native';
+import { firstName, formatMoney, type Period, type Spending, type Ward } from '@school-wallet/contract';
+import { Pressable } from 'react-native';
 import { Badge, Button, Column, Group, Icon, Inline, Text } from '@/components/common';
 import { Answer } from '@/components/limits/Answer';
 import { Gauge } from '@/components/limits/Gauge';
 import { AwaitedFigures } from '@/components/limits/Periods';
 import { SpentOfLimit, usageColor } from '@/components/limits/Ring';
-import { describeLeft, limitedPeriods } from '@/components/limits/wording';
+import { describeLeft, limitedPeriods, PERIOD_UNITS } from '@/components/limits/wording';
 import { BandBadge } from '@/components/wristband/BandBadge';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/common/theme';
@@ -26,27 +26,31 @@ export function WardCard({ ward }: { ward: Ward }) {
         onPress={() => navigate('WardDetail', { wardId })}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
-        <Inline>
-          <View style={styles.grown}>
-            <Text variant="heading">{ward.full_name}</Text>
-            <Inline spread style={styles.balance}>
-              <Text variant="small" color="muted">
-                Balance <Text variant="label">{formatMoney(wallet.balance_minor)}</Text>
+        <Column gap="xs">
+          <Inline>
+            <Text variant="heading" style={styles.grown}>
+              {ward.full_name}
+            </Text>
+            <Icon name="chevron-right" />
+          </Inline>
+          <Inline spread>
+            <Text variant="small" color="muted">
+              Balance{' '}
+              <Text variant="strong" color={wallet.balance_minor > 0 ? 'text' : 'danger'}>
+                {formatMoney(wallet.balance_minor)}
               </Text>
-            </Inline>
-          </View>
-          <Icon name="chevron-right" />
-        </Inline>
+            </Text>
+            <BandBadge band={ward.wristband} />
+          </Inline>
+        </Column>
         {isToday ? (
           <Today spending={spending} />
         ) : (
           <AwaitedFigures period="daily" limitMinor={spending.daily.limit_minor} />
         )}
-        <Inline wrap>
-          <BandBadge band={ward.wristband} />
-          {wallet.status === 'frozen' && <Badge tone="warning" icon="lock" label="Wallet frozen" />}
-          {wallet.balance_minor === 0 && <Badge tone="warning" icon="alert-triangle" label="Wallet empty" />}
-        </Inline>
+        {wallet.status === 'frozen' && (
+          <Badge tone="warning" icon="lock" label="Wallet frozen: nothing can be spent" />
+        )}
       </Pressable>
       {request && isToday && (
         <Column gap="xs" style={styles.request}>
@@ -81,11 +85,12 @@ export function WardCard({ ward }: { ward: Ward }) {
 
 /** Today's spend, and what is left of the limit that is nearest to stopping it. */
 function Today({ spending }: { spending: Spending }) {
-  const left = (period: 'daily' | 'weekly' | 'monthly') => spending[period].remaining_minor ?? 0;
+  const left = (period: Period) => spending[period].remaining_minor ?? 0;
   const limited = limitedPeriods(spending);
+  const ringed = limited[0] ?? 'daily';
   const tightest = limited.findLast((period) => limited.every((other) => left(period) <= left(other)));
   return (
-    <Gauge figures={spending[limited[0] ?? 'daily']}>
+    <Gauge figures={spending[ringed]} caption={ringed === 'daily' ? undefined : PERIOD_UNITS[ringed]}>
       <SpentOfLimit figures={spending.daily} suffix="spent today" />
       <Text variant="label" color={tightest ? usageColor(spending[tightest]) : 'muted'}>
         {tightest ? describeLeft(tightest, left(tightest)) : 'No limits set'}
@@ -98,7 +103,6 @@ const useStyles = makeStyles((colors) => ({
   summary: { gap: space.md, padding: space.base },
   pressed: { backgroundColor: colors.fill },
   grown: { flex: 1 },
-  balance: { marginTop: 2 },
   request: { padding: space.base, backgroundColor: colors.tones.warning.ground },
   actions: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   action: { flexGrow: 1 },

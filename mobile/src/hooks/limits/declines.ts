@@ -31,7 +31,7 @@ export function useAllowDecline(ward: Ward, declineId: string) {
       haptics.success();
       if (balance_short_minor > 0) void offerTopUp(balance_short_minor);
       else
-        toast(granted.length > 0 ? `Allowed. ${name} can pay now.` : 'Already allowed. Nothing was added.');
+        toast(granted.length > 0 ? `Allowed. ${name} can pay now.` : 'Allowed. No further extra was needed.');
     },
   });
 }

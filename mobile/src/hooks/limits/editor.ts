@@ -76,3 +76,5 @@ export function useLimitsEditor(wardId: string, limits: Limits) {
 
   return { form, periods, changed, draft, parsed, readable, save, discard };
 }
+
+export type LimitsEditor = ReturnType<typeof useLimitsEditor>;
