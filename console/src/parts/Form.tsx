@@ -12,6 +12,10 @@ export class Typed {
     return String(this.data.get(name) ?? '') as Text;
   }
 
+  all(): string[][] {
+    return [...this.data.keys()].map((name) => [name, this.text(name)]);
+  }
+
   optional(name: string): string | null {
     return this.text(name).trim() || null;
   }
@@ -37,6 +41,7 @@ export interface FormProps {
   /** Fields and button side by side, for a search or a filter. */
   inline?: boolean;
   danger?: boolean;
+  small?: boolean;
   clearOnSuccess?: boolean;
   /** Drawn beside the submit button. */
   beside?: ReactNode;
@@ -49,6 +54,7 @@ export function Form({
   done,
   inline,
   danger,
+  small,
   clearOnSuccess,
   beside,
   children,
@@ -81,7 +87,10 @@ export function Form({
       <FieldFailure value={fieldFailure}>{children}</FieldFailure>
       {!fieldFailure && <Problem error={sending.error} />}
       <div className="actions">
-        <button className={danger ? 'danger' : undefined} aria-busy={sending.isPending}>
+        <button
+          className={(danger && 'danger') || (small && 'outline small') || undefined}
+          aria-busy={sending.isPending}
+        >
           {submit}
         </button>
         {beside}

@@ -5,7 +5,9 @@ import { Loaded } from './Loaded';
 
 export interface Column<Row> {
   title: string;
-  cell(row: Row): ReactNode;
+  cell: (row: Row) => ReactNode;
+  /** A smaller line under the cell. */
+  note?: (row: Row) => ReactNode;
   /** Aligned right: figures and buttons. */
   end?: boolean;
   total?: ReactNode;
@@ -13,7 +15,7 @@ export interface Column<Row> {
 
 interface TableProps<Row> {
   label: string;
-  columns: Column<Row>[];
+  columns: Column<NoInfer<Row>>[];
   /** What to say, and what to do next, when there are no rows. */
   empty: string;
 }
@@ -34,7 +36,14 @@ export function Table<Row>({ label, columns, empty, rows }: TableProps<Row> & { 
         </thead>
         <tbody>
           {rows.map((row, index) => (
-            <tr key={(row as { id?: string }).id ?? index}>{cells('td', ({ cell }) => cell(row))}</tr>
+            <tr key={(row as { id?: string }).id ?? index}>
+              {cells('td', ({ cell, note }) => (
+                <>
+                  {cell(row)}
+                  {note && <small>{note(row)}</small>}
+                </>
+              ))}
+            </tr>
           ))}
         </tbody>
         {columns.some(({ total }) => total) && (

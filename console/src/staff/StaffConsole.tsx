@@ -22,10 +22,15 @@ function logOut(): void {
 function useIdleLogOut(): void {
   useEffect(() => {
     let touchedAt = Date.now();
+    let heardAt = touchedAt;
     const check = () => Date.now() - touchedAt >= SESSION_IDLE_MS && logOut();
     const touch = () => {
       check();
       touchedAt = Date.now();
+      if (touchedAt - heardAt < MINUTE_MS) return;
+      // Typing a long answer makes no request, and the server would take that for idleness.
+      heardAt = touchedAt;
+      call(staffSessionApi.me, {}).catch(() => undefined);
     };
     const listening = new AbortController();
     for (const event of ['pointerdown', 'keydown']) addEventListener(event, touch, listening);

@@ -45,7 +45,11 @@ form.inline {
   column-gap: 0.5rem;
 }
 form.inline .field {
+  flex: 0 1 14rem;
+}
+form.inline .field:has([name='search'], [name='to'][type='tel']) {
   flex: 1 1 10rem;
+  max-width: 36rem;
 }
 form.inline .actions {
   margin: 1.6875rem 0 1rem;
@@ -62,6 +66,9 @@ form.inline .notice {
   display: flex;
   flex-wrap: wrap;
   gap: 0.75rem 2rem;
+}
+.facts:last-child {
+  margin-bottom: 0;
 }
 .facts dt {
   color: var(--muted);

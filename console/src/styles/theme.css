@@ -71,6 +71,13 @@ button.small {
   font-size: 0.875rem;
   white-space: nowrap;
 }
+a.button {
+  padding: var(--pico-form-element-spacing-vertical) var(--pico-form-element-spacing-horizontal);
+  border: 1px solid;
+  border-radius: var(--pico-border-radius);
+  font-weight: 600;
+  text-decoration: none;
+}
 button.danger {
   --pico-background-color: #dc2626;
   --pico-border-color: #dc2626;

@@ -39,26 +39,16 @@ export function saleColumns(onRefund: OnRefund | undefined): Column<Sale>[] {
   return [
     {
       title: 'Sale',
-      cell: (sale) => (
-        <>
-          {sale.student_name}
-          <small>
-            {formatTime(sale.created_at)} · {sale.channel === 'app' ? 'App' : 'Band'} · {sale.reference}
-          </small>
-        </>
-      ),
+      cell: (sale) => sale.student_name,
+      note: (sale) =>
+        `${formatTime(sale.created_at)} · ${sale.channel === 'app' ? 'App' : 'Band'} · ${sale.reference}`,
     },
     {
       title: 'GHS',
       end: true,
-      cell: (sale) => (
-        <>
-          {formatAmount(sale.amount_minor)}
-          {!sale.reversed && sale.refunded_minor > 0 && (
-            <small>{formatAmount(sale.refunded_minor)} back</small>
-          )}
-        </>
-      ),
+      cell: (sale) => formatAmount(sale.amount_minor),
+      note: (sale) =>
+        !sale.reversed && sale.refunded_minor > 0 && `${formatAmount(sale.refunded_minor)} back`,
     },
     {
       title: 'Refund',

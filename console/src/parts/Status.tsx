@@ -1,0 +1,35 @@
+import { Badge, type Tone } from './Layout';
+
+const STATUSES = {
+  active: ['Active', 'good'],
+  frozen: ['Frozen', 'warning'],
+  closed: ['Closed', 'quiet'],
+  unused: ['Never signed in', 'quiet'],
+  invited: ['Invited', 'warning'],
+
+  unassigned: ['Unassigned', 'quiet'],
+  suspended: ['Suspended', 'warning'],
+  lost: ['Lost', 'bad'],
+
+  open: ['Open', 'warning'],
+  answered: ['Answered', 'good'],
+
+  initiated: ['Initiated', 'quiet'],
+  awaiting_approval: ['Awaiting approval', 'quiet'],
+  success: ['Credited', 'good'],
+  failed: ['Failed', 'bad'],
+  expired: ['Expired', 'warning'],
+
+  waiting: ['Waiting', 'quiet'],
+  sent: ['Sent', 'quiet'],
+  delivered: ['Delivered', 'good'],
+  undelivered: ['Not delivered', 'bad'],
+  refused: ['Refused', 'bad'],
+  cancelled: ['Cancelled', 'quiet'],
+  withheld: ['Not sent', 'bad'],
+} satisfies Record<string, [string, Tone]>;
+
+export function Status({ of }: { of: keyof typeof STATUSES }) {
+  const [text, tone] = STATUSES[of];
+  return <Badge tone={tone}>{text}</Badge>;
+}

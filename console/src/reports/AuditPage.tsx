@@ -1,0 +1,67 @@
+import { formatDateTime, formatMoney, type Endpoint } from '@school-wallet/contract';
+import * as staffContract from '@school-wallet/contract/staff';
+import { usePages } from '../api/queries';
+import { Card, Page } from '../parts/Layout';
+import { PagedTable, type Column } from '../parts/Table';
+import { Filters, useFilters } from '../staff/Filters';
+import { useSchool } from '../staff/school';
+
+/** A staff change is recorded as its route, and shown as the contract describes that route. */
+const SUMMARIES = new Map(
+  Object.entries(staffContract)
+    .filter(([name]) => name.endsWith('Api'))
+    .flatMap(([, table]) => Object.values(table) as Endpoint[])
+    .map(({ method, path, summary }) => [`${method} ${path}`, summary]),
+);
+
+const sentence = (text: string) => text.charAt(0).toUpperCase() + text.slice(1).replaceAll('_', ' ');
+
+function describeValue(name: string, value: unknown): string {
+  if (Array.isArray(value)) return value.length.toLocaleString('en');
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  return name.endsWith('_minor') ? formatMoney(Number(value)) : String(value ?? 'none');
+}
+
+function describeDetails({ params, body, ...rest }: Record<string, unknown>): string {
+  return Object.entries({ ...(body as object | undefined), ...rest })
+    .filter(([name]) => name !== 'cursor')
+    .map(([name, value]) => `${sentence(name.replace(/_minor$/, ''))}: ${describeValue(name, value)}`)
+    .join(' · ');
+}
+
+const COLUMNS: Column<staffContract.AuditEntry>[] = [
+  { title: 'When', cell: (entry) => formatDateTime(entry.created_at) },
+  {
+    title: 'Who',
+    cell: ({ actor }) => (actor.startsWith('user:') ? 'The account holder' : actor.replace(/^staff:/, '')),
+  },
+  {
+    title: 'What',
+    cell: ({ action }) => SUMMARIES.get(action) ?? sentence(action),
+    note: (entry) => describeDetails(entry.details),
+  },
+];
+
+export function AuditTable(query: { school?: string; subject?: string }) {
+  return (
+    <PagedTable
+      label="Audit trail"
+      query={usePages(staffContract.staffReportApi.audit, { query })}
+      columns={query.subject ? COLUMNS : [...COLUMNS, { title: 'About', cell: (entry) => entry.about }]}
+      empty="Nothing has been recorded yet."
+    />
+  );
+}
+
+export function AuditPage() {
+  const { school } = useFilters();
+  const { isSupport } = useSchool();
+  return (
+    <Page title="Audit trail">
+      <Card>
+        {isSupport && <Filters />}
+        <AuditTable school={school} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,132 @@
+import {
+  formatAmount,
+  formatDateTime,
+  NETWORK_NAMES,
+  periodsAt,
+  type InputOf,
+} from '@school-wallet/contract';
+import { staffReportApi, type Statement, type StatementSheet } from '@school-wallet/contract/staff';
+import { useState } from 'react';
+import { download } from '../api/client';
+import { useRead } from '../api/queries';
+import { Field, Form } from '../parts/Form';
+import { Card, Page } from '../parts/Layout';
+import { Loaded } from '../parts/Loaded';
+import { Table, type Column } from '../parts/Table';
+import { Filters, useFilters } from '../staff/Filters';
+
+type Range = InputOf<typeof staffReportApi.statement>['query'];
+
+function summed<Key extends string>(
+  title: string,
+  key: Key,
+  rows: Record<Key, number>[],
+  format = formatAmount,
+): Column<Record<Key, number>> {
+  return {
+    title,
+    end: true,
+    cell: (row) => format(row[key]),
+    total: format(rows.reduce((sum, row) => sum + row[key], 0)),
+  };
+}
+
+const count = (value: number) => value.toLocaleString('en');
+
+function Sheets({
+  statement: { merchants, networks, payouts },
+  range,
+}: {
+  statement: Statement;
+  range: Range;
+}) {
+  const { schoolColumn } = useFilters();
+  const csv = (sheet: StatementSheet, label: string) => (
+    <Form
+      small
+      submit={label}
+      onSubmit={() =>
+        download(
+          staffReportApi.statementCsv,
+          { params: { sheet }, query: range },
+          `${sheet}-${range.from}-to-${range.to}.csv`,
+        )
+      }
+    />
+  );
+  return (
+    <>
+      <Card title="Merchants" actions={csv('merchants', 'Merchants as CSV')}>
+        <Table
+          label="Merchants"
+          rows={merchants}
+          columns={[
+            { title: 'Merchant', cell: (merchant) => merchant.name, total: 'Total' },
+            ...schoolColumn,
+            summed('Purchases', 'sales', merchants, count),
+            summed('Sales (GHS)', 'sales_minor', merchants),
+            summed('Refunds', 'refunds_minor', merchants),
+            summed('Reversals', 'reversals_minor', merchants),
+            summed('Net (GHS)', 'net_minor', merchants),
+          ]}
+          empty="No merchants yet."
+        />
+      </Card>
+      <Card
+        title="Top-ups credited"
+        actions={
+          <>
+            {csv('networks', 'Totals as CSV')}
+            {csv('topups', 'Every top-up as CSV')}
+          </>
+        }
+      >
+        <Table
+          label="Networks"
+          rows={networks}
+          columns={[
+            { title: 'Network', cell: (row) => NETWORK_NAMES[row.network], total: 'Total' },
+            summed('Top-ups', 'topups', networks, count),
+            summed('Amount (GHS)', 'amount_minor', networks),
+          ]}
+          empty="None."
+        />
+      </Card>
+      <Card title="Payouts" actions={csv('payouts', 'Payouts as CSV')}>
+        <Table
+          label="Payouts"
+          rows={payouts}
+          columns={[
+            {
+              title: 'When',
+              cell: (payout) => formatDateTime(payout.created_at),
+              note: (payout) => payout.reference,
+              total: 'Total',
+            },
+            { title: 'Wallet', cell: (payout) => payout.full_name, note: (payout) => payout.reason },
+            ...schoolColumn,
+            summed('Amount (GHS)', 'amount_minor', payouts),
+          ]}
+          empty="None between these dates."
+        />
+      </Card>
+    </>
+  );
+}
+
+export function StatementPage() {
+  const { filter, school } = useFilters();
+  const [{ monthly, daily }] = useState(() => periodsAt(new Date().toISOString()));
+  const range = { school, from: filter('from') ?? monthly.firstDay, to: filter('to') ?? daily.firstDay };
+  return (
+    <Page title="Statements">
+      <Filters>
+        <Field name="from" label="From" type="date" defaultValue={range.from} />
+        <Field name="to" label="To" type="date" defaultValue={range.to} />
+      </Filters>
+      <Loaded query={useRead(staffReportApi.statement, { query: range })}>
+        {(statement) => <Sheets statement={statement} range={range} />}
+      </Loaded>
+    </Page>
+  );
+}
