@@ -1,0 +1,70 @@
+import { computeSpending, forEachPeriod } from '@school-wallet/contract';
+import { goTo, openApp } from './app';
+import { guardian, page, student, uuid, ward } from './samples';
+import { server } from './server';
+
+export const WARD = `/wards/${ward.id}`;
+
+/** Kofi with GHS 8.00 spent of a daily GHS 10.00, unless `facts` says otherwise. */
+export function wardWith({
+  balanceMinor = 4150,
+  frozen = false,
+  at = new Date().toISOString(),
+  ...facts
+} = {}) {
+  const periods = forEachPeriod((period) => ({
+    allowed: true,
+    limitMinor: period === 'daily' ? 1000 : null,
+    extraMinor: 0,
+    purchasesMinor: 800,
+    refundsMinor: 0,
+    ...facts[period],
+  }));
+  return {
+    ...ward,
+    wallet: { ...ward.wallet, balance_minor: balanceMinor, status: frozen ? 'frozen' : 'active' },
+    spending: computeSpending({ balanceMinor, frozen, periods }, at),
+    wristband: { serial: 'BAND234567', status: 'active' },
+  };
+}
+
+export const limitsOf = ({ spending }, version = 1) => ({
+  daily_minor: spending.daily.limit_minor,
+  weekly_minor: spending.weekly.limit_minor,
+  monthly_minor: spending.monthly.limit_minor,
+  version,
+  spending,
+});
+
+export const decline = (changes = {}) => ({
+  id: uuid(300),
+  reason: 'limit_exceeded',
+  message: 'Over the daily limit: GHS 2.00 left today. It resets at midnight.',
+  periods: ['daily'],
+  amount_minor: 500,
+  merchant: 'Canteen',
+  channel: 'wristband',
+  created_at: new Date().toISOString(),
+  can_allow: true,
+  allowed_by_name: null,
+  request_status: null,
+  ...changes,
+});
+
+/** Scripts every read about the ward. `lists` fills the ones that are otherwise empty. */
+export function serveWard(shown, lists = {}) {
+  server.on('GET /wards', page([shown]));
+  server.on(`GET ${WARD}/limits`, limitsOf(shown));
+  server.on(`GET ${WARD}/blocked-categories`, { categories: lists.blocked ?? [] });
+  for (const list of ['declines', 'extras', 'spend-days', 'spend-events', 'limits/history'])
+    server.on(`GET ${WARD}/${list}`, page(lists[list] ?? []));
+}
+
+/** As the guardian, on Home or on one of the ward's screens. */
+export async function openWard(screenName, shown = wardWith(), lists = {}) {
+  await openApp(guardian, () => serveWard(shown, lists));
+  if (screenName) await goTo(screenName, { wardId: ward.id });
+}
+
+export const openAsStudent = (shown = wardWith(), lists = {}) =>
+  openApp({ ...student, ...shown }, () => serveWard(shown, lists));

@@ -1,0 +1,160 @@
+import { act, screen } from '@testing-library/react-native';
+import { DAY_MS, dayOf, plus } from '@school-wallet/contract';
+import { useClock } from '@/store/clock';
+import { goTo, press, type } from './support/app';
+import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
+import { phone } from './support/phone';
+import { page, uuid } from './support/samples';
+import { refusal, server } from './support/server';
+
+const DECLINE = `${WARD}/declines/${decline().id}`;
+const open_request = { decline_id: decline().id, amount_minor: 500, merchant: 'Canteen' };
+const daysFromNow = (count) => plus(new Date().toISOString(), count * DAY_MS);
+const extra = {
+  id: uuid(500),
+  period: 'daily',
+  amount_minor: 300,
+  granted_by_name: 'Yaw Mensah',
+  lapses_at: wardWith().spending.daily.resets_at,
+};
+
+const setClockAhead = (days) => act(async () => useClock.setState({ offsetMs: days * DAY_MS }));
+afterEach(() => setClockAhead(0));
+
+describe('the ward card', () => {
+  test("shows today's spend and the limit nearest to stopping it, asking the server for nothing more", async () => {
+    await openWard(null, wardWith({ weekly: { limitMinor: 5000, purchasesMinor: 4950 } }));
+    await screen.findByText('GHS 8.00 / 10.00 spent today');
+    expect(screen.getByText('GHS 0.50 left this week')).toBeTruthy();
+    expect(server.requests().filter(({ route }) => route.includes(WARD))).toEqual([]);
+  });
+
+  test('allows a request in one tap, and offers a top-up when the balance is short too', async () => {
+    server.on(`POST ${DECLINE}/allow`, { granted: [], balance_short_minor: 100 });
+    await openWard(null, { ...wardWith({ balanceMinor: 400 }), open_request });
+    await screen.findByText('Allowing it gives GHS 3.00 extra today. The balance is GHS 1.00 short as well.');
+    await press(/^Allow Kofi's/);
+    await screen.findByText("Kofi's wallet needs GHS 1.00 more for this purchase.");
+  });
+
+  test('says so when a no comes after the other guardian allowed it', async () => {
+    server.on(`POST ${DECLINE}/refuse`, decline({ allowed_by_name: 'Yaw Mensah' }));
+    await openWard(null, { ...wardWith(), open_request });
+    await press(/^No to Kofi's/);
+    await screen.findByText('Yaw Mensah had already allowed it.');
+  });
+});
+
+describe('"Can spend now" names what holds it', () => {
+  test.each([
+    [{}, 'Left of the daily limit. It resets at midnight.'],
+    [{ weekly: { limitMinor: 800 } }, 'The weekly limit is used up. It resets on Monday.'],
+    [{ daily: { limitMinor: 0 } }, 'The daily limit is set to zero.'],
+    [{ balanceMinor: 150 }, 'The whole balance. The limits would allow more.'],
+    [{ frozen: true }, 'Nothing can be spent while the wallet is frozen.'],
+  ])('%j', async (facts, words) => {
+    await openAsStudent(wardWith(facts));
+    expect(await screen.findByText(words)).toBeTruthy();
+  });
+});
+
+test('Ward detail explains refunds and extras, and reads its chart aloud', async () => {
+  const day = { day: dayOf(daysFromNow(0)), purchases_minor: 800, refunds_minor: 100 };
+  const facts = { daily: { extraMinor: 300, refundsMinor: 100 }, weekly: { limitMinor: 5000 } };
+  await openWard('WardDetail', wardWith(facts), { 'spend-days': [day] });
+  await screen.findByText('GHS 7.00 / 13.00 spent');
+  expect(screen.getByText('GHS 10.00 limit + GHS 3.00 extra')).toBeTruthy();
+  expect(screen.getByText('GHS 8.00 bought − GHS 1.00 refunded')).toBeTruthy();
+  await screen.findByLabelText(/^Chart: GHS 7.00 spent this week, of a GHS 50.00 limit. GHS 7.00 by \w+day/);
+});
+
+test('an extra that another limit would cancel out is pointed out before it is granted', async () => {
+  server.on(`POST ${WARD}/extras`, {});
+  await openWard('WardDetail', wardWith({ weekly: { limitMinor: 1100 } }));
+  await press('Allow extra');
+  await type('Extra amount', '5');
+  expect(screen.getByText('Kofi could then spend GHS 3.00')).toBeTruthy();
+  await press('Allow GHS 5.00 extra');
+  expect(server.requests(`POST ${WARD}/extras`)[0].body).toEqual({ period: 'daily', amount_minor: 500 });
+});
+
+test('a ward who is no longer linked is not shown', async () => {
+  await openWard(null);
+  server.on('GET /wards', page([]));
+  await goTo('WardDetail', { wardId: wardWith().id });
+  expect(await screen.findByText('This ward is not linked to you')).toBeTruthy();
+});
+
+describe('at midnight', () => {
+  test("the open screen fetches the new day's figures", async () => {
+    await openWard(null);
+    await screen.findByText('GHS 2.00 left today');
+    serveWard(wardWith({ at: daysFromNow(1), daily: { purchasesMinor: 0 } }));
+    await setClockAhead(1);
+    expect(await screen.findByText('GHS 10.00 left today')).toBeTruthy();
+  });
+
+  test("offline, yesterday's figures, extra and request are put away", async () => {
+    const lists = { extras: [extra], declines: [decline({ request_status: 'open' })] };
+    await openWard('WardDetail', { ...wardWith(), open_request }, lists);
+    await screen.findByText('GHS 3.00 extra today');
+    await act(async () => phone.setOnline(false));
+    await setClockAhead(1);
+
+    const yesterdays = /left today|extra today|spent today|Can spend now|^Allow$/;
+    expect(screen.queryAllByText(yesterdays, { includeHiddenElements: true })).toEqual([]);
+    expect(screen.getByText('Not updated today')).toBeTruthy();
+    expect(screen.getByText('Asked, but not answered that day')).toBeTruthy();
+  });
+});
+
+describe('a student', () => {
+  test('reads limits, extras and blocks, and can change none', async () => {
+    await openAsStudent(wardWith(), { extras: [extra], blocked: ['fees', 'other'], declines: [decline()] });
+    await screen.findByText('Blocked by a guardian: Fees and Other.');
+    await screen.findByText('GHS 3.00 extra today');
+    await screen.findByText('No payments yet.');
+    expect(screen.queryByText(/^(Withdraw|Edit limits|Allow|Suspend)$/)).toBeNull();
+  });
+
+  test('is told when a request is already waiting', async () => {
+    server.on(`POST ${DECLINE}/ask`, refusal('request_open'));
+    await openAsStudent(wardWith(), { declines: [decline()] });
+    await press('Ask a guardian to allow it');
+    expect(await screen.findByText(/You have already asked/)).toBeTruthy();
+  });
+});
+
+describe('the wristband', () => {
+  test('is reported lost only after a warning that it is for good', async () => {
+    server.on(`POST ${WARD}/wristband/lost`, { serial: 'BAND234567', status: 'lost' });
+    await openWard('Wristband');
+    await press('Report lost');
+    await screen.findByText(/This cannot be undone/);
+    await press('Cancel');
+    expect(server.requests(`POST ${WARD}/wristband/lost`)).toEqual([]);
+  });
+
+  test('is activated with the serial as printed and a PIN of exactly four digits', async () => {
+    const ACTIVATE = `POST ${WARD}/wristband/activate`;
+    server.on(ACTIVATE, refusal('band_unavailable'));
+    await openWard('ActivateBand');
+    await type('Band serial', 'ab12c-d34ef ');
+    await type('Band PIN', '00421');
+    await press('Activate');
+    expect(screen.getByText('A band PIN has 4 digits.')).toBeTruthy();
+    await type('Band PIN', '0042');
+    await press('Activate');
+    await screen.findByText('Band already in use or not recognised');
+    expect(server.requests(ACTIVATE).map(({ body }) => body)).toEqual([
+      { serial: 'AB12CD34EF', pin: '0042' },
+    ]);
+  });
+
+  test('cannot be changed offline', async () => {
+    await openWard('Wristband');
+    await act(async () => phone.setOnline(false));
+    for (const name of ['Suspend', 'Set a new PIN', 'Activate a new band', 'Report lost'])
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
