@@ -51,6 +51,11 @@ export class Router {
     private readonly authenticate: Authenticate,
   ) {}
 
+  /** A router for a plugin's scope, whose parsers and hooks then apply to its routes alone. */
+  within(scope: FastifyInstance): Router {
+    return new Router(scope, this.context, this.authenticate);
+  }
+
   /** For a read, or a write that manages its own transaction and repeats. */
   handle<E extends Endpoint>(
     endpoint: E,

@@ -7,9 +7,18 @@ import { pruneSessions } from './auth/sessions';
 import { pruneNotifications } from './notification/inbox';
 import { pruneSms, smsJob } from './notification/sms-delivery';
 import { pruneRecoveries } from './recovery/records';
+import { pruneImports } from './roster/records';
 import { topUpPollJob } from './topup/follow-up';
 
-const PRUNINGS = [pruneSessions, pruneLocks, pruneKeys, pruneNotifications, pruneSms, pruneRecoveries];
+const PRUNINGS = [
+  pruneSessions,
+  pruneLocks,
+  pruneKeys,
+  pruneNotifications,
+  pruneSms,
+  pruneImports,
+  pruneRecoveries,
+];
 
 function createPruneJob(): Job<Context> {
   let dueAt = '';

@@ -4,6 +4,7 @@ import { limitRoutes } from './limits/routes';
 import { notificationRoutes } from './notification/routes';
 import { purchaseRoutes } from './purchase/routes';
 import { recoveryRoutes } from './recovery/routes';
+import { rosterRoutes } from './roster/routes';
 import { schoolRoutes } from './school/routes';
 import { staffRoutes } from './staff/routes';
 import { supportRoutes } from './support/routes';
@@ -18,6 +19,7 @@ export const ROUTES = [
   notificationRoutes,
   purchaseRoutes,
   recoveryRoutes,
+  rosterRoutes,
   schoolRoutes,
   staffRoutes,
   supportRoutes,

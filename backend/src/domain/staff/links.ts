@@ -1,10 +1,11 @@
-import { firstName, type ParsedInputOf } from '@school-wallet/contract';
+import { type ParsedInputOf } from '@school-wallet/contract';
 import type { Account, LinkedPerson, staffAccountApi } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import type { StaffCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
 import { ApiError, found } from '../../common/errors';
 import { notify } from '../notification/notify';
+import { invitationNotice } from '../school/invitation';
 import { within } from './scope';
 
 /** A student's guardians, or those of a guardian's wards that the caller's school teaches. */
@@ -68,13 +69,7 @@ export async function linkGuardian(
     )
     .execute();
   if (status === 'invited' && earlier?.status !== 'invited') {
-    await notify(context, {
-      to: { user: guardian.id },
-      kind: 'ward_invitation',
-      title: `Is ${firstName(student.full_name)} your ward?`,
-      body: `${student.school_name} would like to link ${student.full_name} to your account. Accept or decline on Home.`,
-      subject: {},
-    });
+    await notify(context, invitationNotice(guardian.id, student.full_name, student.school_name));
   }
   return { status };
 }

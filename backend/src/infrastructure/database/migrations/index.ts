@@ -4,6 +4,7 @@ import { limits } from './0003-limits';
 import { messages } from './0004-messages';
 import { recovery } from './0005-recovery';
 import { staff } from './0006-staff';
+import { roster } from './0007-roster';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-messages': messages,
   '0005-recovery': recovery,
   '0006-staff': staff,
+  '0007-roster': roster,
 };

@@ -1,0 +1,86 @@
+import { fields, normalisePhone } from '@school-wallet/contract';
+
+/** What is wrong with a cell, in words for whoever keeps the spreadsheet. */
+export class CellProblem extends Error {}
+
+const NOTHING = /^(-+|[–—]|n\/?a|nil|none|null)$/i;
+const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
+// What a rounded number becomes when the spreadsheet is then told to show all its digits.
+const ROUNDED_OUT = /^233\d{3}0{6}$/;
+const WORKBOOK_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|#+)$/;
+const AS_TEXT = 'Format the column as Text and type it again.';
+const LONGEST_QUOTE = 40;
+
+/** As the cell looks on screen: without invisible marks, stray spaces or a spreadsheet's ways of forcing text. */
+export function tidy(cell: string): string {
+  const text = cell
+    .normalize()
+    .replace(/\p{Cf}/gu, (mark) => (mark === '\u200d' ? mark : ''))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="(.*)"$|^'([+\d].*)$/, '$1$2');
+  return NOTHING.test(text) ? '' : text;
+}
+
+/** Names are the same whatever their case, and whichever apostrophe a keyboard gave. */
+export const nameKey = (name: string) =>
+  tidy(name)
+    .toLowerCase()
+    .replace(/[‘’ʼ`]/g, "'");
+
+const quoted = (text: string) =>
+  `"${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}"`;
+
+/** Answers a reader of cells of at most `max` characters, which may be empty. */
+function textOf(max: number) {
+  const schema = fields.text('', max);
+  return (what: string, text: string): string => {
+    const issue = schema.safeParse(text).error?.issues[0];
+    if (issue) throw new CellProblem(`${what}${issue.message}`);
+    if (FORMULA_ERROR.test(text))
+      throw new CellProblem(`${what} is the formula error ${text}. Type the value in.`);
+    // Plain "CSV" stores a question mark for each letter that it lacks.
+    if (/[?\ufffd]/.test(text)) {
+      throw new CellProblem(
+        `${what} ${quoted(text)} has lost a letter, such as ɛ or ɔ. Correct it, and save as "CSV UTF-8" or xlsx.`,
+      );
+    }
+    return text;
+  };
+}
+
+export const readLabel = textOf(fields.TEXT_LIMITS.label);
+const readLongText = textOf(fields.TEXT_LIMITS.name);
+
+export function readName(what: string, text: string): string {
+  if (text && !/\p{L}/u.test(text)) throw new CellProblem(`${what} ${quoted(text)} is not a name.`);
+  return readLongText(what, text);
+}
+
+export function readAdmissionNumber(what: string, text: string): string {
+  if (ROUNDED.test(text))
+    throw new CellProblem(`${what} was rounded to ${text} by the spreadsheet. ${AS_TEXT}`);
+  if (WORKBOOK_DATE.test(text))
+    throw new CellProblem(`${what} was turned into a date by the spreadsheet. ${AS_TEXT}`);
+  return readLabel(what, text);
+}
+
+export function readPhone(what: string, text: string): string {
+  if (!text) return '';
+  if (ROUNDED.test(text) || ROUNDED_OUT.test(text)) {
+    throw new CellProblem(`${what} was rounded to ${text} by the spreadsheet. ${AS_TEXT}`);
+  }
+  // A column formatted as numbers may add decimals and thousands separators.
+  const phone = normalisePhone(text.replace(/^(\d[\d,.]{7,}?)[.,]00?$/, '$1').replace(/,(?=\d{3})/g, ''));
+  if (!phone)
+    throw new CellProblem(`${what} ${quoted(text)} is not one Ghana number. Write it like 024 123 4567.`);
+  return phone;
+}
+
+export function readAccountId(what: string, text: string): string {
+  const accountId = text && fields.accountId.safeParse(text).data;
+  if (accountId === undefined)
+    throw new CellProblem(`${what} ${quoted(text)} should have 8 to 12 characters.`);
+  return accountId;
+}
