@@ -1,5 +1,11 @@
 import { accountApi, authApi, DAY_MS, walletApi } from '@school-wallet/contract';
-import { staffAccountApi, staffBandApi, staffTopUpApi, staffWalletApi } from '@school-wallet/contract/staff';
+import {
+  staffAccountApi,
+  staffBandApi,
+  staffReportApi,
+  staffTopUpApi,
+  staffWalletApi,
+} from '@school-wallet/contract/staff';
 import { describe, expect, it } from 'vitest';
 import { eventually, useBackend } from '../support/backend';
 import { userAt } from '../support/school';
@@ -83,6 +89,7 @@ describe('links', () => {
     const { staff, ward, guardian } = await backend.school();
     await staff.ok(staffAccountApi.unlink, { params: { id: ward.id, guardian_id: guardian.id } });
     expect(await wardIds(guardian)).not.toContain(ward.id);
+    expect((await staff.ok(staffReportApi.audit)).items[0].details.guardian).toBe(guardian.account_id);
     expect((await link(staff, ward, guardian)).body).toEqual({ status: 'active' });
     expect(await wardIds(guardian)).toContain(ward.id);
   });

@@ -52,11 +52,12 @@ export async function change<E extends Endpoint>(endpoint: E, input: InputOf<E>)
   try {
     const answer = await call(endpoint, input, { key });
     unansweredKeys.delete(asked);
-    void queryClient.invalidateQueries();
     return answer;
   } catch (error) {
     // A session that ended in between says nothing about the first try.
     if (!isUncertain(error) && staffToken.get() !== null) unansweredKeys.delete(asked);
     throw error;
+  } finally {
+    void queryClient.invalidateQueries();
   }
 }

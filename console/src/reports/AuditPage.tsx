@@ -30,7 +30,7 @@ function describeDetails({ params, body, ...rest }: Record<string, unknown>): st
 }
 
 const COLUMNS: Column<staffContract.AuditEntry>[] = [
-  { title: 'When', cell: (entry) => formatDateTime(entry.created_at) },
+  { title: 'When', cell: (entry) => <time>{formatDateTime(entry.created_at)}</time> },
   {
     title: 'Who',
     cell: ({ actor }) => (actor.startsWith('user:') ? 'The account holder' : actor.replace(/^staff:/, '')),

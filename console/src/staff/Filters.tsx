@@ -22,7 +22,7 @@ export function useFilters() {
 }
 
 interface FiltersProps {
-  /** The label of a search field, if the list has one. */
+  /** What can be searched for, if the list has a search. */
   search?: string;
   /** The list is never of several schools, so support is offered no choice. */
   oneSchool?: boolean;
@@ -45,7 +45,14 @@ export function Filters({ search, oneSchool, children }: FiltersProps) {
       }}
     >
       {search && (
-        <Field name="search" label={search} required={false} defaultValue={filter('search')} autoFocus />
+        <Field
+          name="search"
+          label="Search"
+          hint={search}
+          required={false}
+          defaultValue={filter('search')}
+          autoFocus
+        />
       )}
       {children}
       {isSupport && !oneSchool && (

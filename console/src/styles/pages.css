@@ -106,6 +106,9 @@ form.inline .notice {
   margin-top: 0.5rem;
 }
 
+.shell :not(.columns) > article table {
+  min-width: 38rem;
+}
 .shell aside {
   display: flex;
   flex-direction: column;
@@ -123,6 +126,7 @@ form.inline .notice {
   margin-top: auto;
 }
 .shell nav {
+  display: flex;
   flex-wrap: wrap;
   justify-content: start;
 }
@@ -152,7 +156,7 @@ form.inline .notice {
     border-width: 0 1px 0 0;
   }
   .shell nav {
-    flex-direction: column;
+    flex-flow: column;
   }
   .shell main {
     padding-inline: 2rem;

@@ -111,6 +111,9 @@ td > small {
   display: block;
   color: var(--muted);
 }
+time {
+  white-space: nowrap;
+}
 .end {
   text-align: right;
   white-space: nowrap;

@@ -10,6 +10,10 @@ const ABOUT = sql<string | null>`coalesce(
   (select subject from tickets where id = subject_id), (select reference from topups where id = subject_id),
   (select name from schools where id = subject_id))`;
 
+/** An unlinked guardian is recorded by id, which tells a reader nothing. */
+const DETAILS = sql<AuditEntry['details']>`details || coalesce((
+  select jsonb_build_object('guardian', account_id) from users where id = (details #>> '{params,guardian_id}')::uuid), '{}')`;
+
 export function auditTrail(
   { db }: Context,
   scope: Scope,
@@ -17,7 +21,7 @@ export function auditTrail(
 ): Promise<Page<AuditEntry>> {
   const all = db
     .selectFrom('audit_events')
-    .select(['actor', 'action', 'details', 'created_at', ABOUT.as('about')])
+    .select(['actor', 'action', 'created_at', ABOUT.as('about'), DETAILS.as('details')])
     .where(within(scope, 'school_id'));
   return pageBySeq(subject ? all.where('subject_id', '=', subject) : all, 'audit_events', cursor);
 }
