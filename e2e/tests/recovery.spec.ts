@@ -215,7 +215,7 @@ test('a restart reopens at the code step, having saved neither code nor password
   await expect(text(page, /^Expires in [45]:\d\d$/)).toBeVisible();
   await button(page, 'No code?').click();
   await expectSays(page, 'on the slip from your school, and under Profile');
-  await button(page, 'Close').first().click();
+  await button(page, 'Got it').click();
   await parent.enter(code);
   await parent.expectReset();
   expect(await stored()).not.toContain(parent.accountId);

@@ -8,11 +8,16 @@ import { size, space, typography } from '@/constants/theme';
 export const CODE_LENGTH = 6;
 const BOXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
-/** A whole code pasted after earlier digits replaces them. Spaces, and the words of a copied SMS, fall away. */
-function codeFrom(typed: string, before: string): string {
+/**
+ * Spaces, and the words of a copied SMS, fall away. A whole code pasted after earlier digits replaces them, and
+ * so does the first digit typed after a full code was refused.
+ */
+function codeFrom(typed: string, before: string, refused: boolean): string {
   const digits = typed.replace(/\D/g, '');
-  const pasted = digits.startsWith(before) && digits.length >= before.length + CODE_LENGTH;
-  return digits.slice(pasted ? before.length : 0).slice(0, CODE_LENGTH);
+  const added = digits.startsWith(before) ? digits.slice(before.length) : '';
+  const startsOver =
+    added.length >= CODE_LENGTH || (added !== '' && refused && before.length === CODE_LENGTH);
+  return (startsOver ? added : digits).slice(0, CODE_LENGTH);
 }
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
@@ -51,6 +56,7 @@ export function CodeField<Values extends FieldValues, Parsed>({
                 styles.box,
                 error && look.invalid,
                 index === current && !error && look.focused,
+                index === current && styles.current,
               ]}
             >
               <Text variant="title">{code[index]}</Text>
@@ -65,7 +71,7 @@ export function CodeField<Values extends FieldValues, Parsed>({
           value={code}
           onChangeText={(typed) => {
             onTyped();
-            onChange(codeFrom(typed, code));
+            onChange(codeFrom(typed, code, Boolean(error)));
           }}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -86,6 +92,7 @@ export function CodeField<Values extends FieldValues, Parsed>({
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: space.sm },
   box: { flex: 1, justifyContent: 'center', minHeight: size.control + space.sm },
+  current: { borderWidth: 2 },
   input: {
     // iOS gives no touches to a view that is fully transparent.
     opacity: 0.02,

@@ -25,12 +25,13 @@ export function CodeStep({ reset }: { reset: Reset }) {
   const capped = resendIn > RESEND_GAP_MS / SECOND_MS;
   const resend = { onPress: reset.resend, loading: sending.isPending, disabled: resendIn > 0 || !online };
   const wait = resendIn > 0 && !capped ? ` in ${formatCountdown(resendIn)}` : '';
-  const CodeButton = passwordChosen ? WriteButton : Button;
+  // Offline, one of the two says so.
+  const [CodeButton, ResendButton] = passwordChosen ? [WriteButton, Button] : [Button, WriteButton];
 
   return (
     <>
       <Question title="Enter the code">
-        If <Text variant="strong">{accountId}</Text> has a phone number, its code goes there by SMS.
+        Look for an SMS on the phone that the school has for <Text variant="strong">{accountId}</Text>.
       </Question>
       <Column gap="xs">
         <CodeField
@@ -44,14 +45,14 @@ export function CodeStep({ reset }: { reset: Reset }) {
         {!needsNewCode && (
           <Inline spread>
             <TimeLeft seconds={awaited?.expiresAt === undefined ? undefined : secondsLeft} />
-            <Button label={`Resend${wait}`} variant="link" compact {...resend} />
+            <ResendButton label={`Resend${wait}`} variant="link" compact {...resend} />
           </Inline>
         )}
       </Column>
       <CodeNotice reset={reset} lapsed={needsNewCode} />
       {passwordChosen && !needsNewCode && (
         <Text variant="small" color="muted">
-          Your new password is kept, so only the code is needed.
+          No need to type your new password again.
         </Text>
       )}
       <Column gap="sm">

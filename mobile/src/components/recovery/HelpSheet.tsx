@@ -1,4 +1,4 @@
-import { Group, Row, Sheet } from '@/components/common';
+import { Button, Group, Row, Sheet } from '@/components/common';
 
 export function HelpSheet({ visible, onClose }: { visible: boolean; onClose: () => void }) {
   return (
@@ -20,6 +20,7 @@ export function HelpSheet({ visible, onClose }: { visible: boolean; onClose: () 
           subtitle="Lost SIM, new number or no tries left? Go in person with your ID card. They can change the number and give you a temporary password."
         />
       </Group>
+      <Button label="Got it" variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }
