@@ -5,6 +5,7 @@ import { closeSavedReads } from '@/services/saved-reads';
 import { useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { useDialog } from '@/store/dialog';
+import { useAwaitedCode } from '@/store/recovery';
 import { useSession } from '@/store/session';
 
 // Retries wait no time, and no clean-up timer outlives a test.
@@ -19,6 +20,6 @@ export function killApp() {
   Credentials.current = null;
   closeSavedReads();
   onlineManager.setOnline(true);
-  for (const store of [useSession, useConnection, useDialog, useClock])
+  for (const store of [useSession, useConnection, useDialog, useClock, useAwaitedCode])
     store.setState(store.getInitialState());
 }
