@@ -10,6 +10,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+import { CELLS, upload, workbook } from '../backend/test/roster/files.ts';
+import { createSchool } from '../backend/test/support/school.ts';
 
 const { values: options } = parseArgs({
   options: { git: { type: 'boolean' }, 'web-built': { type: 'boolean' } },
@@ -44,13 +46,14 @@ async function addressOf(server) {
 }
 
 async function checkDemo(url) {
-  const get = async (path, init) => {
-    const answer = await fetch(new URL(path, url), init);
+  const get = async (path) => {
+    const answer = await fetch(new URL(path, url));
     assert.ok(answer.ok, `${path} answered ${answer.status}`);
     return answer;
   };
   const textOf = async (path) => (await get(path)).text();
 
+  let assets = 0;
   for (const page of ['/app/', '/console/', '/docs/']) {
     const scripts = [...(await textOf(page)).matchAll(/<script[^>]* src="([^"]+)"/g)];
     assert.ok(scripts.length > 0, `${page} loads no script`);
@@ -58,19 +61,20 @@ async function checkDemo(url) {
       const script = await get(new URL(source, url + page));
       assert.match(script.headers.get('content-type'), /javascript/);
       // npm leaves out some folder names, and the app's fonts and images lie in folders named after packages.
-      for (const [, asset] of (await script.text()).matchAll(/"(\/app\/assets\/[^"]+\.\w+)"/g))
+      for (const [, asset] of (await script.text()).matchAll(/"(\/app\/assets\/[^"]+\.\w+)"/g)) {
         await get(asset);
+        assets += 1;
+      }
     }
   }
 
-  const [{ account_id, password }] = JSON.parse(await textOf('/demo/sample')).users;
-  const login = await get('/auth/login', {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ account_id, password }),
-  });
-  const me = await get('/me', { headers: { authorization: `Bearer ${(await login.json()).access_token}` } });
-  assert.equal((await me.json()).account_id, account_id);
+  assert.ok(assets > 0, 'No font or image was checked.');
+
+  // Signing in needs the native password hashing, and a workbook is read by a process of its own.
+  const { id, staff } = await createSchool(url, { wards: 1 });
+  const roster = await upload({ id, staff }, workbook({ Pupils: CELLS }), { dry_run: 'true' });
+  assert.equal(roster.body.students?.length, 3, JSON.stringify(roster.body));
+  assert.ok(JSON.parse(await textOf('/demo/sample')).users.length > 0, 'No sample school was seeded.');
 }
 
 try {
