@@ -89,7 +89,9 @@ describe('links', () => {
     const { staff, ward, guardian } = await backend.school();
     await staff.ok(staffAccountApi.unlink, { params: { id: ward.id, guardian_id: guardian.id } });
     expect(await wardIds(guardian)).not.toContain(ward.id);
-    expect((await staff.ok(staffReportApi.audit)).items[0].details.guardian).toBe(guardian.account_id);
+    expect(
+      (await staff.ok(staffReportApi.audit, { query: { subject: ward.id } })).items[0].details.guardian,
+    ).toBe(guardian.account_id);
     expect((await link(staff, ward, guardian)).body).toEqual({ status: 'active' });
     expect(await wardIds(guardian)).toContain(ward.id);
   });
