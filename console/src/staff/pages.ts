@@ -5,6 +5,7 @@ import { AccountHelpPage, SignInHelpPage } from '../accounts/SignInHelpPage';
 import { AuditPage } from '../reports/AuditPage';
 import { ReconciliationPage } from '../reports/ReconciliationPage';
 import { StatementPage } from '../reports/StatementPage';
+import { RosterPage } from '../roster/RosterPage';
 import { BandsPage } from '../school/BandsPage';
 import { MerchantsPage } from '../school/MerchantsPage';
 import { PolicyPage } from '../school/PolicyPage';
@@ -21,6 +22,7 @@ interface StaffPage {
 export const PAGES: [StaffPage, ...StaffPage[]] = [
   { path: '/accounts', menu: 'Accounts', component: AccountsPage },
   { path: '/accounts/:id', component: AccountPage },
+  { path: '/roster', menu: 'Roster', component: RosterPage },
   { path: '/sign-in-help', menu: 'Sign-in help', component: SignInHelpPage },
   { path: '/sign-in-help/:id', component: AccountHelpPage },
   { path: '/tickets', menu: 'Tickets', component: TicketsPage },

@@ -1,0 +1,91 @@
+import { SECOND_MS } from '@school-wallet/contract';
+import { rosterApi } from '@school-wallet/contract/staff';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { newKey } from '../api/client';
+import { queryClient, useRead } from '../api/queries';
+import { Field } from '../parts/Form';
+import { Card, Page } from '../parts/Layout';
+import { Loaded, Problem } from '../parts/Loaded';
+import { showSlips } from '../parts/ShownOnce';
+import { useSchool } from '../staff/school';
+import { Progress, RecentImports } from './RecentImports';
+import { Review } from './Review';
+import { checkRoster, importRoster, type Checked } from './upload';
+
+const BLANK_ROSTER = `data:text/csv;charset=utf-8,${encodeURIComponent(
+  '\ufeffAdmission number,Student name,Student phone,Guardian name,Guardian phone,Relationship,Guardian account ID\r\n',
+)}`;
+
+export function RosterPage() {
+  const { params } = useSchool();
+  const [checked, setChecked] = useState<Checked>();
+  const checking = useMutation({
+    mutationFn: (file: File) => checkRoster(params.id, file),
+    onMutate: () => setChecked(undefined),
+    onSuccess: (fresh) => setChecked(fresh),
+  });
+  const importing = useMutation({
+    async mutationFn({ roster, addGuardians }: { roster: Checked; addGuardians?: string }) {
+      const result = await importRoster(params.id, roster, addGuardians);
+      setChecked({ ...roster, result, key: newKey() });
+      if (result.slips.length > 0) showSlips(result.slips);
+    },
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+
+  // Only while something runs, so that an open page does not keep the session alive.
+  const [running, setRunning] = useState(false);
+  const recent = useRead(
+    rosterApi.recent,
+    { params },
+    { refetchInterval: running || importing.isPending ? SECOND_MS : undefined },
+  );
+  const underWay =
+    recent.data?.items.filter(({ status, accounts }) => status === 'running' && accounts > 0) ?? [];
+  if (running !== underWay.length > 0) setRunning(!running);
+
+  return (
+    <Page title="Roster">
+      <Card>
+        <p>
+          Give each student a row with their admission number and name, and their guardian&apos;s name and
+          phone. A second guardian is a second row.{' '}
+          <a href={BLANK_ROSTER} download="roster.csv">
+            Download a blank roster
+          </a>
+        </p>
+        <Field
+          name="roster"
+          type="file"
+          label="Roster file"
+          hint="CSV or xlsx. It is checked first, and nothing is imported until you say so."
+          accept=".csv,.tsv,.txt,.xlsx"
+          required={false}
+          disabled={checking.isPending || importing.isPending}
+          onChange={({ target }) => {
+            if (target.files?.[0]) checking.mutate(target.files[0]);
+            // Otherwise choosing the same file again, once it is corrected, would not count as a change.
+            target.value = '';
+          }}
+        />
+        {checking.isPending && <p aria-busy="true">Checking…</p>}
+        <Problem error={checking.error} />
+      </Card>
+      {underWay.map((record) => (
+        <Progress key={record.id} of={record} />
+      ))}
+      {checked && (
+        <Review
+          key={checked.key}
+          fileName={checked.name}
+          result={checked.result}
+          onImport={(addGuardians) => importing.mutateAsync({ roster: checked, addGuardians })}
+        />
+      )}
+      <Loaded query={recent}>
+        {({ items }) => <RecentImports imports={items.filter(({ status }) => status !== 'running')} />}
+      </Loaded>
+    </Page>
+  );
+}
