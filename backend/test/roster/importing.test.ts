@@ -140,10 +140,10 @@ describe('importing again', () => {
     expect(await wardsOf(userAt(backend.url, adwoa))).toContain('Ato Quaye');
   });
 
-  test('never restores a removed link, under any phone', async () => {
+  test('never restores a removed link, under another phone or spelling', async () => {
     const { school, slips } = await imported();
     await backend.sql`update guardian_links set status = 'removed' where guardian_id = ${slipOf(slips, 'Yaw Quaye').id}`;
-    for (const file of [CLEAN, CLEAN.replace('0204100202', '0204100299')]) {
+    for (const file of [CLEAN, CLEAN.replace('0204100202', '0204100299'), CLEAN.replace('Yaw', 'Mr Yaw')]) {
       expect(await expectNoChange(school, file)).toMatchObject({
         imported: true,
         additions: [],

@@ -1,12 +1,13 @@
 import { topUpApi, walletApi } from '@school-wallet/contract';
 import * as staffContract from '@school-wallet/contract/staff';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { CLEAN, csv, upload } from '../roster/files';
 import { useBackend } from '../support/backend';
 import { about, linkAcross, openTicket } from './office';
 
 const { staffAccountApi, staffBandApi, staffMerchantApi, staffReportApi, staffSchoolApi, staffSessionApi } =
   staffContract;
-const { staffSignInApi, staffTicketApi, staffTopUpApi, staffWalletApi } = staffContract;
+const { rosterApi, staffSignInApi, staffTicketApi, staffTopUpApi, staffWalletApi } = staffContract;
 
 const backend = useBackend();
 const RANGE = { from: '2027-03-01', to: '2027-03-01' };
@@ -19,7 +20,16 @@ async function busySchool() {
   const topUp = await school.fund(school.ward, 5000);
   await school.answerPrompt(topUp, 'decline');
   const { reference } = (await school.buy(school.ward, 100)).body;
-  return { ...school, topUp, reference, ticket: await openTicket(school.guardian), leaver: school.wards[1] };
+  await upload(school, csv('X1,Ato,,Ekow,0244100209,'));
+  const [rosterImport] = (await school.staff.ok(rosterApi.recent, about(school))).items;
+  return {
+    ...school,
+    rosterImport,
+    topUp,
+    reference,
+    ticket: await openTicket(school.guardian),
+    leaver: school.wards[1],
+  };
 }
 
 const inSchool = (s, query = {}) => ({ query: { school: s.id, ...query } });
@@ -61,6 +71,9 @@ const CALLS = [
   [staffTicketApi.thread, (s) => about(s.ticket)],
   [staffTicketApi.answer, (s) => about(s.ticket, { body: 'Hello' })],
   [staffTicketApi.close, (s) => about(s.ticket)],
+  [rosterApi.upload, (s) => ({ ...about(s, Buffer.from(CLEAN)), headers: { 'content-type': 'text/csv' } })],
+  [rosterApi.recent, (s) => about(s)],
+  [rosterApi.slips, (s) => ({ params: { id: s.id, import_id: s.rosterImport.id } })],
   [staffReportApi.statement, (s) => inSchool(s, RANGE)],
   [staffReportApi.statementCsv, (s) => ({ ...inSchool(s, RANGE), params: { sheet: 'topups' } })],
   [staffReportApi.audit, inSchool],

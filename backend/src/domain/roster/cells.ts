@@ -3,7 +3,7 @@ import { fields, normalisePhone } from '@school-wallet/contract';
 /** What is wrong with a cell, in words for whoever keeps the spreadsheet. */
 export class CellProblem extends Error {}
 
-const NOTHING = /^(-+|[–—]|n\/?a|nil|none|null)$/i;
+const NOTHING = /^([^\p{L}\p{N}?#]+|n\/?a|nil|none|null)$/iu;
 const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
 // What a rounded number becomes when the spreadsheet is then told to show all its digits.
 const ROUNDED_OUT = /^233\d{3}0{6}$/;
@@ -38,6 +38,7 @@ function textOf(max: number) {
   return (what: string, text: string): string => {
     const issue = schema.safeParse(text).error?.issues[0];
     if (issue) throw new CellProblem(`${what}${issue.message}`);
+    if (/\p{Cc}/u.test(text)) throw new CellProblem(`${what} holds a hidden character. Type it again.`);
     if (FORMULA_ERROR.test(text))
       throw new CellProblem(`${what} is the formula error ${text}. Type the value in.`);
     // Plain "CSV" stores a question mark for each letter that it lacks.

@@ -65,6 +65,8 @@ function gatherGuardians(entries: Entry[], problems: RowMessage[]): Map<Entry, G
   return guardians;
 }
 
+const relationshipIn = (entry: Entry) => entry.relationship.toLowerCase().replace(/\.$/, '') || 'guardian';
+
 function clashWith(student: Student, entry: Entry): string | undefined {
   const earlier = describePlace(student.place);
   if (nameKey(student.full_name) !== nameKey(entry.student_name)) {
@@ -92,7 +94,7 @@ export function gatherFamilies(entries: Entry[]): { students: Student[]; problem
     if (message || !guardian) continue;
     student.phone ??= entry.student_phone || null;
     if (student.ties.some((tie) => tie.guardian === guardian)) continue;
-    student.ties.push({ place, guardian, relationship: entry.relationship.toLowerCase() || 'guardian' });
+    student.ties.push({ place, guardian, relationship: relationshipIn(entry) });
   }
   for (const student of students.values()) {
     student.phone ??= student.ties.find(({ guardian }) => guardian.phone)?.guardian.phone ?? null;

@@ -1,5 +1,5 @@
 import type { School } from '@school-wallet/contract';
-import type { RosterResult } from '@school-wallet/contract/staff';
+import { rosterApi, type RosterResult } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import { audit } from '../../common/audit';
 import type { StaffCaller } from '../../common/callers';
@@ -52,7 +52,7 @@ async function commit(
   if (issued.length > 0) await recordSlips(context, recordId, issued);
   await audit(context, {
     actor: `staff:${staff.username}`,
-    action: 'roster imported',
+    action: `${rosterApi.upload.method} ${rosterApi.upload.path}`,
     schoolId: school.id,
     subjectId: school.id,
     details: { ...result.changes, additions: wishes.add_guardians === 'none' ? [] : result.additions },

@@ -28,7 +28,9 @@ function earlierLink(known: Known, studentId: string, guardian: Guardian) {
   const links = known.guardiansOf(studentId);
   if (guardian.accountId) return links.find((link) => link.account_id === guardian.accountId);
   const namesakes = links.filter((link) => sameName(link, guardian));
-  return namesakes.find((link) => link.phone === guardian.phone) ?? namesakes[0];
+  // Nor does another spelling of the name bring back someone who was removed.
+  const removed = links.find((link) => link.status === 'removed' && link.phone === guardian.phone);
+  return namesakes.find((link) => link.phone === guardian.phone) ?? namesakes[0] ?? removed;
 }
 
 /** Another school's guardian is never matched by name and phone, and nothing of their account is answered. */
@@ -77,7 +79,7 @@ export function planImport(known: Known, schoolId: string, students: Student[]):
       else if (link.school_id === schoolId && guardian.phone && link.phone !== guardian.phone) {
         note(`${nameOf(guardian)}'s account has another phone number, which is kept.`);
       }
-      if (!link.closed_at) recognised.set(guardian, link);
+      if (!link.closed_at && sameName(link, guardian)) recognised.set(guardian, link);
     }
   }
 
