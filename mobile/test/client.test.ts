@@ -36,7 +36,8 @@ test('the same write after a different one is new, not a retry', async () => {
   await wristbandCalls.resume('w');
   await suspend();
 
-  expect(new Set(keys()).size).toBe(2);
+  const writes = server.requests().filter(({ route }) => route.includes('wristband'));
+  expect(new Set(writes.map(({ key }) => key)).size).toBe(3);
 });
 
 test.each([200, 401, 502])("someone else's page with status %i is no answer", async (status) => {
