@@ -8,6 +8,10 @@ interface User {
 }
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const heading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
+export const wardCard = (page: Page, ward: { full_name: string }) =>
+  button(page, new RegExp(`^${ward.full_name}`));
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 /** Screens further down the stack stay in the page, hidden, so only visible text counts. */
 export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
@@ -23,7 +27,7 @@ export async function submitLogin(page: Page, user: User) {
 export async function logIn(page: Page, user: User) {
   await page.goto('/app/login');
   await submitLogin(page, user);
-  const home = page.getByRole('heading', { name: /^Hello, / });
+  const home = heading(page, /^Hello, /);
   await expect(home.or(field(page, 'New password'))).toBeVisible();
   if (await home.isVisible()) return;
 
@@ -75,5 +79,3 @@ export async function confirmPayment(page: Page, user: User) {
 
 /** The rows of History, each of which ends with the balance after it. */
 export const historyRows = (page: Page) => button(page, /Bal\. GHS/);
-
-export { expectAccessible } from './fixtures';

@@ -6,6 +6,7 @@ import {
   button,
   confirmPayment,
   field,
+  heading,
   historyRows,
   logIn,
   logOut,
@@ -15,11 +16,9 @@ import {
   submitLogin,
   text,
   topUp,
+  wardCard,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-const wardCard = (page, ward) => button(page, new RegExp(`^${ward.full_name}`));
-const greeting = (page) => page.getByRole('heading', { name: /^Hello, / });
 
 async function openWristband(page, ward) {
   await wardCard(page, ward).click();
@@ -57,7 +56,7 @@ test('2. Password reset: a code works within 10 minutes and not after', async ({
   await resetAfter(9, NEW_PASSWORD);
   await expect(text(page, 'Your password was changed')).toBeVisible();
   await submitLogin(page, { account_id, password: NEW_PASSWORD });
-  await expect(greeting(page)).toBeVisible();
+  await expect(heading(page, /^Hello, /)).toBeVisible();
 
   await logOut(page);
   await field(page, 'Account ID').fill(account_id);
@@ -71,7 +70,7 @@ test('3. Top-up success: GHS 50 by MTN gives GHS 50 and one transaction', async 
   await expect(wardCard(page, school.ward)).toContainText('GHS 0.00');
   await topUp(page, school.ward.full_name, '50', '024 123 4567');
   await expect(text(page, 'MTN 024 123 4567')).toBeVisible();
-  await expect(text(page, 'Top-up successful')).toBeVisible();
+  await expect(heading(page, 'Top-up successful')).toBeVisible();
   await button(page, 'Done').click();
 
   await expect(wardCard(page, school.ward)).toContainText('GHS 50.00');
@@ -94,7 +93,7 @@ test('5. Top-up expiry: unapproved for 3 minutes, it shows expired', async ({ pa
   await expect(text(page, 'Approve the prompt on your phone')).toBeVisible();
   await backend.clock.advance(3 * MINUTE_MS);
 
-  await expect(text(page, 'Top-up expired')).toBeVisible();
+  await expect(heading(page, 'Top-up expired')).toBeVisible();
   expect((await school.guardian.ok(topUpApi.list)).items).toMatchObject([{ status: 'expired' }]);
   expect(await school.balanceOf(school.ward)).toBe(0);
 });
@@ -119,7 +118,7 @@ test('7. Daily limit: GHS 5 is refused after 8 of 10, and History does not show 
   await button(page, `Edit limits for ${ward.full_name}`).click();
   await field(page, 'Daily limit').fill('10');
   await button(page, 'Save limits').click();
-  await expect(greeting(page)).toBeVisible();
+  await expect(heading(page, /^Hello, /)).toBeVisible();
 
   expect((await school.buy(ward, 800)).status).toBeLessThan(300);
   expect((await school.buy(ward, 500)).code).toBe('limit_exceeded');

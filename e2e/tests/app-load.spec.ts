@@ -26,11 +26,11 @@ test('Home paints from the cache, and asks in one round however many wards there
   );
   await page.reload();
 
-  await expect(text(page, 'GHS 42.00')).toBeVisible();
+  await expect(text(page, /^GHS 42\.00$/)).toBeVisible();
   await expect(text(page, school.ward.full_name).first()).toBeVisible();
   await expect.poll(() => asked.toSorted()).toEqual(['/me', '/topups', '/wards']);
   release();
-  await expect(text(page, 'GHS 43.00')).toBeVisible();
+  await expect(text(page, /^GHS 43\.00$/)).toBeVisible();
   expect(new Set(asked).size).toBe(3);
 });
 

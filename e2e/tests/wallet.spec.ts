@@ -4,6 +4,7 @@ import {
   button,
   confirmPayment,
   field,
+  heading,
   historyRows,
   logIn,
   logOut,
@@ -11,6 +12,7 @@ import {
   startSending,
   text,
   topUp,
+  wardCard,
 } from '../support/app';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
@@ -24,9 +26,9 @@ test('from first login to the receipt of a lunch', async ({ page, school }) => {
   await topUp(page, ward.full_name, '50');
   await expect(text(page, 'Approve the prompt on your phone')).toBeVisible();
   await expectAccessible(page);
-  await expect(text(page, 'Top-up successful')).toBeVisible();
+  await expect(heading(page, 'Top-up successful')).toBeVisible();
   await button(page, 'Done').click();
-  await expect(button(page, new RegExp(ward.full_name))).toContainText('GHS 50.00');
+  await expect(wardCard(page, ward)).toContainText('GHS 50.00');
   await expectAccessible(page);
 
   await topUp(page, 'My wallet', '30');
@@ -50,7 +52,7 @@ test('from first login to the receipt of a lunch', async ({ page, school }) => {
   await expect(historyRows(page)).toHaveCount(3);
   await expectAccessible(page);
   await historyRows(page).first().click();
-  for (const fact of [lunch.reference, '−GHS 8.50', 'GHS 54.00', /^Wristband$/, 'Successful'])
+  for (const fact of [lunch.reference, '−GHS 8.50', 'GHS 54.00', /^Wristband$/, /^Successful$/])
     await expect(text(page, fact)).toBeVisible();
   await expectAccessible(page);
 });
@@ -64,7 +66,7 @@ test('GHS 1,500 and odd text read the same on every screen and in the PDF', asyn
   });
   await logIn(page, school.guardian);
   await topUp(page, 'My wallet', '1,500');
-  await expect(text(page, 'Top-up successful')).toBeVisible();
+  await expect(heading(page, 'Top-up successful')).toBeVisible();
   await expect(text(page, amount).first()).toBeVisible();
   await button(page, 'Done').click();
 
@@ -120,7 +122,7 @@ test('an open top-up shows on Home after a restart, and another asks first', asy
 
   await button(page, new RegExp(open.reference)).click();
   await school.answerPrompt(open, 'decline');
-  await expect(text(page, 'Top-up failed')).toBeVisible();
+  await expect(heading(page, 'Top-up failed')).toBeVisible();
 });
 
 test('offline, Send is disabled and History and receipts still open; online, Send is back', async ({
@@ -183,6 +185,7 @@ test.describe('when the connection breaks during Send', () => {
     await page.goto('/app/home');
 
     await expect(text(page, 'Your payment of GHS 15.00 went through')).toBeVisible();
+    await expectAccessible(page);
     expect(await transfers(school)).toHaveLength(1);
   });
 });

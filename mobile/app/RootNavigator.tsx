@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { typography } from '@/constants/theme';
 import { useColors, useScheme } from '@/hooks/common/theme';
+import { BACK_ICON } from '@/navigation/back-icon';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { PATHS, Stack, type StackParams } from '@/navigation/routes';
 import { resumeRecovery } from '@/services/recovery';
@@ -76,6 +77,7 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{
           headerShadowVisible: false,
+          headerBackIcon: BACK_ICON,
           headerBackButtonDisplayMode: 'minimal',
           headerStyle: { backgroundColor: colors.page },
           headerTintColor: colors.text,

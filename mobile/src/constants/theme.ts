@@ -30,7 +30,7 @@ const light = {
   /** A tinted ground with the ink that reads on it. */
   tones: {
     neutral: { ground: '#EEF0F4', ink: '#374151' },
-    info: { ground: '#E6EFFE', ink: '#1D4ED8' },
+    info: { ground: '#EAF2FE', ink: '#1D4ED8' },
     success: { ground: '#DCFCE7', ink: '#166534' },
     warning: { ground: '#FEF3C7', ink: '#92400E' },
     danger: { ground: '#FEE2E2', ink: '#991B1B' },

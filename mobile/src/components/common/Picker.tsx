@@ -22,7 +22,7 @@ interface SelectProps<Value extends string> {
 }
 
 /** The platform's own picker. To start with nothing chosen, give an option whose value is ''. */
-export function Select<Value extends string>({ options, value, onChange, ...field }: SelectProps<Value>) {
+function Select<Value extends string>({ options, value, onChange, ...field }: SelectProps<Value>) {
   const box = useFieldStyles();
   const colors = useColors();
   const [open, setOpen] = useState(false);

@@ -40,7 +40,7 @@ export function EmptyState({ icon, tone = 'neutral', title, message, children }:
   );
 }
 
-export function Loading() {
+function Loading() {
   return (
     <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} style={styles.centred} />
   );

@@ -2,8 +2,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { DISPLAY_MAX_SCALE, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
-export type TextColor =
-  'text' | 'muted' | 'primary' | 'success' | 'warning' | 'danger' | 'onFill' | 'onHeroMuted';
+type TextColor = 'text' | 'muted' | 'primary' | 'success' | 'warning' | 'danger' | 'onFill' | 'onHeroMuted';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;

@@ -7,7 +7,7 @@ export { Column, Inline } from './Layout';
 export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PasswordChecklist, PasswordField } from './PasswordField';
-export { PickerField, Select } from './Picker';
+export { PickerField } from './Picker';
 export { EmptyState, QueryView } from './ReadStates';
 export { DetailRow, Group, Row, SwitchRow } from './Rows';
 export { Screen } from './Screen';

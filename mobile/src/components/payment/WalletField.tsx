@@ -27,12 +27,13 @@ export function WalletField<Values extends FieldValues, Parsed>({
     <Field label={label} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label}>
         <Group>
-          {wallets.map(({ wallet, name: walletName }) => {
+          {wallets.map(({ wallet, name: walletName }, index) => {
             const id = holds === 'wallet' ? wallet.id : wallet.owner_id;
             const chosen = id === field.value;
             return (
               <Pressable
                 key={id}
+                ref={index === 0 ? field.ref : undefined}
                 role="radio"
                 aria-checked={chosen}
                 onPress={() => field.onChange(id)}

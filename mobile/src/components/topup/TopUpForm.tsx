@@ -6,7 +6,7 @@ import {
   type Me,
   type Ward,
 } from '@school-wallet/contract';
-import { AmountField, Chips, Column, PickerField, TextField, WriteButton } from '@/components/common';
+import { AmountField, Chips, Column, PickerField, WriteButton } from '@/components/common';
 import { PaymentError } from '@/components/payment/PaymentError';
 import { QuickAmounts } from '@/components/payment/QuickAmounts';
 import { WalletField } from '@/components/payment/WalletField';
@@ -15,6 +15,7 @@ import { ownWallet, wardWallets } from '@/hooks/account/wallets';
 import { typedPayment } from '@/hooks/common/forms';
 import { useTopUpForm } from '@/hooks/topup/topup-form';
 import { useNetworks, useOpenTopUps, usePolicy, useSavedNumbers } from '@/hooks/topup/topups';
+import { MomoNumberField } from './MomoNumberField';
 
 const QUICK_AMOUNTS = [1000, 2000, 5000, 10_000];
 
@@ -26,7 +27,7 @@ export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; wall
   const saved = useSavedNumbers().data;
   const available = useNetworks().data ?? NETWORKS;
   const open = useOpenTopUps().data;
-  const { form, typed, number, mayNotMatch, submit, isPending, error } = useTopUpForm({
+  const { form, typed, number, submit, isPending, error } = useTopUpForm({
     walletId: preset?.wallet.id ?? '',
     me,
     saved,
@@ -75,15 +76,7 @@ export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; wall
         }))}
       />
       <Column gap="sm">
-        <TextField
-          control={control}
-          name="msisdn"
-          label="MoMo number"
-          inputMode="tel"
-          autoComplete="tel"
-          placeholder="024 123 4567"
-          warning={mayNotMatch ? 'Number may not match network' : undefined}
-        />
+        <MomoNumberField control={control} name="msisdn" network={typed.network} />
         {saved && saved.length > 1 && (
           <Chips
             label="Saved numbers"

@@ -64,7 +64,7 @@ export function TopUpOutcome({
       </Text>
       {stage === 'waiting' && (
         <Text variant="label" color="primary" role="timer" center style={{ fontVariant: ['tabular-nums'] }}>
-          {secondsLeft > 0 ? `Waiting for approval · ${formatCountdown(secondsLeft)}` : 'Checking…'}
+          {secondsLeft > 0 ? `${formatCountdown(secondsLeft)} left to approve` : 'Checking…'}
         </Text>
       )}
     </Column>

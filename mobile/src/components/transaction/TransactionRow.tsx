@@ -26,7 +26,7 @@ const TITLE_PREFIXES: Partial<Record<TransactionType, string>> = {
   transfer_in: 'From ',
   transfer_out: 'To ',
 };
-/** Named even where the owner takes the room, since a merchant's row is otherwise read as a purchase. */
+/** Named even where the owner or date takes the room, since a merchant's row is otherwise read as a purchase. */
 const SURPRISING: TransactionType[] = ['refund', 'reversal'];
 
 /** Opens the receipt. Put it in a Group. */
@@ -36,7 +36,7 @@ export function TransactionRow({ transaction, withDate, owner }: Props) {
   const { id, type, status, counterparty, created_at, balance_after_minor } = transaction;
   const incoming = TRANSACTION_SIGNS[type] > 0;
   const when = withDate ? formatInAccra(created_at, 'D MMM, HH:mm') : formatTime(created_at);
-  const kind = owner && !SURPRISING.includes(type) ? undefined : TRANSACTION_TYPE_NAMES[type];
+  const kind = (owner || withDate) && !SURPRISING.includes(type) ? undefined : TRANSACTION_TYPE_NAMES[type];
 
   return (
     <Row

@@ -20,7 +20,7 @@ export function useRead<Answer, Data = Answer>(options: UseQueryOptions<Answer, 
   return useQuery({ ...options, subscribed: useIsFocused() });
 }
 
-export const PAGES_IN_MEMORY = 10;
+const PAGES_IN_MEMORY = 10;
 
 export interface PagedRead<Item> extends Read<Item[]> {
   loadingMore: boolean;

@@ -69,7 +69,6 @@ export function useTopUpForm({ walletId, me, saved, open }: Start) {
     form,
     typed,
     number,
-    mayNotMatch: number !== null && networkOfPrefix(number) !== typed.network,
     submit,
     isPending: payment.isPending,
     error: hasCode(payment.error, 'amount_out_of_range') ? null : payment.error,
