@@ -15,7 +15,7 @@ import {
 import { callbackPath, type MomoProvider, type PaymentStatus } from './provider';
 import { basicAuthorization, outcomeOfUnsent, readOAuthGrant, Session } from './session';
 
-export interface AirtelTigoOptions {
+interface AirtelTigoOptions {
   /** Up to and including the version and `/mm`. */
   baseUrl: string;
   tokenUrl: string;

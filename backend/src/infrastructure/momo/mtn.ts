@@ -14,7 +14,7 @@ import {
 import { callbackPath, type MomoProvider } from './provider';
 import { basicAuthorization, outcomeOfUnsent, readOAuthGrant, Session } from './session';
 
-export interface MtnOptions {
+interface MtnOptions {
   baseUrl: string;
   sandbox: boolean;
   subscriptionKey: string;

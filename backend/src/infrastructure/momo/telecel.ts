@@ -6,7 +6,7 @@ import { describe, failed, notKnown, optionalWord, PAYMENT_DESCRIPTION, reasonsB
 import type { MomoProvider, PaymentStatus } from './provider';
 import { outcomeOfUnsent, Session, signInFailure, type Grant, type Unsent } from './session';
 
-export interface TelecelOptions {
+interface TelecelOptions {
   /** Up to and including the market, `…/ipg/v2/vodafoneGHA`. */
   baseUrl: string;
   apiKey: string;

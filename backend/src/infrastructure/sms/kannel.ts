@@ -2,7 +2,7 @@ import { toInternationalDigits } from '@school-wallet/contract';
 import { HttpClient, type HttpCall } from '../http-client';
 import { deliveryReportPath, type SmsGateway } from './gateway';
 
-export interface KannelOptions {
+interface KannelOptions {
   /** smsbox's address, without a path. */
   url: string;
   username: string;
