@@ -10,7 +10,7 @@ import { Button, Column, ErrorNotice, Inline, Text } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { useAllowDecline, useRefuseRequest } from '@/hooks/limits/declines';
 import { useOnline } from '@/store/connection';
-import { listed } from './wording';
+import { listed, withWholeAmounts } from './wording';
 
 interface Props {
   ward: Ward;
@@ -19,13 +19,11 @@ interface Props {
   asked: boolean;
 }
 
-function describeAllowing({ spending, wallet }: Ward, amountMinor: number): string {
+function describeAllowing({ spending }: Ward, amountMinor: number): string {
   const extras = shortfallsFor(spending, amountMinor).map(
     ({ period, amount_minor }) => `${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period]}`,
   );
-  const effect = extras.length > 0 ? `Allowing it gives ${listed(extras)}.` : 'No limit stops it any more.';
-  const short = amountMinor - wallet.balance_minor;
-  return short > 0 ? `${effect} The balance is ${formatMoney(short)} short as well.` : effect;
+  return extras.length > 0 ? `Allowing it gives ${listed(extras)}.` : 'No limit stops it any more.';
 }
 
 /** A guardian's one-tap answer to a purchase that a limit refused today. */
@@ -33,10 +31,16 @@ export function Answer({ ward, refusal: { decline_id, amount_minor, merchant }, 
   const online = useOnline();
   const allow = useAllowDecline(ward, decline_id);
   const refuse = useRefuseRequest(ward, decline_id);
+  const short = amount_minor - ward.wallet.balance_minor;
   const purchase = `${firstName(ward.full_name)}'s ${formatMoney(amount_minor)} at ${merchant}`;
   return (
     <Column gap="sm">
-      <Text variant="small">{describeAllowing(ward, amount_minor)}</Text>
+      <Text variant="small">{withWholeAmounts(describeAllowing(ward, amount_minor))}</Text>
+      {short > 0 && (
+        <Text variant="label" color="warning">
+          The balance is {formatMoney(short)} short as well.
+        </Text>
+      )}
       <ErrorNotice error={allow.error ?? refuse.error} />
       <Inline wrap>
         <Button

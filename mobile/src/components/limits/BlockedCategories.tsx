@@ -31,7 +31,7 @@ export function BlockedCategories({ ward, query }: { ward: Ward; query: Read<Cat
   return (
     <Section title="Blocked categories">
       <Text variant="small" color="muted">
-        A block stops {name} buying these, at once.
+        Blocks apply at once, by band and in the app.
       </Text>
       <ErrorNotice error={block.error} />
       <QueryView query={query}>

@@ -19,7 +19,7 @@ export function CanSpendCard({ student: { wallet, spending } }: { student: Stude
     );
   }
   return (
-    <BalanceCard label="Can spend now" wallet={{ ...wallet, balance_minor: spending.can_spend_now_minor }}>
+    <BalanceCard label="Can spend now" wallet={wallet} amountMinor={spending.can_spend_now_minor}>
       <Text variant="small" color="onHeroMuted">
         {describeHold(spending)}
       </Text>

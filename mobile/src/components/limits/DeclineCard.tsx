@@ -13,7 +13,7 @@ import { useServerNow } from '@/hooks/common/time';
 import { useAskToAllow } from '@/hooks/limits/declines';
 import { useIsGuardian } from '@/store/session';
 import { Answer } from './Answer';
-import { listed } from './wording';
+import { listed, withWholeAmounts } from './wording';
 
 interface Props {
   studentId: string;
@@ -48,7 +48,7 @@ export function DeclineCard({ studentId, decline, ward }: Props) {
           </Text>
         </View>
       </Inline>
-      {!(today && decline.allowed_by_name) && <Text variant="small">{reason}</Text>}
+      {!(today && decline.allowed_by_name) && <Text variant="small">{withWholeAmounts(reason)}</Text>}
       <Outcome decline={decline} today={today} />
       {open && ward && (
         <Answer

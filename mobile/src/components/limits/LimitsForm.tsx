@@ -10,8 +10,10 @@ import {
   type Ward,
 } from '@school-wallet/contract';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasCode } from '@/api/errors';
 import { Button, ErrorNotice, Group, Notice, Text, WriteButton } from '@/components/common';
+import { space } from '@/constants/theme';
 import { useLeaveGuard } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
@@ -89,7 +91,13 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
           title="Not saved: the limits changed while you were editing"
           message={`${save.error.message} What you typed is still here. Save again to use it.`}
         >
-          <Button compact variant="neutral" label="Keep their limits" onPress={discard} />
+          <Button
+            compact
+            variant="neutral"
+            label="Keep their limits"
+            onPress={discard}
+            style={styles.discard}
+          />
         </Notice>
       ) : (
         <ErrorNotice error={save.error} />
@@ -98,3 +106,5 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
     </>
   );
 }
+
+const styles = StyleSheet.create({ discard: { marginTop: space.sm } });

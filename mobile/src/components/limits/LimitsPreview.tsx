@@ -20,8 +20,9 @@ interface Props {
 
 function describeReplay({ refused, purchases }: ReturnType<typeof countRefusedUnder>): string {
   if (purchases === 0) return `No purchases in the last ${PREVIEW_DAYS} days to try these limits on.`;
+  if (refused === 0) return `No purchase in the last ${PREVIEW_DAYS} days would have been refused.`;
   const total = `${purchases} purchase${purchases === 1 ? '' : 's'}`;
-  return `${refused || 'None'} of ${total} in the last ${PREVIEW_DAYS} days would have been refused.`;
+  return `${refused} of ${total} in the last ${PREVIEW_DAYS} days would have been refused.`;
 }
 
 /** What the typed limits would mean, now and over the recent past. */

@@ -9,7 +9,7 @@ import {
 } from '@school-wallet/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Column, Inline, QueryView, Segments, Text } from '@/components/common';
+import { Card, Column, EmptyState, Inline, QueryView, Segments, Text } from '@/components/common';
 import type { Read } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
 import { LimitKey, Plot, type Point } from './Plot';
@@ -41,6 +41,8 @@ export function SpendingChart({ spending, days }: { spending: Spending; days: Re
   function draw(rows: SpendDay[]) {
     const points = cumulativeSpending(rows, period, now);
     const total = points.filter(({ spentMinor }) => spentMinor !== null).at(-1)?.spentMinor ?? 0;
+    if (points.every(({ spentMinor }) => !spentMinor))
+      return <EmptyState icon="trending-up" title={`Nothing spent ${CURRENT_PERIOD_NAMES[period]}`} />;
     return (
       <View accessible role="img" aria-label={describeChart(period, points, total, allowance)}>
         <Column gap="sm">

@@ -10,7 +10,10 @@ import {
 
 export const PERIOD_UNITS: Record<Period, string> = { daily: 'day', weekly: 'week', monthly: 'month' };
 
-export const capitalise = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+/** Keeps a line from breaking between "GHS" and its figure. */
+export const withWholeAmounts = (words: string) => words.replace(/GHS /g, 'GHS\u00a0');
+
+const capitalise = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
 
 export const periodTitle = (period: Period) => capitalise(CURRENT_PERIOD_NAMES[period]);
 

@@ -18,6 +18,7 @@ export function WardCard({ ward }: { ward: Ward }) {
   const { id: wardId, wallet, spending, open_request: request } = ward;
   const name = firstName(ward.full_name);
   const isToday = useIsToday(spending);
+  const lowBalance = isToday && spending.held_by === 'balance' && spending.daily.limit_minor !== null;
 
   return (
     <Group>
@@ -51,6 +52,7 @@ export function WardCard({ ward }: { ward: Ward }) {
         {wallet.status === 'frozen' && (
           <Badge tone="warning" icon="lock" label="Wallet frozen: nothing can be spent" />
         )}
+        {lowBalance && <Badge tone="warning" icon="alert-triangle" label="Low balance for today" />}
       </Pressable>
       {request && isToday && (
         <Column gap="xs" style={styles.request}>
