@@ -23,6 +23,8 @@ test('a limit refuses lunch, the student asks, the guardian allows, and next day
   school,
   backend,
 }) => {
+  // It waits twice for the ten-second notification poll.
+  test.slow();
   const { guardian, ward } = school;
   await school.equip(ward, 5000);
   await logIn(page, guardian);
