@@ -1,6 +1,5 @@
 import { program } from 'commander';
 import { addOperatorCommands } from './cli/operator';
-import { addServerCommands } from './cli/servers';
 import { StartupError } from './common/startup-error';
 
 /** A fault that the operator can mend gets a sentence. Any other gets its stack but not its fields, which can hold row values. */
@@ -16,7 +15,16 @@ function explain(error: unknown): string {
 program
   .name('school-wallet')
   .description('School wallets topped up by Mobile Money. Settings come from the environment.');
-addServerCommands(program);
+// Loaded on demand, so that the other commands need not wait for the web server's code.
+const servers = () => import('./cli/servers');
+program
+  .command('demo')
+  .description('run with play money, stand-ins and a sample school')
+  .action(async () => (await servers()).demo());
+program
+  .command('serve')
+  .description('run in live mode, with real money')
+  .action(async () => (await servers()).serve());
 addOperatorCommands(program);
 
 try {

@@ -1,6 +1,5 @@
 import { NETWORK_NAMES, NETWORKS } from '@school-wallet/contract';
 import closeWithGrace from 'close-with-grace';
-import type { Command } from 'commander';
 import type { Backend } from '../backend';
 import { createProviders } from '../config/networks';
 import { demoSettings, liveSettings, readSettings } from '../config/settings';
@@ -22,7 +21,7 @@ const namesOf = (providers: MomoProviders) =>
     .map((network) => NETWORK_NAMES[network])
     .join(', ');
 
-async function demo(): Promise<void> {
+export async function demo(): Promise<void> {
   const settings = readSettings(demoSettings, process.env);
   const sandboxes = createProviders(settings.networks, { publicUrl: settings.PUBLIC_URL });
   const backend = await startDemo(settings, { momo: sandboxes });
@@ -31,7 +30,7 @@ async function demo(): Promise<void> {
   console.log(welcome(backend.url, await readSample(backend.context)));
 }
 
-async function serve(): Promise<void> {
+export async function serve(): Promise<void> {
   const backend = await startLive(readSettings(liveSettings, process.env));
   stopOnSignal(backend);
   console.log(
@@ -41,9 +40,4 @@ async function serve(): Promise<void> {
       `Metrics: ${backend.metricsUrl ?? 'off'}`,
     ].join('\n'),
   );
-}
-
-export function addServerCommands(program: Command): void {
-  program.command('demo').description('run with play money, stand-ins and a sample school').action(demo);
-  program.command('serve').description('run in live mode, with real money').action(serve);
 }
