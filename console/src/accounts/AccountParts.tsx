@@ -9,7 +9,9 @@ import { Filters, useFilters } from '../staff/Filters';
 
 export const ROLE_NAMES = { student: 'Student', guardian: 'Guardian' };
 
-export const phoneOf = ({ phone }: { phone: string | null }) => (phone ? formatPhone(phone) : 'No phone');
+export const phoneOf = ({ phone }: { phone: string | null }) => (
+  <span className="unbroken">{phone ? formatPhone(phone) : 'No phone'}</span>
+);
 
 export function AccountStatus({ account }: { account: Account }) {
   if (account.closed_at) return <Status of="closed" />;

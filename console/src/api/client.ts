@@ -34,7 +34,7 @@ export const isUncertain = (error: unknown) =>
 /** `crypto.randomUUID` is missing on a plain-http address, such as a demo on the local network. */
 export const newKey = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
-export interface CallOptions {
+interface CallOptions {
   key?: string;
   patienceMs?: number;
   /** Sent as it is, in place of a JSON body. */

@@ -141,9 +141,9 @@ export function AmountField(props: FieldProps & ComponentProps<'input'>) {
   return <Field inputMode="decimal" {...props} label={`${props.label} (GHS)`} />;
 }
 
-export function LongField({ rows = 4, ...field }: FieldProps & { rows?: number }) {
-  const { control, labelled } = useField(field);
-  return labelled(<textarea required rows={rows} {...control} />);
+export function LongField({ name, label, hint, ...textarea }: FieldProps & ComponentProps<'textarea'>) {
+  const { control, labelled } = useField({ name, label, hint });
+  return labelled(<textarea required rows={4} {...textarea} {...control} />);
 }
 
 type ChoiceProps = FieldProps & ComponentProps<'select'> & { options: Record<string, string> };

@@ -2,7 +2,7 @@ import { CATEGORY_NAMES, formatDate, type Category } from '@school-wallet/contra
 import { staffMerchantApi, type MerchantWithKeys } from '@school-wallet/contract/staff';
 import { change, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
-import { Choice, Field, Tick, type Typed } from '../parts/Form';
+import { Choice, Field, LongField, Tick, type Typed } from '../parts/Form';
 import { Badge, Card, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { showOnce } from '../parts/ShownOnce';
@@ -43,7 +43,9 @@ function IssueKey({ merchant }: { merchant: MerchantWithKeys }) {
     });
     showOnce(
       `Till key for ${merchant.name}`,
-      <Field
+      <LongField
+        className="secret"
+        rows={2}
         name="key"
         label="Till key"
         hint={`It is shown only now. Enter it at ${location.origin}/console/till on the till's own device.`}

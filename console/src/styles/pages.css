@@ -58,6 +58,11 @@ form.inline .notice {
   order: 1;
   width: 100%;
 }
+.secret {
+  font-family: var(--pico-font-family-monospace);
+  word-break: break-all;
+  resize: none;
+}
 .masked {
   -webkit-text-security: disc;
 }

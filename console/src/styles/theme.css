@@ -111,7 +111,14 @@ td > small {
   display: block;
   color: var(--muted);
 }
-time {
+td {
+  max-width: 24rem;
+}
+select {
+  text-overflow: ellipsis;
+}
+time,
+.unbroken {
   white-space: nowrap;
 }
 .end {

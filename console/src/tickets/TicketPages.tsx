@@ -12,7 +12,7 @@ import { PagedTable, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
 
 const CATEGORY_NAMES = { payment: 'Payment', wristband: 'Wristband', account: 'Account', other: 'Other' };
-const STATUS_CHOICES = { open: 'Waiting for an answer', answered: 'Answered', closed: 'Closed', all: 'All' };
+const STATUS_CHOICES = { open: 'Open', answered: 'Answered', closed: 'Closed', all: 'All' };
 
 const COLUMNS: Column<StaffTicket>[] = [
   {

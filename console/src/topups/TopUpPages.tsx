@@ -44,7 +44,7 @@ const COLUMNS: Column<StaffTopUp>[] = [
   { title: 'Wallet', cell: (topUp) => topUp.owner_name },
   {
     title: 'Paid from',
-    cell: (topUp) => formatPhone(topUp.msisdn),
+    cell: (topUp) => <span className="unbroken">{formatPhone(topUp.msisdn)}</span>,
     note: (topUp) => NETWORK_NAMES[topUp.network],
   },
   {
