@@ -3,32 +3,16 @@ import { accountApi, dayOf, MINUTE_MS, supportApi } from '@school-wallet/contrac
 import { openTicket } from '../../backend/test/staff/office';
 import { recoveryOf } from '../../backend/test/support/recovery';
 import { userAt } from '../../backend/test/support/school';
+import { dialog, fill, follow, logIn, loseNextReply, press } from '../support/console';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test.use({ viewport: { width: 1200, height: 800 } });
-
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
-const follow = (page, name) => page.getByRole('link', { name, exact: true }).click();
-const dialog = (page) => page.getByRole('dialog');
-
-async function fill(scope, values) {
-  for (const [label, value] of Object.entries(values)) {
-    await (value === true ? scope.getByLabel(label).check() : scope.getByLabel(label).fill(value));
-  }
-}
 
 /** Opens a dialog by its button, fills it in and submits it. */
 async function act(page, label, values = {}, scope = page) {
   await press(scope, label);
   await fill(dialog(page), values);
   await dialog(page).getByRole('button').first().click();
-}
-
-async function logIn(page, { username, password }) {
-  await page.goto('/console/');
-  await fill(page, { Username: username, Password: password });
-  await press(page, 'Log in');
-  await expect(page.getByRole('heading', { name: 'Accounts' })).toBeVisible();
 }
 
 async function takeSlip(page) {
@@ -38,10 +22,6 @@ async function takeSlip(page) {
   await press(page, 'Done');
   return { account_id, password };
 }
-
-/** The server does the work of the next such request, and its reply never arrives. */
-const loseNextReply = (page, url) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('staff set up a family, a band and a till', async ({ page, school, backend }) => {
   await logIn(page, school.staff);

@@ -82,7 +82,7 @@ export const notifications = {
   getPermissionsAsync: jest.fn(permission),
   requestPermissionsAsync: jest.fn(permission),
   setNotificationChannelAsync: jest.fn(async () => null),
-  setNotificationHandler: jest.fn(),
+  setNotificationHandler: (handler) => void (phone.notificationHandler = handler),
   scheduleNotificationAsync: jest.fn(async () => 'notification'),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   getLastNotificationResponse: () => phone.lastTap,

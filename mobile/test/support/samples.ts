@@ -71,3 +71,14 @@ export const transaction = (changes = {}) => ({
   created_at: '2027-02-01T00:30:00.000Z',
   ...changes,
 });
+
+export const notification = (n, changes = {}) => ({
+  id: uuid(300 + n),
+  kind: 'transfer_received',
+  title: `News ${n}`,
+  body: 'Something happened.',
+  subject: { ward_id: ward.id, transaction_id: uuid(200), topup_id: uuid(400), ticket_id: uuid(500) },
+  read: false,
+  created_at: new Date(Date.UTC(2027, 1, 1, 9, n)).toISOString(),
+  ...changes,
+});

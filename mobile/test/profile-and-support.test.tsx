@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { goTo, openApp, press, type } from './support/app';
+import { notifications, phone } from './support/phone';
+import { guardian, page, student, uuid, ward } from './support/samples';
+import { noAnswer, server } from './support/server';
+
+const openTab = (name) => goTo('Tabs', { screen: name });
+
+test('notifications are asked for from Profile, and left to the settings once the phone stops asking', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openApp();
+  await openTab('Profile');
+  await press(/Turn on notifications/);
+  expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(openSettings).not.toHaveBeenCalled();
+
+  phone.promptsForNotifications = false;
+  await press(/Turn on notifications/);
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  await act(async () => phone.setAppState('background'));
+  phone.allowsNotifications = true;
+  await act(async () => phone.setAppState('active'));
+  expect(await screen.findByText('Notifications are on')).toBeTruthy();
+});
+
+test('the SMS switch stays as it was when the save fails, and says so', async () => {
+  await openApp(guardian, () => server.on('PATCH /me', noAnswer));
+  await openTab('Profile');
+  await press('SMS alerts', 'switch');
+  expect(await screen.findByText("Can't connect, try again")).toBeTruthy();
+  expect(await screen.findByRole('switch', { name: 'SMS alerts', checked: true })).toBeTruthy();
+});
+
+test('a student has no MoMo numbers or SMS alerts', async () => {
+  await openApp(student);
+  await openTab('Profile');
+  expect(await screen.findByText('STUDE2345')).toBeTruthy();
+  expect(screen.queryByText(/MoMo|SMS/)).toBeNull();
+});
+
+test("Support dials each of the family's schools", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const school = { id: uuid(10), name: 'Lakeside High', phone: '0302111222' };
+  await openApp(guardian, () => {
+    server.on('GET /wards', page([ward, { ...ward, id: uuid(3), school }]));
+    server.on('GET /tickets', page([]));
+  });
+  await openTab('Support');
+  await press(/Call Lakeside High/);
+  expect(openURL).toHaveBeenCalledWith('tel:0302111222');
+  expect(screen.getAllByText(/^Call /)).toHaveLength(2);
+});
+
+test('a ticket whose answer was lost stays as typed, and is sent again under the same key', async () => {
+  await openApp(guardian, () => server.on('POST /tickets', noAnswer));
+  await goTo('NewTicket', { reference: 'SW7K2M9QX4', category: 'wristband' });
+  await type('Subject', 'Charged twice');
+  await type('Message', 'Please look.');
+  await press('Send ticket');
+  expect(await screen.findByText("Can't connect, try again")).toBeTruthy();
+  await press('Send ticket');
+  const [first, second] = server.requests('POST /tickets');
+  expect(first.body).toEqual({
+    subject: 'Charged twice',
+    message: 'Please look.',
+    category: 'wristband',
+    txn_reference: 'SW7K2M9QX4',
+  });
+  expect(second).toEqual(first);
+});
