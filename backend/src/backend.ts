@@ -51,7 +51,7 @@ async function closeServer(app: FastifyInstance): Promise<void> {
 
 export async function startBackend(settings: Settings, parts: BackendParts): Promise<Backend> {
   const { database, clock, secrets, log, momo, sms } = parts;
-  const jobs = new JobRunner(database.pool, log);
+  const jobs = new JobRunner<Context>(database.pool, log);
   const context = createContext({
     db: database.db,
     clock,

@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
+import { createBatcher } from '../common/batcher';
 import type { Log } from './log';
 
 const TICK_MS = 1000;
+const STOP_WITHIN_MS = 5000;
 
 /**
  * Background work. pg-boss runs on the database's time and ours can be moved, so a job carries no payload and no
@@ -32,11 +34,11 @@ async function createQueues(pool: pg.Pool, names: readonly string[]): Promise<vo
   }
 }
 
-export class JobRunner {
+export class JobRunner<Context> {
   private readonly boss: PgBoss;
-  private readonly workerIds = new Map<string, string>();
+  private readonly workers = new Map<string, () => Promise<void>>();
   private readonly stopping = new AbortController();
-  private ticking: Promise<void> | undefined;
+  private readonly running = new Set<Promise<void>>();
 
   constructor(
     private readonly pool: pg.Pool,
@@ -51,33 +53,47 @@ export class JobRunner {
     this.boss.on('error', this.report);
   }
 
-  async start<Context>(jobs: readonly Job<Context>[], context: Context): Promise<void> {
+  async start(jobs: readonly Job<Context>[], context: Context): Promise<void> {
     await createQueues(
       this.pool,
       jobs.map((job) => job.name),
     );
     await this.boss.start();
     for (const job of jobs) {
-      const work = () => job.run(context).catch(this.report);
-      this.workerIds.set(job.name, await this.boss.work(job.name, { pollingIntervalSeconds: 30 }, work));
+      // However many wakings pile up while the job runs, they make one more run.
+      const work = createBatcher<void, void>({
+        lanes: 1,
+        maxSize: Infinity,
+        run: () => this.work(job, context).then(() => []),
+      });
+      this.workers.set(job.name, work);
     }
-    this.ticking = this.tick(jobs, context);
+    this.track(this.tick(jobs, context));
   }
 
   /** Runs a job now rather than at the next tick. */
   wake(name: string): void {
-    const workerId = this.workerIds.get(name);
-    if (workerId === undefined || this.stopping.signal.aborted) return;
-    this.boss.send(name, {}).then(() => this.boss.notifyWorker(workerId), this.report);
+    const work = this.workers.get(name);
+    if (work) this.track(work());
   }
 
   async stop(): Promise<void> {
     this.stopping.abort();
-    await this.ticking;
-    await this.boss.stop({ graceful: true, timeout: 5000 });
+    await Promise.race([Promise.all(this.running), sleep(STOP_WITHIN_MS, undefined, { ref: false })]);
+    await this.boss.stop({ graceful: false });
   }
 
-  private async tick<Context>(jobs: readonly Job<Context>[], context: Context): Promise<void> {
+  /** Not pg-boss's own worker: that leaves its last query unwatched, so a database outage would end the process. */
+  private async work(job: Job<Context>, context: Context): Promise<void> {
+    if (this.stopping.signal.aborted) return;
+    await this.boss.send(job.name, {});
+    for (const { id } of await this.boss.fetch(job.name)) {
+      await job.run(context).catch(this.report);
+      await this.boss.deleteJob(job.name, id);
+    }
+  }
+
+  private async tick(jobs: readonly Job<Context>[], context: Context): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
       try {
@@ -87,6 +103,11 @@ export class JobRunner {
       }
       await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);
     }
+  }
+
+  private track(work: Promise<void>): void {
+    const done: Promise<void> = work.catch(this.report).finally(() => this.running.delete(done));
+    this.running.add(done);
   }
 
   private readonly report = (err: unknown) => this.log.error({ err }, 'background work failed');
