@@ -136,7 +136,7 @@ export class Router {
     if (!key.success) throw new ApiError('invalid_request', key.error.issues[0]?.message);
     const { endpoint } = request.routeOptions.config;
     const asked = JSON.stringify(
-      [request.method, endpoint?.path, request.params, request.body],
+      [request.method, endpoint?.path, request.params, request.query, request.body],
       withoutConfirmation,
     );
     return {

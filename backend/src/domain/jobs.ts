@@ -1,4 +1,4 @@
-import { HOUR_MS, plus } from '@school-wallet/contract';
+import { HOUR_MS, NETWORKS, plus } from '@school-wallet/contract';
 import type { Context } from '../common/context';
 import { pruneKeys } from '../common/idempotency';
 import type { Job } from '../infrastructure/jobs';
@@ -35,4 +35,4 @@ function createPruneJob(): Job<Context> {
   };
 }
 
-export const createJobs = (): Job<Context>[] => [topUpPollJob, smsJob, createPruneJob()];
+export const createJobs = (): Job<Context>[] => [...NETWORKS.map(topUpPollJob), smsJob, createPruneJob()];

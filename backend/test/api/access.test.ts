@@ -80,6 +80,7 @@ const TABLE = [
     GET /admin/topups, GET /admin/topups/:id, POST /admin/topups/:id/ask, POST /admin/topups/:id/looked-into
     PATCH /admin/merchants/:id, POST /admin/merchants/:id/till-keys, DELETE /admin/merchants/:id/till-keys/:key_id
     GET /admin/tickets, GET /admin/tickets/:id, POST /admin/tickets/:id/messages, POST /admin/tickets/:id/close
+    GET /admin/schools/:id/roster-imports, POST /admin/schools/:id/roster-imports/:import_id/slips
     GET /admin/statement, GET /admin/statement/:sheet`,
   ),
   // Last, because it changes the callers' own passwords.

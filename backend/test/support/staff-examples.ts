@@ -1,5 +1,5 @@
 import { dayOf, supportApi } from '@school-wallet/contract';
-import { staffAccountApi, staffMerchantApi, staffSessionApi } from '@school-wallet/contract/staff';
+import { rosterApi, staffAccountApi, staffMerchantApi, staffSessionApi } from '@school-wallet/contract/staff';
 import { readableCode } from '../../src/common/random';
 import { createClient } from './client';
 
@@ -55,6 +55,14 @@ async function linkOfNewStudent(school) {
   };
 }
 
+function newRoster({ staff, id }) {
+  const header = 'admission_number,student_name,guardian_name,guardian_phone,relationship';
+  const body = Buffer.from(
+    `${header}\nE${readableCode(8)},Invented Pupil,Invented Parent,0240000999,mother\n`,
+  );
+  return { as: staff, params: { id }, headers: { 'content-type': 'text/csv' }, body };
+}
+
 export const STAFF_EXAMPLES = {
   'POST /admin/login': (school) => ({ as: school.nobody, body: logInBody(school) }),
   async 'POST /admin/logout'(school) {
@@ -87,13 +95,14 @@ export const STAFF_EXAMPLES = {
     await onNewAccount()(school);
     return onSchool({ body: {} })(school);
   },
-  'POST /admin/schools/:id/roster': onSchool({
-    query: { dry_run: 'true' },
-    headers: { 'content-type': 'text/csv' },
-    body: Buffer.from(
-      'admission_number,student_name,guardian_name,guardian_phone,relationship\nE1,Invented Pupil,Invented Parent,0240000999,mother\n',
-    ),
-  }),
+  'POST /admin/schools/:id/roster': (school) => ({ ...newRoster(school), query: { dry_run: 'true' } }),
+  'GET /admin/schools/:id/roster-imports': onSchool(),
+  async 'POST /admin/schools/:id/roster-imports/:import_id/slips'(school) {
+    const { as, ...input } = newRoster(school);
+    await as.ok(rosterApi.upload, input);
+    const { items } = await as.ok(rosterApi.recent, { params: input.params });
+    return { as, params: { id: school.id, import_id: items[0].id } };
+  },
 
   'GET /admin/accounts/:id/transactions': onWard(),
   'PUT /admin/accounts/:id/wallet': onNewAccount({ status: 'frozen' }),

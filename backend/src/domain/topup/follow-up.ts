@@ -5,6 +5,7 @@ import {
   SECOND_MS,
   TOPUP_APPROVAL_MS,
   type Instant,
+  type Network,
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../common/context';
@@ -89,13 +90,14 @@ export async function askNetwork(context: Context, row: TopUpRow, patienceMs: nu
   if (answer.state === 'not_found') await resendIfNeverAccepted(context, row);
 }
 
-const due = ({ db }: Context, now: Instant) => db.selectFrom('topups').where('next_poll_at', '<=', now);
+const due = ({ db, clock }: Context, network: Network) =>
+  db.selectFrom('topups').where('next_poll_at', '<=', clock.now()).where('network', '=', network);
 
 /** Claiming a row moves its next poll on, so a process that dies holding it costs one interval and no more. */
-function claimDue(outer: Context): Promise<TopUpRow[]> {
+function claimDue(outer: Context, network: Network): Promise<TopUpRow[]> {
   return inTransaction(outer, async (context) => {
     const now = context.clock.now();
-    const rows = await due(context, now)
+    const rows = await due(context, network)
       .selectAll()
       .orderBy('next_poll_at')
       .limit(POLL_BATCH_SIZE)
@@ -111,14 +113,18 @@ function claimDue(outer: Context): Promise<TopUpRow[]> {
   });
 }
 
-export const topUpPollJob: Job<Context> = {
-  name: 'poll-topups',
-  isDue: async (context) =>
-    (await due(context, context.clock.now()).select('id').limit(1).execute()).length > 0,
+/** One for each network, so that a network that hangs holds up no other. */
+export const topUpPollJob = (network: Network): Job<Context> => ({
+  name: `poll-${network}`,
+  isDue: async (context) => (await due(context, network).select('id').limit(1).execute()).length > 0,
   async run(context) {
     const report = (err: unknown) => context.log.error({ err }, 'polling a top-up failed');
-    for (let rows = await claimDue(context); rows.length > 0; rows = await claimDue(context)) {
+    for (
+      let rows = await claimDue(context, network);
+      rows.length > 0;
+      rows = await claimDue(context, network)
+    ) {
       await Promise.all(rows.map((row) => askNetwork(context, row, POLL_PATIENCE_MS).catch(report)));
     }
   },
-};
+});
