@@ -11,7 +11,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export const SESSION_IDLE_MS = 30 * MINUTE_MS;
 export const TOPUP_APPROVAL_MS = 3 * MINUTE_MS;
 export const RESET_CODE_LIFE_MS = 10 * MINUTE_MS;
-export const RESEND_GAP_MS = MINUTE_MS;
+export const RESEND_GAP_MS = 60 * SECOND_MS;
 
 export function plus(instant: Instant, ms: number): Instant {
   return new Date(Date.parse(instant) + ms).toISOString();
