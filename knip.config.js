@@ -16,7 +16,7 @@ export default {
     // moment-timezone's peer, which it extends.
     contract: { entry: ['test/**/*.test.ts'], ignoreDependencies: ['moment'] },
     // Loaded by name in the process that reads a workbook.
-    backend: { entry: ['src/cli.ts', 'test/**/*.test.ts'], ignoreDependencies: ['read-excel-file'] },
+    backend: { entry: ['test/**/*.test.ts'], ignoreDependencies: ['read-excel-file'] },
     mobile: {
       entry: ['**/*.web.{ts,tsx}', '*.config.js', 'scripts/*.mjs'],
       // Reanimated's peer, a preset named in Babel's configuration, and a package that knip assumes.

@@ -18,7 +18,7 @@ export type Change = Pick<LimitChange, 'kind'> &
     version?: number;
   };
 
-export function summarise({
+function summarise({
   kind,
   period,
   category,
@@ -46,7 +46,7 @@ export function describeChanges(actorName: string, changes: readonly Change[]): 
   return `${actorName} ${new Intl.ListFormat('en-GB').format(changes.map(summarise))}.`;
 }
 
-export async function writeChanges(
+async function writeChanges(
   { db, clock }: Context,
   guardian: Guardian,
   studentId: string,

@@ -71,7 +71,7 @@ export async function listTransactions(context: Context, user: UserCaller, filte
   return mapPage(toPage(rows, limit, timeCursor), ({ seq, ...transaction }): Transaction => transaction);
 }
 
-export function visibleTransactions(context: Context, user: Pick<UserCaller, 'id'>) {
+function visibleTransactions(context: Context, user: Pick<UserCaller, 'id'>) {
   return context.db
     .selectFrom('transactions')
     .select(COLUMNS)
