@@ -63,11 +63,9 @@ export function RosterPage() {
           accept=".csv,.tsv,.txt,.xlsx"
           required={false}
           disabled={checking.isPending || importing.isPending}
-          onChange={({ target }) => {
-            if (target.files?.[0]) checking.mutate(target.files[0]);
-            // Otherwise choosing the same file again, once it is corrected, would not count as a change.
-            target.value = '';
-          }}
+          // Otherwise choosing the same file again, once it is corrected, would not count as a change.
+          onClick={({ currentTarget }) => (currentTarget.value = '')}
+          onChange={({ target }) => target.files?.[0] && checking.mutate(target.files[0])}
         />
         {checking.isPending && <p aria-busy="true">Checking…</p>}
         <Problem error={checking.error} />

@@ -5,6 +5,8 @@ import { Table, type Column } from '../parts/Table';
 
 const FIRST_ROWS = 20;
 
+const unbroken = (phone: string) => formatPhone(phone).replaceAll(' ', '\u00a0');
+
 /** A roster may have ten thousand rows, so the rest are drawn only when asked for. */
 function ShortTable<Row>({ label, rows, columns }: { label: string; rows: Row[]; columns: Column<Row>[] }) {
   const [whole, setWhole] = useState(false);
@@ -43,13 +45,13 @@ export function Students({ rows }: { rows: RosterResult['students'] }) {
       columns={[
         { title: 'Admission number', cell: (student) => student.admission_number },
         { title: 'Student', cell: (student) => student.full_name },
-        { title: 'Phone', cell: ({ phone }) => (phone ? formatPhone(phone) : 'None') },
+        { title: 'Phone', cell: ({ phone }) => (phone ? unbroken(phone) : 'None') },
         {
           title: 'Guardians',
           cell: ({ guardians }) =>
             guardians.map(({ full_name, relationship, phone }, index) => (
               <div key={index}>
-                {[full_name, relationship, phone && formatPhone(phone)].filter(Boolean).join(' · ')}
+                {[full_name, relationship, phone && unbroken(phone)].filter(Boolean).join(' · ')}
               </div>
             )),
         },

@@ -2,7 +2,7 @@ import type { Notification, NotificationKind } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconDisc, Inline, Text, When, type IconName } from '@/components/common';
 import type { Tone } from '@/constants/theme';
-import { useColors, useLargeText } from '@/hooks/common/theme';
+import { useLargeText } from '@/hooks/common/theme';
 
 const LOOKS: Record<NotificationKind, { name: IconName; tone: Tone }> = {
   topup_result: { name: 'smartphone', tone: 'info' },
@@ -30,10 +30,9 @@ export function NotificationCard({
   onPress: () => void;
 }) {
   const { kind, title, body, read, created_at } = notification;
-  const colors = useColors();
   const largeText = useLargeText();
   return (
-    <Card onPress={onPress} style={!read && { borderColor: colors.primary }}>
+    <Card onPress={onPress}>
       <Inline gap="md" style={styles.top}>
         {!largeText && <IconDisc {...(LOOKS[kind] ?? { name: 'bell' })} />}
         <Column gap="xs" style={styles.words}>

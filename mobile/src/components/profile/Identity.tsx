@@ -26,7 +26,7 @@ export function Identity({ me }: { me: Me }) {
       </Group>
       <Text variant="small" color="muted">
         {me.phone
-          ? 'Password reset codes go to this phone. Your school can change it.'
+          ? 'Password reset codes go to this number. Your school can change it.'
           : 'Ask your school to add a phone number, so that you can reset a forgotten password.'}
       </Text>
     </Column>
