@@ -91,11 +91,12 @@ const rowXml = (cells, index) =>
     : `<row r="${index + 1}">${cells.map((value, column) => cellXml(value, column, index + 1)).join('')}</row>`;
 
 /** An xlsx file from sheets by name. A sheet is rows of cells, or its rows' XML. */
-export function workbook(sheets) {
+export function workbook(sheets, otherParts = {}) {
   const names = Object.keys(sheets);
   const each = (write) => names.map((name, index) => write(name, index + 1)).join('');
   const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const parts = {
+    ...otherParts,
     'xl/workbook.xml': `<workbook xmlns:r="${office}"><sheets>${each((name, n) => `<sheet name="${name}" r:id="r${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, n) => `<Relationship Id="r${n}" Type="${office}/worksheet" Target="worksheets/${n}.xml"/>`)}</Relationships>`,
   };

@@ -159,9 +159,9 @@ describe('files that cannot be read', () => {
   });
 
   test('a small workbook that unpacks to a huge one', async () => {
-    expect(await check(workbook({ Pupils: ' '.repeat(52 * 1024 ** 2) }))).toMatchObject(
-      refusal(413, 'too large once opened'),
-    );
+    expect(
+      await check(workbook({ Pupils: CELLS }, { 'padding.xml': ' '.repeat(52 * 1024 ** 2) })),
+    ).toMatchObject(refusal(413, 'too large once opened'));
   });
 
   test('the same with a false size in its directory', async () => {

@@ -1,6 +1,7 @@
 import { NETWORK_NAMES, networkOfPrefix, NETWORKS, normalisePhone, topUpApi } from '@school-wallet/contract';
 import { useWatch } from 'react-hook-form';
 import { ErrorNotice, PickerField, Sheet, TextField, WriteButton } from '@/components/common';
+import { MomoNumberField } from '@/components/topup/MomoNumberField';
 import { askToDiscard, useZodForm } from '@/hooks/common/forms';
 import { useSaveNumber } from '@/hooks/profile/profile';
 import { toast } from '@/services/toast';
@@ -11,8 +12,7 @@ export function AddNumberSheet({ onClose }: { onClose: () => void }) {
   const form = useZodForm(topUpApi.saveNumber.body, { msisdn: '', network: 'mtn', label: '' });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
-  const [typed, network] = useWatch({ control, name: ['msisdn', 'network'] });
-  const number = normalisePhone(typed);
+  const network = useWatch({ control, name: 'network' });
   const save = useSaveNumber();
 
   function suggestNetwork(text: string) {
@@ -36,16 +36,7 @@ export function AddNumberSheet({ onClose }: { onClose: () => void }) {
       title="Add a MoMo number"
       onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
     >
-      <TextField
-        control={control}
-        name="msisdn"
-        label="MoMo number"
-        inputMode="tel"
-        autoComplete="tel"
-        placeholder="024 123 4567"
-        onChangeText={suggestNetwork}
-        warning={number && networkOfPrefix(number) !== network ? 'Number may not match network' : undefined}
-      />
+      <MomoNumberField control={control} name="msisdn" network={network} onChangeText={suggestNetwork} />
       <PickerField control={control} name="network" label="Network" options={NETWORK_OPTIONS} />
       <TextField
         control={control}
