@@ -19,15 +19,14 @@ async function everythingStored() {
 const untilSaved = (words) =>
   waitFor(async () => expect(await everythingStored()).toContain(words), { timeout: 5000 });
 
-/** Moves the phone's clock with no timer firing, as sleep does. */
+/**
+ * Moves the phone's clock with no timer firing, as sleep does. It is never moved back: the cache's throttle
+ * would wait out the difference and keep Jest from exiting.
+ */
 function sleep(minutes) {
   const now = Date.now;
   Date.now = () => now() + minutes * MINUTE_MS;
 }
-const realNow = Date.now;
-afterEach(() => {
-  Date.now = realNow;
-});
 
 describe('a shared phone', () => {
   test('keeps nothing of a guardian who logs out with a read in flight', async () => {

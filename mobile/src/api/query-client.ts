@@ -1,4 +1,4 @@
-import { DAY_MS } from '@school-wallet/contract';
+import { DAY_MS, SECOND_MS } from '@school-wallet/contract';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { hasCode } from './errors';
 
@@ -27,6 +27,6 @@ export const queryClient: QueryClient = new QueryClient({
         failures < READ_RETRIES && hasCode(error, 'unreachable', 'internal', 'unavailable'),
     },
     // A write fails at once rather than wait for a connection, and its input, maybe a password, is not kept.
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: { networkMode: 'always', gcTime: SECOND_MS },
   },
 });
