@@ -1,5 +1,6 @@
 import { DAY_MS, plus } from '@school-wallet/contract';
 import { sql } from 'kysely';
+import { defineRead, readTogether, type Read } from '../infrastructure/database/reads';
 import { asJson } from '../infrastructure/database/sql';
 import { Answer } from './answer';
 import { inTransaction, type Context } from './context';
@@ -31,26 +32,35 @@ export function replay(stored: StoredAnswer, claim: Claim): Answer {
 }
 
 /** The answers already stored under these keys, by `claimId`. */
-export async function findAnswers(
-  { db, secrets }: Context,
+export function storedAnswers(
+  { secrets }: Context,
   claims: readonly Pick<Claim, 'caller' | 'key' | 'sealed'>[],
-): Promise<Map<string, StoredAnswer>> {
-  const { rows } = await sql<Omit<Claim, 'movesMoney'> & { status: number; body: string | null }>`
+): Read<Map<string, StoredAnswer>> {
+  const query = sql<Omit<Claim, 'movesMoney'> & { status: number; body: string | null }>`
     select wanted.*, stored.* from json_to_recordset(${asJson(claims.map(({ caller, key, sealed }) => ({ caller, key, sealed })))})
       as wanted(caller text, key text, sealed boolean),
     lateral (
       select fingerprint, status, body from idempotency_keys
-      where caller = wanted.caller and key = wanted.key limit 1) as stored`.execute(db);
-  return new Map(
-    rows.map((row) => {
-      const json = row.sealed && row.body !== null ? secrets.unseal(row.body) : row.body;
-      return [claimId(row), { fingerprint: row.fingerprint, answer: new Answer(row.status, json) }];
-    }),
+      where caller = wanted.caller and key = wanted.key limit 1) as stored`;
+  return defineRead(
+    query,
+    (rows) =>
+      new Map(
+        rows.map((row) => {
+          const json = row.sealed && row.body !== null ? secrets.unseal(row.body) : row.body;
+          return [claimId(row), { fingerprint: row.fingerprint, answer: new Answer(row.status, json) }];
+        }),
+      ),
   );
 }
 
+async function findAnswer(context: Context, claim: Pick<Claim, 'caller' | 'key' | 'sealed'>) {
+  const [stored] = await readTogether(context.db, storedAnswers(context, [claim]));
+  return stored.get(claimId(claim));
+}
+
 export async function findReplay(context: Context, claim: Claim): Promise<Answer | undefined> {
-  const stored = (await findAnswers(context, [claim])).get(claimId(claim));
+  const stored = await findAnswer(context, claim);
   return stored && replay(stored, claim);
 }
 
@@ -65,13 +75,10 @@ function toRow({ clock, secrets }: Context, claim: Claim, { status, json }: Answ
   };
 }
 
-/** Fails, and so undoes its transaction, if one of the keys has been taken meanwhile. */
-export async function storeAnswers(context: Context, answered: readonly { claim: Claim; answer: Answer }[]) {
-  if (answered.length === 0) return;
+/** A statement for `Ledger.post`. It fails, and so undoes the payments, if one of the keys has been taken meanwhile. */
+export function storingAnswers(context: Context, answered: readonly { claim: Claim; answer: Answer }[]) {
   const rows = answered.map(({ claim, answer }) => toRow(context, claim, answer));
-  await sql`
-    insert into idempotency_keys select * from json_populate_recordset(null::idempotency_keys, ${asJson(rows)})
-  `.execute(context.db);
+  return sql`insert into idempotency_keys select * from json_populate_recordset(null::idempotency_keys, ${asJson(rows)})`;
 }
 
 /** Takes a key that nobody has. While another transaction is taking it, this waits to see how that one ends. */
@@ -130,7 +137,7 @@ export function runOnce(
 export async function settleKey(context: Context, caller: string, key: string): Promise<Answer> {
   const { status, json } = Answer.of(new ApiError('payment_cancelled'));
   await takeKey(context, { caller, key, status, body: json, prune_at: plus(context.clock.now(), KEEP_MS) });
-  const stored = (await findAnswers(context, [{ caller, key, sealed: false }])).get(claimId({ caller, key }));
+  const stored = await findAnswer(context, { caller, key, sealed: false });
   if (!stored) throw new ApiError('unavailable');
   return stored.answer;
 }

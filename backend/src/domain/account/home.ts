@@ -5,7 +5,8 @@ import type { UserCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
 import { found } from '../../common/errors';
 import { isOpenRequest } from '../limits/declines';
-import { loadStandings, spendingOf } from '../limits/standing';
+import { defineRead, readTogether } from '../../infrastructure/database/reads';
+import { spendingOf, standingAt, standingsOf } from '../limits/standing';
 import { currentBandOf } from '../wristband/bands';
 
 const SCHOOL = sql<School>`(
@@ -27,29 +28,28 @@ export async function describeMe(context: Context, user: UserCaller): Promise<Me
   if (user.role === 'guardian') return me;
 
   const now = context.clock.now();
-  const standing = found((await loadStandings(context, [user.id], now))[0]);
+  const { standing } = await standingAt(context, user.id, now);
   // The standing's wallet, so that the balance and what can be spent are of the same moment.
   return { ...me, wallet: standing.wallet, spending: spendingOf(standing, now) };
 }
 
-/** Two statements, however many wards there are. */
+/** One statement, however many wards there are. */
 export async function listWards(context: Context, guardian: UserCaller): Promise<Ward[]> {
   const now = context.clock.now();
-  const { rows } = await sql<Omit<Ward, 'wallet' | 'spending'>>`
+  const ids = visibleOwnerIds(guardian);
+  const query = sql<Omit<Ward, 'wallet' | 'spending'>>`
     select id, full_name, ${SCHOOL} as school, ${BAND} as wristband, (
       select json_build_object('decline_id', declines.id, 'amount_minor', amount_minor, 'merchant', name)
       from declines join merchants on merchants.id = merchant_id
       where student_id = users.id and ${isOpenRequest(now)} limit 1) as open_request
-    from users where id = any(${visibleOwnerIds(guardian)}) and role = 'student' order by full_name, id`.execute(
+    from users where id = any(${ids}) and role = 'student' order by full_name, id`;
+  const [wards, standings] = await readTogether(
     context.db,
+    defineRead(query, (rows) => rows),
+    standingsOf(ids, now),
   );
-  const standings = await loadStandings(
-    context,
-    rows.map((ward) => ward.id),
-    now,
-  );
-  return rows.map((ward) => {
-    const standing = found(standings.find(({ id }) => id === ward.id));
+  return wards.map((ward) => {
+    const standing = found(standings.get(ward.id));
     return { ...ward, wallet: standing.wallet, spending: spendingOf(standing, now) };
   });
 }

@@ -46,7 +46,7 @@ async function findTills({ db }: Context, hashes: string[]) {
 /** Every request reads its token afresh, so a revoked one stops at once; requests that arrive together share a query. */
 function createLookup<C>(find: (hashes: string[]) => Promise<Found<C>>) {
   return createBatcher({
-    lanes: 2,
+    lanes: 1,
     maxSize: 200,
     async run(hashes: string[]) {
       const callers = new Map((await find([...new Set(hashes)])).map((row) => [row.hash, row.caller]));

@@ -10,16 +10,15 @@ export interface SpendChange {
   refunds_minor?: number;
 }
 
-/** Keeps the per-day totals in step with the ledger. Call it in the same transaction, under the wallet's lock. */
-export async function addToSpend({ db }: Context, changes: readonly SpendChange[]): Promise<void> {
-  if (changes.length === 0) return;
-  await sql`
+/** A statement for `Ledger.post`, which keeps the per-day totals in step with the money. */
+export function addingToSpend(changes: readonly SpendChange[]) {
+  return sql`
     insert into daily_spend
     select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0)
     from json_populate_recordset(null::daily_spend, ${asJson(changes)}) group by wallet_id, day
     on conflict (wallet_id, day) do update set
       purchases_minor = daily_spend.purchases_minor + excluded.purchases_minor,
-      refunds_minor = daily_spend.refunds_minor + excluded.refunds_minor`.execute(db);
+      refunds_minor = daily_spend.refunds_minor + excluded.refunds_minor`;
 }
 
 export function listSpendDays({ db, clock }: Context, walletId: string): Promise<SpendDay[]> {

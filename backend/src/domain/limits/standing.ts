@@ -15,6 +15,7 @@ import { visibleStudent } from '../../common/access';
 import type { UserCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
 import { found } from '../../common/errors';
+import { defineRead, readTogether } from '../../infrastructure/database/reads';
 import { Ledger } from '../wallet/ledger';
 
 /** Where a student stands against their limits at one moment. */
@@ -53,31 +54,8 @@ const EXTRA_SUMS = sums(
   (period) => `sum(amount_minor) filter (where period = '${period}') as ${period}_extra`,
 );
 
-/** One statement for any number of students, whose cost does not depend on how long their history is. */
-export async function loadStandings(
-  { db }: Context,
-  ids: readonly string[] | Expression<string[]>,
-  now: Instant,
-) {
-  const { daily, weekly, monthly } = periodsAt(now);
-  const { rows } = await sql<StandingRow>`
-    select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
-      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, spend.*, extra.*,
-      array(select category from blocked_categories where student_id = users.id order by category) as blocked
-    from users
-    join wallets on owner_id = users.id
-    join school_policies on school_policies.school_id = users.school_id
-    left join spending_limits on student_id = users.id
-    cross join (values (${daily.firstDay}::date, ${weekly.firstDay}::date, ${monthly.firstDay}::date))
-      as bounds(daily, weekly, monthly)
-    cross join lateral (
-      select ${SPEND_SUMS} from daily_spend
-      where wallet_id = wallets.id and day between least(bounds.weekly, bounds.monthly) and bounds.daily) spend
-    cross join lateral (
-      select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
-    where users.id = any(${ids}) and role = 'student'`.execute(db);
-
-  return rows.map((row): Standing => ({
+function toStanding(row: StandingRow): Standing {
+  return {
     id: row.owner_id,
     fullName: row.full_name,
     schoolId: row.school_id,
@@ -97,7 +75,29 @@ export async function loadStandings(
       purchasesMinor: row[`${period}_purchases`] ?? 0,
       refundsMinor: row[`${period}_refunds`] ?? 0,
     })),
-  }));
+  };
+}
+
+/** For any number of students, at a cost that does not depend on how long their history is. */
+export function standingsOf(ids: readonly string[] | Expression<string[]>, now: Instant) {
+  const { daily, weekly, monthly } = periodsAt(now);
+  const query = sql<StandingRow>`
+    select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
+      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, spend.*, extra.*,
+      array(select category from blocked_categories where student_id = users.id order by category) as blocked
+    from users
+    join wallets on owner_id = users.id
+    join school_policies on school_policies.school_id = users.school_id
+    left join spending_limits on student_id = users.id
+    cross join (values (${daily.firstDay}::date, ${weekly.firstDay}::date, ${monthly.firstDay}::date))
+      as bounds(daily, weekly, monthly)
+    cross join lateral (
+      select ${SPEND_SUMS} from daily_spend
+      where wallet_id = wallets.id and day between least(bounds.weekly, bounds.monthly) and bounds.daily) spend
+    cross join lateral (
+      select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
+    where users.id = any(${ids}) and role = 'student'`;
+  return defineRead(query, (rows) => new Map(rows.map((row) => [row.owner_id, toStanding(row)])));
 }
 
 export interface StandingNow {
@@ -105,8 +105,9 @@ export interface StandingNow {
   now: Instant;
 }
 
-async function standingAt(context: Context, studentId: string, now: Instant): Promise<StandingNow> {
-  return { standing: found((await loadStandings(context, [studentId], now))[0]), now };
+export async function standingAt(context: Context, studentId: string, now: Instant): Promise<StandingNow> {
+  const [standings] = await readTogether(context.db, standingsOf([studentId], now));
+  return { standing: found(standings.get(studentId)), now };
 }
 
 export async function readStanding(context: Context, user: Pick<UserCaller, 'id'>, studentId: string) {

@@ -5,10 +5,18 @@ import { Answer } from '../../common/answer';
 import { createBatcher } from '../../common/batcher';
 import { inTransaction, type Context } from '../../common/context';
 import { ApiError, found } from '../../common/errors';
-import { claimId, findAnswers, replay, storeAnswers, type Claim } from '../../common/idempotency';
+import {
+  claimId,
+  replay,
+  storedAnswers,
+  storingAnswers,
+  type Claim,
+  type StoredAnswer,
+} from '../../common/idempotency';
 import { isDatabaseAway } from '../../infrastructure/database/failures';
-import { addToSpend, type SpendChange } from '../limits/spend-rows';
-import { loadStandings, spendingOf, type Standing } from '../limits/standing';
+import { readTogether } from '../../infrastructure/database/reads';
+import { addingToSpend, type SpendChange } from '../limits/spend-rows';
+import { spendingOf, standingsOf, type Standing } from '../limits/standing';
 import { notify, type Notice } from '../notification/notify';
 import { Ledger } from '../wallet/ledger';
 import { PinChecks } from '../wristband/pin-checks';
@@ -20,31 +28,47 @@ class Checkout {
   private readonly spend: SpendChange[] = [];
   private readonly notices: Notice[] = [];
   private readonly declined: Declined[] = [];
+  private readonly answered: { claim: Claim; answer: Answer }[] = [];
 
   private constructor(
     private readonly context: Context,
     private readonly ledger: Ledger,
     private readonly pins: PinChecks,
     private readonly standings: ReadonlyMap<string, Standing>,
+    private readonly stored: Map<string, StoredAnswer>,
   ) {}
 
   static async open(context: Context, orders: readonly Order[]): Promise<Checkout> {
     const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
     const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
-    const payers = sql<
-      string[]
-    >`${studentIds}::uuid[] || array(select student_id from wristbands where serial = any(${serials}))`;
-
-    const ledger = await Ledger.open(context, payers);
-    const pins = await PinChecks.load(context, serials, ledger.ownerIds);
-    const standings = await loadStandings(context, ledger.ownerIds, ledger.now);
-    const byStudent = new Map(
-      standings.map((standing) => [standing.id, { ...standing, wallet: ledger.walletOf(standing.id) }]),
+    const bandOwners = sql`array(select student_id from wristbands where serial = any(${serials}))`;
+    const ledger = await Ledger.open(context, sql<string[]>`${studentIds}::uuid[] || ${bandOwners}`);
+    const [pins, standings, stored] = await readTogether(
+      context.db,
+      PinChecks.read(context, serials, ledger.ownerIds),
+      standingsOf(ledger.ownerIds, ledger.now),
+      // Read under the locks, so a repeat that raced its original finds it here.
+      storedAnswers(
+        context,
+        orders.map((order) => order.claim),
+      ),
     );
-    return new Checkout(context, ledger, pins, byStudent);
+    // The ledger's own wallets, whose balances follow the purchases as they are added.
+    for (const standing of standings.values()) standing.wallet = ledger.walletOf(standing.id);
+    return new Checkout(context, ledger, pins, standings, stored);
   }
 
-  decide(order: Order): Answer {
+  answer(order: Order): Answer {
+    const { claim } = order;
+    const earlier = this.stored.get(claimId(claim));
+    if (earlier) return replay(earlier, claim);
+    const answer = this.decide(order);
+    this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
+    this.answered.push({ claim, answer });
+    return answer;
+  }
+
+  private decide(order: Order): Answer {
     const { payer, merchant, amountMinor } = order;
     const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
     const student = studentId === undefined ? undefined : this.standings.get(studentId);
@@ -91,8 +115,7 @@ class Checkout {
   }
 
   async write(): Promise<void> {
-    await this.ledger.post();
-    await addToSpend(this.context, this.spend);
+    await this.ledger.post(addingToSpend(this.spend), storingAnswers(this.context, this.answered));
     await notify(this.context, this.notices);
     await recordDeclines(this.context, this.declined, this.ledger.now);
     await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
@@ -103,23 +126,8 @@ class Checkout {
 export function checkOut(outer: Context, orders: readonly Order[]): Promise<Answer[]> {
   return inTransaction(outer, async (context) => {
     const checkout = await Checkout.open(context, orders);
-    // Read under the locks, so a repeat that raced its original finds it here.
-    const stored = await findAnswers(
-      context,
-      orders.map((order) => order.claim),
-    );
-    const fresh: { claim: Claim; answer: Answer }[] = [];
-    const answers = orders.map((order) => {
-      const { claim } = order;
-      const earlier = stored.get(claimId(claim));
-      if (earlier) return replay(earlier, claim);
-      const answer = checkout.decide(order);
-      stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
-      fresh.push({ claim, answer });
-      return answer;
-    });
+    const answers = orders.map((order) => checkout.answer(order));
     await checkout.write();
-    await storeAnswers(context, fresh);
     return answers;
   });
 }

@@ -2,7 +2,7 @@ import { dayOf, firstName, formatMoney, type Transaction } from '@school-wallet/
 import { sql } from 'kysely';
 import type { Context } from '../../common/context';
 import { ApiError, found } from '../../common/errors';
-import { addToSpend } from '../limits/spend-rows';
+import { addingToSpend } from '../limits/spend-rows';
 import { notify } from '../notification/notify';
 import { Ledger } from '../wallet/ledger';
 
@@ -55,7 +55,12 @@ async function giveBack(
     sides: [{ wallet: ledger.walletOf(purchase.owner_id), type, counterparty: purchase.counterparty }],
     outside: { type: 'merchant', id: purchase.merchant_id },
   });
-  await ledger.post();
+  // A refund counts on its own day. A reversed purchase stops counting on the day it was made.
+  const change =
+    type === 'refund'
+      ? { day: dayOf(ledger.now), refunds_minor: amountMinor }
+      : { day: dayOf(purchase.created_at), purchases_minor: -amountMinor };
+  await ledger.post(addingToSpend([{ wallet_id: purchase.wallet_id, ...change }]));
   return transaction;
 }
 
@@ -75,11 +80,7 @@ export async function refundPurchase(
       left_minor: left,
     });
   }
-  const refund = await giveBack(ledger, purchase, 'refund', amountMinor, `Refund of ${reference}`);
-  await addToSpend(context, [
-    { wallet_id: purchase.wallet_id, day: dayOf(ledger.now), refunds_minor: amountMinor },
-  ]);
-  return refund;
+  return giveBack(ledger, purchase, 'refund', amountMinor, `Refund of ${reference}`);
 }
 
 /** The caller has checked that the purchase, from `findPurchase`, is theirs to reverse. */
@@ -100,14 +101,6 @@ export async function reversePurchase(
     .set({ status: 'reversed' })
     .where('id', '=', purchase.id)
     .execute();
-  // It stops counting on the day it was made, unlike a refund, which counts on its own day.
-  await addToSpend(context, [
-    {
-      wallet_id: purchase.wallet_id,
-      day: dayOf(purchase.created_at),
-      purchases_minor: -purchase.amount_minor,
-    },
-  ]);
   await notify(context, {
     to: { user: purchase.owner_id, guardiansOf: purchase.owner_id },
     kind: 'wallet_changed',

@@ -107,11 +107,14 @@ export class Ledger {
     });
   }
 
-  /** The database refuses entries that do not add up to zero, and a balance below zero. */
-  async post(): Promise<void> {
-    if (this.transactions.length === 0) return;
+  /**
+   * Writes the movements, and in the same statement any writes that go with them. The database refuses entries
+   * that do not add up to zero, and a balance below zero.
+   */
+  async post(...alongside: Expression<unknown>[]): Promise<void> {
+    const others = alongside.map((write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`);
     await sql`
-      with written as (
+      with ${sql.join(others, sql``)} written as (
         insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
           counterparty, merchant_id, channel, reference, note, original_id, created_at)
         select id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,

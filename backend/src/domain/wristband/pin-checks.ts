@@ -1,6 +1,7 @@
 import { firstName, plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../common/context';
+import { defineRead } from '../../infrastructure/database/reads';
 import { asJson } from '../../infrastructure/database/sql';
 import { notify } from '../notification/notify';
 import { queueSmsAlert } from '../notification/sms-outbox';
@@ -25,17 +26,14 @@ export class PinChecks {
   ) {}
 
   /** Only the bands of these students, whose wallets the caller has locked. */
-  static async load(context: Context, serials: readonly string[], lockedStudentIds: readonly string[]) {
-    if (serials.length === 0) return new PinChecks(context, new Map());
-    const { rows } = await sql<Band>`
-      select serial, status, student_id, pin_hash, wrong_pins from wristbands where serial = any(${serials})`.execute(
-      context.db,
-    );
+  static read(context: Context, serials: readonly string[], lockedStudentIds: readonly string[]) {
+    const query = sql<Band>`
+      select serial, status, student_id, pin_hash, wrong_pins from wristbands where serial = any(${serials})`;
     const locked = new Set(lockedStudentIds);
-    return new PinChecks(
-      context,
-      new Map(rows.filter((band) => locked.has(band.student_id)).map((band) => [band.serial, band])),
-    );
+    return defineRead(query, (rows) => {
+      const bands = rows.filter((band) => locked.has(band.student_id));
+      return new PinChecks(context, new Map(bands.map((band) => [band.serial, band])));
+    });
   }
 
   studentOf(serial: string): string | undefined {
