@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, notificationApi, topUpApi, accountApi } from '@school-wallet/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { eventually, times, useBackend } from '../support/backend';
 
 const backend = useBackend({ DEMO_MOMO_DELAY_MS: '4000' });
@@ -170,6 +170,51 @@ describe('the outcome', () => {
         await backend.sql`select from demo_prompts where provider_ref = ${topUp.provider_ref}`,
       ).toHaveLength(1),
     );
+  });
+
+  test('a success callback after a failure is followed up even when its own query gets no answer', async () => {
+    const { school, topUp, ward } = await started();
+    await school.answerPrompt(topUp, 'decline');
+    await backend.sql`delete from demo_prompts where provider_ref = ${topUp.provider_ref}`;
+    const silence = vi
+      .spyOn(backend.context.momo.mtn, 'queryStatus')
+      .mockResolvedValue({ state: 'unknown', detail: 'timeout' });
+    await school.answerPrompt(topUp, 'approve');
+    expect(await rowOf(topUp)).toMatchObject({ status: 'failed', attention: 'unknown' });
+    silence.mockRestore();
+    backend.advance(5000);
+    await eventually(async () => expect(await school.balanceOf(ward)).toBe(5000));
+  });
+
+  test('a request sent twice fails once both copies are refused, and not before', async () => {
+    const refusals = [];
+    const slow = vi
+      .spyOn(backend.context.momo.telecel, 'requestPayment')
+      .mockImplementation(() => new Promise((answer) => refusals.push(answer)));
+    const school = await backend.school();
+    const { body: topUp } = await school.startTopUp(school.ward, 5000, { network: 'telecel' });
+    backend.advance(5000);
+    await eventually(() => expect(refusals).toHaveLength(2));
+    slow.mockRestore();
+    const refusal = { state: 'failed', reason: 'payer_not_found', detail: 'no wallet' };
+    refusals[0](refusal);
+    await eventually(async () =>
+      expect(await rowOf(topUp)).toMatchObject({ requests_refused: 1, status: 'awaiting_approval' }),
+    );
+    refusals[1](refusal);
+    await eventually(async () =>
+      expect(await rowOf(topUp)).toMatchObject({ status: 'failed', failure: 'payer_not_found' }),
+    );
+  });
+
+  test('a request that was not found, then turned up and stayed pending, goes to staff too', async () => {
+    const { school, topUp } = await started();
+    await backend.sql`delete from demo_prompts where provider_ref = ${topUp.provider_ref}`;
+    backend.advance(15 * MINUTE_MS);
+    await eventually(async () => expect(await statusOf(school, topUp)).toBe('failed'));
+    await school.answerPrompt(topUp, 'none', 0);
+    backend.advance(24 * HOUR_MS);
+    await eventually(async () => expect((await rowOf(topUp)).attention).toBe('unknown'));
   });
 
   test('what is unknown after 24 hours goes to staff and is polled no more', async () => {

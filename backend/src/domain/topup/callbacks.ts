@@ -25,9 +25,16 @@ async function followCallback(
     .executeTakeFirst();
   if (!row) return;
   await addToTimeline(context, row.id, claim ? `A callback reported ${claim}` : 'A callback arrived');
-  if (row.status !== 'success') return askNetwork(context, row, ANSWER_WITHIN_MS);
-  if (claim === 'failure')
-    await db.updateTable('topups').set({ attention: 'conflict' }).where('id', '=', row.id).execute();
+  const whileUnchanged = db.updateTable('topups').where('id', '=', row.id).where('status', '=', row.status);
+  if (row.status === 'success') {
+    if (claim === 'failure') await whileUnchanged.set({ attention: 'conflict' }).execute();
+    return;
+  }
+  // Polling had stopped, and this may be the only callback: it must outlast a query that gets no answer.
+  if (row.status === 'failed' && claim === 'success') {
+    await whileUnchanged.set({ attention: 'unknown', next_poll_at: context.clock.now() }).execute();
+  }
+  await askNetwork(context, row, ANSWER_WITHIN_MS);
 }
 
 /** No network signs its callbacks, so one only prompts us to ask. The reply is the same whether or not we know the request. */

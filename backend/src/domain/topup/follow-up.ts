@@ -41,20 +41,28 @@ const requestOf = (row: TopUpRow): PaymentRequest => ({
   amountMinor: row.amount_minor,
 });
 
-export async function sendRequest(context: Context, row: TopUpRow): Promise<void> {
-  const outcome = await context.momo[row.network]?.requestPayment(requestOf(row));
+export async function sendRequest(outer: Context, row: TopUpRow): Promise<void> {
+  const outcome = await outer.momo[row.network]?.requestPayment(requestOf(row));
   if (!outcome) return;
-  const { requests_sent } = await context.db
-    .updateTable('topups')
-    .set({ request_accepted: sql`request_accepted or ${outcome.state === 'accepted'}` })
-    .where('id', '=', row.id)
-    .returning('requests_sent')
-    .executeTakeFirstOrThrow();
-  // Once it has been sent twice, the refusal of one copy says nothing about the other.
-  if (outcome.state === 'failed' && requests_sent === 1) return applyAnswer(context, row.id, outcome);
-  const description =
-    outcome.state === 'accepted' ? 'Accepted by the network' : `Not known to be accepted: ${outcome.detail}`;
-  await addToTimeline(context, row.id, description);
+  await inTransaction(outer, async (context) => {
+    const { requests_sent, requests_refused } = await context.db
+      .updateTable('topups')
+      .set({
+        request_accepted: sql`request_accepted or ${outcome.state === 'accepted'}`,
+        requests_refused: sql`requests_refused + ${outcome.state === 'failed' ? 1 : 0}`,
+      })
+      .where('id', '=', row.id)
+      .returning(['requests_sent', 'requests_refused'])
+      .executeTakeFirstOrThrow();
+    // If it was sent more than once, the refusal of one copy says nothing about another.
+    if (outcome.state === 'failed' && requests_refused === requests_sent)
+      return applyAnswer(context, row.id, outcome);
+    const description =
+      outcome.state === 'accepted'
+        ? 'Accepted by the network'
+        : `Not known to be accepted: ${outcome.detail}`;
+    await addToTimeline(context, row.id, description);
+  });
 }
 
 /** For a request that was lost on its way, or whose process died before sending it. The reference stays the same. */

@@ -126,10 +126,16 @@ async function decide(context: Context, row: TopUpRow, answer: PaymentStatus): P
       : credit(context, row, answer.networkTransactionId);
   }
   if (answer.state === 'failed') return fail(context, row, answer.reason);
-  if (row.status === 'failed' || row.attention === 'mismatch') return {};
-  if (answer.state === 'not_found' && ageMs(row, now) >= NOT_FOUND_GRACE_MS)
-    return fail(context, row, 'not_received');
-  return { status: statusAt(row, now), ...(ageMs(row, now) >= FOLLOW_UP_MS && { attention: 'unknown' }) };
+  if (row.attention === 'mismatch') return {};
+  if (answer.state === 'not_found') {
+    const overdue = row.status !== 'failed' && ageMs(row, now) >= NOT_FOUND_GRACE_MS;
+    return overdue ? fail(context, row, 'not_received') : { status: statusAt(row, now) };
+  }
+  const undecided = row.failure === null || row.failure === 'not_received';
+  return {
+    status: statusAt(row, now),
+    ...(undecided && ageMs(row, now) >= FOLLOW_UP_MS && { attention: 'unknown' }),
+  };
 }
 
 function describe(answer: PaymentStatus): string {

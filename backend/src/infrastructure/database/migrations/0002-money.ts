@@ -51,7 +51,8 @@ create table transactions (
   balance_after_minor bigint not null check (balance_after_minor >= 0),
   status text not null check (status in ('pending', 'success', 'failed', 'reversed')),
   counterparty text not null,
-  merchant_id uuid references merchants,
+  -- No foreign key: checking one would have every purchase lock its merchant's row. Merchants are never deleted.
+  merchant_id uuid,
   channel text not null check (channel in ('app', 'wristband', 'momo')),
   reference text collate "C" not null,
   note text,
@@ -103,6 +104,7 @@ create table topups (
   network_transaction_id text,
   transaction_id uuid unique references transactions check ((transaction_id is not null) = (status = 'success')),
   requests_sent integer not null default 1,
+  requests_refused integer not null default 0,
   request_accepted boolean not null default false,
   next_poll_at timestamptz,
   attention text check (attention in ('unknown', 'conflict', 'mismatch')),

@@ -12,6 +12,7 @@ create table notifications (
   created_at timestamptz not null
 );
 create index notifications_by_user on notifications (user_id, seq);
+create index notifications_to_prune on notifications using brin (created_at);
 create index notifications_unread on notifications (user_id, seq) where not read;
 create index notifications_to_fold on notifications (user_id, created_at) where kind = 'purchase_declined';
 
@@ -32,6 +33,7 @@ create table sms_messages (
   created_at timestamptz not null
 );
 create index sms_waiting on sms_messages (next_attempt_at) where status = 'waiting';
+create index sms_to_prune on sms_messages using brin (created_at);
 create index sms_by_user on sms_messages (user_id, seq);
 create index sms_by_phone on sms_messages (phone, created_at);
 

@@ -71,6 +71,7 @@ export interface MoneyTables {
     network_transaction_id: string | null;
     transaction_id: string | null;
     requests_sent: Generated<number>;
+    requests_refused: Generated<number>;
     request_accepted: Generated<boolean>;
     next_poll_at: Instant | null;
     /** Why staff should look: no answer in 24 hours, answers that disagree, or another amount than was asked. */
