@@ -1,5 +1,6 @@
 import type { Clock } from '../infrastructure/clock';
 import type { Db } from '../infrastructure/database/database';
+import { allowLongWork } from '../infrastructure/database/sql';
 import type { Log } from '../infrastructure/log';
 import type { MomoProviders } from '../infrastructure/momo/provider';
 import type { Secrets } from '../infrastructure/secrets';
@@ -27,6 +28,14 @@ export async function inTransaction<T>(context: Context, work: (context: Context
     .execute((db) => work({ ...context, db, afterCommit: (later) => pending.push(later) }));
   pending.forEach((later) => context.afterCommit(later));
   return result;
+}
+
+/** A transaction that may read whole tables and take its time, such as a report. */
+export function asLongWork<T>(outer: Context, work: (context: Context) => Promise<T>): Promise<T> {
+  return inTransaction(outer, async (context) => {
+    await allowLongWork(context.db);
+    return work(context);
+  });
 }
 
 export function createContext(parts: Omit<Context, 'afterCommit'>): Context {

@@ -32,9 +32,10 @@ type ExtraOptions = Pick<RouteOptions, 'bodyLimit'>;
 /** Answers the caller that a bearer token names, or throws the 401 or 403 that the endpoint owes it. */
 export type Authenticate = (endpoint: Endpoint, authorization: string | undefined) => Promise<Caller>;
 
-const CONFIRMING_FIELDS = new Set(['password', 'device_key', 'current_password']);
-const withoutConfirmation = (name: string, value: unknown) =>
-  CONFIRMING_FIELDS.has(name) ? undefined : value;
+function withoutConfirmation(body: unknown): unknown {
+  const { password, device_key, current_password, ...rest } = Object(body) as Record<string, unknown>;
+  return (password ?? device_key ?? current_password) === undefined ? body : rest;
+}
 
 function send(reply: FastifyReply, result: unknown): void {
   if (result instanceof ApiError) throw result;
@@ -135,10 +136,13 @@ export class Router {
     const key = idempotencyKey.safeParse(request.headers['idempotency-key']);
     if (!key.success) throw new ApiError('invalid_request', key.error.issues[0]?.message);
     const { endpoint } = request.routeOptions.config;
-    const asked = JSON.stringify(
-      [request.method, endpoint?.path, request.params, request.query, request.body],
-      withoutConfirmation,
-    );
+    const asked = JSON.stringify([
+      request.method,
+      endpoint?.path,
+      request.params,
+      request.query,
+      withoutConfirmation(request.body),
+    ]);
     return {
       caller,
       key: key.data,

@@ -1,5 +1,5 @@
 import { HOUR_MS, NETWORKS, plus } from '@school-wallet/contract';
-import type { Context } from '../common/context';
+import { asLongWork, type Context } from '../common/context';
 import { pruneKeys } from '../common/idempotency';
 import type { Job } from '../infrastructure/jobs';
 import { pruneLocks } from './auth/lock';
@@ -30,7 +30,7 @@ function createPruneJob(): Job<Context> {
       return true;
     },
     async run(context) {
-      for (const prune of PRUNINGS) await prune(context);
+      for (const prune of PRUNINGS) await asLongWork(context, prune);
     },
   };
 }

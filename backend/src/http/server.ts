@@ -96,7 +96,7 @@ export async function createServer(context: Context, options: ServerOptions): Pr
       done();
     });
     await limitRate(api, options.rateLimitPerMinute);
-    await api.register(compress, { threshold: 4096, encodings: ['gzip'], globalDecompression: false });
+    await api.register(compress, { threshold: 1024, encodings: ['gzip'], globalDecompression: false });
     const router = new Router(api, context, createAuthenticator(context));
     options.extend?.(router);
     for (const addRoutes of ROUTES) addRoutes(router);

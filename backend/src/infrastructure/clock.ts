@@ -5,4 +5,12 @@ export interface Clock {
   now(): Instant;
 }
 
-export const systemClock: Clock = { now: () => new Date().toISOString() };
+let latest = { ms: NaN, instant: '' };
+
+/** Under load the same millisecond is asked for many times, and writing it out is not cheap. */
+export function instantAt(ms: number): Instant {
+  if (ms !== latest.ms) latest = { ms, instant: new Date(ms).toISOString() };
+  return latest.instant;
+}
+
+export const systemClock: Clock = { now: () => instantAt(Date.now()) };

@@ -2,11 +2,9 @@ import { StartupError } from '../common/startup-error';
 import type { DatabaseSettings } from '../config/settings';
 import { systemClock } from '../infrastructure/clock';
 import { openPostgres, type Database } from '../infrastructure/database/database';
-import { prepareDatabase, stampOnce } from '../infrastructure/database/migrate';
+import { isOwnSecret, prepareDatabase } from '../infrastructure/database/migrate';
 import { createLog } from '../infrastructure/log';
 import { createSecrets } from '../infrastructure/secrets';
-
-const SECRET_STAMP = 'secret';
 
 async function requireConnection({ pool }: Database): Promise<void> {
   try {
@@ -17,20 +15,16 @@ async function requireConnection({ pool }: Database): Promise<void> {
   }
 }
 
-/** Opens and migrates a live database. Under another secret than its own every band PIN would fail, so that is refused. */
+/** Opens and migrates a live database.  */
 export async function openLive(settings: DatabaseSettings, { adoptSecret = false } = {}) {
   const log = createLog(settings.LOG_LEVEL);
   const secrets = createSecrets(settings.SECRET_KEY);
   const database = openPostgres(settings.DATABASE_URL, log);
   const { db } = database;
-  const fingerprint = secrets.digest('stamp', SECRET_STAMP);
   try {
     await requireConnection(database);
     await prepareDatabase(db, 'live');
-    if (adoptSecret) {
-      await db.updateTable('stamps').set({ value: fingerprint }).where('name', '=', SECRET_STAMP).execute();
-    }
-    if ((await stampOnce(db, SECRET_STAMP, fingerprint)) !== fingerprint) {
+    if (!(await isOwnSecret(db, secrets, adoptSecret))) {
       throw new StartupError(
         'SECRET_KEY is not the one this database has been used with. Put that one back, or, if it is lost, see "school-wallet adopt-secret --help".',
       );

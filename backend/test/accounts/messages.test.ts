@@ -27,7 +27,18 @@ describe('tickets', () => {
     expect(ticket).toMatchObject({ subject: draft.subject, status: 'open', txn_reference: reference });
     expect(await schoolOf(ticket)).toBe(away.id);
     expect(await schoolOf(await open((await away.fund(away.wards[1], 100)).reference))).toBe(home.id);
+    expect(await open(' MP270106.1340-a1 ')).toMatchObject({ txn_reference: 'MP270106.1340-a1' });
     expect(await open('')).toMatchObject({ txn_reference: null });
+  });
+
+  test('a thread stops at 200 messages', async () => {
+    const { ward } = await backend.school();
+    const ticket = await ward.ok(supportApi.open, { body: draft });
+    await backend.sql`insert into ticket_messages (ticket_id, author, body, created_at)
+      select ${ticket.id}, 'user', 'Again', now() from generate_series(2, 199)`;
+    const reply = async () =>
+      (await ward.call(supportApi.reply, { params: ticket, body: { body: 'More' } })).code;
+    expect([await reply(), await reply()]).toEqual([undefined, 'limit_reached']);
   });
 
   test('a reply reopens a closed one', async () => {

@@ -1,11 +1,12 @@
 import { once, EventEmitter } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { accountApi, recoveryApi } from '@school-wallet/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../networks/simulators/server';
-import { eventually } from '../support/backend';
+import { eventually, times } from '../support/backend';
 import { createClient } from '../support/client';
 import { liveEnvironment } from '../support/live';
-import { query, startPostgres } from '../support/postgres';
+import { createDatabase, query, startPostgres } from '../support/postgres';
 import { spawnBackend } from '../support/process';
 
 test('a database that goes away in the middle of a job costs 503s, and the process carries on by itself', async () => {
@@ -36,4 +37,30 @@ test('a database that goes away in the middle of a job costs 503s, and the proce
 
   await postgres.start();
   expect((await client.call(accountApi.me)).code).toBe('unauthorised');
+});
+
+test('a database that falls silent without closing its sockets costs 503s too, and is then reached afresh', async () => {
+  const [server, sockets] = [new URL(await createDatabase()), []];
+  const { port } = server;
+  const relay = createServer((near) => {
+    const far = connect(Number(port), '127.0.0.1');
+    sockets.push(near, far);
+    for (const socket of [near, far]) socket.on('error', () => undefined);
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  server.port = relay.address().port;
+  const backend = await spawnBackend(await liveEnvironment({ DATABASE_URL: server.href }), 'serve');
+  onTestFinished(async () => {
+    await backend.kill();
+    sockets.forEach((socket) => socket.destroy());
+    relay.close();
+  });
+  const ask = async () => (await createClient(backend.url, 'no-such-token').call(accountApi.me)).code;
+  await times(5, () => fetch(`${backend.url}/health`));
+
+  sockets.forEach((socket) => socket.unpipe());
+  const answers = [await ask()];
+  while (answers.at(-1) === 'unavailable' && answers.length < 3) answers.push(await ask());
+  expect([answers[0], answers.at(-1)]).toEqual(['unavailable', 'unauthorised']);
 });

@@ -19,3 +19,11 @@ test.each(['false', 'true'])(
     rmSync(env.DATA_DIR, { recursive: true });
   },
 );
+
+test('a backend with another secret than the database was first used with is refused', async () => {
+  const first = await testEnvironment();
+  const second = await testEnvironment({ DATABASE_URL: first.DATABASE_URL });
+  await (await startDemo(readSettings(demoSettings, first))).stop();
+  await expect(startDemo(readSettings(demoSettings, second))).rejects.toThrow('another DATA_DIR');
+  for (const env of [first, second]) rmSync(env.DATA_DIR, { recursive: true });
+});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { byId, listOf, paged, reference, requiredText, TEXT_LIMITS } from '../schemas/fields';
+import { byId, listOf, paged, requiredText, text, TEXT_LIMITS } from '../schemas/fields';
 import { ticket, ticketCategory, ticketMessage, ticketThread } from '../schemas/tickets';
 
 export const messageText = requiredText('The message', TEXT_LIMITS.message);
@@ -23,7 +23,7 @@ export const supportApi = defineEndpoints({
       subject: requiredText('The subject', TEXT_LIMITS.subject),
       category: ticketCategory,
       message: messageText,
-      txn_reference: z.string().trim().length(0).or(reference).nullish(),
+      txn_reference: text('The reference', 60).nullish(),
     }),
     response: ticket,
   },

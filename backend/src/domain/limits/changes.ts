@@ -4,7 +4,6 @@ import {
   firstName,
   formatMoney,
   type LimitChange,
-  type NotificationKind,
 } from '@school-wallet/contract';
 import type { UserCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
@@ -46,26 +45,16 @@ export function describeChanges(actorName: string, changes: readonly Change[]): 
   return `${actorName} ${new Intl.ListFormat('en-GB').format(changes.map(summarise))}.`;
 }
 
-async function writeChanges(
-  { db, clock }: Context,
-  guardian: Guardian,
-  studentId: string,
-  changes: Change[],
-) {
-  if (changes.length === 0) return;
-  const common = { student_id: studentId, actor_name: guardian.fullName, created_at: clock.now() };
-  await db
-    .insertInto('limit_changes')
-    .values(changes.map((change) => ({ ...change, ...common })))
-    .execute();
-}
-
 /** Adds to the ward's history, and tells the student and the other guardians. */
 export async function recordChanges(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
   if (changes.length === 0) return;
-  await writeChanges(context, guardian, ward.id, changes);
+  const common = { student_id: ward.id, actor_name: guardian.fullName, created_at: context.clock.now() };
+  await context.db
+    .insertInto('limit_changes')
+    .values(changes.map((change) => ({ ...change, ...common })))
+    .execute();
   const notice = {
-    kind: 'limits_changed' as NotificationKind,
+    kind: 'limits_changed' as const,
     body: describeChanges(guardian.fullName, changes),
     subject: { ward_id: ward.id },
   };

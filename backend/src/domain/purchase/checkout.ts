@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { dayOf, isOverHalfDailyLimit, judgePurchase, PERIODS, type Refusal } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { Answer } from '../../common/answer';
-import { createBatcher } from '../../common/batcher';
 import { inTransaction, type Context } from '../../common/context';
 import { ApiError, found } from '../../common/errors';
 import {
@@ -13,7 +12,6 @@ import {
   type Claim,
   type StoredAnswer,
 } from '../../common/idempotency';
-import { isDatabaseAway } from '../../infrastructure/database/failures';
 import { readTogether } from '../../infrastructure/database/reads';
 import { addingToSpend, type SpendChange } from '../limits/spend-rows';
 import { spendingOf, standingsOf, type Standing } from '../limits/standing';
@@ -22,6 +20,8 @@ import { Ledger } from '../wallet/ledger';
 import { PinChecks } from '../wristband/pin-checks';
 import { overHalfNotice, recordDeclines, type Declined } from './alerts';
 import { receiptFor, type Order } from './order';
+
+type Locking = Parameters<typeof Ledger.open>[2];
 
 /** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
 class Checkout {
@@ -38,14 +38,14 @@ class Checkout {
     private readonly stored: Map<string, StoredAnswer>,
   ) {}
 
-  static async open(context: Context, orders: readonly Order[]): Promise<Checkout> {
+  static async open(context: Context, orders: readonly Order[], locking: Locking): Promise<Checkout> {
     const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
     const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
     const bandOwners = sql`array(select student_id from wristbands where serial = any(${serials}))`;
-    const ledger = await Ledger.open(context, sql<string[]>`${studentIds}::uuid[] || ${bandOwners}`);
+    const ledger = await Ledger.open(context, sql<string[]>`${studentIds}::uuid[] || ${bandOwners}`, locking);
     const [pins, standings, stored] = await readTogether(
       context.db,
-      PinChecks.read(context, serials, ledger.ownerIds),
+      PinChecks.read(context, serials),
       standingsOf(ledger.ownerIds, ledger.now),
       // Read under the locks, so a repeat that raced its original finds it here.
       storedAnswers(
@@ -58,22 +58,23 @@ class Checkout {
     return new Checkout(context, ledger, pins, standings, stored);
   }
 
-  answer(order: Order): Answer {
-    const { claim } = order;
+  /** Undefined when the payer's wallet is not among those locked. */
+  answer(order: Order): Answer | undefined {
+    const { claim, payer } = order;
     const earlier = this.stored.get(claimId(claim));
     if (earlier) return replay(earlier, claim);
-    const answer = this.decide(order);
+
+    const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
+    const student = studentId === undefined ? undefined : this.standings.get(studentId);
+    if (studentId !== undefined && !student) return undefined;
+    const answer = student ? this.decide(order, student) : Answer.of(new ApiError('band_not_active'));
     this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
     this.answered.push({ claim, answer });
     return answer;
   }
 
-  private decide(order: Order): Answer {
+  private decide(order: Order, student: Standing): Answer {
     const { payer, merchant, amountMinor } = order;
-    const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
-    const student = studentId === undefined ? undefined : this.standings.get(studentId);
-    if (!student) return Answer.of(new ApiError('band_not_active'));
-
     const spending = spendingOf(student, this.ledger.now);
     const refusal =
       (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin)) ||
@@ -123,21 +124,11 @@ class Checkout {
 }
 
 /** The only path by which a purchase is made. Every check and every write for these orders is one transaction. */
-export function checkOut(outer: Context, orders: readonly Order[]): Promise<Answer[]> {
+export function checkOut(outer: Context, orders: readonly Order[], locking?: Locking) {
   return inTransaction(outer, async (context) => {
-    const checkout = await Checkout.open(context, orders);
+    const checkout = await Checkout.open(context, orders, locking);
     const answers = orders.map((order) => checkout.answer(order));
     await checkout.write();
     return answers;
-  });
-}
-
-/** Purchases that arrive together share one commit. If that fails, each is tried alone, so one cannot fail another. */
-export function createCheckoutQueue(context: Context): (order: Order) => Promise<Answer> {
-  return createBatcher({
-    lanes: 2,
-    maxSize: 100,
-    run: (orders: Order[]) => checkOut(context, orders),
-    retryAlone: (error) => !isDatabaseAway(error),
   });
 }

@@ -16,13 +16,7 @@ export function findPurchase({ db }: Context, reference: string) {
     .innerJoin('wallets', 'wallets.id', 'wallet_id')
     .innerJoin('users', 'users.id', 'owner_id')
     .selectAll('transactions')
-    .select([
-      'owner_id',
-      'users.full_name',
-      'users.school_id',
-      'closed_at',
-      RETURNED_MINOR.as('returned_minor'),
-    ])
+    .select(['owner_id', 'users.full_name', 'closed_at', RETURNED_MINOR.as('returned_minor')])
     .where('reference', '=', reference)
     .where('type', '=', 'purchase')
     .$narrowType<{ merchant_id: string }>()

@@ -3,8 +3,8 @@ import { findReplay } from '../../common/idempotency';
 import { wholeList } from '../../common/paging';
 import type { Router } from '../../common/router';
 import { confirmPayment } from '../auth/confirm';
-import { createCheckoutQueue } from './checkout';
 import { approvedMerchants, getMerchant } from './merchants';
+import { createCheckoutQueue } from './queue';
 import { refundPurchase } from './returns';
 import { todaysSales } from './sales';
 

@@ -3,7 +3,7 @@ import { rosterApi, type RosterResult } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import { audit } from '../../common/audit';
 import type { StaffCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
+import { asLongWork, type Context } from '../../common/context';
 import { runOnce, type Claim } from '../../common/idempotency';
 import { issuePassword, type IssuedPassword } from '../auth/passwords';
 import { issuePlan } from './issue';
@@ -70,7 +70,9 @@ export async function importRoster(context: Context, upload: Upload) {
   const recordId = await startRecord(context, school.id, staff.username, accounts);
   try {
     const passwords = await preparePasswords(context, recordId, accounts);
-    return await runOnce(context, claim, (inside) => commit(inside, upload, recordId, passwords));
+    return await runOnce(context, claim, (inside) =>
+      asLongWork(inside, (patient) => commit(patient, upload, recordId, passwords)),
+    );
   } finally {
     await dropRecordUnlessDone(context, recordId);
   }

@@ -1,5 +1,6 @@
 import { firstName, PAGE_SIZE } from '@school-wallet/contract';
 import type { Account, Slip } from '@school-wallet/contract/staff';
+import { sql } from 'kysely';
 import type { Context } from '../../common/context';
 import type { IssuedPassword } from '../auth/passwords';
 import { notify } from '../notification/notify';
@@ -13,7 +14,9 @@ import { reissueSlip } from './slips';
 export async function describePhone(context: Context, scope: Scope, account: Account) {
   const messages = await context.db
     .selectFrom('sms_messages')
-    .select(['id', 'kind', 'phone', 'status', 'detail', 'created_at'])
+    // Not the message's own id, which is all that a delivery report needs to end its sending.
+    .select(sql<string>`md5(id::text)::uuid`.as('id'))
+    .select(['kind', 'phone', 'status', 'detail', 'created_at'])
     .where('user_id', '=', account.id)
     .orderBy('seq', 'desc')
     .limit(PAGE_SIZE)

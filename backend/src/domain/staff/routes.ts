@@ -9,6 +9,7 @@ import {
   staffWalletApi,
 } from '@school-wallet/contract/staff';
 import { wholeList } from '../../common/paging';
+import { asLongWork } from '../../common/context';
 import type { Router } from '../../common/router';
 import { issuePassword } from '../auth/passwords';
 import { createMerchant, issueTillKey } from '../school/issuing';
@@ -25,7 +26,7 @@ import { changePhone, describePhone, reissuePassword } from './lost-phone';
 import { changeMerchant, listMerchants, managedMerchant, revokeTillKey } from './merchants';
 import { scopeOf } from './scope';
 import { countUnused, prepareUnusedSlips, reissueUnusedSlips } from './slips';
-import { asReport, statement } from './statement';
+import { statement } from './statement';
 import { statementCsv } from './statement-csv';
 import { answerTicket, closeTicket, listTickets, managedTicket } from './tickets';
 import { askAgain, findTopUps, markLookedInto, topUpStory } from './topups';
@@ -156,12 +157,12 @@ function ticketRoutes(router: Router): void {
 
 function reportRoutes(router: Router): void {
   router.handle(staffReportApi.statement, (outer, { caller, query }) =>
-    asReport(outer, async (context) =>
+    asLongWork(outer, async (context) =>
       statement(context, { ...query, scope: await scopeOf(context, caller, query.school) }),
     ),
   );
   router.handle(staffReportApi.statementCsv, (outer, { caller, params, query }) =>
-    asReport(outer, async (context) =>
+    asLongWork(outer, async (context) =>
       statementCsv(context, params.sheet, { ...query, scope: await scopeOf(context, caller, query.school) }),
     ),
   );

@@ -1,8 +1,7 @@
 import { addDays, NETWORKS, startOfDay, type Day, type TransactionType } from '@school-wallet/contract';
 import type { Statement } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
-import { inTransaction, type Context } from '../../common/context';
-import { allowFullScans } from '../../infrastructure/database/sql';
+import type { Context } from '../../common/context';
 import { within, type Scope } from './scope';
 import { topUpsWithin } from './topups';
 import { OTHER_SIDE_SCHOOL } from './wallets';
@@ -16,13 +15,6 @@ export interface Coverage {
 /** Everything counts on the day its money moved, so the statement of a past day never changes. */
 const inRange = ({ from, to }: Coverage) =>
   sql<boolean>`(transactions.created_at >= ${startOfDay(from)} and transactions.created_at < ${startOfDay(addDays(to, 1))})`;
-
-export function asReport<T>(outer: Context, read: (context: Context) => Promise<T>): Promise<T> {
-  return inTransaction(outer, async (context) => {
-    await allowFullScans(context.db);
-    return read(context);
-  });
-}
 
 export async function merchantTotals({ db }: Context, coverage: Coverage): Promise<Statement['merchants']> {
   const sumOf = (type: TransactionType) =>

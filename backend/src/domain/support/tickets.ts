@@ -1,8 +1,18 @@
-import type { ParsedInputOf, supportApi, Ticket, TicketMessage, TicketThread } from '@school-wallet/contract';
+import {
+  fields,
+  type ParsedInputOf,
+  type supportApi,
+  type Ticket,
+  type TicketMessage,
+  type TicketThread,
+} from '@school-wallet/contract';
 import { visibleWallets } from '../../common/access';
 import type { UserCaller } from '../../common/callers';
 import type { Context } from '../../common/context';
-import { found } from '../../common/errors';
+import { ApiError, found } from '../../common/errors';
+
+/** A thread is answered whole. */
+const MAX_MESSAGES = 200;
 
 export const TICKET_COLUMNS = [
   'tickets.id',
@@ -58,16 +68,17 @@ export async function openTicket(
   draft: ParsedInputOf<typeof supportApi.open>['body'],
 ) {
   const now = context.clock.now();
-  const reference = draft.txn_reference || null;
+  const ours = fields.reference.safeParse(draft.txn_reference).data;
+  const schoolId = ours && (await schoolOfReference(context, user, ours));
   const ticket = await context.db
     .insertInto('tickets')
     .values({
       user_id: user.id,
-      school_id: (reference && (await schoolOfReference(context, user, reference))) ?? user.schoolId,
+      school_id: schoolId ?? user.schoolId,
       category: draft.category,
       subject: draft.subject,
       status: 'open',
-      txn_reference: reference,
+      txn_reference: (schoolId ? ours : draft.txn_reference) || null,
       created_at: now,
       updated_at: now,
     })
@@ -87,6 +98,14 @@ export async function addMessage(
   const now = clock.now();
   const status = author === 'user' ? 'open' : 'answered';
   await db.updateTable('tickets').set({ status, updated_at: now }).where('id', '=', ticketId).execute();
+  const last = db
+    .selectFrom('ticket_messages')
+    .select('id')
+    .where('ticket_id', '=', ticketId)
+    .offset(MAX_MESSAGES - 1);
+  if (await last.executeTakeFirst()) {
+    throw new ApiError('limit_reached', `A ticket holds at most ${MAX_MESSAGES} messages. Open a new one.`);
+  }
   return db
     .insertInto('ticket_messages')
     .values({ ticket_id: ticketId, author, body, created_at: now })

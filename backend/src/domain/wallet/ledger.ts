@@ -7,7 +7,7 @@ import { newReference } from '../../common/random';
 import { asJson } from '../../infrastructure/database/sql';
 import type { Tables } from '../../infrastructure/database/tables';
 
-type Entry = Tables['ledger_entries'];
+type Entry = Omit<Tables['ledger_entries'], 'created_at'>;
 
 /** One wallet's side of a movement, which becomes one Transaction. */
 interface Side extends Pick<Transaction, 'type' | 'counterparty'> {
@@ -42,12 +42,17 @@ export class Ledger {
     readonly now: Instant,
   ) {}
 
-  static async open(context: Context, ownerIds: readonly string[] | Expression<string[]>): Promise<Ledger> {
+  /** With `skipBusy`, a wallet that another transaction holds is left out instead of waited for. */
+  static async open(
+    context: Context,
+    ownerIds: readonly string[] | Expression<string[]>,
+    { skipBusy = false } = {},
+  ): Promise<Ledger> {
     // Always in the same order, so two ledgers cannot wait for each other.
-    const { rows } = await sql<Wallet>`
-      select * from wallets where owner_id = any(${ownerIds}) order by id for no key update`.execute(
-      context.db,
-    );
+    const query = sql<Wallet>`
+      select * from wallets where owner_id = any(${ownerIds})
+      order by id for no key update ${sql.raw(skipBusy ? 'skip locked' : '')}`;
+    const { rows } = await query.execute(context.db);
     return new Ledger(context, new Map(rows.map((wallet) => [wallet.owner_id, wallet])), context.clock.now());
   }
 
@@ -79,7 +84,6 @@ export class Ledger {
         account_type: type,
         account_id: id,
         amount_minor: amount,
-        created_at: this.now,
       });
 
     return sides.map(({ wallet, type, counterparty }) => {
@@ -121,7 +125,8 @@ export class Ledger {
           counterparty, merchant_id, channel, reference, note, original_id, created_at
         from json_populate_recordset(null::transactions, ${asJson(this.transactions.splice(0))})
       ), entered as (
-        insert into ledger_entries select * from json_populate_recordset(null::ledger_entries, ${asJson(this.entries.splice(0))})
+        insert into ledger_entries select reference, account_type, account_id, amount_minor, ${this.now}
+        from json_populate_recordset(null::ledger_entries, ${asJson(this.entries.splice(0))})
         returning account_type, account_id, amount_minor
       ), changes as materialized (
         select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id

@@ -1,8 +1,7 @@
 import { formatMoney, TRANSACTION_SIGNS, TRANSACTION_TYPES } from '@school-wallet/contract';
 import type { Reconciliation } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { allowFullScans } from '../../infrastructure/database/sql';
+import { asLongWork, type Context } from '../../common/context';
 
 const MAX_PROBLEMS = 500;
 const DEBITS = TRANSACTION_TYPES.filter((type) => TRANSACTION_SIGNS[type] < 0);
@@ -69,8 +68,7 @@ const walletsOf = (schoolId: string | null) => sql`
 
 /** Checks one school's wallets, or all. It is one statement, so payments made meanwhile cannot look like faults. */
 export function reconcile(context: Context, schoolId: string | null): Promise<Reconciliation> {
-  return context.db.transaction().execute(async (db) => {
-    await allowFullScans(db);
+  return asLongWork(context, async ({ db }) => {
     const { rows } = await mismatches(schoolId).execute(db);
     const counted = await sql<{ count: number }>`select count(*) from (${walletsOf(schoolId)}) scope`.execute(
       db,

@@ -43,7 +43,8 @@ async function lockBand(context: Context, student: BandOwner) {
     .executeTakeFirst();
 }
 
-function requireUsable(band: Wristband | undefined): Wristband {
+export async function requireBandInUse(context: Context, student: BandOwner): Promise<Wristband> {
+  const band = await lockBand(context, student);
   if (!band) throw new ApiError('band_not_active', 'No band has been activated yet.');
   if (band.status === 'lost') throw new ApiError('band_lost');
   return band;
@@ -107,30 +108,26 @@ export async function activateBand(
 }
 
 export async function suspendBand(context: Context, actor: BandActor, student: BandOwner) {
-  const band = requireUsable(await lockBand(context, student));
+  const band = await requireBandInUse(context, student);
   if (band.status !== 'active') throw new ApiError('band_not_active', 'This band is already suspended.');
   await announce(context, actor, student, 'suspended');
   return updateBand(context, band, { status: 'suspended' });
 }
 
 export async function resumeBand(context: Context, actor: BandActor, student: BandOwner) {
-  const band = requireUsable(await lockBand(context, student));
+  const band = await requireBandInUse(context, student);
   if (band.status === 'suspended') await announce(context, actor, student, 'resumed');
   return updateBand(context, band, { status: 'active' });
 }
 
 export async function reportBandLost(context: Context, actor: BandActor, student: BandOwner) {
-  const band = requireUsable(await lockBand(context, student));
+  const band = await requireBandInUse(context, student);
   await announce(context, actor, student, 'reported lost');
   return updateBand(context, band, { status: 'lost' });
 }
 
 export async function setBandPin(context: Context, actor: BandActor, student: BandOwner, pin: string) {
-  const band = requireUsable(await lockBand(context, student));
+  const band = await requireBandInUse(context, student);
   await announce(context, actor, student, 'given a new PIN');
   return updateBand(context, band, { pin_hash: hashPin(context, band.serial, pin) });
-}
-
-export async function requireBandInUse(context: Context, student: BandOwner): Promise<Wristband> {
-  return requireUsable(await lockBand(context, student));
 }

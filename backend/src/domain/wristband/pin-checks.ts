@@ -25,21 +25,21 @@ export class PinChecks {
     private readonly bands: ReadonlyMap<string, Band>,
   ) {}
 
-  /** Only the bands of these students, whose wallets the caller has locked. */
-  static read(context: Context, serials: readonly string[], lockedStudentIds: readonly string[]) {
+  static read(context: Context, serials: readonly string[]) {
     const query = sql<Band>`
-      select serial, status, student_id, pin_hash, wrong_pins from wristbands where serial = any(${serials})`;
-    const locked = new Set(lockedStudentIds);
-    return defineRead(query, (rows) => {
-      const bands = rows.filter((band) => locked.has(band.student_id));
-      return new PinChecks(context, new Map(bands.map((band) => [band.serial, band])));
-    });
+      select serial, status, student_id, pin_hash, wrong_pins from wristbands
+      where serial = any(${serials}) and student_id is not null`;
+    return defineRead(
+      query,
+      (bands) => new PinChecks(context, new Map(bands.map((band) => [band.serial, band]))),
+    );
   }
 
   studentOf(serial: string): string | undefined {
     return this.bands.get(serial)?.student_id;
   }
 
+  /** Only for a band whose student's wallet the caller has locked. */
   check(serial: string, pin: string): Refusal | undefined {
     const band = this.bands.get(serial);
     if (band?.status !== 'active') return plainRefusal('band_not_active');

@@ -7,8 +7,14 @@ const AWAY_CODES =
 const AWAY_MESSAGES =
   /Connection terminated|not queryable|timeout exceeded when trying to connect|after calling end/;
 
+export const isTimeout = (error: unknown) => error instanceof Error && error.message === 'Query read timeout';
+
 export function isDatabaseAway(error: unknown): boolean {
-  return AWAY_CODES.test(codeOf(error)) || (error instanceof Error && AWAY_MESSAGES.test(error.message));
+  return (
+    isTimeout(error) ||
+    AWAY_CODES.test(codeOf(error)) ||
+    (error instanceof Error && AWAY_MESSAGES.test(error.message))
+  );
 }
 
 export function isUniqueViolation(error: unknown): boolean {

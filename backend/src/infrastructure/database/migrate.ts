@@ -1,7 +1,9 @@
 import { Migrator, sql } from 'kysely';
 import { StartupError } from '../../common/startup-error';
+import type { Secrets } from '../secrets';
 import type { Db } from './database';
 import { MIGRATIONS } from './migrations';
+import { allowLongWork } from './sql';
 
 export type Mode = 'demo' | 'live';
 
@@ -13,7 +15,12 @@ export async function applyMigrations(
 ): Promise<void> {
   const migrations = Object.entries(scripts).map(([name, script]) => [
     name,
-    { up: async (transaction: Db) => void (await sql.raw(script).execute(transaction)) },
+    {
+      async up(transaction: Db) {
+        await allowLongWork(transaction);
+        await sql.raw(script).execute(transaction);
+      },
+    },
   ]);
   const { error } = await new Migrator({
     db,
@@ -31,6 +38,13 @@ export async function prepareDatabase(db: Db, mode: Mode): Promise<void> {
   if (stamped !== mode) {
     throw new StartupError(`This database was made in ${stamped} mode and cannot be used in ${mode} mode.`);
   }
+}
+
+/** Under another secret than the database's own, every band PIN would be wrong. `adopt` makes this one its own. */
+export async function isOwnSecret(db: Db, secrets: Secrets, adopt = false): Promise<boolean> {
+  const fingerprint = secrets.digest('stamp', 'secret');
+  if (adopt) await db.deleteFrom('stamps').where('name', '=', 'secret').execute();
+  return (await stampOnce(db, 'secret', fingerprint)) === fingerprint;
 }
 
 /** Records a fact about the database unless it has one by that name, and answers the one that stands. */
