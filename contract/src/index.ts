@@ -13,6 +13,7 @@ export * from './rules/calendar';
 export * from './rules/limit-preview';
 export * from './rules/passwords';
 export * from './rules/phones';
+export * from './rules/retry-keys';
 export * from './rules/spending';
 export * from './rules/time';
 export * from './rules/verdict';

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { accountApi, dayOf, MINUTE_MS, supportApi } from '@school-wallet/contract';
+import { accountApi, dayOf, MINUTE_MS, pathOf, supportApi } from '@school-wallet/contract';
+import { staffWalletApi } from '@school-wallet/contract/staff';
 import { openTicket } from '../../backend/test/staff/office';
 import { recoveryOf } from '../../backend/test/support/recovery';
 import { userAt } from '../../backend/test/support/school';
@@ -124,6 +125,45 @@ test('staff reverse a purchase, pay a leaver out once despite a lost reply, and 
   await follow(page, 'Reconciliation');
   await page.getByRole('button', { name: /^Check/ }).click();
   await expect(page.getByRole('status')).toContainText('The books balance.');
+});
+
+test('a payout whose reply was lost is made once across a reload, and anew ten minutes on', async ({
+  page,
+  school,
+}) => {
+  const { ward } = school;
+  await school.equip(ward, 5000);
+  await page.clock.install();
+  await logIn(page, school.staff);
+  await follow(page, ward.full_name);
+  const payOut = () => act(page, 'Record a payout', { Amount: '10', Reason: 'Trip' });
+  async function payOutUnanswered() {
+    await loseNextReply(page, '**/payouts');
+    await payOut();
+    await expect(page.getByRole('alert')).toBeVisible();
+  }
+
+  await payOutUnanswered();
+  await page.reload();
+  await payOut();
+  await expect(dialog(page)).toBeHidden();
+  expect(await school.balanceOf(ward)).toBe(4000);
+
+  await payOutUnanswered();
+  await press(page, 'Cancel');
+  await page.clock.fastForward(11 * MINUTE_MS);
+  await payOut();
+  await expect(dialog(page)).toBeHidden();
+  expect(await school.balanceOf(ward)).toBe(2000);
+});
+
+test('a Freeze whose reply was lost does not turn into Unfreeze', async ({ page, school }) => {
+  await logIn(page, school.staff);
+  await follow(page, school.ward.full_name);
+  await loseNextReply(page, `**${pathOf(staffWalletApi.setStatus, school.ward)}`);
+  await act(page, 'Freeze');
+  await expect(dialog(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Unfreeze' })).toBeVisible();
 });
 
 test('staff follow a ticket to its top-up, and answer it', async ({ page, school }) => {

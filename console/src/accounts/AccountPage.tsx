@@ -1,4 +1,4 @@
-import { formatMoney, type ResponseOf } from '@school-wallet/contract';
+import { formatMoney, ROLE_NAMES, type ResponseOf } from '@school-wallet/contract';
 import { staffAccountApi, staffBandApi, type Account } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { change, useRead } from '../api/queries';
@@ -8,7 +8,7 @@ import { Card, Facts, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { Status } from '../parts/Status';
 import { AuditTable } from '../reports/AuditPage';
-import { AccountStatus, IdentityFields, phoneOf, ROLE_NAMES } from './AccountParts';
+import { AccountStatus, IdentityFields, phoneOf } from './AccountParts';
 import { LinksCard } from './LinksCard';
 import { WalletCard } from './WalletCard';
 

@@ -1,4 +1,4 @@
-import { formatAmount, formatPhone } from '@school-wallet/contract';
+import { formatAmount, formatPhone, ROLE_NAMES } from '@school-wallet/contract';
 import { staffAccountApi, type Account } from '@school-wallet/contract/staff';
 import { Link } from 'wouter';
 import { usePages } from '../api/queries';
@@ -6,8 +6,6 @@ import { Field } from '../parts/Form';
 import { Status } from '../parts/Status';
 import { PagedTable, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
-
-export const ROLE_NAMES = { student: 'Student', guardian: 'Guardian' };
 
 export const phoneOf = ({ phone }: { phone: string | null }) => (
   <span className="unbroken">{phone ? formatPhone(phone) : 'No phone'}</span>

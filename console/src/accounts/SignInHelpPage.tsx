@@ -1,4 +1,4 @@
-import { formatDateTime } from '@school-wallet/contract';
+import { formatDateTime, ROLE_NAMES } from '@school-wallet/contract';
 import { staffAccountApi, staffSignInApi, type Account, type SmsStatus } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { change, useRead } from '../api/queries';
@@ -9,7 +9,7 @@ import { Loaded } from '../parts/Loaded';
 import { showSlips } from '../parts/ShownOnce';
 import { Status } from '../parts/Status';
 import { Table, type Column } from '../parts/Table';
-import { accountColumns, AccountSearch, AccountStatus, phoneOf, ROLE_NAMES } from './AccountParts';
+import { accountColumns, AccountSearch, AccountStatus, phoneOf } from './AccountParts';
 
 const SECTION = '/sign-in-help';
 

@@ -7,7 +7,7 @@ import {
 } from '@school-wallet/contract';
 import { staffWalletApi, type Account, type WalletEntry } from '@school-wallet/contract/staff';
 import { useState } from 'react';
-import { change, usePages } from '../api/queries';
+import { change, changeAcrossReloads, usePages } from '../api/queries';
 import { Action } from '../parts/Dialog';
 import { AmountField, Field, Form, type Typed } from '../parts/Form';
 import { Badge, Card } from '../parts/Layout';
@@ -20,6 +20,8 @@ function Freeze({ account }: { account: Account }) {
   const body = { status: frozen ? 'active' : 'frozen' } as const;
   return (
     <Action
+      // A new status closes the question, which would otherwise turn into its opposite.
+      key={account.wallet_status}
       label={frozen ? 'Unfreeze' : 'Freeze'}
       look="row"
       danger={!frozen}
@@ -37,7 +39,7 @@ function Freeze({ account }: { account: Account }) {
 
 function Payout({ account }: { account: Account }) {
   const payOut = (typed: Typed) =>
-    change(staffWalletApi.payOut, {
+    changeAcrossReloads(staffWalletApi.payOut, {
       params: { id: account.id },
       body: { amount_minor: typed.amount('amount_minor'), reason: typed.text('reason') },
     });

@@ -1,7 +1,14 @@
-import type { Endpoint, InputOf, Page, ResponseOf } from '@school-wallet/contract';
+import {
+  withRetryKeys,
+  type Endpoint,
+  type InputOf,
+  type Page,
+  type ResponseOf,
+  type UnansweredWrite,
+} from '@school-wallet/contract';
 import { QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { call, isUncertain, newKey } from './client';
-import { staffToken, tillKey } from './stored';
+import { staffToken, tillKey, unansweredPayout } from './stored';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -16,6 +23,7 @@ export const queryClient = new QueryClient({
 
 // What one person or till has read must not be shown to the next.
 for (const credential of [staffToken, tillKey]) credential.subscribe(() => queryClient.clear());
+staffToken.subscribe(() => unansweredPayout.set(null));
 
 interface ReadOptions {
   enabled?: boolean;
@@ -39,25 +47,32 @@ export function usePages<E extends Endpoint>(endpoint: E, input: InputOf<E>, opt
   });
 }
 
-const unansweredKeys = new Map<string, string>();
+function changeThrough(slot?: { write?: UnansweredWrite }) {
+  const submit = withRetryKeys({
+    newKey,
+    now: () => Date.now(),
+    isRefusal: (error) => !isUncertain(error),
+    slot,
+  });
+  return <E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ResponseOf<E>> =>
+    submit([endpoint.method, endpoint.path, input], staffToken.get(), (key) =>
+      call(endpoint, input, { key }),
+    ).finally(() => void queryClient.invalidateQueries());
+}
 
 /**
- * Makes a change, then refreshes what is on screen. A change whose answer was lost keeps its Idempotency-Key, so
- * asking again fetches that answer, passwords and keys included, and does nothing twice.
+ * Makes a change, then refreshes what is on screen. Asking again after a lost answer fetches that answer,
+ * passwords and keys included, and does nothing twice.
  */
-export async function change<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ResponseOf<E>> {
-  const asked = JSON.stringify([endpoint.method, endpoint.path, input]);
-  const key = unansweredKeys.get(asked) ?? newKey();
-  unansweredKeys.set(asked, key);
-  try {
-    const answer = await call(endpoint, input, { key });
-    unansweredKeys.delete(asked);
-    return answer;
-  } catch (error) {
-    // A session that ended in between says nothing about the first try.
-    if (!isUncertain(error) && staffToken.get() !== null) unansweredKeys.delete(asked);
-    throw error;
-  } finally {
-    void queryClient.invalidateQueries();
-  }
-}
+export const change = changeThrough();
+
+/** For a payout, which nothing else stops from being recorded twice: its key also outlives a reload. */
+export const changeAcrossReloads = changeThrough({
+  get write() {
+    const saved = unansweredPayout.get();
+    return saved ? (JSON.parse(saved) as UnansweredWrite) : undefined;
+  },
+  set write(write) {
+    unansweredPayout.set(write ? JSON.stringify(write) : null);
+  },
+});

@@ -25,5 +25,6 @@ export const useStored = ({ subscribe, get }: ReturnType<typeof storedText>) =>
 /** Office computers are shared, so a staff session goes with its tab. */
 export const staffToken = storedText(sessionStorage, 'staff-token');
 export const chosenSchoolId = storedText(sessionStorage, 'school');
+export const unansweredPayout = storedText(sessionStorage, 'unanswered-payout');
 export const tillKey = storedText(localStorage, 'till-key');
 export const unsettledPayment = storedText(localStorage, 'till-unsettled');

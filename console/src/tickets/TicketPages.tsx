@@ -1,7 +1,12 @@
-import { formatDateTime, type ResponseOf, type Ticket } from '@school-wallet/contract';
+import {
+  formatDateTime,
+  ROLE_NAMES,
+  TICKET_CATEGORY_NAMES,
+  type ResponseOf,
+  type Ticket,
+} from '@school-wallet/contract';
 import { staffTicketApi, type StaffTicket } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
-import { ROLE_NAMES } from '../accounts/AccountParts';
 import { change, usePages, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
 import { Choice, Form, LongField } from '../parts/Form';
@@ -11,14 +16,13 @@ import { Status } from '../parts/Status';
 import { PagedTable, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
 
-const CATEGORY_NAMES = { payment: 'Payment', wristband: 'Wristband', account: 'Account', other: 'Other' };
 const STATUS_CHOICES = { open: 'Open', answered: 'Answered', closed: 'Closed', all: 'All' };
 
 const COLUMNS: Column<StaffTicket>[] = [
   {
     title: 'Subject',
     cell: (ticket) => <Link href={`/tickets/${ticket.id}`}>{ticket.subject}</Link>,
-    note: (ticket) => CATEGORY_NAMES[ticket.category],
+    note: (ticket) => TICKET_CATEGORY_NAMES[ticket.category],
   },
   { title: 'From', cell: (ticket) => ticket.user_name, note: (ticket) => ROLE_NAMES[ticket.user_role] },
   { title: 'Updated', cell: (ticket) => formatDateTime(ticket.updated_at) },
@@ -69,7 +73,7 @@ function Thread({ ticket }: { ticket: ResponseOf<typeof staffTicketApi.thread> }
             ) : (
               ticket.user_name
             ),
-            Category: CATEGORY_NAMES[ticket.category],
+            Category: TICKET_CATEGORY_NAMES[ticket.category],
             Status: <Status of={ticket.status} />,
             Reference: reference && (
               <>

@@ -70,6 +70,14 @@ export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 export const TICKET_CATEGORIES = ['payment', 'wristband', 'account', 'other'] as const;
 export type TicketCategory = (typeof TICKET_CATEGORIES)[number];
+export const TICKET_CATEGORY_NAMES: Record<TicketCategory, string> = {
+  payment: 'Payment',
+  wristband: 'Wristband',
+  account: 'Account',
+  other: 'Other',
+};
+
+export const ROLE_NAMES = { student: 'Student', guardian: 'Guardian' } as const;
 
 export function firstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? fullName;

@@ -1,6 +1,5 @@
-import { supportApi, TICKET_CATEGORIES } from '@school-wallet/contract';
+import { supportApi, TICKET_CATEGORIES, TICKET_CATEGORY_NAMES } from '@school-wallet/contract';
 import { ErrorNotice, PickerField, Screen, TextField, WriteButton } from '@/components/common';
-import { TICKET_CATEGORY_NAMES } from '@/components/support/wording';
 import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useOpenTicket } from '@/hooks/support/tickets';
 import type { ScreenProps } from '@/navigation/routes';

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Endpoint, type InputOf, type ResponseOf } from '@school-wallet/contract';
+import { withRetryKeys, type Endpoint, type InputOf, type ResponseOf } from '@school-wallet/contract';
 import { randomUUID } from 'expo-crypto';
 import { Credentials } from './credentials';
 import { isRefusal, signedOut } from './errors';
@@ -12,36 +12,14 @@ type Arguments<E extends Endpoint> = keyof InputOf<E> extends never
   ? []
   : [input: InputOf<E>, options?: Options];
 
-const RETRY_WINDOW_MS = 10 * MINUTE_MS;
-
-// Only the latest is kept: after suspend, resume and suspend again, the third is a new wish, not a retry.
-let unanswered: { request: string; session: Credentials | null; key: string; until: number } | undefined;
+const submit = withRetryKeys({ newKey: randomUUID, now: () => Date.now(), isRefusal });
 
 /** Makes one call of the contract. Rejects with an ApiError. */
 export function call<E extends Endpoint>(endpoint: E, ...rest: Arguments<E>): Promise<ResponseOf<E>> {
   const [input = {}, { key } = {}] = rest as [Input?, Options?];
-  return endpoint.method === 'GET' || key ? sendAsUser(endpoint, input, key) : submit(endpoint, input);
-}
-
-/** A write sent again after no answer keeps its key, so it takes effect once. */
-async function submit<E extends Endpoint>(endpoint: E, input: Input): Promise<ResponseOf<E>> {
-  const request = JSON.stringify([endpoint.method, endpoint.path, input]);
-  const session = Credentials.current;
-  if (unanswered?.request !== request || unanswered.session !== session || unanswered.until < Date.now()) {
-    unanswered = { request, session, key: randomUUID(), until: Date.now() + RETRY_WINDOW_MS };
-  }
-  const attempt = unanswered;
-  const answered = () => {
-    if (unanswered === attempt) unanswered = undefined;
-  };
-  try {
-    const answer = await sendAsUser(endpoint, input, attempt.key);
-    answered();
-    return answer;
-  } catch (error) {
-    if (isRefusal(error)) answered();
-    throw error;
-  }
+  const sendUnder = (chosen?: string) => sendAsUser(endpoint, input, chosen);
+  if (endpoint.method === 'GET' || key) return sendUnder(key);
+  return submit([endpoint.method, endpoint.path, input], Credentials.current, sendUnder);
 }
 
 async function sendAsUser<E extends Endpoint>(

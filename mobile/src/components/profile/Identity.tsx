@@ -1,10 +1,8 @@
-import { formatPhone, type Me, type Role } from '@school-wallet/contract';
+import { formatPhone, ROLE_NAMES, type Me } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
 import { Column, DetailRow, Group, IconDisc, Inline, Text } from '@/components/common';
 import { space } from '@/constants/theme';
 import { useLargeText } from '@/hooks/common/theme';
-
-const ROLE_NAMES: Record<Role, string> = { guardian: 'Guardian', student: 'Student' };
 
 export function Identity({ me }: { me: Me }) {
   const largeText = useLargeText();

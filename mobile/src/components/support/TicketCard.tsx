@@ -1,6 +1,6 @@
-import type { Ticket } from '@school-wallet/contract';
+import { TICKET_CATEGORY_NAMES, type Ticket } from '@school-wallet/contract';
 import { Badge, Card, Column, Inline, Text, When } from '@/components/common';
-import { STATUS_BADGES, TICKET_CATEGORY_NAMES } from './wording';
+import { STATUS_BADGES } from './wording';
 
 export function TicketCard({ ticket, onPress }: { ticket: Ticket; onPress?: () => void }) {
   return (

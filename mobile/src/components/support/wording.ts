@@ -1,13 +1,6 @@
-import type { Ticket, TicketCategory } from '@school-wallet/contract';
+import type { Ticket } from '@school-wallet/contract';
 import type { IconName } from '@/components/common';
 import type { Tone } from '@/constants/theme';
-
-export const TICKET_CATEGORY_NAMES: Record<TicketCategory, string> = {
-  payment: 'Payment',
-  wristband: 'Wristband',
-  account: 'Account',
-  other: 'Other',
-};
 
 export const STATUS_BADGES: Record<Ticket['status'], { label: string; tone: Tone; icon: IconName }> = {
   open: { label: 'Open', tone: 'info', icon: 'clock' },
