@@ -180,11 +180,25 @@ test.describe('when the connection breaks during Send', () => {
     });
   }
 
+  test('another amount is held back until the first is acknowledged', async ({ page, school }) => {
+    await sendAndLose(page, school, { arrives: true });
+    await button(page, 'Close').click();
+    await field(page, 'Amount').fill('2');
+    await button(page, 'Send GHS 2.00').click();
+    await confirmPayment(page, school.guardian);
+
+    await expect(text(page, /^Nothing new has been sent/)).toBeInViewport();
+    await expect(field(page, 'Amount')).toHaveValue('2');
+    await button(page, 'View it').click();
+    await expect(text(page, '−GHS 15.00')).toBeVisible();
+    expect(await transfers(school)).toHaveLength(1);
+  });
+
   test('Home tells the outcome after a restart', async ({ page, school }) => {
     await sendAndLose(page, school, { arrives: true });
     await page.goto('/app/home');
 
-    await expect(text(page, 'Your payment of GHS 15.00 went through')).toBeVisible();
+    await expect(text(page, /^Your earlier payment of GHS 15.00 to .+ went through$/)).toBeVisible();
     await expectAccessible(page);
     expect(await transfers(school)).toHaveLength(1);
   });

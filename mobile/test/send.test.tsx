@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { walletCalls } from '@/api/wallets';
+import { navigationRef } from '@/navigation/navigation-ref';
 import { pay, settleEarlierPayment } from '@/services/payments';
 import { endSession, logIn } from '@/services/session';
-import { openApp, press, restartApp, serve, type } from './support/app';
+import { goTo, openApp, press, restartApp, serve, type } from './support/app';
 import { localAuthentication, phone, secureStore } from './support/phone';
 import { guardian, student, transaction, ward } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
@@ -11,6 +12,7 @@ import { noAnswer, refusal, server } from './support/server';
 const TRANSFER = 'POST /transfers';
 const SETTLE = 'POST /payments/settle';
 const sent = transaction({ type: 'transfer_out', amount_minor: 1250, counterparty: ward.full_name });
+const WENT_THROUGH = 'Your earlier payment of GHS 12.50 to Kofi Mensah went through';
 const savedKey = () => AsyncStorage.getItem(`payment:${guardian.id}`);
 
 async function openConfirmation() {
@@ -66,6 +68,33 @@ describe('confirming', () => {
     await screen.findByLabelText('Your password');
     expect(secureStore.getItemAsync.mock.calls.map(([name]) => name)).not.toContain('device_key');
     expect(server.requests(TRANSFER)).toEqual([]);
+  });
+
+  test('a device key that the server refuses says why', async () => {
+    phone.screenLock = true;
+    server.on(TRANSFER, refusal('wrong_password', {}, 'Use your password.'));
+    await openConfirmation();
+    await press('Confirm with phone lock');
+    expect(await screen.findByText('Use your password.')).toBeOnTheScreen();
+  });
+
+  test('offline, the return key sends nothing', async () => {
+    await openConfirmation();
+    await type('Your password', 'secret123');
+    await act(async () => phone.setOnline(false));
+    await act(async () => fireEvent(screen.getByLabelText('Your password'), 'submitEditing'));
+    expect(server.requests(TRANSFER)).toEqual([]);
+  });
+
+  test('the receipt replaces the form, not a screen opened over it meanwhile', async () => {
+    let reply;
+    server.on(TRANSFER, () => new Promise((resolve) => (reply = resolve)));
+    await openConfirmation();
+    await confirmWithPassword();
+    await goTo('Notifications');
+    await act(async () => reply(sent));
+    const stack = () => navigationRef.getRootState().routes.map(({ name }) => name);
+    await waitFor(() => expect(stack()).toEqual(['Tabs', 'Receipt', 'Notifications']));
   });
 
   test('a double tap sends once', async () => {
@@ -141,8 +170,33 @@ describe('a lost reply', () => {
     await restartApp();
     serve(guardian);
     await act(() => logIn(guardian.account_id, 'secret123'));
-    await screen.findByText('Your payment of GHS 12.50 went through');
+    await screen.findByText(WENT_THROUGH);
+    await press('Dismiss');
     expect(await savedKey()).toBeNull();
+  });
+
+  test('until it is acknowledged, restarts keep the notice and a form sends nothing and keeps its input', async () => {
+    server.on(SETTLE, { status: 200, body: sent });
+    await restartApp();
+    await screen.findByText(WENT_THROUGH);
+    await restartApp();
+    await screen.findByText(WENT_THROUGH);
+
+    await press('Send');
+    await type('Amount', '12,50');
+    await press('Send GHS 12.50');
+    await confirmWithPassword();
+    expect(server.requests(TRANSFER)).toHaveLength(1);
+    await waitFor(() => expect(screen.queryByLabelText('Your password')).toBeNull());
+    expect(screen.getByText(/^Nothing new has been sent/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12,50');
+
+    await press('Dismiss');
+    await press('Send GHS 12.50');
+    server.on(TRANSFER, sent);
+    await confirmWithPassword();
+    await screen.findByText(sent.reference);
+    expect(server.requests(TRANSFER)).toHaveLength(2);
   });
 });
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { goTo, openApp, press, type } from './support/app';
+import { goTo, openApp, press, restartApp, type } from './support/app';
 import { phone } from './support/phone';
 import { guardian, page, uuid, ward } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
@@ -17,6 +17,7 @@ const topUp = {
   expires_in_s: 180,
 };
 const START = 'POST /topups';
+const SETTLE = 'POST /payments/settle';
 const POLL = `GET /topups/${topUp.id}`;
 
 async function openForm(script = () => {}) {
@@ -97,6 +98,40 @@ describe('the form', () => {
     await press('Top up GHS 5.00');
     await press('Start another');
     expect(server.requests(START)).toHaveLength(1);
+  });
+
+  test('asks about one just started, though the open list could not be refreshed', async () => {
+    await openForm();
+    server.on('GET /topups', noAnswer);
+    await type('Amount', '50');
+    await press('Top up GHS 50.00');
+    await press('Check later');
+    await press('Top up');
+    await type('Amount', '50');
+    await press('Top up GHS 50.00');
+    expect(await screen.findByText('Start another top-up?')).toBeOnTheScreen();
+  });
+
+  test('trying a failed one again starts from its amount, number and network', async () => {
+    const failed = { ...topUp, status: 'failed', network: 'telecel', msisdn: '0559998888' };
+    await openForm(saved('mtn', '0241112222'));
+    server.on(POLL, failed);
+    await goTo('TopUpStatus', { topUpId: topUp.id });
+    await press('Try again');
+    await press('Top up GHS 50.00');
+    expect(server.requests(START)[0].body).toMatchObject({ network: 'telecel', msisdn: '0559998888' });
+  });
+
+  test('after a lost reply, Home tells of one that has since failed', async () => {
+    await openForm(() => [START, SETTLE].forEach((route) => server.on(route, noAnswer)));
+    await type('Amount', '50');
+    await press('Top up GHS 50.00');
+    await screen.findByText(/We don't know yet/);
+    server.on(SETTLE, { status: 200, body: topUp });
+    server.on(POLL, { ...topUp, status: 'failed', failure_message: 'The prompt was declined.' });
+    await restartApp();
+    await screen.findByText('Your last payment did not go through');
+    expect(screen.getByText('The prompt was declined.')).toBeOnTheScreen();
   });
 
   test('is disabled offline', async () => {

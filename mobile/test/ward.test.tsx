@@ -90,6 +90,19 @@ test('a ward who is no longer linked is not shown', async () => {
   expect(await screen.findByText('This ward is not linked to you')).toBeTruthy();
 });
 
+test('a sheet stays open while it saves, so that a failure is seen', async () => {
+  let reply;
+  server.on(`POST ${WARD}/extras`, () => new Promise((resolve) => (reply = resolve)));
+  await openWard('WardDetail');
+  await press('Allow extra');
+  await type('Extra amount', '5');
+  await press('Allow GHS 5.00 extra');
+  await screen.findByRole('button', { busy: true });
+  await press('Close');
+  await act(async () => reply(refusal('forbidden', {}, 'Not allowed.')));
+  expect(await screen.findByText('Not allowed.')).toBeTruthy();
+});
+
 describe('at midnight', () => {
   test("the open screen fetches the new day's figures", async () => {
     await openWard(null);

@@ -4,6 +4,10 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function TopUpScreen({ route: { params } }: ScreenProps<'TopUp'>) {
   return (
-    <WithFamily>{(me, wards) => <TopUpForm me={me} wards={wards} walletId={params?.walletId} />}</WithFamily>
+    <WithFamily>
+      {(me, wards) => (
+        <TopUpForm me={me} wards={wards} walletId={params?.walletId} retryOf={params?.retryOf} />
+      )}
+    </WithFamily>
   );
 }

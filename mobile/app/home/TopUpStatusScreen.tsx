@@ -14,7 +14,10 @@ export function TopUpStatusScreen({ navigation, route }: ScreenProps<'TopUpStatu
   const footer = (
     <>
       {stage === 'failed' && (
-        <Button label="Try again" onPress={() => navigation.replace('TopUp', { walletId })} />
+        <Button
+          label="Try again"
+          onPress={() => navigation.replace('TopUp', { walletId, retryOf: route.params.topUpId })}
+        />
       )}
       <Button
         label={stage === 'waiting' ? 'Check later' : 'Done'}

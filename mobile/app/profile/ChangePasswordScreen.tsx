@@ -1,5 +1,6 @@
 import { NewPasswordForm } from '@/components/auth/NewPasswordForm';
 import { Screen, Text } from '@/components/common';
+import { closeOwnScreen } from '@/navigation/own-screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { toast } from '@/services/toast';
 
@@ -11,7 +12,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         currentLabel="Current password"
         onChanged={() => {
           toast('Password changed');
-          navigation.goBack();
+          closeOwnScreen(navigation);
         }}
       />
     </Screen>

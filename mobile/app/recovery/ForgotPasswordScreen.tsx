@@ -9,6 +9,7 @@ import { useZodForm } from '@/hooks/common/forms';
 import { useSendCode } from '@/hooks/recovery/send-code';
 import type { ScreenProps } from '@/navigation/routes';
 import { awaitCode } from '@/services/recovery';
+import { whenOnline } from '@/store/connection';
 
 export function ForgotPasswordScreen({ navigation, route: { params } }: ScreenProps<'ForgotPassword'>) {
   const form = useZodForm(recoveryApi.forgot.body, { account_id: params?.accountId ?? '' });
@@ -19,9 +20,11 @@ export function ForgotPasswordScreen({ navigation, route: { params } }: ScreenPr
     awaitCode(accountId, deadlines);
     navigation.navigate('ResetPassword', { accountId });
   };
-  const send = form.handleSubmit(({ account_id }) => {
-    if (!isPending) mutate(account_id, { onSuccess: (deadlines) => enterCode(account_id, deadlines) });
-  });
+  const send = whenOnline(
+    form.handleSubmit(({ account_id }) => {
+      if (!isPending) mutate(account_id, { onSuccess: (deadlines) => enterCode(account_id, deadlines) });
+    }),
+  );
 
   return (
     <Screen>
@@ -39,7 +42,7 @@ export function ForgotPasswordScreen({ navigation, route: { params } }: ScreenPr
         autoComplete="username"
         returnKeyType="send"
         onChangeText={() => error && forgetAttempt()}
-        onSubmitEditing={() => send()}
+        onSubmitEditing={send}
       />
       {hasCode(error, 'too_many_codes', 'too_many_tries') ? (
         <Notice tone="danger" message={error.message}>

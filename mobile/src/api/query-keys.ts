@@ -3,7 +3,6 @@ import type { TransactionFilter } from './wallets';
 export const queryKeys = {
   me: ['me'],
   wards: ['wards'],
-  wallet: (id: string) => ['wallet', id],
   policy: (wardId?: string) => ['policy', wardId ?? 'own'],
   merchants: ['merchants'],
 

@@ -4,7 +4,6 @@ import { call, inBackground, type BodyOf } from './client';
 export type TransactionFilter = Omit<InputOf<typeof walletApi.transactions>['query'], 'cursor'>;
 
 export const walletCalls = {
-  wallet: (id: string) => call(walletApi.wallet, { params: { id } }),
   policy: (ward?: string) => call(walletApi.policy, { query: { ward } }),
   transactions: (filter: TransactionFilter, cursor?: string) =>
     call(walletApi.transactions, { query: { ...filter, cursor } }),

@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { TopUp, Transaction } from '@school-wallet/contract';
+import { TOPUP_FAILURES, type TopUp } from '@school-wallet/contract';
 import { randomUUID } from 'expo-crypto';
 import { Credentials } from '@/api/credentials';
-import { ApiError, errorFromAnswer, isRefusal, messageOf, signedOut } from '@/api/errors';
+import { ApiError, errorFromAnswer, hasCode, isRefusal, messageOf, signedOut } from '@/api/errors';
+import { topUpCalls } from '@/api/topups';
 import { walletCalls } from '@/api/wallets';
+import { useEarlierPaymentStore, type EarlierPayment, type Payment } from '@/store/earlier-payment';
 import { useSession } from '@/store/session';
 
-export type Payment = TopUp | Transaction;
 export type SendPayment = (key: string) => Promise<Payment>;
-export type Outcome = { payment: Payment } | { refusal: ApiError };
+type Outcome = { payment: Payment } | { refusal: ApiError };
 
 export const isTopUp = (payment: Payment): payment is TopUp => 'target_wallet_id' in payment;
 
@@ -19,60 +20,101 @@ export class UnknownOutcome extends ApiError {
   }
 }
 
+const slotOf = (userId: string) => `payment:${userId}`;
+
 let queue: Promise<unknown> = Promise.resolve();
 
 /**
  * Runs a job on the signed-in account's slot, which holds the key of its one unsettled payment and outlives
  * logout. Jobs take turns, since settling a payment that is still on its way would cancel it.
  */
-function withSlot<Result>(job: (slot: string) => Promise<Result>): Promise<Result> {
+function withSlot<Result>(job: (userId: string) => Promise<Result>): Promise<Result> {
   const userId = useSession.getState().account?.userId;
   const result = queue.then(() => {
     if (!userId || userId !== useSession.getState().account?.userId) throw signedOut();
-    return job(`payment:${userId}`);
+    return job(userId);
   });
   queue = result.catch(() => {});
   return result;
 }
 
-async function settle(slot: string, key: string): Promise<Outcome> {
+/** Safe to repeat: a key's answer never changes. */
+async function settle(key: string): Promise<Outcome> {
   const { status, body } = await walletCalls.settle(key);
-  await AsyncStorage.removeItem(slot);
   return status < 300 ? { payment: body as Payment } : { refusal: errorFromAnswer(status, body) };
 }
 
-async function settleSaved(slot: string): Promise<Outcome | null> {
-  const key = await AsyncStorage.getItem(slot);
-  return key ? settle(slot, key) : null;
+async function settleSaved(userId: string): Promise<EarlierPayment | null> {
+  const key = await AsyncStorage.getItem(slotOf(userId));
+  if (!key) return null;
+  const failed = (failure: string) => ({ userId, key, failure });
+  const outcome = await settle(key);
+  if ('refusal' in outcome) {
+    const { refusal } = outcome;
+    return failed(hasCode(refusal, 'payment_cancelled') ? 'No money moved.' : outcome.refusal.message);
+  }
+  // A top-up's first answer says only that it started.
+  const payment = isTopUp(outcome.payment) ? await topUpCalls.get(outcome.payment.id) : outcome.payment;
+  return isTopUp(payment) && payment.status === 'failed'
+    ? failed(payment.failure_message ?? TOPUP_FAILURES.other)
+    : { userId, key, payment };
 }
 
-/** What became of a payment whose answer never came, or null when there is none. */
-export const settleEarlierPayment = () => withSlot(settleSaved);
+const tell = (earlier: EarlierPayment | null) => useEarlierPaymentStore.setState({ earlier });
 
-/** Sends a payment at most once. If an earlier one turns out to have gone through, answers with that instead. */
-export function pay(send: SendPayment): Promise<{ payment: Payment; earlier: boolean }> {
-  return withSlot(async (slot) => {
+async function forget(userId: string): Promise<void> {
+  await AsyncStorage.removeItem(slotOf(userId));
+  tell(null);
+}
+
+/** Learns what became of a payment whose answer never came. Its key stays until the user has been told. */
+export const settleEarlierPayment = () =>
+  withSlot(async (userId) => {
+    const earlier = await settleSaved(userId);
+    tell(earlier);
+    return earlier;
+  });
+
+/** The user has seen the outcome, so the next payment is meant as a new one. */
+export function acknowledgeEarlierPayment(key: string): Promise<void> {
+  tell(null);
+  return withSlot(async (userId) => {
+    if ((await AsyncStorage.getItem(slotOf(userId))) === key) await forget(userId);
+  });
+}
+
+/**
+ * Sends a payment at most once. `retriedKey` is that of this same payment's last try. Resolves with null, and
+ * sends nothing, while another that went through has not been acknowledged.
+ */
+export function pay(send: SendPayment, retriedKey?: string): Promise<Payment | null> {
+  return withSlot(async (userId) => {
     const session = Credentials.current;
     const unknown = (cause: unknown) => Promise.reject(new UnknownOutcome(cause));
-    const earlier = await settleSaved(slot).catch(unknown);
-    if (earlier && 'payment' in earlier) return { ...earlier, earlier: true };
+    const earlier = await settleSaved(userId).catch(unknown);
+    if (earlier && 'payment' in earlier) {
+      if (earlier.key !== retriedKey) {
+        tell(earlier);
+        return null;
+      }
+      await forget(userId);
+      return earlier.payment;
+    }
 
     const key = randomUUID();
-    await AsyncStorage.setItem(slot, key);
-    let outcome: Outcome;
-    try {
-      outcome = { payment: await send(key) };
-      await AsyncStorage.removeItem(slot);
-    } catch (error) {
-      if (isRefusal(error)) {
-        await AsyncStorage.removeItem(slot);
-        throw error;
-      }
-      // Asked under another account, the key would read as never sent.
-      session?.assertCurrent();
-      outcome = await settle(slot, key).catch(unknown);
-    }
+    await AsyncStorage.setItem(slotOf(userId), key);
+    tell(null);
+    const outcome = await send(key).then(
+      (payment): Outcome => ({ payment }),
+      (error: ApiError) => {
+        if (isRefusal(error)) return { refusal: error };
+        // Asked under another account, the key would read as never sent.
+        session?.assertCurrent();
+        return settle(key).catch(unknown);
+      },
+    );
+    await forget(userId);
     if ('refusal' in outcome) throw outcome.refusal;
-    return { ...outcome, earlier: false };
+    return outcome.payment;
   });
 }

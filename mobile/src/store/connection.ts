@@ -3,3 +3,8 @@ import { create } from 'zustand';
 export const useConnection = create(() => ({ online: true }));
 
 export const useOnline = () => useConnection((state) => state.online);
+
+/** For a write that the keyboard's return key can start too: offline it does nothing, like its WriteButton. */
+export const whenOnline = (write: () => unknown) => () => {
+  if (useConnection.getState().online) void write();
+};

@@ -5,6 +5,7 @@ import { closeSavedReads } from '@/services/saved-reads';
 import { useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { useDialog } from '@/store/dialog';
+import { useEarlierPaymentStore } from '@/store/earlier-payment';
 import { useAwaitedCode } from '@/store/recovery';
 import { useSession } from '@/store/session';
 
@@ -20,6 +21,13 @@ export function killApp() {
   Credentials.current = null;
   closeSavedReads();
   onlineManager.setOnline(true);
-  for (const store of [useSession, useConnection, useDialog, useClock, useAwaitedCode])
+  for (const store of [
+    useSession,
+    useConnection,
+    useDialog,
+    useClock,
+    useAwaitedCode,
+    useEarlierPaymentStore,
+  ])
     store.setState(store.getInitialState());
 }

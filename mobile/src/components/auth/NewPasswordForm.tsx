@@ -6,6 +6,7 @@ import { Column, ErrorNotice, PasswordChecklist, PasswordField, WriteButton } fr
 import { typedNewPassword } from '@/hooks/auth/new-password';
 import { useChangePassword } from '@/hooks/auth/session';
 import { useZodForm } from '@/hooks/common/forms';
+import { whenOnline } from '@/store/connection';
 import { useAccount } from '@/store/session';
 
 interface Props {
@@ -30,17 +31,19 @@ export function NewPasswordForm({ currentLabel, knownCurrent, onChanged }: Props
   const password = useWatch({ control, name: 'new_password' });
   const change = useChangePassword();
 
-  const submit = form.handleSubmit((body) => {
-    if (change.isPending) return;
-    change.mutate(body, {
-      onSuccess: onChanged,
-      onError: (error) => {
-        if (!hasCode(error, 'wrong_password', 'weak_password')) return;
-        const field = error.code === 'weak_password' ? 'new_password' : 'current_password';
-        form.setError(field, { message: error.message }, { shouldFocus: true });
-      },
-    });
-  });
+  const submit = whenOnline(
+    form.handleSubmit((body) => {
+      if (change.isPending) return;
+      change.mutate(body, {
+        onSuccess: onChanged,
+        onError: (error) => {
+          if (!hasCode(error, 'wrong_password', 'weak_password')) return;
+          const field = error.code === 'weak_password' ? 'new_password' : 'current_password';
+          form.setError(field, { message: error.message }, { shouldFocus: true });
+        },
+      });
+    }),
+  );
 
   return (
     <Column>
@@ -62,7 +65,7 @@ export function NewPasswordForm({ currentLabel, knownCurrent, onChanged }: Props
         label="New password"
         isNew
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <PasswordChecklist password={password} />
       {!hasCode(change.error, 'wrong_password', 'weak_password') && <ErrorNotice error={change.error} />}

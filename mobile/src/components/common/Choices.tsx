@@ -7,7 +7,6 @@ import { Text } from './Text';
 export interface Option<Value> {
   value: Value;
   label: string;
-  disabled?: boolean;
 }
 
 interface Props<Value> {
@@ -31,7 +30,6 @@ function Choices<Value>({ label, options, value, onChange, fill }: Props<Value> 
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
-            disabled={option.disabled}
             onPress={() => {
               haptics.tick();
               onChange(option.value);
@@ -40,7 +38,7 @@ function Choices<Value>({ label, options, value, onChange, fill }: Props<Value> 
               styles.choice,
               fill && (largeText ? styles.grown : styles.segment),
               chosen && styles.chosen,
-              (pressed || option.disabled) && styles.faded,
+              pressed && styles.faded,
             ]}
           >
             <Text variant="label" center style={chosen && { color: colors.onFill }}>

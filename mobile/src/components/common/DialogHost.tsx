@@ -23,7 +23,11 @@ export function DialogHost() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
   return (
     <Overlay label={title} onDismiss={() => answerDialog(false)} style={styles.layer}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>

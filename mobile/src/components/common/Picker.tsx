@@ -39,12 +39,7 @@ function Select<Value extends string>({ options, value, onChange, ...field }: Se
       style={!wheel && [box.input, styles.picker, { backgroundColor: colors.card }]}
     >
       {options.map((option) => (
-        <Picker.Item
-          key={option.value}
-          value={option.value}
-          label={option.label}
-          enabled={!option.disabled}
-        />
+        <Picker.Item key={option.value} value={option.value} label={option.label} />
       ))}
     </Picker>
   );

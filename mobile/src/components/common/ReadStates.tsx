@@ -1,4 +1,4 @@
-import { dayOf, formatDate, formatTime } from '@school-wallet/contract';
+import { dayOf, formatDate, formatTime, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { hasCode, messageOf } from '@/api/errors';
@@ -6,7 +6,7 @@ import { MESSAGES } from '@/constants/messages';
 import { space, type Tone } from '@/constants/theme';
 import type { Read } from '@/hooks/common/reads';
 import { useColors } from '@/hooks/common/theme';
-import { useServerNow } from '@/hooks/common/time';
+import { useLasting, useServerNow } from '@/hooks/common/time';
 import { toServerTime } from '@/store/clock';
 import { useOnline } from '@/store/connection';
 import { Button } from './Button';
@@ -80,22 +80,33 @@ export function QueryView<Data>({
   );
 }
 
-/** Says how old the figures on screen are, when they could not be refreshed. */
+/** A refresh that ends sooner says nothing, so that the screen does not jump at every visit. */
+const SLOW_REFRESH_MS = 2 * SECOND_MS;
+
+/** Says how old the figures on screen are, when a refresh fails or keeps old ones waiting. */
 export function Freshness({ queries }: { queries: readonly Read[] }) {
   const online = useOnline();
   const now = useServerNow();
   const shown = queries.filter((query) => query.data !== undefined);
   const failed = shown.filter((query) => query.error && !hasCode(query.error, 'not_found', 'forbidden'));
-  if (shown.length === 0 || (online && failed.length === 0)) return null;
+  const isOld = (query: Read) => toServerTime(query.dataUpdatedAt + MINUTE_MS) < now;
+  const slow = useLasting(
+    shown.some((query) => query.isFetching && isOld(query)),
+    SLOW_REFRESH_MS,
+  );
+  const stuck = !online || failed.length > 0;
+  if (shown.length === 0 || !(stuck || slow)) return null;
 
   const readAt = toServerTime(Math.min(...shown.map((query) => query.dataUpdatedAt)));
   const day = dayOf(readAt) === dayOf(now) ? '' : ` on ${formatDate(readAt)}`;
+  const updated = `Last updated ${formatTime(readAt)}${day}`;
+  if (!stuck) return <Notice tone="neutral" icon="refresh-cw" title="Updating…" message={updated} />;
   return (
     <Notice
       tone="warning"
       icon="wifi-off"
       title={online ? messageOf(failed[0]?.error) : MESSAGES.offline}
-      message={`Last updated ${formatTime(readAt)}${day}`}
+      message={updated}
     >
       {online && (
         <Button

@@ -12,6 +12,8 @@ import { Text } from './Text';
 interface Props {
   visible: boolean;
   title: string;
+  /** While it saves it cannot be closed, so that a failure is seen. */
+  busy?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -21,7 +23,7 @@ export function Sheet({ visible, ...sheet }: Props) {
   return visible ? <OpenSheet {...sheet} /> : null;
 }
 
-function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
+function OpenSheet({ title, busy, onClose, children }: Omit<Props, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(120));
@@ -38,7 +40,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
   return (
     <Overlay
       label={title}
-      onDismiss={onClose}
+      onDismiss={() => busy || onClose()}
       style={{ justifyContent: 'flex-end', paddingTop: insets.top + space.lg }}
     >
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
@@ -46,7 +48,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
           <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="x" label="Close" onPress={onClose} />
+          <IconButton icon="x" label="Close" disabled={busy} onPress={onClose} />
         </Inline>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -57,7 +57,7 @@ export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void 
   });
 
   return (
-    <Sheet visible title="Allow a one-off extra" onClose={onClose}>
+    <Sheet visible title="Allow a one-off extra" busy={grant.isPending} onClose={onClose}>
       <Text variant="small" color="muted">
         It raises the {period} limit until the {PERIOD_UNITS[period]} ends. It adds no money to the wallet.
       </Text>

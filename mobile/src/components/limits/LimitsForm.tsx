@@ -18,6 +18,7 @@ import { useLeaveGuard } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
 import { useIsToday } from '@/hooks/limits/ward';
+import { closeOwnScreen } from '@/navigation/own-screen';
 import { toast } from '@/services/toast';
 import { confirm } from '@/store/dialog';
 import { LimitField } from './LimitField';
@@ -40,7 +41,7 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
 
   function leave() {
     release();
-    navigation.goBack();
+    closeOwnScreen(navigation);
   }
 
   const submit = form.handleSubmit(async () => {

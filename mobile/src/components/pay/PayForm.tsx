@@ -10,10 +10,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ApiError } from '@/api/errors';
-import { walletCalls } from '@/api/wallets';
 import { AmountField, ErrorNotice, Notice, PickerField, WriteButton } from '@/components/common';
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { ConfirmPaymentSheet } from '@/components/payment/ConfirmPaymentSheet';
+import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
 import { withAmount } from '@/components/payment/wording';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useIsToday, type Student } from '@/hooks/limits/ward';
@@ -96,16 +96,15 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
       ) : (
         <ErrorNotice error={refusal} />
       )}
+      <HeldBackNotice />
       <WriteButton
         label={withAmount('Pay', amount)}
         onPress={form.handleSubmit((values) => setPurchase(values))}
       />
       {purchase && merchant && (
         <ConfirmPaymentSheet
-          verb="Pay"
-          amountMinor={purchase.amount_minor}
+          order={purchase}
           recipient={merchant.name}
-          send={(confirmation, key) => walletCalls.purchase({ ...purchase, ...confirmation }, key)}
           onClose={() => setPurchase(null)}
           onRefused={(error) => {
             setRefused({ ...purchase, error });

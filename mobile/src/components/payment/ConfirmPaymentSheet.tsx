@@ -4,72 +4,67 @@ import { z } from 'zod';
 import { hasCode, isRefusal, type ApiError } from '@/api/errors';
 import { Button, Column, Notice, PasswordField, Sheet, Text, WriteButton } from '@/components/common';
 import { useZodForm } from '@/hooks/common/forms';
-import { usePayment } from '@/hooks/payments/payment';
+import { useOrderPayment, type Order } from '@/hooks/payments/payment';
 import { deviceKey } from '@/services/device-key';
-import type { Payment } from '@/services/payments';
+import { whenOnline } from '@/store/connection';
 import { useAccount } from '@/store/session';
 import { PaymentError } from './PaymentError';
 
 interface Props {
-  verb: 'Send' | 'Pay';
-  amountMinor: number;
+  order: Order;
   recipient: string;
-  send: (confirmation: Confirmation, key: string) => Promise<Payment>;
   onClose: () => void;
   /** The server said no for a reason that confirming again will not cure. Close the sheet and show it. */
   onRefused: (refusal: ApiError) => void;
 }
 
+const LOCK_FAILED = "Your phone's lock did not confirm it. Enter your password instead.";
 const schema = z.object({ password: fields.password });
 
 /** Confirms a payment with the phone's lock or the password, sends it and opens the receipt. Mount it to open it. */
-export function ConfirmPaymentSheet({ verb, amountMinor, recipient, send, onClose, onRefused }: Props) {
+export function ConfirmPaymentSheet({ order, recipient, onClose, onRefused }: Props) {
   const form = useZodForm(schema, { password: '' });
-  const payment = usePayment();
+  const payment = useOrderPayment(order);
   const [method, setMethod] = useState(useAccount()?.hasDeviceKey ? 'device' : 'password');
-  const [deviceFailed, setDeviceFailed] = useState(false);
-  const label = `${verb} ${formatMoney(amountMinor)}`;
+  const [deviceProblem, setDeviceProblem] = useState<string>();
+  const amount = formatMoney(order.amount_minor);
+  const label = `${'ward_id' in order ? 'Send' : 'Pay'} ${amount}`;
 
   function confirmWith(confirmation: Confirmation) {
-    payment.start(
-      (key) => send(confirmation, key),
-      (error) => {
+    payment.confirm(confirmation, {
+      onHeldBack: onClose,
+      onError: (error) => {
         if (hasCode(error, 'wrong_password')) {
           setMethod('password');
           if (confirmation.password)
             form.setError('password', { message: error.message }, { shouldFocus: true });
+          else setDeviceProblem(error.message);
         } else if (isRefusal(error) && !hasCode(error, 'payment_cancelled')) {
           onRefused(error as ApiError);
         }
       },
-    );
+    });
   }
 
   async function confirmWithDevice() {
     const key = await deviceKey.unlock(`${label} to ${recipient}`).catch(() => null);
-    setDeviceFailed(!key);
+    setDeviceProblem(key ? undefined : LOCK_FAILED);
     if (key) confirmWith({ device_key: key });
     else setMethod('password');
   }
-  const confirmWithPassword = form.handleSubmit(confirmWith);
+  const confirmWithPassword = whenOnline(form.handleSubmit(confirmWith));
 
   return (
-    <Sheet
-      visible={!payment.isSuccess}
-      title="Confirm payment"
-      onClose={() => payment.isPending || onClose()}
-    >
+    <Sheet visible={!payment.isPaid} title="Confirm payment" busy={payment.isPending} onClose={onClose}>
       <Column gap="xs">
         <Text variant="display" center>
-          {formatMoney(amountMinor)}
+          {amount}
         </Text>
         <Text color="muted" center>
           to {recipient}
         </Text>
       </Column>
-      {deviceFailed && (
-        <Notice message="Your phone's lock did not confirm it. Enter your password instead." />
-      )}
+      {!!deviceProblem && <Notice message={deviceProblem} />}
       {method === 'password' && (
         <PasswordField
           control={form.control}
@@ -77,7 +72,7 @@ export function ConfirmPaymentSheet({ verb, amountMinor, recipient, send, onClos
           label="Your password"
           autoFocus
           returnKeyType="done"
-          onSubmitEditing={() => confirmWithPassword()}
+          onSubmitEditing={confirmWithPassword}
         />
       )}
       {!hasCode(payment.error, 'wrong_password') && <PaymentError error={payment.error} />}

@@ -1,48 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '@school-wallet/contract';
-import { hasCode } from '@/api/errors';
 import { Button, Inline, Notice } from '@/components/common';
-import { resultRoute, useEarlierPayment } from '@/hooks/payments/payment';
+import { useKnownWallets } from '@/hooks/account/wallets';
+import { resultRoute, useEarlierPayment, useSettleOnFocus } from '@/hooks/payments/payment';
 import { isTopUp } from '@/services/payments';
+import type { Payment } from '@/store/earlier-payment';
 
 /** For both Homes: tells what became of a payment whose answer was lost. */
 export function EarlierPaymentNotice() {
-  const navigation = useNavigation();
-  const { outcome, dismiss } = useEarlierPayment();
-  if (!outcome) return null;
-  const close = <Button label="Dismiss" variant="link" compact onPress={dismiss} />;
+  useSettleOnFocus();
+  const { earlier, acknowledge } = useEarlierPayment();
+  if (!earlier) return null;
+  if ('payment' in earlier) return <Arrived payment={earlier.payment} onSeen={acknowledge} />;
+  return (
+    <Notice title="Your last payment did not go through" message={earlier.failure}>
+      <Inline>
+        <Button label="Dismiss" variant="link" compact onPress={acknowledge} />
+      </Inline>
+    </Notice>
+  );
+}
 
-  if ('refusal' in outcome) {
-    const { refusal } = outcome;
-    return (
-      <Notice
-        title="Your last payment did not go through"
-        message={hasCode(refusal, 'payment_cancelled') ? 'No money moved.' : outcome.refusal.message}
-      >
-        <Inline>{close}</Inline>
-      </Notice>
-    );
+/** For a payment form, which sends nothing while this shows. */
+export function HeldBackNotice() {
+  const { earlier, acknowledge } = useEarlierPayment();
+  if (!earlier || !('payment' in earlier)) return null;
+  return <Arrived payment={earlier.payment} onSeen={acknowledge} holdsForm />;
+}
+
+interface ArrivedProps {
+  payment: Payment;
+  onSeen: () => void;
+  holdsForm?: boolean;
+}
+
+function Arrived({ payment, onSeen, holdsForm }: ArrivedProps) {
+  const navigation = useNavigation();
+  const wallets = useKnownWallets();
+  const target = isTopUp(payment) ? wallets.find(payment.target_wallet_id) : undefined;
+  const amount = formatMoney(payment.amount_minor);
+  const what = isTopUp(payment)
+    ? `top-up of ${amount}${target?.wardId ? ` for ${target.shortName}` : ''}`
+    : `payment of ${amount} to ${payment.counterparty}`;
+  const open = isTopUp(payment) && payment.status !== 'success';
+  const advice = open ? 'View it before you start another.' : 'There is no need to send it again.';
+
+  function view() {
+    onSeen();
+    navigation.navigate(...resultRoute(payment));
   }
 
-  const { payment } = outcome;
-  const amount = formatMoney(payment.amount_minor);
   return (
     <Notice
-      title={
-        isTopUp(payment)
-          ? `Your top-up request for ${amount} reached us`
-          : `Your payment of ${amount} went through`
+      tone={holdsForm ? 'warning' : 'info'}
+      title={`Your earlier ${what} ${open ? 'reached us' : 'went through'}`}
+      message={
+        holdsForm ? 'Nothing new has been sent. To send this one as well, dismiss this first.' : advice
       }
-      message="There is no need to send it again."
     >
       <Inline gap="base" wrap>
-        <Button
-          label="View it"
-          variant="link"
-          compact
-          onPress={() => navigation.navigate(...resultRoute(payment))}
-        />
-        {close}
+        <Button label="View it" variant="link" compact onPress={view} />
+        <Button label="Dismiss" variant="link" compact onPress={onSeen} />
       </Inline>
     </Notice>
   );

@@ -5,6 +5,7 @@ import { MomoNumberField } from '@/components/topup/MomoNumberField';
 import { askToDiscard, useZodForm } from '@/hooks/common/forms';
 import { useSaveNumber } from '@/hooks/profile/profile';
 import { toast } from '@/services/toast';
+import { whenOnline } from '@/store/connection';
 
 const NETWORK_OPTIONS = NETWORKS.map((value) => ({ value, label: NETWORK_NAMES[value] }));
 
@@ -20,20 +21,23 @@ export function AddNumberSheet({ onClose }: { onClose: () => void }) {
     if (likely && !dirtyFields.network) form.resetField('network', { defaultValue: likely });
   }
 
-  const submit = form.handleSubmit((body) => {
-    if (save.isPending) return;
-    save.mutate(body, {
-      onSuccess() {
-        toast('Number saved');
-        onClose();
-      },
-    });
-  });
+  const submit = whenOnline(
+    form.handleSubmit((body) => {
+      if (save.isPending) return;
+      save.mutate(body, {
+        onSuccess() {
+          toast('Number saved');
+          onClose();
+        },
+      });
+    }),
+  );
 
   return (
     <Sheet
       visible
       title="Add a MoMo number"
+      busy={save.isPending}
       onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
     >
       <MomoNumberField control={control} name="msisdn" network={network} onChangeText={suggestNetwork} />
@@ -44,7 +48,7 @@ export function AddNumberSheet({ onClose }: { onClose: () => void }) {
         label="Label (optional)"
         placeholder="Work phone"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <ErrorNotice error={save.error} />
       <WriteButton label="Save number" loading={save.isPending} onPress={submit} />

@@ -26,7 +26,7 @@ export function PasswordStep({ reset }: { reset: Reset }) {
         isNew
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => save()}
+        onSubmitEditing={save}
       />
       <PasswordChecklist password={password} />
       <ErrorNotice error={saving.error} />

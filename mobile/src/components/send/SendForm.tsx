@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ApiError } from '@/api/errors';
-import { walletCalls } from '@/api/wallets';
 import { AmountField, Button, Column, ErrorNotice, TextField, WriteButton } from '@/components/common';
 import { ConfirmPaymentSheet } from '@/components/payment/ConfirmPaymentSheet';
+import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
 import { QuickAmounts } from '@/components/payment/QuickAmounts';
 import { WalletField } from '@/components/payment/WalletField';
 import { AS_TYPED, withAmount } from '@/components/payment/wording';
@@ -73,6 +73,7 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
         returnKeyType="done"
       />
       <ErrorNotice error={refusal} />
+      <HeldBackNotice />
       <Column gap="sm">
         <WriteButton label={withAmount('Send', amount)} onPress={review} />
         {short && (
@@ -85,10 +86,8 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
       </Column>
       {transfer && (
         <ConfirmPaymentSheet
-          verb="Send"
-          amountMinor={transfer.amount_minor}
+          order={transfer}
           recipient={wards.find(({ id }) => id === transfer.ward_id)?.full_name ?? 'your ward'}
-          send={(confirmation, key) => walletCalls.transfer({ ...transfer, ...confirmation }, key)}
           onClose={() => setTransfer(null)}
           onRefused={(error) => {
             setTransfer(null);

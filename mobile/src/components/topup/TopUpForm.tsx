@@ -7,6 +7,7 @@ import {
   type Ward,
 } from '@school-wallet/contract';
 import { AmountField, Chips, Column, PickerField, WriteButton } from '@/components/common';
+import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
 import { PaymentError } from '@/components/payment/PaymentError';
 import { QuickAmounts } from '@/components/payment/QuickAmounts';
 import { WalletField } from '@/components/payment/WalletField';
@@ -19,7 +20,15 @@ import { MomoNumberField } from './MomoNumberField';
 
 const QUICK_AMOUNTS = [1000, 2000, 5000, 10_000];
 
-export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; walletId?: string }) {
+interface Props {
+  me: Me;
+  wards: Ward[];
+  walletId?: string;
+  /** The id of a failed top-up whose details fill the form. */
+  retryOf?: string;
+}
+
+export function TopUpForm({ me, wards, walletId, retryOf }: Props) {
   const wallets = [...wardWallets(wards), ownWallet(me)];
   // With several wards nothing is chosen for the guardian, so money cannot go to the wrong child by default.
   const preset =
@@ -32,6 +41,7 @@ export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; wall
     me,
     saved,
     open,
+    retryOf,
   });
   const { control, setValue } = form;
 
@@ -93,6 +103,7 @@ export function TopUpForm({ me, wards, walletId }: { me: Me; wards: Ward[]; wall
         )}
       </Column>
       <PaymentError error={error} />
+      <HeldBackNotice />
       <WriteButton
         label={withAmount('Top up', amount)}
         disabled={!networkUp}

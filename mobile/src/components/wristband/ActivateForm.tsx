@@ -4,6 +4,7 @@ import { hasCode } from '@/api/errors';
 import { ErrorNotice, Notice, TextField, WriteButton } from '@/components/common';
 import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useActivateBand } from '@/hooks/wristband/wristband';
+import { closeOwnScreen } from '@/navigation/own-screen';
 import { toast } from '@/services/toast';
 import { isInUse } from './BandBadge';
 import { PinField } from './PinField';
@@ -21,7 +22,7 @@ export function ActivateForm({ ward }: { ward: Ward }) {
       onSuccess: () => {
         toast(`${name}'s band is ready to use.`);
         release();
-        navigation.goBack();
+        closeOwnScreen(navigation);
       },
       onError: (error) => {
         if (hasCode(error, 'band_unavailable'))

@@ -15,7 +15,7 @@ export function PinSheet({ ward, onClose }: { ward: Ward; onClose: () => void })
   };
   const submit = form.handleSubmit(({ pin }) => setPin.mutate(pin, { onSuccess }));
   return (
-    <Sheet visible title="Set a new PIN" onClose={onClose}>
+    <Sheet visible title="Set a new PIN" busy={setPin.isPending} onClose={onClose}>
       <PinField control={form.control} name="pin" label="New band PIN" wearer={name} autoFocus />
       <ErrorNotice error={setPin.error} />
       <WriteButton label="Save PIN" loading={setPin.isPending} onPress={submit} />

@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { accountCalls } from '@/api/account';
 import { queryKeys } from '@/api/query-keys';
-import { useRead } from '@/hooks/common/reads';
+import { useLiveRead } from '@/hooks/common/reads';
 import { useIsGuardian } from '@/store/session';
 
-export const useMe = () => useRead({ queryKey: queryKeys.me, queryFn: accountCalls.me });
+export const useMe = () => useLiveRead({ queryKey: queryKeys.me, queryFn: accountCalls.me });
 
 /** Never asks for a student, who has none. */
 export const useWards = () =>
-  useRead({ queryKey: queryKeys.wards, queryFn: accountCalls.wards, enabled: useIsGuardian() });
+  useLiveRead({ queryKey: queryKeys.wards, queryFn: accountCalls.wards, enabled: useIsGuardian() });
 
 export const useAnswerInvitation = (wardId: string) =>
   useMutation({ mutationFn: (accept: boolean) => accountCalls.answerInvitation(wardId, accept) });

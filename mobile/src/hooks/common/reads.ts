@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Page } from '@school-wallet/contract';
+import { MINUTE_MS, type Page } from '@school-wallet/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -18,6 +18,11 @@ export type Read<Data = unknown> = Pick<UseQueryResult, 'error' | 'dataUpdatedAt
 /** useQuery for a screen: it rests while the screen is hidden and refreshes when the screen is shown again. */
 export function useRead<Answer, Data = Answer>(options: UseQueryOptions<Answer, Error, Data>) {
   return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+/** For figures that a till changes, since a small purchase sends no notification. It rests in the background. */
+export function useLiveRead<Answer, Data = Answer>(options: UseQueryOptions<Answer, Error, Data>) {
+  return useRead({ ...options, refetchInterval: MINUTE_MS });
 }
 
 const PAGES_IN_MEMORY = 10;

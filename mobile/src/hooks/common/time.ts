@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS, type Instant } from '@school-wallet/contract';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { toServerTime, useClock } from '@/store/clock';
 
@@ -33,6 +33,20 @@ export function useCountdown(deadline: number | null | undefined): number {
     () => Math.max(0, Math.ceil(((deadline ?? 0) - Date.now()) / SECOND_MS)),
     Boolean(deadline),
   );
+}
+
+/** True once `condition` has held for this long without a break. */
+export function useLasting(condition: boolean, ms: number): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), ms);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition, ms]);
+  return condition && lasted;
 }
 
 /** 75 is "1:15". */

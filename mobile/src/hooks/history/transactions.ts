@@ -3,7 +3,7 @@ import { useMutation, type InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { walletCalls, type TransactionFilter } from '@/api/wallets';
-import { usePagedRead, useRead } from '@/hooks/common/reads';
+import { useLiveRead, usePagedRead, useRead } from '@/hooks/common/reads';
 import { receiptHtml } from '@/services/receipt';
 import { sharePdf } from '@/services/share-pdf';
 
@@ -12,7 +12,7 @@ export const useHistory = (filter: TransactionFilter) =>
 
 /** The newest few, five unless the filter gives a limit. */
 export const useRecentTransactions = (filter: TransactionFilter = {}) =>
-  useRead({
+  useLiveRead({
     queryKey: queryKeys.recentTransactions(filter),
     queryFn: () => walletCalls.transactions({ limit: 5, ...filter }),
     select: (page) => page.items,

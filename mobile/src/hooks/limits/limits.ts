@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { limitCalls } from '@/api/limits';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
-import { usePagedRead, useRead } from '@/hooks/common/reads';
+import { useLiveRead, usePagedRead, useRead } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
 
 export const useLimits = (id: string) =>
@@ -17,7 +17,7 @@ export const useSpendEvents = (id: string) =>
 
 /** Kept by day, so that yesterday's totals are never drawn as today's. */
 export const useSpendDays = (id: string) =>
-  useRead({
+  useLiveRead({
     queryKey: [...queryKeys.spendDays(id), dayOf(useServerNow())],
     queryFn: () => limitCalls.spendDays(id),
   });

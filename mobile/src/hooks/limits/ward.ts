@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isSpendingCurrent, SECOND_MS, type Spending, type Ward } from '@school-wallet/contract';
 import { useEffect } from 'react';
 import { accountCalls } from '@/api/account';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { useWards } from '@/hooks/account/account';
-import { useRead, type Read } from '@/hooks/common/reads';
+import { useLiveRead, type Read } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
 import { useAccount } from '@/store/session';
 
@@ -20,25 +21,26 @@ export function useWard(wardId: string): Read<Ward | null> {
 
 const RETRY_MS = 5 * SECOND_MS;
 
-/** False from midnight until the new day's figures arrive, which it asks for. */
+/** False from midnight until the new day's figures arrive, which it asks for while its screen is shown. */
 export function useIsToday(spending: Spending | undefined): boolean {
   const now = useServerNow();
   const outdated = spending !== undefined && !isSpendingCurrent(spending, now);
+  const shown = useIsFocused();
   useEffect(() => {
-    if (!outdated) return;
+    if (!outdated || !shown) return;
     const refresh = () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     refresh();
     // The phone may reach midnight a moment before the server does.
     const timer = setInterval(refresh, RETRY_MS);
     return () => clearInterval(timer);
-  }, [outdated]);
+  }, [outdated, shown]);
   return !outdated;
 }
 
 /** The signed-in student, who reads about themselves what a guardian reads about a ward. */
 export function useOwnStanding() {
   const id = useAccount()?.userId ?? '';
-  const query = useRead({
+  const query = useLiveRead({
     queryKey: queryKeys.me,
     queryFn: accountCalls.me,
     select: ({ spending, wristband = null, ...me }): Student | undefined =>

@@ -1,19 +1,22 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { Confirmation, TopUp } from '@school-wallet/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
+import { walletCalls } from '@/api/wallets';
+import { actOnOwnScreen } from '@/navigation/own-screen';
 import { haptics } from '@/services/haptics';
 import {
+  acknowledgeEarlierPayment,
   isTopUp,
   pay,
   settleEarlierPayment,
-  type Outcome,
-  type Payment,
   type SendPayment,
 } from '@/services/payments';
-import { toast } from '@/services/toast';
 import { useOnline } from '@/store/connection';
+import { useEarlierPaymentStore, type Payment } from '@/store/earlier-payment';
+import { useAccount } from '@/store/session';
 
 /** The screen that shows a payment's result. */
 export function resultRoute(payment: Payment) {
@@ -22,55 +25,99 @@ export function resultRoute(payment: Payment) {
     : (['Receipt', { transactionId: payment.id, after: 'paying' }] as const);
 }
 
+function cache(payment: Payment | null): void {
+  if (!payment) return;
+  if (!isTopUp(payment)) return void queryClient.setQueryData(queryKeys.receipt(payment.id), payment);
+  queryClient.setQueryData(queryKeys.topUp(payment.id), payment);
+  if (payment.status === 'success' || payment.status === 'failed') return;
+  // The warning before another top-up must not depend on a refresh getting through.
+  queryClient.setQueryData<TopUp[]>(queryKeys.openTopUps, (open = []) => [
+    payment,
+    ...open.filter(({ id }) => id !== payment.id),
+  ]);
+}
+
+interface Callbacks {
+  onError: (error: Error) => void;
+  /** Nothing was sent, because of an earlier payment that the form's notice now shows. */
+  onHeldBack?: () => void;
+}
+
 /** Sends a top-up, transfer or purchase under a saved key, then puts its result in place of the form. */
 export function usePayment() {
   const navigation = useNavigation();
-  const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: pay });
+  const { mutate, isPending, data, error } = useMutation({
+    mutationFn: (attempt: Parameters<typeof pay>) => pay(...attempt),
+    onSuccess: cache,
+  });
   // State comes a render too late to stop a double tap.
   const sending = useRef(false);
+  const lastTry = useRef<{ asked: string; key: string }>(null);
 
-  function start(send: SendPayment, onError?: (error: Error) => void) {
+  /** The same `details` again are a retry; others are another payment. */
+  function start(details: object, send: SendPayment, { onError, onHeldBack }: Callbacks) {
     if (sending.current) return;
     sending.current = true;
-    mutate(send, {
+    const asked = JSON.stringify(details);
+    const sendAndNote: SendPayment = (key) => {
+      lastTry.current = { asked, key };
+      return send(key);
+    };
+    mutate([sendAndNote, lastTry.current?.asked === asked ? lastTry.current.key : undefined], {
       onError: (failure) => {
         sending.current = false;
-        onError?.(failure);
+        onError(failure);
       },
-      onSuccess: ({ payment, earlier }) => {
-        if (earlier) toast('Your earlier payment had already reached us. Nothing new was sent.');
-        else haptics.success();
-        // An earlier answer may be days old, so only a new one is fit to cache.
-        const key = isTopUp(payment) ? queryKeys.topUp(payment.id) : queryKeys.receipt(payment.id);
-        if (!earlier) queryClient.setQueryData(key, payment);
+      onSuccess: (payment) => {
+        if (!payment) {
+          sending.current = false;
+          return onHeldBack?.();
+        }
+        haptics.success();
         const [name, params] = resultRoute(payment);
-        navigation.dispatch(StackActions.replace(name, params));
+        actOnOwnScreen(navigation, StackActions.replace(name, params));
       },
     });
   }
 
-  return { start, isPending, isSuccess, error };
+  return { start, isPending, isPaid: Boolean(data), error };
 }
 
-/** For Home: learns what became of a payment whose answer never came. */
-export function useEarlierPayment() {
-  const online = useOnline();
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+/** A transfer to a ward or a purchase from a merchant. */
+export type Order = { amount_minor: number } & ({ ward_id: string; note?: string } | { merchant_id: string });
 
+export function useOrderPayment(order: Order) {
+  const { start, ...state } = usePayment();
+  const confirm = (confirmation: Confirmation, callbacks: Callbacks) => {
+    const body = { ...order, ...confirmation };
+    const send: SendPayment = (key) =>
+      'ward_id' in body ? walletCalls.transfer(body, key) : walletCalls.purchase(body, key);
+    start(order, send, callbacks);
+  };
+  return { ...state, confirm };
+}
+
+/** For Home: asks what became of a payment whose answer never came. */
+export function useSettleOnFocus(): void {
+  const online = useOnline();
   useFocusEffect(
     useCallback(() => {
       if (!online) return;
       settleEarlierPayment().then(
-        (settled) => {
-          if (!settled) return;
-          setOutcome(settled);
-          void queryClient.invalidateQueries();
-        },
+        (settled) => settled && queryClient.invalidateQueries(),
         // The key stays saved, and is asked about again at the next visit or payment.
         () => {},
       );
     }, [online]),
   );
+}
 
-  return { outcome, dismiss: () => setOutcome(null) };
+export function useEarlierPayment() {
+  const userId = useAccount()?.userId;
+  const earlier = useEarlierPaymentStore((store) =>
+    store.earlier?.userId === userId ? store.earlier : null,
+  );
+  // If this fails the key stays, and the notice comes back.
+  const acknowledge = () => earlier && acknowledgeEarlierPayment(earlier.key).catch(() => {});
+  return { earlier, acknowledge };
 }

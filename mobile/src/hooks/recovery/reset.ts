@@ -7,6 +7,7 @@ import { recoveryCalls } from '@/api/recovery';
 import { typedNewPassword } from '@/hooks/auth/new-password';
 import { useZodForm } from '@/hooks/common/forms';
 import { awaitCode, noteCodeDead } from '@/services/recovery';
+import { whenOnline } from '@/store/connection';
 import { useSendCode } from './send-code';
 
 const schemaFor = (accountId: string) =>
@@ -53,15 +54,17 @@ export function useReset(accountId: string, onReset: () => void) {
     else form.setError(weak ? 'new_password' : 'code', { message: error.message });
   }
 
-  const save = form.handleSubmit((values) => {
-    if (saving.isPending) return;
-    sending.reset();
-    saving.mutate({ account_id: accountId, ...values }, { onSuccess: onReset, onError: onRefused });
-  });
+  const save = whenOnline(
+    form.handleSubmit((values) => {
+      if (saving.isPending) return;
+      sending.reset();
+      saving.mutate({ account_id: accountId, ...values }, { onSuccess: onReset, onError: onRefused });
+    }),
+  );
 
   async function submitCode() {
     if (!(await form.trigger('code', { shouldFocus: true }))) return;
-    if (passwordChosen) await save();
+    if (passwordChosen) save();
     else setStep('password');
   }
 

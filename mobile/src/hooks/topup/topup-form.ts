@@ -3,16 +3,19 @@ import {
   formatPhone,
   networkOfPrefix,
   normalisePhone,
+  toDecimal,
   topUpApi,
   type Me,
   type Network,
   type SavedMomo,
   type TopUp,
 } from '@school-wallet/contract';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '@/api/errors';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { usePayment } from '@/hooks/payments/payment';
@@ -28,13 +31,18 @@ interface Start {
   me: Me;
   saved: SavedMomo[] | undefined;
   open: TopUp[] | undefined;
+  retryOf: string | undefined;
 }
 
-export function useTopUpForm({ walletId, me, saved, open }: Start) {
-  const first = saved?.[0];
+export function useTopUpForm({ walletId, me, saved, open, retryOf }: Start) {
+  const [failed] = useState(() =>
+    retryOf ? queryClient.getQueryData<TopUp>(queryKeys.topUp(retryOf)) : undefined,
+  );
+  const amount_minor = failed ? toDecimal(failed.amount_minor) : '';
+  const first = failed ?? saved?.[0];
   const msisdn = formatPhone(first?.msisdn ?? me.phone ?? '');
   const network: Network = first?.network ?? networkOfPrefix(me.phone ?? '') ?? 'mtn';
-  const form = useZodForm(schema, { target_wallet_id: walletId, amount_minor: '', network, msisdn });
+  const form = useZodForm(schema, { target_wallet_id: walletId, amount_minor, network, msisdn });
   const {
     control,
     resetField,
@@ -56,13 +64,12 @@ export function useTopUpForm({ walletId, me, saved, open }: Start) {
 
   const submit = form.handleSubmit(async (body) => {
     if (payment.isPending || (open?.[0] && !(await askToStartAnother(open[0])))) return;
-    payment.start(
-      (key) => topUpCalls.start(body, key),
-      (error) => {
+    payment.start(body, (key) => topUpCalls.start(body, key), {
+      onError: (error) => {
         if (hasCode(error, 'amount_out_of_range'))
           form.setError('amount_minor', { message: error.message }, { shouldFocus: true });
       },
-    );
+    });
   });
 
   return {

@@ -1,0 +1,62 @@
+import { act, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@school-wallet/contract';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { useClock } from '@/store/clock';
+import { goTo, openApp } from './support/app';
+import { openWard, serveWard, wardWith } from './support/limits';
+import { netInfo, phone } from './support/phone';
+import { guardian } from './support/samples';
+import { server } from './support/server';
+
+const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const wardReads = () => server.requests('GET /wards').length;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('old figures say their age while a refresh hangs', async () => {
+  await openApp();
+  await wait(1);
+  server.on('GET /me', () => new Promise(() => {}));
+  queryClient.setQueryData(queryKeys.me, guardian, { updatedAt: Date.now() - 3 * DAY_MS });
+  void queryClient.invalidateQueries();
+  await wait(1);
+  expect(screen.queryByText(/^Last updated/)).toBeNull();
+  await wait(3);
+  expect(screen.getByText(/^Last updated \d\d:\d\d on /)).toBeOnTheScreen();
+});
+
+test('an open Home learns of a purchase within a minute, and asks nothing in the background', async () => {
+  await openWard(null);
+  await screen.findByText('GHS 2.00 left today');
+  serveWard(wardWith({ daily: { purchasesMinor: 900 } }));
+  await wait(61);
+  expect(screen.getByText('GHS 1.00 left today')).toBeOnTheScreen();
+
+  await act(async () => phone.setAppState('background'));
+  const before = wardReads();
+  await wait(130);
+  expect(wardReads()).toBe(before);
+  await act(async () => phone.setAppState('active'));
+});
+
+test("yesterday's card on a hidden screen asks for nothing", async () => {
+  await openWard(null);
+  await screen.findByText('GHS 2.00 left today');
+  await goTo('Tabs', { screen: 'Profile' });
+  await wait(1);
+  const before = server.requests('GET /me').length;
+  await act(async () => useClock.setState({ offsetMs: DAY_MS }));
+  await wait(20);
+  expect(server.requests('GET /me')).toHaveLength(before);
+});
+
+test('an answer from /health outweighs what the phone thinks of its network', async () => {
+  await openApp();
+  await wait(1);
+  await act(async () => phone.setOnline(false));
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  await act(() => netInfo.configure.mock.lastCall[0].reachabilityTest({ status: 200 }));
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
