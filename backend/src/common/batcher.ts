@@ -1,3 +1,5 @@
+const WORTH_A_LANE = 20;
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -20,6 +22,7 @@ export function createBatcher<Item, Result>(
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let busyLanes = 0;
+  let dispatchDue = false;
 
   async function settle(batch: Waiting<Item, Result>[], mayRetry: boolean): Promise<void> {
     try {
@@ -32,19 +35,26 @@ export function createBatcher<Item, Result>(
     }
   }
 
-  async function drain(): Promise<void> {
-    busyLanes += 1;
-    while (queue.length > 0) await settle(queue.splice(0, options.maxSize), true);
-    busyLanes -= 1;
-  }
+  // A batch has a fixed cost, so a further lane opens only for one worth that cost.
+  const laneWanted = () => busyLanes < options.lanes && queue.length > (busyLanes === 0 ? 0 : WORTH_A_LANE);
 
-  const startLane = () => {
-    if (busyLanes < options.lanes) void drain();
-  };
+  function dispatch(): void {
+    dispatchDue = false;
+    while (laneWanted()) {
+      busyLanes += 1;
+      void settle(queue.splice(0, options.maxSize), true).then(() => {
+        busyLanes -= 1;
+        dispatch();
+      });
+    }
+  }
 
   return (item) =>
     new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (dispatchDue || !laneWanted()) return;
       // Deferred to the end of this turn of the event loop, which gathers the requests that were read with it.
-      if (queue.push({ item, resolve, reject }) === 1) setImmediate(startLane);
+      dispatchDue = true;
+      setImmediate(dispatch);
     });
 }

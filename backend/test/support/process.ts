@@ -24,9 +24,10 @@ export async function testEnvironment(overrides = {}) {
   };
 }
 
-/** Runs `school-wallet <command>` from source, and waits until it names its address. */
+/** Runs `school-wallet <command>` from source, or the built file in `env.BUILT_CLI`, and waits until it names its address. */
 export async function spawnBackend(env, command = 'demo') {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, command], {
+  const program = env.BUILT_CLI ? [env.BUILT_CLI] : ['--import', 'tsx', CLI];
+  const child = spawn(process.execPath, [...program, command], {
     cwd: ROOT,
     env: { ...process.env, ...env },
   });
