@@ -51,7 +51,7 @@ function recordSuccess({ db }: Context, subject: string, now: Instant) {
 
 /**
  * Checks a password under the 15-minute lock, which it throws. Call it outside a transaction, so that a refusal
- * cannot undo the count. The lock is read again as the result is recorded: of many guesses made at once, those
+ * cannot undo the count. The lock is read as the result is recorded: of many guesses made at once, those
  * that land after the fifth wrong one learn nothing.
  */
 export async function tryPassword(
@@ -60,8 +60,6 @@ export async function tryPassword(
   hash: string | undefined,
   password: string,
 ) {
-  const guard = context.db.selectFrom('login_guards').select('locked_until').where('subject', '=', subject);
-  refuseWhileLocked(await guard.executeTakeFirst(), context.clock.now());
   const right = await verifyPassword(hash, password);
   const now = context.clock.now();
   refuseWhileLocked(await (right ? recordSuccess : recordFailure)(context, subject, now), now);

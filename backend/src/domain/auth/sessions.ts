@@ -1,5 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS, plus, SECOND_MS, SESSION_IDLE_MS, type Tokens } from '@school-wallet/contract';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  plus,
+  SECOND_MS,
+  SESSION_IDLE_MS,
+  type Instant,
+  type Tokens,
+} from '@school-wallet/contract';
+import { sql, type Expression } from 'kysely';
 import { inTransaction, type Context } from '../../common/context';
 import { ApiError } from '../../common/errors';
 import { hashToken, newToken } from '../../common/random';
@@ -7,53 +15,53 @@ import { hashToken, newToken } from '../../common/random';
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const SESSION_LIFE_MS = 12 * HOUR_MS;
 
-async function openSession(
-  { db, clock }: Context,
-  owner: { user_id: string; device_key_hash: string } | { staff_id: string },
-) {
-  const now = clock.now();
-  const session = { id: randomUUID(), last_seen_at: now, ends_at: plus(now, SESSION_LIFE_MS), ...owner };
-  await db.insertInto('sessions').values(session).execute();
-  return session;
-}
-
-async function issueTokens(
-  { db, clock }: Context,
-  sessionId: string,
-  parentHash: string | null,
-): Promise<Tokens> {
-  const tokens = {
+function newTokens(now: Instant) {
+  const tokens: Tokens = {
     access_token: newToken(),
     expires_in_s: ACCESS_LIFE_MS / SECOND_MS,
     refresh_token: newToken(),
   };
-  await db
-    .insertInto('session_tokens')
-    .values({
-      session_id: sessionId,
-      access_hash: hashToken(tokens.access_token),
-      access_expires_at: plus(clock.now(), ACCESS_LIFE_MS),
-      refresh_hash: hashToken(tokens.refresh_token),
-      parent_refresh_hash: parentHash,
-    })
-    .execute();
-  return tokens;
+  const stored = {
+    access_hash: hashToken(tokens.access_token),
+    access_expires_at: plus(now, ACCESS_LIFE_MS),
+    refresh_hash: hashToken(tokens.refresh_token),
+  };
+  return { tokens, stored };
 }
 
-export async function openUserSession(context: Context, userId: string) {
-  const deviceKey = newToken();
-  const session = await openSession(context, { user_id: userId, device_key_hash: hashToken(deviceKey) });
-  return { ...(await issueTokens(context, session.id, null)), device_key: deviceKey };
+/** A statement that locks the owner's row and answers its `user_id` and `staff_id`, or no row if they may not enter. */
+type Owner = Expression<unknown>;
+interface Hashes {
+  access_hash: string;
+  access_expires_at: Instant;
+  refresh_hash?: string;
+  device_key_hash?: string;
+}
+
+async function openSession({ db }: Context, owner: Owner, now: Instant, hashes: Hashes): Promise<boolean> {
+  const { rows } = await sql`
+    with owner as (${owner}), session as (
+      insert into sessions (id, user_id, staff_id, device_key_hash, last_seen_at, ends_at)
+      select gen_random_uuid(), user_id, staff_id, ${hashes.device_key_hash}, ${now}, ${plus(now, SESSION_LIFE_MS)}
+      from owner returning id)
+    insert into session_tokens (session_id, access_hash, access_expires_at, refresh_hash)
+    select id, ${hashes.access_hash}, ${hashes.access_expires_at}, ${hashes.refresh_hash} from session
+    returning session_id`.execute(db);
+  return rows.length > 0;
+}
+
+export async function openUserSession(context: Context, owner: Owner) {
+  const [now, deviceKey] = [context.clock.now(), newToken()];
+  const { tokens, stored } = newTokens(now);
+  const opened = await openSession(context, owner, now, { ...stored, device_key_hash: hashToken(deviceKey) });
+  return opened ? { ...tokens, device_key: deviceKey } : undefined;
 }
 
 /** Staff have no refresh token: their one token lives as long as the session. */
-export async function openStaffSession(context: Context, staffId: string): Promise<string> {
-  const [session, token] = [await openSession(context, { staff_id: staffId }), newToken()];
-  await context.db
-    .insertInto('session_tokens')
-    .values({ session_id: session.id, access_hash: hashToken(token), access_expires_at: session.ends_at })
-    .execute();
-  return token;
+export async function openStaffSession(context: Context, owner: Owner) {
+  const [now, token] = [context.clock.now(), newToken()];
+  const hashes = { access_hash: hashToken(token), access_expires_at: plus(now, SESSION_LIFE_MS) };
+  return (await openSession(context, owner, now, hashes)) ? { access_token: token } : undefined;
 }
 
 export async function refreshSession(outer: Context, refreshToken: string): Promise<Tokens | ApiError> {
@@ -81,7 +89,12 @@ export async function refreshSession(outer: Context, refreshToken: string): Prom
       .set({ last_refresh_hash: hash, last_seen_at: now })
       .where('id', '=', session.id)
       .execute();
-    return issueTokens(context, session.id, hash);
+    const { tokens, stored } = newTokens(now);
+    await context.db
+      .insertInto('session_tokens')
+      .values({ ...stored, session_id: session.id, parent_refresh_hash: hash })
+      .execute();
+    return tokens;
   });
 }
 
