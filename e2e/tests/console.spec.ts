@@ -71,6 +71,10 @@ test('staff set up a family, a band and a till', async ({ page, school, backend 
   await press(page, 'Save the policy');
   await expect(page.getByRole('status')).toHaveText('Saved.');
   expect((await school.spendingOf(school.ward)).weekly.allowed).toBe(false);
+
+  await page.getByLabel('Phone number').fill('+233 30 000 0042');
+  await press(page, 'Save the details');
+  await expect.poll(async () => (await school.ward.ok(accountApi.me)).school.phone).toBe('0300000042');
 });
 
 test('staff reverse a purchase, pay a leaver out once despite a lost reply, and export the day', async ({

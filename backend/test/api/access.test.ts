@@ -68,7 +68,7 @@ const TABLE = [
     STAFF,
     `
     POST /admin/logout, GET /admin/me, GET /admin/reconciliation, GET /admin/audit
-    GET /admin/schools/:id/policy, PUT /admin/schools/:id/policy, GET /admin/schools/:id/reconciliation
+    PUT /admin/schools/:id, GET /admin/schools/:id/policy, PUT /admin/schools/:id/policy, GET /admin/schools/:id/reconciliation
     POST /admin/schools/:id/accounts, GET /admin/schools/:id/slips, POST /admin/schools/:id/slips
     POST /admin/schools/:id/roster, GET /admin/schools/:id/merchants, POST /admin/schools/:id/merchants
     GET /admin/schools/:id/wristbands, POST /admin/schools/:id/wristbands

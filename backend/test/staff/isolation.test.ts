@@ -36,6 +36,7 @@ const inSchool = (s, query = {}) => ({ query: { school: s.id, ...query } });
 
 /** Each call, aimed at the things of school `s`, in an order in which all succeed for that school's own staff. */
 const CALLS = [
+  [staffSchoolApi.saveDetails, (s) => about(s, { name: 'Renamed School', phone: null })],
   [staffSchoolApi.policy, (s) => about(s)],
   [staffSchoolApi.savePolicy, (s) => about(s, { allow_daily: false })],
   [staffSchoolApi.reconcile, (s) => about(s)],

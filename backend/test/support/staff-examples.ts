@@ -70,6 +70,7 @@ export const STAFF_EXAMPLES = {
     return { as: createClient(school.nobody.baseUrl, access_token) };
   },
   'GET /admin/me': ({ staff }) => ({ as: staff }),
+  'PUT /admin/schools/:id': onSchool({ body: { name: 'Invented School', phone: '0300000009' } }),
   'GET /admin/schools/:id/policy': onSchool(),
   'PUT /admin/schools/:id/policy': onSchool({ body: { allow_daily: true, min_topup_minor: 100 } }),
   'GET /admin/schools/:id/reconciliation': onSchool(),

@@ -1,7 +1,7 @@
 import { PERIOD_NAMES, PERIODS, toDecimal } from '@school-wallet/contract';
 import { staffSchoolApi } from '@school-wallet/contract/staff';
 import { change, useRead } from '../api/queries';
-import { AmountField, Form, Tick, type Typed } from '../parts/Form';
+import { AmountField, Field, Form, Tick, type Typed } from '../parts/Form';
 import { Card, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { useSchool } from '../staff/school';
@@ -13,7 +13,7 @@ const readPolicy = (typed: Typed) => ({
 });
 
 export function PolicyPage() {
-  const { params } = useSchool();
+  const { params, school } = useSchool();
   // The form takes its values once, so they must not come from an earlier visit.
   const policy = useRead(staffSchoolApi.policy, { params }, { gcTime: 0 });
   return (
@@ -53,6 +53,27 @@ export function PolicyPage() {
             </Form>
           )}
         </Loaded>
+      </Card>
+      <Card>
+        <Form
+          submit="Save the details"
+          done="Saved."
+          onSubmit={(typed) =>
+            change(staffSchoolApi.saveDetails, {
+              params,
+              body: { name: typed.text('name'), phone: typed.optional('phone') },
+            })
+          }
+        >
+          <h2>What families see</h2>
+          <Field name="name" label="School name" defaultValue={school.name} />
+          <Field
+            name="phone"
+            label="Phone number"
+            hint="Shown in the app under Support."
+            defaultValue={school.phone ?? ''}
+          />
+        </Form>
       </Card>
     </Page>
   );

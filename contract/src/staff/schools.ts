@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { amountMinor, byId } from '../schemas/fields';
-import { schoolPolicy } from '../schemas/schools';
+import { amountMinor, byId, phone } from '../schemas/fields';
+import { school, schoolPolicy } from '../schemas/schools';
+import { name } from './scope';
 
 const reconciliation = z.object({
   balanced: z.boolean(),
@@ -11,6 +12,15 @@ const reconciliation = z.object({
 export type Reconciliation = z.infer<typeof reconciliation>;
 
 export const staffSchoolApi = defineEndpoints({
+  saveDetails: {
+    method: 'PUT',
+    path: '/admin/schools/:id',
+    summary: 'Change the name and phone number that families see',
+    access: 'staff',
+    params: byId,
+    body: z.object({ name, phone: phone.nullable() }),
+    response: school,
+  },
   policy: {
     method: 'GET',
     path: '/admin/schools/:id/policy',

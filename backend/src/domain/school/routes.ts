@@ -4,11 +4,14 @@ import { visibleStudent } from '../../common/access';
 import type { Router } from '../../common/router';
 import { reconcile } from '../wallet/reconciliation';
 import { changePolicy, policyOfOwner, schoolPolicy } from './policy';
-import { managedSchool } from './schools';
+import { managedSchool, saveDetails } from './schools';
 
 export function schoolRoutes(router: Router): void {
   router.handle(walletApi.policy, async (context, { caller, query }) =>
     policyOfOwner(context, query.ward ? (await visibleStudent(context, caller, query.ward)).id : caller.id),
+  );
+  router.mutate(staffSchoolApi.saveDetails, async (context, { caller, params, body }) =>
+    saveDetails(context, await managedSchool(context, caller, params.id), body),
   );
   router.handle(staffSchoolApi.policy, async (context, { caller, params }) =>
     schoolPolicy(context, (await managedSchool(context, caller, params.id)).id),

@@ -28,6 +28,15 @@ export async function createSchool({ db, clock }: Context, school: Omit<School, 
   return created;
 }
 
+export async function saveDetails(
+  { db }: Context,
+  { id }: School,
+  details: Omit<School, 'id'>,
+): Promise<School> {
+  await db.updateTable('schools').set(details).where('id', '=', id).execute();
+  return { id, ...details };
+}
+
 export function schoolsOf(context: Context, staff: StaffCaller): Promise<School[]> {
   const all = selectSchools(context).orderBy('name');
   return (staff.schoolId === null ? all : all.where('id', '=', staff.schoolId)).execute();

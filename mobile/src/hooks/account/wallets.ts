@@ -2,6 +2,7 @@ import { firstName, type Me, type Wallet, type Ward } from '@school-wallet/contr
 import { useQuery } from '@tanstack/react-query';
 import { accountCalls } from '@/api/account';
 import { queryKeys } from '@/api/query-keys';
+import { useIsGuardian } from '@/store/session';
 
 export interface NamedWallet {
   wallet: Wallet;
@@ -32,10 +33,19 @@ export const ownWallet = ({ wallet, full_name }: Me): NamedWallet => ({
   ownerName: full_name,
 });
 
-/** The wallets the user may see, for naming them. It reads what Home fetched and asks nothing itself. */
+/** The wallets the user may see, for naming them. It asks the server only if Home has not done so yet. */
 export function useKnownWallets() {
-  const me = useQuery({ queryKey: queryKeys.me, queryFn: accountCalls.me, enabled: false }).data;
-  const wards = useQuery({ queryKey: queryKeys.wards, queryFn: accountCalls.wards, enabled: false }).data;
+  const isGuardian = useIsGuardian();
+  const me = useQuery({
+    queryKey: queryKeys.me,
+    queryFn: accountCalls.me,
+    enabled: ({ state }) => !state.data,
+  }).data;
+  const wards = useQuery({
+    queryKey: queryKeys.wards,
+    queryFn: accountCalls.wards,
+    enabled: ({ state }) => isGuardian && !state.data,
+  }).data;
   const all = [...(me ? [ownWallet(me)] : []), ...wardWallets(wards ?? [])];
   return { all, find: (id: string) => all.find(({ wallet }) => wallet.id === id) };
 }
