@@ -33,7 +33,7 @@ interface Props {
 function warningFor({ editor, period, figures, tighter }: Props): string | undefined {
   const limit = editor.draft[period];
   if (limit === 0) return 'Zero stops all spending, meals too.';
-  if (limit !== null && figures && limit < figures.spent_minor)
+  if (limit !== null && figures && limit + figures.extra_minor < figures.spent_minor)
     return `This is less than the ${formatMoney(figures.spent_minor)} already spent ${CURRENT_PERIOD_NAMES[period]}.`;
   return tighter && `This is above the ${tighter} limit. The tighter one wins.`;
 }
