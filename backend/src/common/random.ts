@@ -1,4 +1,5 @@
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt, randomUUID } from 'node:crypto';
+import type { Instant } from '@school-wallet/contract';
 
 /** No O, 0, I or 1, which people confuse. */
 const READABLE = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -10,6 +11,12 @@ export function readableCode(length: number, alphabet = READABLE): string {
 }
 
 export const newReference = () => readableCode(12);
+
+/** A version 7 UUID. Those made together sort together, so an index of them grows at one end. */
+export function timeOrderedId(now: Instant): string {
+  const time = Date.parse(now).toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { TRANSACTION_SIGNS, type Instant, type Transaction, type Wallet } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../common/context';
 import { found } from '../../common/errors';
-import { newReference } from '../../common/random';
+import { newReference, timeOrderedId } from '../../common/random';
 import { asJson } from '../../infrastructure/database/sql';
 import type { Tables } from '../../infrastructure/database/tables';
 
@@ -92,7 +91,7 @@ export class Ledger {
       enter('wallet', wallet.id, change);
       if (outside) enter(outside.type, outside.id, -change);
       const transaction: Transaction = {
-        id: randomUUID(),
+        id: timeOrderedId(this.now),
         wallet_id: wallet.id,
         type,
         amount_minor: amountMinor,
