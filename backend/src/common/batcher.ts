@@ -1,4 +1,4 @@
-const WORTH_A_LANE = 20;
+const WORTH_A_LANE = 12;
 
 interface Waiting<Item, Result> {
   item: Item;

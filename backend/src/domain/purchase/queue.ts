@@ -13,7 +13,7 @@ import type { Order } from './order';
 export function createCheckoutQueue(context: Context): (order: Order) => Promise<Answer | ApiError> {
   const line = (skipBusy: boolean) =>
     createBatcher({
-      lanes: 2,
+      lanes: 3,
       maxSize: 100,
       run: (orders: Order[]) => checkOut(context, orders, { skipBusy }),
       retryAlone: (error) => !isDatabaseAway(error),
