@@ -39,7 +39,7 @@ test('a prefix hints at a network', () => {
 });
 
 test('printed codes ignore case, spaces and dashes, and a reset code keeps its zeros', () => {
-  expect(fields.accountId.parse(' abcd efgh 23 ')).toBe('ABCDEFGH23');
+  expect(fields.accountId.parse(' abcd-efgh 23 ')).toBe('ABCDEFGH23');
   expect(fields.bandSerial.parse('abcde-12345')).toBe('ABCDE12345');
   expect(fields.resetCode.parse('004 217 ')).toBe('004217');
   expect(fields.resetCode.safeParse('4217').success).toBe(false);

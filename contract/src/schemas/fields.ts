@@ -31,19 +31,15 @@ export function requiredText(what: string, max: number) {
   return text(what, max).min(1, `${what} cannot be empty.`);
 }
 
-/** Something read off a slip, band or receipt: case and separators do not matter. */
-function printedCode(pattern: RegExp, message: string, separators = /[\s\p{Cf}-]/gu) {
+/** Something read off a slip, band or receipt: case, spaces and dashes do not matter. */
+function printedCode(pattern: RegExp, message: string) {
   return z
     .string(message)
-    .overwrite((value) => value.replace(separators, '').toUpperCase())
+    .overwrite((value) => value.replace(/[\s\p{Cf}-]/gu, '').toUpperCase())
     .refine((value) => pattern.test(value), message);
 }
 
-export const accountId = printedCode(
-  /^[!-~]{8,12}$/,
-  'An account ID has 8 to 12 characters.',
-  /[\s\p{Cf}]/gu,
-);
+export const accountId = printedCode(/^[!-~]{8,12}$/, 'An account ID has 8 to 12 characters.');
 export const bandSerial = printedCode(/^[A-Z\d]{10}$/, 'A band serial has 10 letters and digits.');
 export const reference = printedCode(/^[A-Z\d]{1,40}$/, 'A reference has only letters and digits.');
 export const resetCode = printedCode(/^\d{6}$/, 'The code has 6 digits.');
