@@ -69,7 +69,7 @@ test('staff set up a family, a band and a till', async ({ page, school, backend 
   await follow(page, 'Policy');
   await page.getByLabel('Weekly limits').uncheck();
   await press(page, 'Save the policy');
-  await expect(page.getByRole('status')).toHaveText('Saved.');
+  await expect(page.getByRole('status')).toHaveText(['Saved.', '']);
   expect((await school.spendingOf(school.ward)).weekly.allowed).toBe(false);
 
   await page.getByLabel('Phone number').fill('+233 30 000 0042');
