@@ -5,6 +5,7 @@ import {
   type Period,
   type PeriodSpending,
 } from '@school-wallet/contract';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountField, Column, IconButton, Inline, Text } from '@/components/common';
 import { AS_TYPED } from '@/components/payment/wording';
@@ -43,6 +44,8 @@ export function LimitField(props: Props) {
   const parsed = editor.parsed[period];
   const remaining = figures?.remaining_minor ?? null;
   const warning = warningFor(props);
+  // The selection can land after a quick first digit, so an empty field must not ask for one.
+  const [openedWithLimit] = useState(editor.draft[period] !== null);
   return (
     <Column gap="sm" style={styles.field}>
       <Gauge figures={figures}>
@@ -51,7 +54,7 @@ export function LimitField(props: Props) {
           name={period}
           label={`${PERIOD_NAMES[period]} limit`}
           placeholder="No limit"
-          selectTextOnFocus
+          selectTextOnFocus={openedWithLimit}
           returnKeyType="done"
           warning={parsed.error?.issues[0]?.message}
           trailing={
