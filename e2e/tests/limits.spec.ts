@@ -1,7 +1,7 @@
 import { accountApi, limitApi, periodsAt, plus, SECOND_MS } from '@school-wallet/contract';
 import { staffAccountApi } from '@school-wallet/contract/staff';
 import { createSchool, PIN } from '../../backend/test/support/school';
-import { button, confirmPayment, field, logIn, text } from '../support/app';
+import { button, confirmPayment, field, logIn, text, wardCard } from '../support/app';
 import { expect, expectAccessible, test as base } from '../support/fixtures';
 
 const test = base.extend({
@@ -12,7 +12,6 @@ const test = base.extend({
   },
 });
 
-const wardCard = (page, ward) => button(page, new RegExp(`^${ward.full_name}`));
 const editLimits = (page, ward) => button(page, `Edit limits for ${ward.full_name}`).click();
 const canSpendNow = (page) => text(page, 'Can spend now').locator('..');
 const inDialog = (page, name) => button(page.getByRole('dialog'), name);

@@ -16,7 +16,7 @@ interface BatchOptions<Item, Result> {
   retryAlone?(error: unknown): boolean;
 }
 
-/** Runs together whatever arrived while the lanes were busy. An item that finds a free lane waits for no company. */
+/** Runs together whatever arrived while the lanes were busy. An item that finds them all idle waits for no company. */
 export function createBatcher<Item, Result>(
   options: BatchOptions<Item, Result>,
 ): (item: Item) => Promise<Result> {
