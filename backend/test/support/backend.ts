@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, vi } from 'vitest';
 import { demoSettings, readSettings } from '../../src/config/settings';
+import { DemoClock } from '../../src/demo/clock';
 import { startDemo } from '../../src/demo/start';
 import { createClient } from './client';
 import { testEnvironment } from './process';
@@ -24,8 +25,11 @@ export function useBackend(overrides = {}, outside = {}) {
   };
   beforeAll(async () => {
     env = await testEnvironment(overrides);
+    // Background work begins during the start, and must not see the real date either.
+    const whileStarting = vi.spyOn(DemoClock.prototype, 'now').mockImplementation(backend.now);
     Object.assign(backend, await startDemo(readSettings(demoSettings, env), outside));
     backend.context.clock.now = backend.now;
+    whileStarting.mockRestore();
   });
   afterAll(async () => {
     await backend.stop?.();
