@@ -1,0 +1,123 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MINUTE_MS } from '@school-wallet/contract';
+import { screen } from '@testing-library/react-native';
+import { queryClient } from '@/api/query-client';
+import { goTo, press, startApp, type } from './support/app';
+import { phone } from './support/phone';
+import { install, paymentSlotOf, readsOf, recorded, serveAsRecorded, userOf } from './support/released';
+import { page, transaction } from './support/samples';
+import { noAnswer, server } from './support/server';
+
+const { guardian, student, recovering, firstLogin } = recorded;
+const [SETTLE, TRANSFER] = ['POST /payments/settle', 'POST /transfers'];
+const GUARDIANS_PAYMENT = 'Your earlier payment of GHS 12.50 to Ama Sample went through';
+const paymentKeyOf = (saved) => saved.asyncStorage[paymentSlotOf(saved)];
+const settledKeys = () => [...new Set(server.requests(SETTLE).map(({ body }) => body.key))];
+
+async function upgrade(saved, script = () => {}) {
+  await install(saved);
+  if (saved.asyncStorage.reads) serveAsRecorded(saved);
+  script();
+  await startApp();
+}
+const offline = () => phone.setOnline(false);
+
+async function logInAs(saved) {
+  serveAsRecorded(saved);
+  await type('Account ID', userOf(saved).account_id);
+  await type('Password', 'secret123');
+  await press('Log in');
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('offline after an upgrade', () => {
+  test.each(['guardian', 'student'])("each of a %s's saved reads is there, with its time", async (who) => {
+    await upgrade(recorded[who], offline);
+    await screen.findByText(/^Hello, /);
+
+    expect(readsOf(recorded[who])).toHaveLength({ guardian: 21, student: 7 }[who]);
+    for (const { queryKey, state } of readsOf(recorded[who])) {
+      const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+      expect([queryKey, data, dataUpdatedAt]).toEqual([queryKey, state.data, state.dataUpdatedAt]);
+    }
+  });
+
+  test("the figures show with the server's time of reading", async () => {
+    await upgrade(guardian, offline);
+    await screen.findByText('Hello, Efua');
+    for (const words of ['GHS 73.00', 'GHS 3.50 left today', 'Last updated 09:43'])
+      expect(screen.getByText(words)).toBeOnTheScreen();
+
+    await goTo('Tabs', { screen: 'History' });
+    expect(await screen.findByText('−GHS 8.00')).toBeOnTheScreen();
+  });
+
+  test("the old app's notification in the tray opens its receipt", async () => {
+    server.on('POST /notifications/read', noAnswer);
+    phone.tapNotification(guardian.tray);
+    await upgrade(guardian, offline);
+    expect(await screen.findByText('−GHS 8.00')).toBeOnTheScreen();
+  });
+});
+
+test('the session carries on with its refresh token, and a saved list is read afresh', async () => {
+  await upgrade(guardian, () => server.on('GET /transactions', page([transaction()])));
+  await screen.findByText('Hello, Efua');
+  await goTo('Tabs', { screen: 'History' });
+
+  await screen.findByText('Main Canteen');
+  expect(server.requests('POST /auth/refresh').map(({ body }) => body.refresh_token)).toEqual([
+    guardian.keychain.refresh_token,
+  ]);
+});
+
+describe('a payment whose outcome the old app never learned', () => {
+  test('is settled under its own key, and seen, before another can start', async () => {
+    await upgrade(guardian, () => server.on(SETTLE, noAnswer));
+    server.on(TRANSFER, transaction({ type: 'transfer_out' }));
+    await press('Send');
+    await type('Amount', '12.50');
+    await press('Send GHS 12.50');
+    await press('Confirm with phone lock');
+    await screen.findByText(/We don't know yet if this went through/);
+
+    serveAsRecorded(guardian);
+    await press('Confirm with phone lock');
+    await screen.findByText(GUARDIANS_PAYMENT);
+    expect(settledKeys()).toEqual([paymentKeyOf(guardian)]);
+    expect(server.requests(TRANSFER)).toEqual([]);
+
+    await press('Dismiss');
+    await press('Send GHS 12.50');
+    await press('Confirm with phone lock');
+    await screen.findByText(transaction().reference);
+    expect(server.requests(TRANSFER)).toMatchObject([{ body: { device_key: guardian.keychain.device_key } }]);
+    expect(server.requests(TRANSFER)[0].key).not.toBe(paymentKeyOf(guardian));
+    expect(await AsyncStorage.getItem(paymentSlotOf(student))).toBe(paymentKeyOf(student));
+  });
+
+  test.each([
+    ['guardian', GUARDIANS_PAYMENT],
+    ['student', 'Your earlier payment of GHS 1.50 to Canteen went through'],
+  ])('is told to the %s who logs in after the session has lapsed', async (who, words) => {
+    await upgrade(guardian, () => jest.setSystemTime(guardian.closedAt + 30 * MINUTE_MS));
+    await screen.findByText(/logged out after 30 minutes/);
+    await logInAs(recorded[who]);
+
+    await screen.findByText(words);
+    expect(settledKeys()).toEqual([paymentKeyOf(recorded[who])]);
+  });
+});
+
+test('a recovery reopens at its code step, with the time that is left', async () => {
+  await upgrade(recovering);
+  expect(await screen.findByText('Expires in 9:00')).toBeOnTheScreen();
+  expect(screen.getByText(/YMD8SAYW47/)).toBeOnTheScreen();
+});
+
+test('a first login still has to choose a password', async () => {
+  await upgrade(firstLogin);
+  expect(await screen.findByText('Choose your password')).toBeOnTheScreen();
+});
