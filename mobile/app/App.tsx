@@ -1,29 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient } from '@/api/query-client';
 import { Logo } from '@/components/auth/Logo';
 import { DialogHost } from '@/components/common/DialogHost';
 import { KeyboardProvider } from '@/components/common/keyboard';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useIdleWatch } from '@/hooks/auth/idle-watch';
+import { useStartUp } from '@/hooks/common/start-up';
 import { makeStyles } from '@/hooks/common/theme';
-import { watchConnection } from '@/services/connection';
-import { noteTouch, restoreSession } from '@/services/session';
-import { useSession } from '@/store/session';
+import { noteTouch } from '@/services/session';
 import { RootNavigator } from './RootNavigator';
 
 export function App() {
   const styles = useStyles();
-  const restored = useSession((session) => session.restored);
+  const { restored, queryClient } = useStartUp();
   const away = useIdleWatch();
-
-  useEffect(() => {
-    void restoreSession();
-    return watchConnection();
-  }, []);
 
   return (
     <SafeAreaProvider>

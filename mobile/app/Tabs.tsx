@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/common';
+import { haptics } from '@/device/haptics';
 import { useColors } from '@/hooks/common/theme';
 import { usePush } from '@/hooks/notification/push';
 import type { TabParams } from '@/navigation/routes';
-import { haptics } from '@/services/haptics';
 import { useIsGuardian } from '@/store/session';
 import { HistoryScreen } from './history/HistoryScreen';
 import { GuardianHomeScreen } from './home/GuardianHomeScreen';

@@ -1,11 +1,11 @@
 import { accountCalls } from '@/api/account';
 import { notificationCalls } from '@/api/notifications';
-import { queryClient } from '@/api/query-client';
 import { wristbandCalls } from '@/api/wristbands';
 import { apiUrl } from '@/constants/api-url';
-import { MAX_READS } from '@/services/saved-reads';
+import { MAX_READS } from '@/services/reads';
 import { logIn } from '@/services/session';
 import { serve } from './support/app';
+import { queryClient } from './support/process';
 import { answer, noAnswer, server } from './support/server';
 
 const SUSPEND = 'POST /wards/w/wristband/suspend';
@@ -46,12 +46,12 @@ test.each([200, 401, 502])("someone else's page with status %i is no answer", as
 });
 
 test("the cache drops its oldest reads, but never Home's", () => {
-  queryClient.setQueryData(['me'], {}, { updatedAt: 1 });
-  for (let n = 2; n < 300; n++) queryClient.setQueryData(['receipt', n], {}, { updatedAt: n });
+  queryClient().setQueryData(['me'], {}, { updatedAt: 1 });
+  for (let n = 2; n < 300; n++) queryClient().setQueryData(['receipt', n], {}, { updatedAt: n });
 
-  expect(queryClient.getQueryCache().getAll()).toHaveLength(MAX_READS);
-  expect(queryClient.getQueryData(['me'])).toBeDefined();
-  expect(queryClient.getQueryData(['receipt', 299])).toBeDefined();
+  expect(queryClient().getQueryCache().getAll()).toHaveLength(MAX_READS);
+  expect(queryClient().getQueryData(['me'])).toBeDefined();
+  expect(queryClient().getQueryData(['receipt', 299])).toBeDefined();
 });
 
 test('the address must be https outside development', () => {

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@school-wallet/contract';
-import { queryClient } from '@/api/query-client';
+import { act, screen } from '@testing-library/react-native';
 import { queryKeys } from '@/api/query-keys';
 import { useClock } from '@/store/clock';
 import { goTo, openApp } from './support/app';
 import { openWard, serveWard, wardWith } from './support/limits';
 import { netInfo, phone } from './support/phone';
+import { queryClient } from './support/process';
 import { guardian } from './support/samples';
 import { server } from './support/server';
 
@@ -19,8 +19,8 @@ test('old figures say their age while a refresh hangs', async () => {
   await openApp();
   await wait(1);
   server.on('GET /me', () => new Promise(() => {}));
-  queryClient.setQueryData(queryKeys.me, guardian, { updatedAt: Date.now() - 3 * DAY_MS });
-  void queryClient.invalidateQueries();
+  queryClient().setQueryData(queryKeys.me, guardian, { updatedAt: Date.now() - 3 * DAY_MS });
+  void queryClient().invalidateQueries();
   await wait(1);
   expect(screen.queryByText(/^Last updated/)).toBeNull();
   await wait(3);

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, plus } from '@school-wallet/contract';
-import { queryClient } from '@/api/query-client';
+import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { press, type } from './support/app';
 import { limitsOf, openWard, WARD, wardWith } from './support/limits';
 import { phone } from './support/phone';
+import { queryClient } from './support/process';
 import { uuid } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
 
@@ -21,7 +21,7 @@ async function openEditor(ward = wardWith(), lists = {}) {
 async function otherGuardianSaves(facts) {
   const current = limitsOf(wardWith(facts), 2);
   server.on(`GET ${WARD}/limits`, current);
-  await act(() => queryClient.invalidateQueries());
+  await act(() => queryClient().invalidateQueries());
   return current;
 }
 

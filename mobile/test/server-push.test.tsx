@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@school-wallet/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { tray } from '@/device/tray';
 import { activity } from '@/services/activity';
 import { createServerPush, POLL_MS } from '@/services/push/server-push';
-import { tray } from '@/services/push/tray';
 import { logIn } from '@/services/session';
 import { serve } from './support/app';
 import { notifications, phone } from './support/phone';

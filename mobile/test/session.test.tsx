@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@school-wallet/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { accountCalls } from '@/api/account';
-import { queryClient } from '@/api/query-client';
 import { endSession, logIn } from '@/services/session';
 import { useSession } from '@/store/session';
 import { openApp, restartApp, serve, tokens } from './support/app';
 import { netInfo, phone, secureStore } from './support/phone';
+import { queryClient } from './support/process';
 import { guardian, student } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
 
@@ -34,7 +34,7 @@ describe('a shared phone', () => {
     await untilSaved('Akosua');
     let deliver;
     server.on('GET /me', () => new Promise((resolve) => (deliver = resolve)));
-    await act(() => queryClient.invalidateQueries({ queryKey: ['wards'] }));
+    await act(() => queryClient().invalidateQueries({ queryKey: ['wards'] }));
     const inFlight = accountCalls.me().catch((error) => error.code);
     await waitFor(() => expect(deliver).toBeDefined());
 
@@ -53,6 +53,21 @@ describe('a shared phone', () => {
     await screen.findByText(/^Last updated \d\d:\d\d$/);
     expect(screen.queryByText(/Akosua|731/)).toBeNull();
     expect(await everythingStored()).not.toMatch(/Akosua|73100|GUARD2345/);
+  });
+
+  test("shows and saves nothing that reaches the last account's cache late", async () => {
+    await openApp();
+    const guardians = queryClient();
+    await act(() => endSession('logout'));
+    serve(student);
+    await act(() => logIn(student.account_id, 'secret123'));
+    await screen.findByText('Hello, Kofi');
+
+    await act(async () => guardians.setQueryData(['me'], guardian));
+    await act(async () => queryClient().setQueryData(['marker'], 'saved since'));
+    await untilSaved('saved since');
+    expect(screen.getByText('Hello, Kofi')).toBeOnTheScreen();
+    expect(await everythingStored()).not.toContain('Akosua');
   });
 
   test("erases an expired session's cache when another account signs in", async () => {
@@ -155,7 +170,7 @@ describe('the idle rule', () => {
     expect(screen.getByText(BALANCE)).toBeOnTheScreen();
 
     sleep(20);
-    await act(() => queryClient.invalidateQueries());
+    await act(() => queryClient().invalidateQueries());
     sleep(11);
     await touch();
     expect(screen.queryByText(BALANCE)).toBeNull();
@@ -168,12 +183,12 @@ describe('with no server', () => {
     await untilSaved('Kofi');
     const before = server.requests('GET /me').length;
     server.on('GET /me', noAnswer);
-    await act(() => queryClient.invalidateQueries());
+    await act(() => queryClient().invalidateQueries());
 
     await screen.findByText(/^Last updated \d\d:\d\d$/);
     expect(server.requests('GET /me')).toHaveLength(before + 3);
 
-    await act(() => queryClient.setQueryData(['marker'], 'saved after the failure'));
+    await act(() => queryClient().setQueryData(['marker'], 'saved after the failure'));
     await untilSaved('saved after the failure');
     phone.setOnline(false);
     await restartApp();

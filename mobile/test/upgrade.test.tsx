@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@school-wallet/contract';
 import { screen } from '@testing-library/react-native';
-import { queryClient } from '@/api/query-client';
 import { goTo, press, startApp, type } from './support/app';
 import { phone } from './support/phone';
+import { queryClient } from './support/process';
 import { install, paymentSlotOf, readsOf, recorded, serveAsRecorded, userOf } from './support/released';
 import { page, transaction } from './support/samples';
 import { noAnswer, server } from './support/server';
@@ -39,7 +39,7 @@ describe('offline after an upgrade', () => {
 
     expect(readsOf(recorded[who])).toHaveLength({ guardian: 21, student: 7 }[who]);
     for (const { queryKey, state } of readsOf(recorded[who])) {
-      const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+      const { data, dataUpdatedAt } = queryClient().getQueryState(queryKey) ?? {};
       expect([queryKey, data, dataUpdatedAt]).toEqual([queryKey, state.data, state.dataUpdatedAt]);
     }
   });

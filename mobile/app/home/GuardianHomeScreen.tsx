@@ -6,7 +6,7 @@ import { InvitationCard } from '@/components/home/InvitationCard';
 import { NoWards } from '@/components/home/NoWards';
 import { QuickActions } from '@/components/home/QuickActions';
 import { Bell } from '@/components/notification/Bell';
-import { EarlierPaymentNotice } from '@/components/payment/EarlierPaymentNotice';
+import { EarlierPaymentNotice } from '@/components/payments/EarlierPaymentNotice';
 import { OpenTopUps } from '@/components/topup/OpenTopUps';
 import { WardCard } from '@/components/ward/WardCard';
 import { useMe, useWards } from '@/hooks/account/account';

@@ -1,6 +1,6 @@
 import { NoWards } from '@/components/home/NoWards';
 import { WithFamily } from '@/components/home/WithFamily';
-import { SendForm } from '@/components/send/SendForm';
+import { SendForm } from '@/components/payments/SendForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function SendScreen({ route: { params } }: ScreenProps<'Send'>) {

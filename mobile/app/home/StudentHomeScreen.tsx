@@ -7,7 +7,7 @@ import { DeclineCard } from '@/components/limits/DeclineCard';
 import { LimitsSection } from '@/components/limits/LimitsSection';
 import { listed } from '@/components/limits/wording';
 import { Bell } from '@/components/notification/Bell';
-import { EarlierPaymentNotice } from '@/components/payment/EarlierPaymentNotice';
+import { EarlierPaymentNotice } from '@/components/payments/EarlierPaymentNotice';
 import { OwnBand } from '@/components/wristband/OwnBand';
 import { useServerNow } from '@/hooks/common/time';
 import { useRecentTransactions } from '@/hooks/history/transactions';

@@ -2,7 +2,7 @@ import { NewPasswordForm } from '@/components/auth/NewPasswordForm';
 import { Screen, Text } from '@/components/common';
 import { closeOwnScreen } from '@/navigation/own-screen';
 import type { ScreenProps } from '@/navigation/routes';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   return (

@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { Screen } from '@/components/common';
 import { CodeStep } from '@/components/recovery/CodeStep';
 import { PasswordStep } from '@/components/recovery/PasswordStep';
+import { haptics } from '@/device/haptics';
 import { useReset } from '@/hooks/recovery/reset';
 import type { ScreenProps } from '@/navigation/routes';
-import { haptics } from '@/services/haptics';
 import { stopAwaitingCode } from '@/services/recovery';
 
 type Props = ScreenProps<'ResetPassword'>;

@@ -3,7 +3,7 @@ import { ErrorNotice, PickerField, Screen, TextField, WriteButton } from '@/comp
 import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useOpenTicket } from '@/hooks/support/tickets';
 import type { ScreenProps } from '@/navigation/routes';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 
 const CATEGORY_OPTIONS = TICKET_CATEGORIES.map((value) => ({ value, label: TICKET_CATEGORY_NAMES[value] }));
 

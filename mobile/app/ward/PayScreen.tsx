@@ -1,9 +1,9 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
-import { PayForm } from '@/components/pay/PayForm';
+import { PayForm } from '@/components/payments/PayForm';
 import { useDeclines } from '@/hooks/limits/declines';
 import { useBlockedCategories } from '@/hooks/limits/limits';
 import { useOwnStanding } from '@/hooks/limits/ward';
-import { useMerchants } from '@/hooks/pay/merchants';
+import { useMerchants } from '@/hooks/payments/merchants';
 
 export function PayScreen() {
   const { id, query: me } = useOwnStanding();

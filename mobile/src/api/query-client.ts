@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from '@school-wallet/contract';
+import { SECOND_MS } from '@school-wallet/contract';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { hasCode } from './errors';
 
@@ -9,24 +9,27 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const CACHE_LIFE_MS = 14 * DAY_MS;
 const READ_RETRIES = 2;
 
-export const queryClient: QueryClient = new QueryClient({
-  // Balances, limits and history depend on one another, so any write refreshes what is on screen.
-  // A write whose reply was lost may have changed them too.
-  mutationCache: new MutationCache({
-    onSettled: (_data, _error, _variables, _context, mutation) => {
-      if (mutation.meta?.refreshes !== false) void queryClient.invalidateQueries();
+export function createQueryClient(): QueryClient {
+  const client: QueryClient = new QueryClient({
+    // Balances, limits and history depend on one another, so any write refreshes what is on screen.
+    // That includes a failed write, since it may be only the reply that was lost.
+    mutationCache: new MutationCache({
+      onSettled: (_data, _error, _variables, _context, mutation) => {
+        if (mutation.meta?.refreshes !== false) void client.invalidateQueries();
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        // Reads are dropped by count, not by age. A clean-up timer would also keep them in memory after logout.
+        gcTime: Infinity,
+        retry: (failures, error) =>
+          failures < READ_RETRIES && hasCode(error, 'unreachable', 'internal', 'unavailable'),
+      },
+      // A write fails at once when offline. It is forgotten quickly, because its input may hold a password.
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
-  }),
-  defaultOptions: {
-    queries: {
-      gcTime: CACHE_LIFE_MS,
-      retry: (failures, error) =>
-        failures < READ_RETRIES && hasCode(error, 'unreachable', 'internal', 'unavailable'),
-    },
-    // A write fails at once rather than wait for a connection, and its input, maybe a password, is not kept.
-    mutations: { networkMode: 'always', gcTime: SECOND_MS },
-  },
-});
+  });
+  return client;
+}

@@ -1,4 +1,4 @@
-import { TEXT_SCALE } from '@/services/text-scale';
+import { TEXT_SCALE } from '@/device/text-scale';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 

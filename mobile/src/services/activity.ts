@@ -1,16 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND_MS, SESSION_IDLE_MS } from '@school-wallet/contract';
+import { saved } from './saved/saved';
 
-const STORAGE_KEY = 'last_touch';
 const SAVE_GAP_MS = 5 * SECOND_MS;
 
 let touchedAt = 0;
 let savedAt = 0;
 
-/** When the user last touched the app. A timestamp, because timers sleep with the phone. */
+/** When the user last touched the app. It is a timestamp, because timers stop while the phone sleeps. */
 export const activity = {
   async load(): Promise<void> {
-    touchedAt = savedAt = Number(await AsyncStorage.getItem(STORAGE_KEY));
+    touchedAt = savedAt = (await saved.lastTouch.read()) ?? 0;
   },
 
   touch(): void {
@@ -18,7 +17,7 @@ export const activity = {
     if (Math.abs(touchedAt - savedAt) < SAVE_GAP_MS) return;
     savedAt = touchedAt;
     // If this cannot be saved, the next cold start only asks for the password sooner.
-    AsyncStorage.setItem(STORAGE_KEY, String(touchedAt)).catch(() => {});
+    saved.lastTouch.write(touchedAt).catch(() => {});
   },
 
   /** Also true when the phone's clock was set far back. */

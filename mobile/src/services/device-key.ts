@@ -1,25 +1,20 @@
-import * as LocalAuthentication from 'expo-local-authentication';
-import { secureStorage } from './secure-storage';
+import { screenLock } from '@/device/screen-lock';
+import { saved } from './saved/saved';
 
-const NAME = 'device_key';
-
-const hasScreenLock = async () =>
-  (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE;
-
-/** The session's stand-in for the password at Send and Pay, released only by the phone's own lock. */
+/**
+ * The server issues a device key at login and accepts it in place of the password at Send and Pay. The app reads
+ * it only after the user has passed the phone's screen lock.
+ */
 export const deviceKey = {
   /** Answers whether the key was kept: a phone with no screen lock keeps none. */
   async keep(key: string): Promise<boolean> {
-    if (!(await hasScreenLock())) return false;
-    await secureStorage.write(NAME, key);
+    if (!(await screenLock.isSet())) return false;
+    await saved.deviceKey.write(key);
     return true;
   },
 
   /** Null when the check fails or is cancelled. */
-  async unlock(promptMessage: string): Promise<string | null> {
-    const { success } = await LocalAuthentication.authenticateAsync({ promptMessage });
-    return success ? secureStorage.read(NAME) : null;
-  },
+  unlock: async (prompt: string) => ((await screenLock.check(prompt)) ? saved.deviceKey.read() : null),
 
-  forget: () => secureStorage.remove(NAME),
+  forget: saved.deviceKey.remove,
 };

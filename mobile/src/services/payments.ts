@@ -1,4 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+// Makes sure that a payment is made at most once. Its idempotency key is saved before it is sent. If no answer
+// comes, the key is "settled": the server repeats its first answer, or cancels the key if it never saw it.
 import { TOPUP_FAILURES, type TopUp } from '@school-wallet/contract';
 import { randomUUID } from 'expo-crypto';
 import { Credentials } from '@/api/credentials';
@@ -7,28 +8,27 @@ import { topUpCalls } from '@/api/topups';
 import { walletCalls } from '@/api/wallets';
 import { useEarlierPaymentStore, type EarlierPayment, type Payment } from '@/store/earlier-payment';
 import { useSession } from '@/store/session';
+import { saved } from './saved/saved';
 
 export type SendPayment = (key: string) => Promise<Payment>;
 type Outcome = { payment: Payment } | { refusal: ApiError };
 
 export const isTopUp = (payment: Payment): payment is TopUp => 'target_wallet_id' in payment;
 
-/** The payment was sent, and neither it nor the question about it was answered. */
+/** A payment got no answer, and settling it failed too. It may or may not have gone through. */
 export class UnknownOutcome extends ApiError {
   constructor(cause: unknown) {
     super('unreachable', messageOf(cause));
   }
 }
 
-const slotOf = (userId: string) => `payment:${userId}`;
-
 let queue: Promise<unknown> = Promise.resolve();
 
 /**
- * Runs a job on the signed-in account's slot, which holds the key of its one unsettled payment and outlives
- * logout. Jobs take turns, since settling a payment that is still on its way would cancel it.
+ * Runs a job for the signed-in user once every earlier job has ended. Jobs must not overlap, because settling a
+ * payment that is still on its way would cancel it.
  */
-function withSlot<Result>(job: (userId: string) => Promise<Result>): Promise<Result> {
+function inTurn<Result>(job: (userId: string) => Promise<Result>): Promise<Result> {
   const userId = useSession.getState().account?.userId;
   const result = queue.then(() => {
     if (!userId || userId !== useSession.getState().account?.userId) throw signedOut();
@@ -45,7 +45,7 @@ async function settle(key: string): Promise<Outcome> {
 }
 
 async function settleSaved(userId: string): Promise<EarlierPayment | null> {
-  const key = await AsyncStorage.getItem(slotOf(userId));
+  const key = await saved.paymentKey(userId).read();
   if (!key) return null;
   const failed = (failure: string) => ({ userId, key, failure });
   const outcome = await settle(key);
@@ -63,13 +63,13 @@ async function settleSaved(userId: string): Promise<EarlierPayment | null> {
 const tell = (earlier: EarlierPayment | null) => useEarlierPaymentStore.setState({ earlier });
 
 async function forget(userId: string): Promise<void> {
-  await AsyncStorage.removeItem(slotOf(userId));
+  await saved.paymentKey(userId).remove();
   tell(null);
 }
 
 /** Learns what became of a payment whose answer never came. Its key stays until the user has been told. */
 export const settleEarlierPayment = () =>
-  withSlot(async (userId) => {
+  inTurn(async (userId) => {
     const earlier = await settleSaved(userId);
     tell(earlier);
     return earlier;
@@ -78,17 +78,18 @@ export const settleEarlierPayment = () =>
 /** The user has seen the outcome, so the next payment is meant as a new one. */
 export function acknowledgeEarlierPayment(key: string): Promise<void> {
   tell(null);
-  return withSlot(async (userId) => {
-    if ((await AsyncStorage.getItem(slotOf(userId))) === key) await forget(userId);
+  return inTurn(async (userId) => {
+    if ((await saved.paymentKey(userId).read()) === key) await forget(userId);
   });
 }
 
 /**
- * Sends a payment at most once. `retriedKey` is that of this same payment's last try. Resolves with null, and
- * sends nothing, while another that went through has not been acknowledged.
+ * Settles any earlier payment, then sends this one. When the user is trying the same payment again, `retriedKey`
+ * is the key of the last try. If a different payment went through and the user has not yet seen that, this sends
+ * nothing and resolves with null.
  */
 export function pay(send: SendPayment, retriedKey?: string): Promise<Payment | null> {
-  return withSlot(async (userId) => {
+  return inTurn(async (userId) => {
     const session = Credentials.current;
     const unknown = (cause: unknown) => Promise.reject(new UnknownOutcome(cause));
     const earlier = await settleSaved(userId).catch(unknown);
@@ -102,13 +103,13 @@ export function pay(send: SendPayment, retriedKey?: string): Promise<Payment | n
     }
 
     const key = randomUUID();
-    await AsyncStorage.setItem(slotOf(userId), key);
+    await saved.paymentKey(userId).write(key);
     tell(null);
     const outcome = await send(key).then(
       (payment): Outcome => ({ payment }),
       (error: ApiError) => {
         if (isRefusal(error)) return { refusal: error };
-        // Asked under another account, the key would read as never sent.
+        // Keys belong to an account. Under another one, the server would say that this was never sent.
         session?.assertCurrent();
         return settle(key).catch(unknown);
       },

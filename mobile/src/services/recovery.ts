@@ -1,37 +1,33 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { RESET_CODE_LIFE_MS } from '@school-wallet/contract';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { useAwaitedCode, type AwaitedCode } from '@/store/recovery';
+import { saved } from './saved/saved';
 
-const STORAGE_KEY = 'awaited_code';
-
-/** Storage that fails costs only the return to the code step, which "I already have a code" also reaches. */
+/** If saving fails, a restart opens at Login, from where "I already have a code" still leads on. */
 const ignore = () => null;
 
-/** Deadlines that are left out stay as they were for that account. */
+/** Remembers that this account is waiting for a code. A deadline that is not given keeps its earlier value. */
 export function awaitCode(accountId: string, deadlines: Pick<AwaitedCode, 'expiresAt' | 'resendAt'> = {}) {
   const before = useAwaitedCode.getState();
   const known = { ...(before?.accountId === accountId && before), ...deadlines };
   const awaited = { ...known, accountId, resumeUntil: known.expiresAt ?? Date.now() + RESET_CODE_LIFE_MS };
   useAwaitedCode.setState(awaited, true);
-  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(awaited)).catch(ignore);
+  saved.awaitedCode.write(awaited).catch(ignore);
 }
 
-/** The server's word overrules the countdown. */
+/** The server said that the code no longer works, so its countdown ends now. */
 export function noteCodeDead(accountId: string, resendAt: number | undefined): void {
   awaitCode(accountId, { expiresAt: Date.now(), ...(resendAt && { resendAt }) });
 }
 
 export function stopAwaitingCode(): void {
   useAwaitedCode.setState(null, true);
-  AsyncStorage.removeItem(STORAGE_KEY).catch(ignore);
+  saved.awaitedCode.remove().catch(ignore);
 }
 
-/** A small phone may close the app while its owner reads the SMS. */
+/** Reopens the code step after a restart. A phone short of memory may close the app while the SMS is read. */
 export async function resumeRecovery(): Promise<void> {
-  const awaited = await AsyncStorage.getItem(STORAGE_KEY)
-    .then((saved) => JSON.parse(saved ?? 'null') as AwaitedCode | null)
-    .catch(ignore);
+  const awaited = await saved.awaitedCode.read();
   if (!awaited) return;
   if (awaited.resumeUntil <= Date.now()) return stopAwaitingCode();
   useAwaitedCode.setState(awaited, true);

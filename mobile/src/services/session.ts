@@ -4,34 +4,30 @@ import { answerDialog } from '@/store/dialog';
 import { useSession, type Account, type Ending } from '@/store/session';
 import { activity } from './activity';
 import { deviceKey } from './device-key';
-import { closeSavedReads, eraseSavedReads, openSavedReads } from './saved-reads';
-import { secureStorage } from './secure-storage';
-
-const ACCOUNT = 'account';
-const REFRESH_TOKEN = 'refresh_token';
-
-const saveRefreshToken = (token: string) => secureStorage.write(REFRESH_TOKEN, token);
-const saveAccount = (account: Account) => secureStorage.write(ACCOUNT, JSON.stringify(account));
+import { closeReads, openReads } from './reads';
+import { saved } from './saved/saved';
 
 const credentialsFrom = (refreshToken: string) =>
-  new Credentials(refreshToken, { saveRefreshToken, onRefused: () => void endSession('refused') });
+  new Credentials(refreshToken, {
+    saveRefreshToken: saved.refreshToken.write,
+    onRefused: () => void endSession('refused'),
+  });
 
 /** At a cold start: carries on with the saved session unless it has been idle too long. */
 export async function restoreSession(): Promise<void> {
   try {
-    const [saved, refreshToken] = await Promise.all([
-      secureStorage.read(ACCOUNT),
-      secureStorage.read(REFRESH_TOKEN),
+    const [account, refreshToken] = await Promise.all([
+      saved.account.read(),
+      saved.refreshToken.read(),
       activity.load(),
     ]);
-    if (!saved || !refreshToken) return;
-    const account = JSON.parse(saved) as Account;
+    if (!account || !refreshToken) return;
     Credentials.current = credentialsFrom(refreshToken);
     if (activity.isIdle()) return await endSession('idle', account);
-    await openSavedReads(account.userId);
+    await openReads(account.userId);
     useSession.setState({ account });
   } catch {
-    // A keystore that cannot be read, as after a change of screen lock, leads to Login.
+    // The phone's storage refused to erase something. The app starts at Login.
     Credentials.current = null;
   } finally {
     useSession.setState({ restored: true });
@@ -48,9 +44,9 @@ export async function logIn(accountId: string, password: string): Promise<void> 
     hasDeviceKey: await deviceKey.keep(answer.device_key),
   };
   await Promise.all([
-    saveAccount(account),
-    saveRefreshToken(answer.refresh_token),
-    openSavedReads(account.userId),
+    saved.account.write(account),
+    saved.refreshToken.write(answer.refresh_token),
+    openReads(account.userId),
   ]);
   Credentials.current = credentialsFrom(answer.refresh_token);
   Credentials.current.accept(answer);
@@ -62,10 +58,10 @@ export async function advanceSetup(setup: Account['setup']): Promise<void> {
   const { account } = useSession.getState();
   if (!account) return;
   useSession.setState({ account: { ...account, setup }, temporaryPassword: null });
-  await saveAccount({ ...account, setup });
+  await saved.account.write({ ...account, setup });
 }
 
-/** Leaves the screen and memory at once, then storage. It needs no connection. */
+/** Clears the screen and memory at once, then erases the saved session. It works offline. */
 export async function endSession(reason: Ending, account = useSession.getState().account): Promise<void> {
   const credentials = Credentials.current;
   if (!credentials || !account) return;
@@ -73,15 +69,15 @@ export async function endSession(reason: Ending, account = useSession.getState()
   const ended = reason === 'logout' ? null : { reason, accountId: account.accountId };
   useSession.setState({ account: null, temporaryPassword: null, ended });
   answerDialog(false);
-  closeSavedReads();
+  closeReads();
 
   // If the server cannot be told, the session lapses there by itself.
   if (reason !== 'refused') authCalls.logout(credentials).catch(() => {});
   await Promise.all([
-    secureStorage.remove(ACCOUNT),
-    secureStorage.remove(REFRESH_TOKEN),
+    saved.account.remove(),
+    saved.refreshToken.remove(),
     deviceKey.forget(),
-    reason === 'logout' && eraseSavedReads(),
+    reason === 'logout' && saved.reads.remove(),
   ]);
 }
 
@@ -89,7 +85,7 @@ export function endSessionIfIdle(): void {
   if (activity.isIdle()) void endSession('idle');
 }
 
-/** A touch after the half hour does not rescue the session. */
+/** Counts a touch as activity, unless the session has already been idle too long. */
 export function noteTouch(): void {
   endSessionIfIdle();
   if (useSession.getState().account) activity.touch();

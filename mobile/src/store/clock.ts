@@ -1,15 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND_MS, type Instant } from '@school-wallet/contract';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** Smaller differences are only the reply's time on the way. */
+/** A smaller difference is ignored: it may be only the time that the reply took to arrive. */
 const TOLERANCE_MS = 5 * SECOND_MS;
 
-/** How far the server's clock is ahead of the phone's. Saved, so that an offline start knows the date. */
-export const useClock = create(
-  persist(() => ({ offsetMs: 0 }), { name: 'clock', storage: createJSONStorage(() => AsyncStorage) }),
-);
+/** How far the server's clock is ahead of the phone's. */
+export const useClock = create(() => ({ offsetMs: 0 }));
 
 export function noteServerTime(instant: Instant): void {
   const offsetMs = Date.parse(instant) - Date.now();

@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Credentials } from '@/api/credentials';
-import { queryClient } from '@/api/query-client';
-import { closeSavedReads } from '@/services/saved-reads';
+import { closeReads, useReads } from '@/services/reads';
 import { useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { useDialog } from '@/store/dialog';
@@ -9,17 +8,16 @@ import { useEarlierPaymentStore } from '@/store/earlier-payment';
 import { useAwaitedCode } from '@/store/recovery';
 import { useSession } from '@/store/session';
 
-// Retries wait no time, and no clean-up timer outlives a test.
-const defaults = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  ...defaults,
-  queries: { ...defaults.queries, retryDelay: 0, gcTime: Infinity },
-});
+/** The query client that the app is using now. */
+export const queryClient = () => useReads.getState().client;
+
+// A failed read is tried again at once.
+useReads.subscribe(({ client }) => client.setQueryDefaults([], { retryDelay: 0 }));
 
 /** Forgets what the app holds in memory, and nothing it has stored. */
 export function killApp() {
   Credentials.current = null;
-  closeSavedReads();
+  closeReads();
   onlineManager.setOnline(true);
   for (const store of [
     useSession,

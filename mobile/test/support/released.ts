@@ -9,7 +9,6 @@
 // Each phone's clock is five hours behind the server's. `settled` holds the server's answer for each payment's key.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@school-wallet/contract';
-import { useClock } from '@/store/clock';
 import recorded from '../fixtures/saved-by-0.1.0.json';
 import { serve } from './app';
 import { phone } from './phone';
@@ -28,7 +27,6 @@ export async function install({ keychain, asyncStorage, closedAt }) {
   jest.setSystemTime(closedAt + MINUTE_MS);
   for (const [name, value] of Object.entries(keychain)) phone.keychain.set(name, value);
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
-  await useClock.persist.rehydrate();
 }
 
 /** Scripts the server that this phone last spoke to. */

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
+import { haptics } from '@/device/haptics';
 import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
-import { haptics } from '@/services/haptics';
 import { Text } from './Text';
 
 export interface Option<Value> {

@@ -19,13 +19,13 @@ import {
   Text,
   WriteButton,
 } from '@/components/common';
-import { QuickAmounts } from '@/components/payment/QuickAmounts';
-import { AS_TYPED, withAmount } from '@/components/payment/wording';
+import { QuickAmounts } from '@/components/payments/QuickAmounts';
+import { AS_TYPED, withAmount } from '@/components/payments/wording';
 import { typedPayment, useZodForm } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useGrantExtra } from '@/hooks/limits/limits';
 import { useIsToday } from '@/hooks/limits/ward';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 import { describeHold, limitedPeriods, PERIOD_UNITS, periodTitle } from './wording';
 
 const QUICK_AMOUNTS = [200, 500, 1000, 2000];

@@ -2,9 +2,9 @@ import { CURRENT_PERIOD_NAMES, formatMoney, type Extra } from '@school-wallet/co
 import { Button, ErrorNotice, Group, Row } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { useWithdrawExtra } from '@/hooks/limits/limits';
-import { toast } from '@/services/toast';
 import { useOnline } from '@/store/connection';
 import { useIsGuardian } from '@/store/session';
+import { toast } from '@/store/toast';
 
 /** The extras in force. A guardian can withdraw each. */
 export function Extras({ studentId, extras = [] }: { studentId: string; extras?: Extra[] }) {

@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountField, Column, IconButton, Inline, Text } from '@/components/common';
-import { AS_TYPED } from '@/components/payment/wording';
+import { AS_TYPED } from '@/components/payments/wording';
 import { space } from '@/constants/theme';
 import type { LimitsEditor } from '@/hooks/limits/editor';
 import { Gauge } from './Gauge';

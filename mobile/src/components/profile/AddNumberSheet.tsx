@@ -4,8 +4,8 @@ import { ErrorNotice, PickerField, Sheet, TextField, WriteButton } from '@/compo
 import { MomoNumberField } from '@/components/topup/MomoNumberField';
 import { askToDiscard, useZodForm } from '@/hooks/common/forms';
 import { useSaveNumber } from '@/hooks/profile/profile';
-import { toast } from '@/services/toast';
 import { whenOnline } from '@/store/connection';
+import { toast } from '@/store/toast';
 
 const NETWORK_OPTIONS = NETWORKS.map((value) => ({ value, label: NETWORK_NAMES[value] }));
 

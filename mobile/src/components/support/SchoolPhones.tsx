@@ -1,7 +1,7 @@
 import { formatPhone, type School } from '@school-wallet/contract';
 import { Linking } from 'react-native';
 import { Group, Row } from '@/components/common';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 
 const dial = (phone: string) =>
   Linking.openURL(`tel:${phone}`).catch(() => toast(`Dial ${formatPhone(phone)} from a phone.`, 'error'));

@@ -7,11 +7,11 @@ import {
   type Ward,
 } from '@school-wallet/contract';
 import { AmountField, Chips, Column, PickerField, WriteButton } from '@/components/common';
-import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
-import { PaymentError } from '@/components/payment/PaymentError';
-import { QuickAmounts } from '@/components/payment/QuickAmounts';
-import { WalletField } from '@/components/payment/WalletField';
-import { AS_TYPED, withAmount } from '@/components/payment/wording';
+import { HeldBackNotice } from '@/components/payments/EarlierPaymentNotice';
+import { PaymentError } from '@/components/payments/PaymentError';
+import { QuickAmounts } from '@/components/payments/QuickAmounts';
+import { WalletField } from '@/components/payments/WalletField';
+import { AS_TYPED, withAmount } from '@/components/payments/wording';
 import { ownWallet, wardWallets } from '@/hooks/account/wallets';
 import { typedPayment } from '@/hooks/common/forms';
 import { useTopUpForm } from '@/hooks/topup/topup-form';

@@ -5,7 +5,7 @@ import { ErrorNotice, Notice, TextField, WriteButton } from '@/components/common
 import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useActivateBand } from '@/hooks/wristband/wristband';
 import { closeOwnScreen } from '@/navigation/own-screen';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 import { isInUse } from './BandBadge';
 import { PinField } from './PinField';
 

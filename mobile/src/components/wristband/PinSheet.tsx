@@ -2,7 +2,7 @@ import { firstName, wristbandApi, type Ward } from '@school-wallet/contract';
 import { ErrorNotice, Sheet, WriteButton } from '@/components/common';
 import { useZodForm } from '@/hooks/common/forms';
 import { useSetBandPin } from '@/hooks/wristband/wristband';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 import { PinField } from './PinField';
 
 export function PinSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { authCalls } from '@/api/auth';
-import { notificationPermission } from '@/services/notification-permission';
+import { notificationPermission } from '@/device/notification-permission';
 import { advanceSetup, endSession, logIn } from '@/services/session';
 import { confirm } from '@/store/dialog';
 

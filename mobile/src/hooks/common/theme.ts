@@ -1,6 +1,6 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { palettes, type Colors } from '@/constants/theme';
-import { TEXT_SCALE } from '@/services/text-scale';
+import { TEXT_SCALE } from '@/device/text-scale';
 
 export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
 

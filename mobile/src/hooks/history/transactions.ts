@@ -1,11 +1,10 @@
 import type { Page, Transaction } from '@school-wallet/contract';
-import { useMutation, type InfiniteData } from '@tanstack/react-query';
-import { queryClient } from '@/api/query-client';
+import { useMutation, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { walletCalls, type TransactionFilter } from '@/api/wallets';
+import { sharePdf } from '@/device/share-pdf';
 import { useLiveRead, usePagedRead, useRead } from '@/hooks/common/reads';
 import { receiptHtml } from '@/services/receipt';
-import { sharePdf } from '@/services/share-pdf';
 
 export const useHistory = (filter: TransactionFilter) =>
   usePagedRead(queryKeys.history(filter), (cursor) => walletCalls.transactions(filter, cursor));
@@ -19,13 +18,15 @@ export const useRecentTransactions = (filter: TransactionFilter = {}) =>
   });
 
 /** Starts from the row that was tapped, so a receipt opens at once, and offline too. */
-export const useReceipt = (id: string) =>
-  useRead<Transaction>({
+export function useReceipt(id: string) {
+  const queryClient = useQueryClient();
+  return useRead<Transaction>({
     queryKey: queryKeys.receipt(id),
     queryFn: () => walletCalls.transaction(id),
-    initialData: () => findListed(id)?.transaction,
-    initialDataUpdatedAt: () => findListed(id)?.readAt,
+    initialData: () => findListed(queryClient, id)?.transaction,
+    initialDataUpdatedAt: () => findListed(queryClient, id)?.readAt,
   });
+}
 
 export const useShareReceipt = () =>
   useMutation({
@@ -34,7 +35,7 @@ export const useShareReceipt = () =>
       sharePdf(receiptHtml(transaction, owner), `Receipt ${transaction.reference}`),
   });
 
-function findListed(id: string) {
+function findListed(queryClient: QueryClient, id: string) {
   for (const { state } of queryClient.getQueryCache().findAll({ queryKey: queryKeys.transactions })) {
     const data = state.data as Page<Transaction> | InfiniteData<Page<Transaction>> | undefined;
     const pages = data && ('pages' in data ? data.pages : [data]);

@@ -3,10 +3,10 @@ import { firstName, formatMoney, type Ward } from '@school-wallet/contract';
 import { useMutation } from '@tanstack/react-query';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
+import { haptics } from '@/device/haptics';
 import { usePagedRead } from '@/hooks/common/reads';
-import { haptics } from '@/services/haptics';
-import { toast } from '@/services/toast';
 import { confirm } from '@/store/dialog';
+import { toast } from '@/store/toast';
 
 export const useDeclines = (id: string) =>
   usePagedRead(queryKeys.declines(id), (cursor) => limitCalls.declines(id, cursor));

@@ -6,13 +6,12 @@ import {
   type DraftLimits,
   type Limits,
 } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { typedAmount, useZodForm } from '@/hooks/common/forms';
 
@@ -28,6 +27,7 @@ const savedIn = (limits: Limits): DraftLimits => forEachPeriod((period) => limit
 
 /** A draft of a ward's limits. Fields left alone follow the server; typed ones are never overwritten. */
 export function useLimitsEditor(wardId: string, limits: Limits) {
+  const queryClient = useQueryClient();
   const saved = useMemo(() => savedIn(limits), [limits]);
   const typedSaved = forEachPeriod((period) => asTyped(saved[period]));
   const form = useZodForm(schema, typedSaved);

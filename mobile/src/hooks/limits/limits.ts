@@ -1,7 +1,6 @@
 import { dayOf, type Category, type Shortfall } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { limitCalls } from '@/api/limits';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { useLiveRead, usePagedRead, useRead } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
@@ -25,12 +24,14 @@ export const useSpendDays = (id: string) =>
 export const useBlockedCategories = (id: string) =>
   useRead({ queryKey: queryKeys.blockedCategories(id), queryFn: () => limitCalls.blockedCategories(id) });
 
-export const useBlockCategory = (id: string) =>
-  useMutation({
+export function useBlockCategory(id: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
     mutationFn: ({ category, blocked }: { category: Category; blocked: boolean }) =>
       limitCalls.blockCategory(id, category, blocked),
     onSuccess: (categories) => queryClient.setQueryData(queryKeys.blockedCategories(id), categories),
   });
+}
 
 export function useExtras(id: string) {
   const now = useServerNow();

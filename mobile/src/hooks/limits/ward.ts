@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isSpendingCurrent, SECOND_MS, type Spending, type Ward } from '@school-wallet/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { accountCalls } from '@/api/account';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { useWards } from '@/hooks/account/account';
 import { useLiveRead, type Read } from '@/hooks/common/reads';
@@ -23,6 +23,7 @@ const RETRY_MS = 5 * SECOND_MS;
 
 /** False from midnight until the new day's figures arrive, which it asks for while its screen is shown. */
 export function useIsToday(spending: Spending | undefined): boolean {
+  const queryClient = useQueryClient();
   const now = useServerNow();
   const outdated = spending !== undefined && !isSpendingCurrent(spending, now);
   const shown = useIsFocused();
@@ -33,7 +34,7 @@ export function useIsToday(spending: Spending | undefined): boolean {
     // The phone may reach midnight a moment before the server does.
     const timer = setInterval(refresh, RETRY_MS);
     return () => clearInterval(timer);
-  }, [outdated, shown]);
+  }, [outdated, shown, queryClient]);
   return !outdated;
 }
 

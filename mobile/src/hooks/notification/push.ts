@@ -1,15 +1,16 @@
 import type { Notification } from '@school-wallet/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import Toast from 'react-native-toast-message';
-import { queryClient } from '@/api/query-client';
+import { tray } from '@/device/tray';
 import { destinationOf } from '@/navigation/destinations';
 import { createServerPush } from '@/services/push/server-push';
-import { tray } from '@/services/push/tray';
 import { useAccount } from '@/store/session';
 import { isOnScreen, useOpenNotification } from './notifications';
 
 /** Announces the signed-in account's news for as long as it is mounted, and leaves none of it behind. */
 export function usePush(): void {
+  const queryClient = useQueryClient();
   const { userId, role } = useAccount() ?? {};
   const open = useEffectEvent(useOpenNotification());
 
@@ -19,7 +20,7 @@ export function usePush(): void {
     let signedIn = true;
 
     const announce = async (event: Notification) => {
-      // As after a write: balances, limits and lists depend on one another, and only those on screen are read.
+      // News means that something changed on the server, so whatever is on screen is read again.
       void queryClient.invalidateQueries();
       const awaited = event.kind === 'topup_result' || event.kind === 'ticket_answered';
       if (awaited && isOnScreen(destinationOf(event, role))) return open(event);
@@ -44,5 +45,5 @@ export function usePush(): void {
       tray.clear();
       Toast.hide();
     };
-  }, [userId, role]);
+  }, [userId, role, queryClient]);
 }

@@ -1,12 +1,11 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { Confirmation, TopUp } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { walletCalls } from '@/api/wallets';
+import { haptics } from '@/device/haptics';
 import { actOnOwnScreen } from '@/navigation/own-screen';
-import { haptics } from '@/services/haptics';
 import {
   acknowledgeEarlierPayment,
   isTopUp,
@@ -25,12 +24,12 @@ export function resultRoute(payment: Payment) {
     : (['Receipt', { transactionId: payment.id, after: 'paying' }] as const);
 }
 
-function cache(payment: Payment | null): void {
+function cache(queryClient: QueryClient, payment: Payment | null): void {
   if (!payment) return;
   if (!isTopUp(payment)) return void queryClient.setQueryData(queryKeys.receipt(payment.id), payment);
   queryClient.setQueryData(queryKeys.topUp(payment.id), payment);
   if (payment.status === 'success' || payment.status === 'failed') return;
-  // The warning before another top-up must not depend on a refresh getting through.
+  // Listed as open at once, so that the form warns before a second top-up even if the next refresh fails.
   queryClient.setQueryData<TopUp[]>(queryKeys.openTopUps, (open = []) => [
     payment,
     ...open.filter(({ id }) => id !== payment.id),
@@ -45,16 +44,17 @@ interface Callbacks {
 
 /** Sends a top-up, transfer or purchase under a saved key, then puts its result in place of the form. */
 export function usePayment() {
+  const queryClient = useQueryClient();
   const navigation = useNavigation();
   const { mutate, isPending, data, error } = useMutation({
     mutationFn: (attempt: Parameters<typeof pay>) => pay(...attempt),
-    onSuccess: cache,
+    onSuccess: (payment) => cache(queryClient, payment),
   });
-  // State comes a render too late to stop a double tap.
+  // A ref, because state would change one render too late to stop a double tap.
   const sending = useRef(false);
   const lastTry = useRef<{ asked: string; key: string }>(null);
 
-  /** The same `details` again are a retry; others are another payment. */
+  /** A call with the same `details` as the last is a retry of that payment. Any other is a new payment. */
   function start(details: object, send: SendPayment, { onError, onHeldBack }: Callbacks) {
     if (sending.current) return;
     sending.current = true;
@@ -99,6 +99,7 @@ export function useOrderPayment(order: Order) {
 
 /** For Home: asks what became of a payment whose answer never came. */
 export function useSettleOnFocus(): void {
+  const queryClient = useQueryClient();
   const online = useOnline();
   useFocusEffect(
     useCallback(() => {
@@ -108,7 +109,7 @@ export function useSettleOnFocus(): void {
         // The key stays saved, and is asked about again at the next visit or payment.
         () => {},
       );
-    }, [online]),
+    }, [online, queryClient]),
   );
 }
 

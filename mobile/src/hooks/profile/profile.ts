@@ -1,26 +1,27 @@
 import type { Me } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { accountCalls } from '@/api/account';
 import { messageOf } from '@/api/errors';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
+import { notificationPermission } from '@/device/notification-permission';
 import { useRead } from '@/hooks/common/reads';
-import { notificationPermission } from '@/services/notification-permission';
-import { toast } from '@/services/toast';
+import { toast } from '@/store/toast';
 
 export const useSaveNumber = () => useMutation({ mutationFn: topUpCalls.saveNumber });
 
 export const useDeleteNumber = () => useMutation({ mutationFn: topUpCalls.deleteNumber });
 
-export const useSetSmsAlerts = () =>
-  useMutation({
+export function useSetSmsAlerts() {
+  const queryClient = useQueryClient();
+  return useMutation({
     mutationFn: accountCalls.setSmsAlerts,
     onSuccess: (_answer, sms_alerts) =>
       queryClient.setQueryData<Me>(queryKeys.me, (me) => me && { ...me, sms_alerts }),
     onError: (error) => toast(messageOf(error), 'error'),
   });
+}
 
 /** Read again whenever the app returns, as it does from the phone's settings. */
 export function useNotificationPermission() {

@@ -1,6 +1,5 @@
 import type { TicketThread } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
-import { queryClient } from '@/api/query-client';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { ticketCalls } from '@/api/tickets';
 import { usePagedRead, useRead } from '@/hooks/common/reads';
@@ -12,8 +11,9 @@ export const useTicket = (id: string) =>
 
 export const useOpenTicket = () => useMutation({ mutationFn: ticketCalls.open });
 
-export const useReply = (id: string) =>
-  useMutation({
+export function useReply(id: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
     mutationFn: (body: string) => ticketCalls.reply(id, body),
     // Shown at once, since the field that held it is emptied. A retry's answer may be there already.
     onSuccess: (sent) =>
@@ -27,3 +27,4 @@ export const useReply = (id: string) =>
           },
       ),
   });
+}

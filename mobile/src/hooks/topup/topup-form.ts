@@ -10,11 +10,11 @@ import {
   type SavedMomo,
   type TopUp,
 } from '@school-wallet/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '@/api/errors';
-import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
@@ -35,6 +35,7 @@ interface Start {
 }
 
 export function useTopUpForm({ walletId, me, saved, open, retryOf }: Start) {
+  const queryClient = useQueryClient();
   const [failed] = useState(() =>
     retryOf ? queryClient.getQueryData<TopUp>(queryKeys.topUp(retryOf)) : undefined,
   );

@@ -1,11 +1,11 @@
 import type { Ward, Wristband } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
-import { queryClient } from '@/api/query-client';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { wristbandCalls } from '@/api/wristbands';
 
 /** Any of a guardian's band actions. The band it answers with is on screen at once. */
 function useBandChange<Input>(wardId: string, change: (input: Input) => Promise<Wristband>) {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: change,
     onSuccess: (wristband) =>

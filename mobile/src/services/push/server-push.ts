@@ -3,17 +3,17 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { accountCalls } from '@/api/account';
 import { notificationCalls } from '@/api/notifications';
-import { notificationPermission } from '@/services/notification-permission';
+import { notificationPermission } from '@/device/notification-permission';
+import { tray } from '@/device/tray';
 import type { PushHandler, PushService } from './push-service';
-import { tray } from './tray';
 
 export const POLL_MS = 10 * SECOND_MS;
-/** After a silence this long, what was missed is announced by its newest item alone. The bell has the rest. */
+/** After this long without a poll, only the newest missed notification is announced. The list has the rest. */
 const CATCH_UP_AFTER_MS = 6 * POLL_MS;
 
 type Unread = Awaited<ReturnType<typeof notificationCalls.unread>>;
 
-/** Oldest first. Repeated refusals rewrite one notification, so new words under a known id are news too. */
+/** Oldest first. The server folds repeated refusals into one notification, so a changed title is news too. */
 function newsSince(before: Unread, now: Unread): Notification[] {
   // Only the newest few are sent, so reading one uncovers an older one, which is not news.
   const hiddenUpTo = before.count > before.latest.length ? before.latest.at(-1)?.created_at : undefined;

@@ -12,11 +12,11 @@ import { z } from 'zod';
 import type { ApiError } from '@/api/errors';
 import { AmountField, ErrorNotice, Notice, PickerField, WriteButton } from '@/components/common';
 import { DeclineCard } from '@/components/limits/DeclineCard';
-import { ConfirmPaymentSheet } from '@/components/payment/ConfirmPaymentSheet';
-import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
-import { withAmount } from '@/components/payment/wording';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useIsToday, type Student } from '@/hooks/limits/ward';
+import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
+import { HeldBackNotice } from './EarlierPaymentNotice';
+import { withAmount } from './wording';
 
 const schema = z.object({ merchant_id: z.string().min(1, 'Choose who to pay.'), amount_minor: typedPayment });
 type Purchase = z.output<typeof schema>;
@@ -38,7 +38,7 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
 
   const merchant = merchants.find(({ id }) => id === typed.merchant_id);
   const amount = typedPayment.safeParse(typed.amount_minor).data;
-  // A refusal speaks of one purchase, so it goes when the form describes another.
+  // A refusal is about one purchase, so it is hidden once the merchant or the amount changes.
   const refusal =
     refused?.merchant_id === merchant?.id && refused?.amount_minor === amount ? refused?.error : undefined;
   const decline = declines?.find(({ id }) => id === refusal?.details.decline_id);

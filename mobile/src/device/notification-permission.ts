@@ -14,7 +14,7 @@ export async function openNotificationChannel(): Promise<void> {
 export const notificationPermission = {
   isGranted: async () => (await Notifications.getPermissionsAsync()).granted,
 
-  /** False once the phone shows no more prompts, which leaves only its settings. */
+  /** False once the phone refuses to show its prompt again. The user must then go to its settings. */
   canAsk: async () => (await Notifications.getPermissionsAsync()).canAskAgain,
 
   async request(): Promise<boolean> {

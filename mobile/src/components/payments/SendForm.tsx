@@ -5,13 +5,13 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ApiError } from '@/api/errors';
 import { AmountField, Button, Column, ErrorNotice, TextField, WriteButton } from '@/components/common';
-import { ConfirmPaymentSheet } from '@/components/payment/ConfirmPaymentSheet';
-import { HeldBackNotice } from '@/components/payment/EarlierPaymentNotice';
-import { QuickAmounts } from '@/components/payment/QuickAmounts';
-import { WalletField } from '@/components/payment/WalletField';
-import { AS_TYPED, withAmount } from '@/components/payment/wording';
 import { wardWallets } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
+import { HeldBackNotice } from './EarlierPaymentNotice';
+import { QuickAmounts } from './QuickAmounts';
+import { WalletField } from './WalletField';
+import { AS_TYPED, withAmount } from './wording';
 
 const QUICK_AMOUNTS = [500, 1000, 2000, 5000];
 

@@ -1,9 +1,8 @@
 import type { Notification } from '@school-wallet/contract';
 import * as Notifications from 'expo-notifications';
-import { NOTIFICATION_CHANNEL, openNotificationChannel } from '@/services/notification-permission';
-import type { PushHandler } from './push-service';
+import { NOTIFICATION_CHANNEL, openNotificationChannel } from './notification-permission';
 
-// Without a handler, nothing is shown while the app is in front, which is the only time it has news.
+// By default the phone hides an app's notifications while it is in front. Ours are only ever made then.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -25,8 +24,8 @@ export const tray = {
     });
   },
 
-  /** Includes the tap that started the app, or that led to Login. */
-  onTap(userId: string, handler: PushHandler): () => void {
+  /** Also delivers a tap made before this call, such as the one that started the app. */
+  onTap(userId: string, handler: (event: Notification) => void): () => void {
     function handle(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();

@@ -4,5 +4,5 @@ import { formatMoney } from '@school-wallet/contract';
 export const withAmount = (verb: string, minor: number | undefined) =>
   minor ? `${verb} ${formatMoney(minor)}` : verb;
 
-/** For `setValue` from a shortcut, so that it counts as typing. */
+/** Options for `setValue`, so that a tapped shortcut is treated as if it had been typed. */
 export const AS_TYPED = { shouldDirty: true, shouldValidate: true };

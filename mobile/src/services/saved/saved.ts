@@ -1,0 +1,59 @@
+// Everything the app keeps on the phone. Installed phones hold values under these keys and in these formats, so a
+// change here must still read the old ones. test/upgrade.test.tsx checks that.
+import { authApi, DAY_MS } from '@school-wallet/contract';
+import { z } from 'zod';
+import { isAnswerTo } from '@/api/query-shapes';
+import { plainStorage } from '@/device/plain-storage';
+import { secureStorage } from '@/device/secure-storage';
+import type { AwaitedCode } from '@/store/recovery';
+import type { Account } from '@/store/session';
+import { cacheEntry, entry, essentialEntry, json, text } from './entry';
+
+// Bounded, because a Date that is out of range throws when it is formatted.
+const MILLENNIUM_MS = 1000 * 365 * DAY_MS;
+const milliseconds = z.number().min(-MILLENNIUM_MS).max(MILLENNIUM_MS);
+
+const account: z.ZodType<Account> = z.object({
+  userId: z.string(),
+  accountId: z.string(),
+  role: authApi.login.response.shape.role,
+  setup: z.enum(['password', 'notifications']).nullable(),
+  hasDeviceKey: z.boolean(),
+});
+
+const awaitedCode: z.ZodType<AwaitedCode> = z.object({
+  accountId: z.string(),
+  expiresAt: milliseconds.optional(),
+  resendAt: milliseconds.optional(),
+  resumeUntil: milliseconds,
+});
+
+const clock = z.object({ state: z.object({ offsetMs: milliseconds }) });
+
+const read = z
+  .object({
+    queryKey: z.array(z.unknown()),
+    state: z.object({ data: z.unknown(), dataUpdatedAt: milliseconds }),
+  })
+  .refine(({ queryKey, state }) => isAnswerTo(queryKey, state.data));
+
+const reads = z.object({
+  /** Says whose reads these are. */
+  buster: z.string(),
+  // A damaged read becomes null, so that it does not take the others with it.
+  clientState: z.object({ queries: z.array(read.nullable().catch(null)) }),
+});
+
+export const saved = {
+  account: entry(secureStorage, 'account', json(account)),
+  refreshToken: entry(secureStorage, 'refresh_token', text),
+  deviceKey: entry(secureStorage, 'device_key', text),
+
+  lastTouch: entry(plainStorage, 'last_touch', json(milliseconds)),
+  clock: entry(plainStorage, 'clock', json(clock)),
+  awaitedCode: entry(plainStorage, 'awaited_code', json(awaitedCode)),
+  reads: cacheEntry(plainStorage, 'reads', json(reads)),
+
+  /** The idempotency key of this user's payment whose outcome they have not seen. Missing it could pay twice. */
+  paymentKey: (userId: string) => essentialEntry(plainStorage, `payment:${userId}`, text),
+};

@@ -1,2 +1,0 @@
-/** A phone enlarges text by itself. */
-export const TEXT_SCALE: number = 1;
