@@ -12,6 +12,36 @@ const forbid = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+/** The backend's folders, lowest first. Each may import only those before it. */
+const LAYERS = [
+  'platform',
+  ...'notification audit school account ledger auth merchant wristband limits support topup'
+    .split(' ')
+    .map((name) => `domain/${name}`),
+  'flows',
+  'reports',
+  'modes',
+];
+const ONE_WAY = LAYERS.map((layer, index) => ({
+  target: `backend/src/${layer}`,
+  from: 'backend/src',
+  except: LAYERS.slice(0, index + 1),
+  message: 'Imports run one way. See docs/architecture.md.',
+}));
+
+const restrict = (message, ...selectors) => selectors.map((selector) => ({ selector, message }));
+const EVERY_COLUMN = restrict(
+  'Name the columns. A prepared statement that takes them all fails once a migration adds one.',
+  'MemberExpression[property.name=/^(selectAll|returningAll)$/]',
+  String.raw`TemplateElement[value.raw=/(select|returning)\s+\*|\w\.\*(,|\s)/i]`,
+);
+const ANOTHER_CLOCK = restrict(
+  'Ask the injected clock.',
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "[object.name='Date'][property.name='now']",
+  String.raw`TemplateElement[value.raw=/\b(now\(|clock_timestamp|current_(date|timestamp))/i]`,
+);
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.data', '**/test-results', 'mobile/android', 'mobile/ios']),
   { files: ['mobile/**/*.{ts,tsx}', 'console/**/*.{ts,tsx}'], extends: [expo] },
@@ -34,7 +64,7 @@ export default defineConfig(
   },
   {
     // A promise nobody waits for is how a write escapes its transaction.
-    files: ['backend/src/**/*.ts'],
+    files: ['backend/src/**/*.{ts,js}'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
@@ -42,23 +72,19 @@ export default defineConfig(
     },
   },
   {
-    files: ['backend/src/domain/**', 'contract/src/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            "NewExpression[callee.name='Date'][arguments.length=0], [object.name='Date'][property.name='now']",
-          message: 'Ask the injected clock.',
-        },
-      ],
-    },
+    files: ['backend/src/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ONE_WAY }] },
   },
   forbid(
-    ['backend/src/{domain,common,infrastructure}/**'],
-    ['**/demo/**'],
-    'Only start-up code knows of demo mode.',
+    ['backend/src/{domain,flows,reports}/**/!(routes).ts'],
+    ['fastify', '**/platform/http/*'],
+    'Only routes know HTTP.',
   ),
+  { files: ['backend/src/**'], rules: { 'no-restricted-syntax': ['error', ...EVERY_COLUMN] } },
+  {
+    files: ['backend/src/{domain,flows,reports}/**', 'contract/src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...EVERY_COLUMN, ...ANOTHER_CLOCK] },
+  },
   forbid(['mobile/app/**', 'mobile/src/components/**'], ['axios', '**/api/client'], 'Screens call hooks.'),
   {
     files: ['**/*.cjs', 'mobile/**/*.js', ...TESTS],

@@ -9,14 +9,12 @@ export default {
         '@fastify/swagger-ui',
         '@node-rs/argon2',
         'fs-native-extensions',
-        'read-excel-file',
       ],
       ignoreBinaries: ['playwright'],
     },
     // moment-timezone's peer, which it extends.
     contract: { entry: ['test/**/*.test.ts'], ignoreDependencies: ['moment'] },
-    // Loaded by name in the process that reads a workbook.
-    backend: { entry: ['test/**/*.test.ts'], ignoreDependencies: ['read-excel-file'] },
+    backend: { entry: ['src/flows/roster/workbook-reader.js', 'test/**/*.test.ts'] },
     mobile: {
       entry: ['**/*.web.{ts,tsx}', '*.config.js', 'scripts/*.mjs'],
       // Reanimated's peer, a preset named in Babel's configuration, and a package that knip assumes.

@@ -1,12 +1,17 @@
 // Bundles the backend into the `school-wallet` command, at the versions in the lock file.
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { build } from 'esbuild';
 
 const { bin, dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['backend/src/cli.ts'],
-  outfile: bin['school-wallet'],
+  entryPoints: {
+    'school-wallet': 'backend/src/modes/cli.ts',
+    // Started as a process of its own, from beside the command.
+    'workbook-reader': 'backend/src/flows/roster/workbook-reader.js',
+  },
+  outdir: dirname(bin['school-wallet']),
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -34,7 +34,7 @@ function run(args, { env, ...options }) {
   });
 }
 
-const backend = run(['--import', 'tsx', 'backend/src/cli.ts', 'demo'], {
+const backend = run(['--import', 'tsx', 'backend/src/modes/cli.ts', 'demo'], {
   cwd: root,
   env: { HOST: process.env.HOST || '0.0.0.0', PORT: port },
   stdio: ['ignore', 'pipe', 'inherit'],

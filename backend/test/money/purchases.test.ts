@@ -19,7 +19,7 @@ const freeze = (status = 'frozen') =>
   backend.sql`update wallets set status = ${status} where id = ${ward.wallet_id}`;
 const reverse = (reference) =>
   inTransaction(backend.context, async (context) =>
-    reversePurchase(context, await findPurchase(context, reference), 'Wrong band'),
+    reversePurchase(context, ward.id, reference, 'Wrong band'),
   );
 
 test("a till gets a reference and the student's name, never the balance", async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import { beforeEach, expect, test } from 'vitest';
+import { staffSignInApi } from '@school-wallet/contract/staff';
 import { inTransaction } from '../../src/common/context';
 import { cancelResetCode, clearRecovery } from '../../src/domain/recovery/cancel';
 import { pruneRecoveries } from '../../src/domain/recovery/records';
@@ -120,7 +121,7 @@ test('a reset clears the guesses and keeps the sends', async () => {
   expect((await recovery.forgot()).code).toBe('too_many_codes');
 });
 
-test('cancelling a code keeps the counts, and clearing drops them', async () => {
+test('cancelling a code keeps the counts, and a reissued password drops them', async () => {
   const staffDoes = (action) =>
     inTransaction(backend.context, (context) => action(context, school.guardian.account_id));
   await burn(5);
@@ -129,7 +130,7 @@ test('cancelling a code keeps the counts, and clearing drops them', async () => 
   expect((await recovery.reset(code)).code).toBe('code_expired');
   expect(triesLeftIn((await burn(1)).answers)).toEqual([0]);
 
-  await staffDoes(clearRecovery);
+  await school.staff.ok(staffSignInApi.reissue, { params: school.guardian });
   expect(triesLeftIn([await recovery.reset(otherThan(await recovery.getCode()))])).toEqual([4]);
 });
 

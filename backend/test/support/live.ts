@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { freePorts } from './ports';
 import { createDatabase } from './postgres';
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+const CLI = fileURLToPath(new URL('../../src/modes/cli.ts', import.meta.url));
 
 /** Live mode's settings for an empty database, with no network and an SMS gateway that is down. */
 export async function liveEnvironment(overrides = {}) {

@@ -136,7 +136,7 @@ test('she recovers her password through a link that was down, and no secret is l
     backendLog: server.output(),
     kannelLog: kannel.logs(),
   };
-  expect(places.tables).toContain('COPY pgboss.');
+  expect(places.tables).toContain('COPY public.sms_messages');
   expect(places.backendLog).toContain(`"route":"/auth/reset"`);
   expect(places.kannelLog).toContain('Message rejected by bearerbox');
   const secrets = [

@@ -118,13 +118,13 @@ test('a reset racing logins, a refresh and a password change leaves one winner a
   }
 });
 
-test('no table, queued job or log holds a code or a password', async () => {
+test('no table, waiting message or log holds a code or a password', async () => {
   async function everythingKept() {
     const tables = await sql(`
       select format('%I.%I', schemaname, tablename) as name from pg_tables
       where schemaname not in ('pg_catalog', 'information_schema')`);
     expect(tables.map(({ name }) => name)).toEqual(
-      expect.arrayContaining(['pgboss.job', 'public.recoveries', 'public.demo_sms']),
+      expect.arrayContaining(['public.sms_messages', 'public.recoveries', 'public.demo_sms']),
     );
     const rows = await sql(
       tables.map(({ name }) => `select kept::text from ${name} kept`).join(' union all '),

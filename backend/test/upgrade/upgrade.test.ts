@@ -64,6 +64,18 @@ describe.each(RELEASES)('the data of release %s', (version) => {
       });
     });
 
+    test('with each transfer marked as a payout or as money sent to a ward', async () => {
+      expect(
+        await backend.sql`
+          select distinct type, transfer_kind, counterparty in (select name from schools) as to_a_school
+          from transactions where transfer_kind is not null order by type, transfer_kind`,
+      ).toEqual([
+        { type: 'transfer_in', transfer_kind: 'to_ward', to_a_school: false },
+        { type: 'transfer_out', transfer_kind: 'payout', to_a_school: true },
+        { type: 'transfer_out', transfer_kind: 'to_ward', to_a_school: false },
+      ]);
+    });
+
     // A dump loads into any version of PostgreSQL, but a data folder opens only in the one that made it.
     test.skipIf(process.env.TEST_POSTGRES_URL)('in files of the same embedded PostgreSQL version', () => {
       const format = readFileSync(join(release.settings.DATA_DIR, 'database/PG_VERSION'), 'utf8');

@@ -1,11 +1,10 @@
-import { audit } from '../../common/audit';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
-import { cancelResetCode } from '../recovery/cancel';
+import type { UserCaller } from '../../platform/callers';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { audit } from '../audit/events';
 import { confirmPassword } from './confirm';
-import { chosenPasswordColumns, hashPassword, requireStrongPassword, weakPassword } from './passwords';
-import { endUserSessions } from './sessions';
+import { hashPassword, requireStrongPassword, weakPassword } from './passwords';
+import { replacePassword } from './replace-password';
 
 interface PasswordChange {
   oldHash: string;
@@ -25,21 +24,24 @@ export async function preparePasswordChange(
 }
 
 export async function changePassword(
-  context: Context,
+  context: TransactionContext,
   user: UserCaller,
   { oldHash, newHash }: PasswordChange,
 ) {
-  const changed = await context.db
-    .updateTable('users')
-    .set(chosenPasswordColumns(newHash))
+  // A reset may have replaced the password since it was checked. Whoever knew only the old one must not undo that.
+  const unchanged = await context.db
+    .selectFrom('users')
+    .select('id')
     .where('id', '=', user.id)
-    // Whoever knew only the old password must not overwrite a reset that has just committed.
     .where('password_hash', '=', oldHash)
-    .returning('id')
+    .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!changed) throw new ApiError('wrong_password');
-  await endUserSessions(context, user.id, user.sessionId);
-  await cancelResetCode(context, user.accountId);
+  if (!unchanged) throw new ApiError('wrong_password');
+  await replacePassword(
+    context,
+    { kind: 'user', id: user.id, loginName: user.accountId },
+    { by: 'change', hash: newHash, inSession: user.sessionId },
+  );
   await audit(context, {
     actor: `user:${user.id}`,
     action: 'changed password',

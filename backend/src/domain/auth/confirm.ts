@@ -1,8 +1,8 @@
 import type { Confirmation } from '@school-wallet/contract';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
-import { hashToken } from '../../common/random';
+import type { UserCaller } from '../../platform/callers';
+import type { Context } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { hashToken } from '../../platform/random';
 import { lockSubject, tryPassword } from './lock';
 
 /** Answers the hash that the password matched. A wrong one counts toward the login lock. */

@@ -1,14 +1,18 @@
 import { DAY_MS, MINUTE_MS, plus, secondsUntil, type Instant } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
+import type { Context } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import type { PasswordHolder } from '../account/credentials';
 import { verifyPassword } from './passwords';
 
 const FAILURES_BEFORE_LOCK = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 const REMEMBER_FAILURES_MS = 30 * DAY_MS;
 
-/** Counts are kept by what was typed, so an unknown name locks like a real one; hashed, as it may be a password. */
+/**
+ * The key under which wrong passwords are counted. It comes from the name that was typed, so an unknown name
+ * locks just like a real one. It is hashed because people sometimes type their password there.
+ */
 export function lockSubject({ secrets }: Context, kind: 'user' | 'staff', name: string): string {
   return secrets.digest(`${kind} lock`, name);
 }
@@ -50,9 +54,9 @@ function recordSuccess({ db }: Context, subject: string, now: Instant) {
 }
 
 /**
- * Checks a password under the 15-minute lock, which it throws. Call it outside a transaction, so that a refusal
- * cannot undo the count. The lock is read as the result is recorded: of many guesses made at once, those
- * that land after the fifth wrong one learn nothing.
+ * Checks a password, counts a wrong one, and throws `locked` during the 15-minute lock. Call it outside a
+ * transaction, so that a refusal cannot undo the count. The lock is read in the statement that records the
+ * result. So if many guesses are made at once, those recorded after the fifth wrong one are all refused.
  */
 export async function tryPassword(
   context: Context,
@@ -66,8 +70,11 @@ export async function tryPassword(
   return right;
 }
 
-export async function clearLock({ db }: Context, subject: string): Promise<void> {
-  await db.deleteFrom('login_guards').where('subject', '=', subject).execute();
+export async function clearLock(context: Context, { kind, loginName }: PasswordHolder): Promise<void> {
+  await context.db
+    .deleteFrom('login_guards')
+    .where('subject', '=', lockSubject(context, kind, loginName))
+    .execute();
 }
 
 export async function pruneLocks({ db, clock }: Context): Promise<void> {

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
-import { audit } from '../../common/audit';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
+import type { Context } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { admittingStaff, admittingUser } from '../account/credentials';
+import { audit, staffActor } from '../audit/events';
 import { lockSubject, tryPassword } from './lock';
 import { openStaffSession, openUserSession } from './sessions';
 
@@ -26,11 +26,7 @@ export async function logInUser(context: Context, accountId: string, password: s
       'This temporary password has lapsed. Use "Forgot password", or ask your school for a new one.';
     throw new ApiError('invalid_credentials', message);
   }
-  // A reset may have committed while the old password was being checked; that password must open nothing.
-  const ifUnchanged = sql`
-    update users set first_login_at = coalesce(first_login_at, ${now})
-    where id = ${user.id} and password_hash = ${user.password_hash} returning id as user_id, null::uuid as staff_id`;
-  const session = await openUserSession(context, ifUnchanged);
+  const session = await openUserSession(context, admittingUser(user.id, user.password_hash, now));
   if (!session) throw new ApiError('invalid_credentials');
   return { ...session, user_id: user.id, role: user.role, must_change_password: user.must_change_password };
 }
@@ -51,11 +47,8 @@ export async function logInStaff(context: Context, username: string, password: s
   );
   if (!right || !staff) throw refusal();
 
-  const ifUnchanged = sql`
-    select null::uuid as user_id, id as staff_id from staff
-    where id = ${staff.id} and password_hash = ${staff.password_hash} and disabled_at is null for share`;
-  const session = await openStaffSession(context, ifUnchanged);
+  const session = await openStaffSession(context, admittingStaff(staff.id, staff.password_hash));
   if (!session) throw refusal();
-  await audit(context, { actor: `staff:${username}`, action: 'logged in', schoolId: staff.school_id });
+  await audit(context, { actor: staffActor({ username }), action: 'logged in', schoolId: staff.school_id });
   return session;
 }

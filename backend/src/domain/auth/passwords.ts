@@ -1,11 +1,10 @@
 import { hash, verify } from '@node-rs/argon2';
-import { DAY_MS, passwordFormProblem, plus, type Instant } from '@school-wallet/contract';
+import { passwordFormProblem } from '@school-wallet/contract';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
-import { ApiError } from '../../common/errors';
-import { newToken, readableCode } from '../../common/random';
+import { ApiError } from '../../platform/errors';
+import { newToken, readableCode } from '../../platform/random';
 
-const TEMPORARY_LIFE_MS = 30 * DAY_MS;
 const COMMON_PASSWORDS = new Set(dictionary.passwords);
 
 /** argon2id, with the library's defaults: 19 MiB and two passes. */
@@ -44,16 +43,4 @@ export function issuePassword(): Promise<IssuedPassword> {
   const letters = () => readableCode(4, 'abcdefghjkmnpqrstuvwxyz');
   const password = letters() + readableCode(4, '23456789') + letters();
   return withSpareThread(async () => ({ password, hash: await hashPassword(password) }));
-}
-
-export function temporaryPasswordColumns(passwordHash: string, now: Instant) {
-  return {
-    password_hash: passwordHash,
-    must_change_password: true,
-    temporary_password_lapses_at: plus(now, TEMPORARY_LIFE_MS),
-  };
-}
-
-export function chosenPasswordColumns(passwordHash: string) {
-  return { password_hash: passwordHash, must_change_password: false, temporary_password_lapses_at: null };
 }

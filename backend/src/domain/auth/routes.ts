@@ -1,9 +1,12 @@
 import { authApi } from '@school-wallet/contract';
-import { staffSessionApi } from '@school-wallet/contract/staff';
-import type { Router } from '../../common/router';
-import { schoolsOf } from '../school/schools';
+import { staffSessionApi, staffSignInApi } from '@school-wallet/contract/staff';
+import type { Router } from '../../platform/http/router';
+import { lockOpenAccount } from '../account/managed';
+import { managedSchool, schoolsOf } from '../school/schools';
 import { changePassword, preparePasswordChange } from './change-password';
 import { logInStaff, logInUser } from './login';
+import { issuePassword } from './passwords';
+import { countUnused, prepareUnusedSlips, reissuePassword, reissueUnusedSlips } from './reissue';
 import { endSession, refreshSession } from './sessions';
 
 export function authRoutes(router: Router): void {
@@ -27,4 +30,20 @@ export function authRoutes(router: Router): void {
     role: caller.role,
     schools: await schoolsOf(context, caller),
   }));
+
+  router.prepareAndMutate(
+    staffSignInApi.reissue,
+    issuePassword,
+    async (context, { caller, params }, temporary) =>
+      reissuePassword(context, await lockOpenAccount(context, caller, params.id), temporary),
+  );
+  router.handle(staffSignInApi.countUnused, async (context, { caller, params }) =>
+    countUnused(context, (await managedSchool(context, caller, params.id)).id),
+  );
+  router.prepareAndMutate(
+    staffSignInApi.reissueUnused,
+    async (context, { caller, params, body }) =>
+      prepareUnusedSlips(context, (await managedSchool(context, caller, params.id)).id, body.cursor),
+    (context, { caller, params }, prepared) => reissueUnusedSlips(context, caller, params.id, prepared),
+  );
 }

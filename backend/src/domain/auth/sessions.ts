@@ -1,16 +1,9 @@
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  plus,
-  SECOND_MS,
-  SESSION_IDLE_MS,
-  type Instant,
-  type Tokens,
-} from '@school-wallet/contract';
-import { sql, type Expression } from 'kysely';
-import { inTransaction, type Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
-import { hashToken, newToken } from '../../common/random';
+import { HOUR_MS, MINUTE_MS, plus, SECOND_MS, SESSION_IDLE_MS, type Instant, type Tokens } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import { inTransaction, type Context } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { hashToken, newToken } from '../../platform/random';
+import type { Admission, PasswordHolder } from '../account/credentials';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const SESSION_LIFE_MS = 12 * HOUR_MS;
@@ -29,8 +22,6 @@ function newTokens(now: Instant) {
   return { tokens, stored };
 }
 
-/** A statement that locks the owner's row and answers its `user_id` and `staff_id`, or no row if they may not enter. */
-type Owner = Expression<unknown>;
 interface Hashes {
   access_hash: string;
   access_expires_at: Instant;
@@ -38,9 +29,14 @@ interface Hashes {
   device_key_hash?: string;
 }
 
-async function openSession({ db }: Context, owner: Owner, now: Instant, hashes: Hashes): Promise<boolean> {
+async function openSession(
+  { db }: Context,
+  admission: Admission,
+  now: Instant,
+  hashes: Hashes,
+): Promise<boolean> {
   const { rows } = await sql`
-    with owner as (${owner}), session as (
+    with owner as (${admission}), session as (
       insert into sessions (id, user_id, staff_id, device_key_hash, last_seen_at, ends_at)
       select gen_random_uuid(), user_id, staff_id, ${hashes.device_key_hash}, ${now}, ${plus(now, SESSION_LIFE_MS)}
       from owner returning id)
@@ -50,18 +46,21 @@ async function openSession({ db }: Context, owner: Owner, now: Instant, hashes: 
   return rows.length > 0;
 }
 
-export async function openUserSession(context: Context, owner: Owner) {
+export async function openUserSession(context: Context, admission: Admission) {
   const [now, deviceKey] = [context.clock.now(), newToken()];
   const { tokens, stored } = newTokens(now);
-  const opened = await openSession(context, owner, now, { ...stored, device_key_hash: hashToken(deviceKey) });
+  const opened = await openSession(context, admission, now, {
+    ...stored,
+    device_key_hash: hashToken(deviceKey),
+  });
   return opened ? { ...tokens, device_key: deviceKey } : undefined;
 }
 
 /** Staff have no refresh token: their one token lives as long as the session. */
-export async function openStaffSession(context: Context, owner: Owner) {
+export async function openStaffSession(context: Context, admission: Admission) {
   const [now, token] = [context.clock.now(), newToken()];
   const hashes = { access_hash: hashToken(token), access_expires_at: plus(now, SESSION_LIFE_MS) };
-  return (await openSession(context, owner, now, hashes)) ? { access_token: token } : undefined;
+  return (await openSession(context, admission, now, hashes)) ? { access_token: token } : undefined;
 }
 
 export async function refreshSession(outer: Context, refreshToken: string): Promise<Tokens | ApiError> {
@@ -79,7 +78,8 @@ export async function refreshSession(outer: Context, refreshToken: string): Prom
       .executeTakeFirst();
     if (!session) return new ApiError('unauthorised');
 
-    // The token used last still works, in case its reply was lost. An older one has been copied.
+    // The token used last still works, in case its reply was lost, and so do the tokens that it produced. Use of
+    // any older token means that someone has a copy, so the session ends.
     if (hash !== session.last_refresh_hash && session.parent_refresh_hash !== session.last_refresh_hash) {
       await endSession(context, session.id);
       return new ApiError('unauthorised');
@@ -102,16 +102,16 @@ export async function endSession({ db }: Context, sessionId: string): Promise<vo
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
-export async function endUserSessions(
+export async function endSessionsOf(
   { db }: Context,
-  userId: string,
+  holder: Pick<PasswordHolder, 'kind' | 'id'>,
   exceptSessionId?: string,
 ): Promise<void> {
-  const all = db.deleteFrom('sessions').where('user_id', '=', userId);
+  const all = db.deleteFrom('sessions').where(`${holder.kind}_id`, '=', holder.id);
   await (exceptSessionId ? all.where('id', '<>', exceptSessionId) : all).execute();
 }
 
 export async function pruneSessions({ db, clock }: Context): Promise<void> {
-  // A session past its twelve hours is no longer touched, so it too falls idle.
+  // Checking for idleness is enough: a session that is past its twelve hours cannot be used, so it falls idle.
   await db.deleteFrom('sessions').where('last_seen_at', '<', plus(clock.now(), -SESSION_IDLE_MS)).execute();
 }

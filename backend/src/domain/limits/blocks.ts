@@ -1,11 +1,11 @@
 import { CATEGORIES, type Category } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
+import type { TransactionContext } from '../../platform/context';
 import { recordChanges, type Change, type Guardian } from './changes';
 import { lockStanding } from './standing';
 
 /** `wanted` says whether a category is to be blocked, or undefined to leave it as it is. */
 export async function setBlocks(
-  context: Context,
+  context: TransactionContext,
   guardian: Guardian,
   wardId: string,
   wanted: (category: Category) => boolean | undefined,

@@ -1,13 +1,7 @@
-import {
-  CATEGORY_NAMES,
-  CURRENT_PERIOD_NAMES,
-  firstName,
-  formatMoney,
-  type LimitChange,
-} from '@school-wallet/contract';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { mapPage, pageBySeq } from '../../common/paging';
+import { CATEGORY_NAMES, CURRENT_PERIOD_NAMES, firstName, formatMoney, type LimitChange } from '@school-wallet/contract';
+import type { UserCaller } from '../../platform/callers';
+import type { Context } from '../../platform/context';
+import { mapPage, pageBySeq } from '../../platform/paging';
 import { notify } from '../notification/notify';
 import type { Standing } from './standing';
 

@@ -1,6 +1,6 @@
 import { periodsAt, type Extra, type Shortfall } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
-import { ApiError, found } from '../../common/errors';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError, found } from '../../platform/errors';
 import { recordChanges, type Change, type Guardian } from './changes';
 import { periodNotAllowed } from './limits';
 import { lockStanding, spendingOf, type StandingNow } from './standing';
@@ -11,8 +11,13 @@ function moveExtra({ standing }: StandingNow, { period, amount_minor }: Shortfal
   return { kind: 'extra', period, from_minor: facts.extraMinor - amount_minor, to_minor: facts.extraMinor };
 }
 
-/** Stores an extra for a locked standing, and brings that standing up to date. */
-export async function addExtra({ db }: Context, guardian: Guardian, current: StandingNow, extra: Shortfall) {
+/** Stores an extra, and adds it to `current` too. The caller must have got `current` from `lockStanding`. */
+export async function addExtra(
+  { db }: TransactionContext,
+  guardian: Guardian,
+  current: StandingNow,
+  extra: Shortfall,
+) {
   await db
     .insertInto('extras')
     .values({
@@ -26,7 +31,12 @@ export async function addExtra({ db }: Context, guardian: Guardian, current: Sta
   return moveExtra(current, extra);
 }
 
-export async function grantExtra(context: Context, guardian: Guardian, wardId: string, extra: Shortfall) {
+export async function grantExtra(
+  context: TransactionContext,
+  guardian: Guardian,
+  wardId: string,
+  extra: Shortfall,
+) {
   const current = await lockStanding(context, guardian, wardId);
   const { allowed, limitMinor } = current.standing.periods[extra.period];
   if (!allowed) throw periodNotAllowed(extra.period);
@@ -38,13 +48,18 @@ export async function grantExtra(context: Context, guardian: Guardian, wardId: s
 }
 
 /** Withdrawing one that has lapsed, or that the other guardian has just withdrawn, changes nothing. */
-export async function withdrawExtra(context: Context, guardian: Guardian, wardId: string, extraId: string) {
+export async function withdrawExtra(
+  context: TransactionContext,
+  guardian: Guardian,
+  wardId: string,
+  extraId: string,
+) {
   const current = await lockStanding(context, guardian, wardId);
   const { standing, now } = current;
   const extra = found(
     await context.db
       .selectFrom('extras')
-      .selectAll()
+      .select(['id', 'period', 'amount_minor', 'lapses_at', 'withdrawn_at'])
       .where('id', '=', extraId)
       .where('student_id', '=', standing.id)
       .executeTakeFirst(),

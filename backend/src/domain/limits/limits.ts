@@ -1,6 +1,6 @@
 import { PERIODS, type Limits, type Period } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
 import { changesSince, describeChanges, recordChanges, type Change, type Guardian } from './changes';
 import { lockStanding, spendingOf, type StandingNow } from './standing';
 
@@ -29,7 +29,12 @@ async function staleVersion(context: Context, current: StandingNow, version: num
   return new ApiError('stale_version', message || undefined, { changes, current: limitsOf(current) });
 }
 
-export async function saveLimits(context: Context, guardian: Guardian, wardId: string, fields: LimitFields) {
+export async function saveLimits(
+  context: TransactionContext,
+  guardian: Guardian,
+  wardId: string,
+  fields: LimitFields,
+) {
   const current = await lockStanding(context, guardian, wardId);
   const { standing, now } = current;
   if (fields.version !== undefined && fields.version !== standing.version) {
@@ -40,7 +45,8 @@ export async function saveLimits(context: Context, guardian: Guardian, wardId: s
   for (const period of PERIODS) {
     const [facts, wanted] = [standing.periods[period], fields[`${period}_minor`]];
     if (!facts.allowed && typeof wanted === 'number') throw periodNotAllowed(period);
-    // A period that is off reads as null, so sending that null back must not erase the value kept for it.
+    // While the school has a period off, its limit is kept but shown as null. A client that sends that null back
+    // must not erase the kept limit.
     if (!facts.allowed || wanted === undefined || wanted === facts.limitMinor) continue;
     changes.push({
       kind: 'limit',

@@ -1,7 +1,7 @@
 import { firstName, type Period, type School } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { asJson } from '../../infrastructure/database/sql';
+import type { Context } from '../../platform/context';
+import { asJson } from '../../platform/database/sql';
 import { notify } from '../notification/notify';
 import { describeChanges, type Change } from './changes';
 

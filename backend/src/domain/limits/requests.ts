@@ -1,11 +1,11 @@
 import { firstName, formatMoney, shortfallsFor, type Decline, type Shortfall } from '@school-wallet/contract';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
+import type { UserCaller } from '../../platform/callers';
+import type { TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
 import { notify } from '../notification/notify';
 import { recordChanges, type Change, type Guardian } from './changes';
-import { getDecline, isOpenRequest, refusedTodayByLimit } from './declines';
 import { addExtra } from './extras';
+import { getDecline, isOpenRequest, refusedTodayByLimit } from './refusals';
 import { lockStanding, spendingOf } from './standing';
 
 interface DeclineRef {
@@ -13,7 +13,7 @@ interface DeclineRef {
   decline_id: string;
 }
 
-async function lockDecline(context: Context, user: Pick<UserCaller, 'id'>, ref: DeclineRef) {
+async function lockDecline(context: TransactionContext, user: Pick<UserCaller, 'id'>, ref: DeclineRef) {
   const current = await lockStanding(context, user, ref.id);
   const decline = await getDecline(context, current.standing.id, ref.decline_id, current.now);
   if (!refusedTodayByLimit(decline, current.now)) throw new ApiError('cannot_allow');
@@ -26,8 +26,8 @@ async function lockDecline(context: Context, user: Pick<UserCaller, 'id'>, ref: 
   };
 }
 
-/** Grants, once per refusal, exactly what each limit now lacks for it. */
-export async function allowDecline(context: Context, guardian: Guardian, ref: DeclineRef) {
+/** Gives just enough extra on each limit for the refused purchase to pass. A second call gives nothing more. */
+export async function allowDecline(context: TransactionContext, guardian: Guardian, ref: DeclineRef) {
   const locked = await lockDecline(context, guardian, ref);
   const { standing, now, decline } = locked;
   const balanceShort = Math.max(0, decline.amount_minor - standing.wallet.balance_minor);
@@ -53,7 +53,11 @@ export async function allowDecline(context: Context, guardian: Guardian, ref: De
   return { spending: spendingOf(standing, now), granted, balance_short_minor: balanceShort };
 }
 
-export async function askToAllow(context: Context, student: UserCaller, ref: DeclineRef): Promise<Decline> {
+export async function askToAllow(
+  context: TransactionContext,
+  student: UserCaller,
+  ref: DeclineRef,
+): Promise<Decline> {
   const { now, decline, purchase, subject, update } = await lockDecline(context, student, ref);
   if (decline.request_status !== null || !decline.can_allow) return decline;
   const open = context.db
@@ -75,7 +79,11 @@ export async function askToAllow(context: Context, student: UserCaller, ref: Dec
 }
 
 /** A request that the other guardian has already answered keeps that answer. */
-export async function refuseRequest(context: Context, guardian: Guardian, ref: DeclineRef): Promise<Decline> {
+export async function refuseRequest(
+  context: TransactionContext,
+  guardian: Guardian,
+  ref: DeclineRef,
+): Promise<Decline> {
   const { standing, now, decline, purchase, subject, update } = await lockDecline(context, guardian, ref);
   if (decline.request_status !== 'open') return decline;
 

@@ -1,12 +1,12 @@
 import { limitApi } from '@school-wallet/contract';
-import { visibleStudent } from '../../common/access';
-import { wholeList } from '../../common/paging';
-import type { Router } from '../../common/router';
+import type { Router } from '../../platform/http/router';
+import { wholeList } from '../../platform/paging';
+import { visibleStudent } from '../account/access';
 import { setBlocks } from './blocks';
 import { listChanges } from './changes';
-import { listDeclines } from './declines';
 import { grantExtra, listExtras, withdrawExtra } from './extras';
 import { limitsOf, saveLimits } from './limits';
+import { listDeclines } from './refusals';
 import { allowDecline, askToAllow, refuseRequest } from './requests';
 import { listSpendDays, listSpendEvents } from './spend-rows';
 import { readStanding } from './standing';

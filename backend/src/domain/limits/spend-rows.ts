@@ -1,7 +1,7 @@
 import { periodsAt, replayStart, type Day, type SpendDay, type SpendEvent } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { asJson } from '../../infrastructure/database/sql';
+import type { Context } from '../../platform/context';
+import { asJson } from '../../platform/database/sql';
 
 export interface SpendChange {
   wallet_id: string;
@@ -13,7 +13,7 @@ export interface SpendChange {
 /** A statement for `Ledger.post`, which keeps the per-day totals in step with the money. */
 export function addingToSpend(changes: readonly SpendChange[]) {
   return sql`
-    insert into daily_spend
+    insert into daily_spend (wallet_id, day, purchases_minor, refunds_minor)
     select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0)
     from json_populate_recordset(null::daily_spend, ${asJson(changes)}) group by wallet_id, day
     on conflict (wallet_id, day) do update set

@@ -11,12 +11,12 @@ import {
   type Wallet,
 } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
-import { visibleStudent } from '../../common/access';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { found } from '../../common/errors';
-import { defineRead, readTogether } from '../../infrastructure/database/reads';
-import { Ledger } from '../wallet/ledger';
+import type { UserCaller } from '../../platform/callers';
+import type { Context, TransactionContext } from '../../platform/context';
+import { defineRead, readTogether } from '../../platform/database/reads';
+import { found } from '../../platform/errors';
+import { visibleStudent } from '../account/access';
+import { lockWallets } from '../ledger/wallet-locks';
 
 /** Where a student stands against their limits at one moment. */
 export interface Standing {
@@ -53,6 +53,7 @@ const SPEND_SUMS = sums(
 const EXTRA_SUMS = sums(
   (period) => `sum(amount_minor) filter (where period = '${period}') as ${period}_extra`,
 );
+const SUM_NAMES = sums((period) => `${period}_purchases, ${period}_refunds, ${period}_extra`);
 
 function toStanding(row: StandingRow): Standing {
   return {
@@ -78,12 +79,12 @@ function toStanding(row: StandingRow): Standing {
   };
 }
 
-/** For any number of students, at a cost that does not depend on how long their history is. */
+/** Reads these students' standings. It adds up per-day totals, so a long history costs no more than a short one. */
 export function standingsOf(ids: readonly string[] | Expression<string[]>, now: Instant) {
   const { daily, weekly, monthly } = periodsAt(now);
   const query = sql<StandingRow>`
     select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
-      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, spend.*, extra.*,
+      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, ${SUM_NAMES},
       array(select category from blocked_categories where student_id = users.id order by category) as blocked
     from users
     join wallets on owner_id = users.id
@@ -114,9 +115,13 @@ export async function readStanding(context: Context, user: Pick<UserCaller, 'id'
   return standingAt(context, (await visibleStudent(context, user, studentId)).id, context.clock.now());
 }
 
-/** Takes the lock that purchases take, so a change to what a student may spend falls cleanly between two of them. */
-export async function lockStanding(context: Context, user: Pick<UserCaller, 'id'>, studentId: string) {
+/** Locks the student's wallet, as a purchase does, so that no purchase sees half of a change to their limits. */
+export async function lockStanding(
+  context: TransactionContext,
+  user: Pick<UserCaller, 'id'>,
+  studentId: string,
+) {
   const student = await visibleStudent(context, user, studentId);
-  const { now } = await Ledger.open(context, [student.id]);
+  const { now } = await lockWallets(context, [student.id]);
   return standingAt(context, student.id, now);
 }

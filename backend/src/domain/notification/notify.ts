@@ -1,7 +1,7 @@
 import type { Notification } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { asJson } from '../../infrastructure/database/sql';
+import type { Context } from '../../platform/context';
+import { asJson } from '../../platform/database/sql';
 
 export interface Notice extends Pick<Notification, 'kind' | 'title' | 'body' | 'subject'> {
   /** A user, a student's guardians, or both; `except` leaves out whoever caused it. */

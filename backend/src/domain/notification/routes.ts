@@ -1,7 +1,7 @@
 import { fields, notificationApi, type Endpoint } from '@school-wallet/contract';
 import { z } from 'zod';
-import type { Router } from '../../common/router';
-import { deliveryReportPath } from '../../infrastructure/sms/gateway';
+import type { Router } from '../../platform/http/router';
+import { deliveryReportPath } from '../../platform/sms/gateway';
 import { listNotifications, markRead, unreadNotifications } from './inbox';
 import { recordDeliveryReport } from './sms-delivery';
 

@@ -1,14 +1,15 @@
-import { DAY_MS, MINUTE_MS, plus, SECOND_MS, type Instant } from '@school-wallet/contract';
+import { DAY_MS, MINUTE_MS, plus, SECOND_MS } from '@school-wallet/contract';
 import { sql, type Selectable, type Updateable } from 'kysely';
-import type { Context } from '../../common/context';
-import type { Tables } from '../../infrastructure/database/tables';
-import type { Job } from '../../infrastructure/jobs';
+import type { Context } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
+import type { Job } from '../../platform/jobs';
 import { SMS_JOB } from './sms-outbox';
 
-type Message = Selectable<Tables['sms_messages']>;
+const MESSAGE_COLUMNS = ['id', 'phone', 'sealed_text', 'urgent', 'attempts', 'expires_at'] as const;
+type Message = Pick<Selectable<Tables['sms_messages']>, (typeof MESSAGE_COLUMNS)[number]>;
 
 const BATCH_SIZE = 10;
-/** Longer than a gateway call can take, so only a process that died has its messages picked up again. */
+/** A message being sent is left alone for this long. Only if its process has died is it picked up again. */
 const LEASE_MS = 30 * SECOND_MS;
 const KEEP_MS = 90 * DAY_MS;
 const WAITING = sql<boolean>`status = 'waiting'`;
@@ -17,12 +18,13 @@ function backoffMs({ attempts, urgent }: Message): number {
   return Math.min(2 ** attempts * SECOND_MS, urgent ? 30 * SECOND_MS : 10 * MINUTE_MS);
 }
 
-const due = ({ db }: Context, now: Instant) =>
-  db.selectFrom('sms_messages').select('id').where(WAITING).where('next_attempt_at', '<=', now);
-
 function claimDue(context: Context): Promise<Message[]> {
   const now = context.clock.now();
-  const next = due(context, now)
+  const next = context.db
+    .selectFrom('sms_messages')
+    .select('id')
+    .where(WAITING)
+    .where('next_attempt_at', '<=', now)
     .orderBy('urgent', 'desc')
     .orderBy('seq')
     .limit(BATCH_SIZE)
@@ -32,7 +34,7 @@ function claimDue(context: Context): Promise<Message[]> {
     .updateTable('sms_messages')
     .set({ attempts: sql`attempts + 1`, next_attempt_at: plus(now, LEASE_MS) })
     .where('id', '=', sql<string>`any(array(${next}))`)
-    .returningAll()
+    .returning(MESSAGE_COLUMNS)
     .execute();
 }
 
@@ -40,7 +42,7 @@ async function attempt(
   { clock, secrets, sms }: Context,
   message: Message,
 ): Promise<Updateable<Tables['sms_messages']>> {
-  // Rounded down: the network must not deliver what has stopped being true.
+  // Rounded down, so that the network gives up before the message has expired.
   const validMinutes = Math.floor((Date.parse(message.expires_at) - Date.parse(clock.now())) / MINUTE_MS);
   const text = message.sealed_text && secrets.unseal(message.sealed_text);
   if (validMinutes < 1 || !text || !message.phone) return { status: 'expired', sealed_text: null };
@@ -55,9 +57,8 @@ async function attempt(
   };
 }
 
-export const smsJob: Job<Context> = {
+export const smsJob: Job = {
   name: SMS_JOB,
-  isDue: async (context) => (await due(context, context.clock.now()).limit(1).execute()).length > 0,
   async run(context) {
     for (let batch = await claimDue(context); batch.length > 0; batch = await claimDue(context)) {
       await Promise.all(
@@ -75,7 +76,7 @@ export const smsJob: Job<Context> = {
   },
 };
 
-const REPORTED_STATUS: Record<number, Message['status']> = {
+const REPORTED_STATUS: Record<number, Tables['sms_messages']['status']> = {
   1: 'delivered',
   2: 'undelivered',
   16: 'refused',
@@ -84,7 +85,7 @@ const REPORTED_STATUS: Record<number, Message['status']> = {
 export async function recordDeliveryReport({ db }: Context, messageId: string, event: number): Promise<void> {
   const status = REPORTED_STATUS[event];
   if (!status) return;
-  // A report can overtake our own note that the message was sent.
+  // A report can arrive before we have marked the message as sent, so a waiting one is updated too.
   await db
     .updateTable('sms_messages')
     .set({ status, sealed_text: null })

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, plus, type Instant } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
+import type { Context } from '../../platform/context';
 import { toSmsText } from './sms-text';
 
 export const SMS_JOB = 'send-sms';
@@ -66,4 +66,15 @@ export async function queueSmsAlert(
     'user' in to ? willing.where('id', '=', to.user) : willing.where('id', 'in', guardiansOf(to.guardiansOf));
   for (const { id, phone } of await readers.execute())
     await queueSms(context, { ...alert, userId: id, phone });
+}
+
+/** Drops a user's messages of one kind that have not gone out yet. */
+export async function cancelWaitingSms({ db }: Context, userId: string, kind: string): Promise<void> {
+  await db
+    .updateTable('sms_messages')
+    .set({ status: 'cancelled', sealed_text: null })
+    .where('user_id', '=', userId)
+    .where('kind', '=', kind)
+    .where('status', '=', 'waiting')
+    .execute();
 }

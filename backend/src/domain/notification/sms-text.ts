@@ -1,6 +1,6 @@
 const MAX_LENGTH = 160;
 
-/** Letters of Ghana's languages, and typographic marks, that decompose into no plain form. */
+/** Plain stand-ins for letters of Ghana's languages and for typographic marks, which an SMS cannot carry. */
 const STAND_INS: Record<string, string> = {
   ɛ: 'e',
   Ɛ: 'E',
@@ -25,7 +25,7 @@ const STAND_INS: Record<string, string> = {
   '—': '-',
 };
 
-/** The ASCII characters that GSM-7 carries in one septet each. */
+/** Everything but the plain ASCII characters of GSM-7, the alphabet of a 160-character SMS. */
 const BEYOND_GSM_7 = /[^ -Z_a-z]/gu;
 
 /** One GSM-7 message. A gateway would turn anything else into question marks, or split it at 70 characters. */

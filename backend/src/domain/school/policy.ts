@@ -1,11 +1,27 @@
-import { PERIODS, type School, type SchoolPolicy } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
-import { announcePolicySwitch } from '../limits/policy-switch';
-import { DEFAULT_POLICY } from './schools';
+import type { School, SchoolPolicy } from '@school-wallet/contract';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+
+export const DEFAULT_POLICY = {
+  allow_daily: true,
+  allow_weekly: true,
+  allow_monthly: true,
+  min_topup_minor: 100,
+  max_topup_minor: 200_000,
+};
 
 const selectPolicy = ({ db }: Context, schoolId: string) =>
-  db.selectFrom('school_policies').selectAll().where('school_id', '=', schoolId);
+  db
+    .selectFrom('school_policies')
+    .select([
+      'school_id',
+      'allow_daily',
+      'allow_weekly',
+      'allow_monthly',
+      'min_topup_minor',
+      'max_topup_minor',
+    ])
+    .where('school_id', '=', schoolId);
 
 export function schoolPolicy(context: Context, schoolId: string): Promise<SchoolPolicy> {
   return selectPolicy(context, schoolId).executeTakeFirstOrThrow();
@@ -23,7 +39,11 @@ export async function policyOfOwner(context: Context, ownerId: string): Promise<
     : { school_id: owner.school_id, ...DEFAULT_POLICY };
 }
 
-export async function changePolicy(context: Context, school: School, changes: Partial<SchoolPolicy>) {
+export async function savePolicy(
+  context: TransactionContext,
+  school: School,
+  changes: Partial<SchoolPolicy>,
+) {
   const before = await selectPolicy(context, school.id).forUpdate().executeTakeFirstOrThrow();
   const after = { ...before, ...changes };
   if (after.min_topup_minor > after.max_topup_minor) {
@@ -32,9 +52,5 @@ export async function changePolicy(context: Context, school: School, changes: Pa
     });
   }
   await context.db.updateTable('school_policies').set(after).where('school_id', '=', school.id).execute();
-  for (const period of PERIODS) {
-    const allowed = after[`allow_${period}`];
-    if (allowed !== before[`allow_${period}`]) await announcePolicySwitch(context, school, period, allowed);
-  }
-  return after;
+  return { before, after };
 }

@@ -1,21 +1,15 @@
 import type { School } from '@school-wallet/contract';
-import { requireSchool } from '../../common/access';
-import type { StaffCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { found } from '../../common/errors';
-
-export const DEFAULT_POLICY = {
-  allow_daily: true,
-  allow_weekly: true,
-  allow_monthly: true,
-  min_topup_minor: 100,
-  max_topup_minor: 200_000,
-};
+import type { StaffCaller } from '../../platform/callers';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError, found } from '../../platform/errors';
+import { DEFAULT_POLICY } from './policy';
 
 const selectSchools = ({ db }: Context) => db.selectFrom('schools').select(['id', 'name', 'phone']);
 
-/** Call it inside a transaction. */
-export async function createSchool({ db, clock }: Context, school: Omit<School, 'id'>): Promise<School> {
+export async function createSchool(
+  { db, clock }: TransactionContext,
+  school: Omit<School, 'id'>,
+): Promise<School> {
   const created = await db
     .insertInto('schools')
     .values({ ...school, created_at: clock.now() })
@@ -42,8 +36,13 @@ export function schoolsOf(context: Context, staff: StaffCaller): Promise<School[
   return (staff.schoolId === null ? all : all.where('id', '=', staff.schoolId)).execute();
 }
 
-/** Answers 404 unless the school exists and this staff member acts in it. */
+/** Throws `not_found` unless the school exists and this staff member acts in it. */
 export async function managedSchool(context: Context, staff: StaffCaller, schoolId: string): Promise<School> {
   requireSchool(staff, schoolId);
   return found(await selectSchools(context).where('id', '=', schoolId).executeTakeFirst());
+}
+
+/** School staff act within one school; to them, another's things do not exist. */
+export function requireSchool(staff: StaffCaller, schoolId: string): void {
+  if (staff.schoolId !== null && staff.schoolId !== schoolId) throw new ApiError('not_found');
 }

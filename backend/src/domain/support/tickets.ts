@@ -6,12 +6,12 @@ import {
   type TicketMessage,
   type TicketThread,
 } from '@school-wallet/contract';
-import { visibleWallets } from '../../common/access';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { ApiError, found } from '../../common/errors';
+import type { UserCaller } from '../../platform/callers';
+import type { Context } from '../../platform/context';
+import { ApiError, found } from '../../platform/errors';
+import { visibleWallets } from '../account/access';
 
-/** A thread is answered whole. */
+/** A thread is not paged, so its length is capped. */
 const MAX_MESSAGES = 200;
 
 export const TICKET_COLUMNS = [
@@ -34,8 +34,8 @@ export async function ownTicket(context: Context, user: UserCaller, id: string):
 }
 
 /**
- * The school of the user's payment with this reference. A top-up that never credited counts, as it is what people
- * ask about. Any other reference, perhaps the network's own from an SMS, is kept as typed and routes nowhere.
+ * The school of the user's payment with this reference. Top-ups that were never credited count too, since
+ * those are what people ask about. Any other reference, such as the network's own from an SMS, has no school.
  */
 async function schoolOfReference(context: Context, user: UserCaller, reference: string) {
   const { db } = context;
@@ -56,7 +56,7 @@ async function schoolOfReference(context: Context, user: UserCaller, reference: 
     .innerJoin('users', 'users.id', 'owner_id')
     .select('school_id')
     .where('wallets.id', 'in', walletIds)
-    // A transfer has two wallets, and it concerns the student's school.
+    // A transfer has two wallets. This order puts the student's first.
     .orderBy('role', 'desc')
     .executeTakeFirst();
   return owner?.school_id;
@@ -88,7 +88,7 @@ export async function openTicket(
   return ticket;
 }
 
-/** The ticket then waits on the other side. */
+/** Adds a message. A user's message opens the ticket, and a staff member's marks it answered. */
 export async function addMessage(
   { db, clock }: Context,
   ticketId: string,

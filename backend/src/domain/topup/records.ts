@@ -1,5 +1,4 @@
 import {
-  DAY_MS,
   plus,
   secondsUntil,
   TOPUP_APPROVAL_MS,
@@ -7,26 +6,36 @@ import {
   type Instant,
   type TopUp,
 } from '@school-wallet/contract';
-import { sql, type Selectable } from 'kysely';
-import type { Context } from '../../common/context';
-import { found } from '../../common/errors';
-import { mapPage, pageBySeq } from '../../common/paging';
-import type { Tables } from '../../infrastructure/database/tables';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { found } from '../../platform/errors';
+import { mapPage, pageBySeq } from '../../platform/paging';
+import { FOLLOW_UP_MS, statusAt } from './schedule';
+import type { TopUpRow } from './tables';
 
-export type TopUpRow = Selectable<Tables['topups']>;
-
-/** How long the backend keeps asking the network before it leaves a top-up to staff. */
-export const FOLLOW_UP_MS = DAY_MS;
+export const TOPUP_COLUMNS = [
+  'topups.id',
+  'topups.payer_id',
+  'topups.target_wallet_id',
+  'topups.network',
+  'topups.msisdn',
+  'topups.amount_minor',
+  'topups.status',
+  'topups.provider_ref',
+  'topups.reference',
+  'topups.failure',
+  'topups.network_transaction_id',
+  'topups.transaction_id',
+  'topups.requests_sent',
+  'topups.requests_refused',
+  'topups.request_accepted',
+  'topups.next_poll_at',
+  'topups.attention',
+  'topups.created_at',
+  'topups.updated_at',
+] as const;
 
 export const UNANSWERED = sql<boolean>`topups.status in ('awaiting_approval', 'expired')`;
-
-export const ageMs = (row: Pick<TopUpRow, 'created_at'>, now: Instant) =>
-  Date.parse(now) - Date.parse(row.created_at);
-
-/** By the clock, so that a request reads `expired` at 3:00 exactly, whenever the job gets to it. */
-export function statusAt(row: TopUpRow, now: Instant): TopUp['status'] {
-  return row.status === 'awaiting_approval' && ageMs(row, now) >= TOPUP_APPROVAL_MS ? 'expired' : row.status;
-}
 
 export function toTopUp(row: TopUpRow, now: Instant): TopUp {
   const status = statusAt(row, now);
@@ -50,7 +59,7 @@ export function toTopUp(row: TopUpRow, now: Instant): TopUp {
 }
 
 export const topUpsOf = ({ db }: Context, payerId: string) =>
-  db.selectFrom('topups').selectAll().where('payer_id', '=', payerId);
+  db.selectFrom('topups').select(TOPUP_COLUMNS).where('payer_id', '=', payerId);
 
 export async function getTopUp(context: Context, payerId: string, id: string): Promise<TopUp> {
   return toTopUp(
@@ -91,4 +100,15 @@ export async function addToTimeline(
         .doUpdateSet({ times: sql`topup_events.times + 1`, last_at: now }),
     )
     .execute();
+}
+
+/** One that is still being polled or is with staff, so the wallet could yet be credited. */
+export function topUpThatMayArrive({ db }: Context, walletId: string) {
+  return db
+    .selectFrom('topups')
+    .select('reference')
+    .where('target_wallet_id', '=', walletId)
+    .where('status', '<>', 'success')
+    .where(sql<boolean>`(next_poll_at is not null or attention is not null)`)
+    .executeTakeFirst();
 }

@@ -1,14 +1,18 @@
 import { NETWORKS, topUpApi } from '@school-wallet/contract';
+import { staffTopUpApi } from '@school-wallet/contract/staff';
 import { z } from 'zod';
-import { wholeList } from '../../common/paging';
-import type { Router } from '../../common/router';
-import { callbackPath } from '../../infrastructure/momo/provider';
+import { Answer } from '../../platform/http/answer';
+import type { Router } from '../../platform/http/router';
+import { callbackPath } from '../../platform/momo/provider';
+import { wholeList } from '../../platform/paging';
+import { scopeOf } from '../school/scope';
 import { receiveCallback } from './callbacks';
+import { askAgain, findTopUps, markLookedInto, topUpStory } from './desk';
 import { getTopUp, listTopUps } from './records';
 import { deleteNumber, listSavedNumbers, saveNumber } from './saved-numbers';
 import { startTopUp } from './start';
 
-export function topUpRoutes(router: Router): void {
+function payerRoutes(router: Router): void {
   router.mutate(topUpApi.start, (context, { caller, body }) => startTopUp(context, caller, body));
   router.handle(topUpApi.list, (context, { caller, query }) =>
     listTopUps(context, caller.id, query.open === 'true', query.cursor),
@@ -25,7 +29,24 @@ export function topUpRoutes(router: Router): void {
   router.mutate(topUpApi.deleteNumber, (context, { caller, params }) =>
     deleteNumber(context, caller.id, params.id),
   );
+}
 
+function staffRoutes(router: Router): void {
+  router.handle(staffTopUpApi.find, async (context, { caller, query }) =>
+    findTopUps(context, await scopeOf(context, caller, query.school), caller, query),
+  );
+  router.handle(staffTopUpApi.get, (context, { caller, params }) => topUpStory(context, caller, params.id));
+  router.prepareAndMutate(
+    staffTopUpApi.askAgain,
+    (context, { caller, params }) => askAgain(context, caller, params.id),
+    (context, { caller, params }) => topUpStory(context, caller, params.id),
+  );
+  router.mutate(staffTopUpApi.markLookedInto, (context, { caller, params, body }) =>
+    markLookedInto(context, caller, params.id, body.reason),
+  );
+}
+
+function callbackRoutes(router: Router): void {
   const params = z.object({ reference: z.string().optional() });
   for (const network of NETWORKS) {
     for (const method of ['PUT', 'POST'] as const) {
@@ -38,8 +59,17 @@ export function topUpRoutes(router: Router): void {
           access: 'public',
           summary: "A network's callback, which prompts a status query",
         },
-        (context, call) => receiveCallback(context, { network, ...call.params }, call.request),
+        async (context, call) => {
+          const { status, body } = await receiveCallback(context, { network, ...call.params }, call.request);
+          return new Answer(status, body === undefined ? null : JSON.stringify(body));
+        },
       );
     }
   }
+}
+
+export function topUpRoutes(router: Router): void {
+  payerRoutes(router);
+  staffRoutes(router);
+  callbackRoutes(router);
 }

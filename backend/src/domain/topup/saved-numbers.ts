@@ -1,6 +1,6 @@
 import type { Network, SavedMomo } from '@school-wallet/contract';
-import type { Context } from '../../common/context';
-import { ApiError, found } from '../../common/errors';
+import type { Context } from '../../platform/context';
+import { ApiError, found } from '../../platform/errors';
 
 const MAX_SAVED_NUMBERS = 10;
 const COLUMNS = ['id', 'network', 'msisdn', 'label'] as const;

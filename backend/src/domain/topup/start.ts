@@ -6,27 +6,32 @@ import {
   type ParsedInputOf,
   type topUpApi,
 } from '@school-wallet/contract';
-import { visibleWallet } from '../../common/access';
-import type { UserCaller } from '../../common/callers';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
-import { newReference } from '../../common/random';
+import type { UserCaller } from '../../platform/callers';
+import type { TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { newReference } from '../../platform/random';
+import { visibleWallet } from '../account/access';
+import { lockWallets } from '../ledger/wallet-locks';
 import { policyOfOwner } from '../school/policy';
-import { Ledger } from '../wallet/ledger';
-import { nextPollAt, sendRequest } from './follow-up';
-import { addToTimeline, toTopUp, topUpsOf, UNANSWERED } from './records';
+import { sendRequest } from './follow-up';
+import { addToTimeline, TOPUP_COLUMNS, topUpsOf, toTopUp, UNANSWERED } from './records';
+import { nextPollAt } from './schedule';
 
 const MAX_AWAITING_APPROVAL = 5;
 
 type TopUpDraft = ParsedInputOf<typeof topUpApi.start>['body'];
 
 /** Stores the request and answers at once. The network is called only after the commit, in the background. */
-export async function startTopUp(context: Context, payer: Pick<UserCaller, 'id'>, draft: TopUpDraft) {
+export async function startTopUp(
+  context: TransactionContext,
+  payer: Pick<UserCaller, 'id'>,
+  draft: TopUpDraft,
+) {
   const target = await visibleWallet(context, payer, draft.target_wallet_id);
   // The payer's own wallet is locked too, so that requests made at once are counted one after another.
-  const ledger = await Ledger.open(context, [payer.id, target.owner_id]);
-  const { now } = ledger;
-  if (ledger.walletOf(target.owner_id).status === 'frozen') throw new ApiError('wallet_frozen');
+  const wallets = await lockWallets(context, [payer.id, target.owner_id]);
+  const { now } = wallets;
+  if (wallets.of(target.owner_id).status === 'frozen') throw new ApiError('wallet_frozen');
 
   const { min_topup_minor, max_topup_minor } = await policyOfOwner(context, target.owner_id);
   if (draft.amount_minor < min_topup_minor || draft.amount_minor > max_topup_minor) {
@@ -56,7 +61,7 @@ export async function startTopUp(context: Context, payer: Pick<UserCaller, 'id'>
       created_at: now,
       updated_at: now,
     })
-    .returningAll()
+    .returning(TOPUP_COLUMNS)
     .executeTakeFirstOrThrow();
   await addToTimeline(context, row.id, 'Initiated by the payer');
   context.afterCommit((outside) => sendRequest(outside, row));

@@ -1,9 +1,9 @@
 import { firstName, type Wristband } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
-import type { Context } from '../../common/context';
-import { ApiError } from '../../common/errors';
+import type { Context, TransactionContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { lockWallets } from '../ledger/wallet-locks';
 import { notify } from '../notification/notify';
-import { Ledger } from '../wallet/ledger';
 
 export interface BandOwner {
   id: string;
@@ -26,14 +26,14 @@ export function currentBandOf(studentId: Expression<string>) {
     where student_id = ${studentId} order by ${IN_USE_FIRST} limit 1)`;
 }
 
-/** Four digits cannot be protected by a slow hash, only by a secret that the database does not hold. */
+/** A keyed hash. Four digits are too few for a slow hash to protect, so the key is kept outside the database. */
 export function hashPin({ secrets }: Context, serial: string, pin: string): string {
   return secrets.digest('band pin', `${serial} ${pin}`);
 }
 
-/** A band changes only under its student's wallet lock, which every purchase with it holds too. */
-async function lockBand(context: Context, student: BandOwner) {
-  await Ledger.open(context, [student.id]);
+/** Locks the student's wallet, as a purchase does, and answers their band. So no band changes in mid-purchase. */
+async function lockBand(context: TransactionContext, student: BandOwner) {
+  await lockWallets(context, [student.id]);
   return context.db
     .selectFrom('wristbands')
     .select(['serial', 'status'])
@@ -43,7 +43,7 @@ async function lockBand(context: Context, student: BandOwner) {
     .executeTakeFirst();
 }
 
-export async function requireBandInUse(context: Context, student: BandOwner): Promise<Wristband> {
+export async function requireBandInUse(context: TransactionContext, student: BandOwner): Promise<Wristband> {
   const band = await lockBand(context, student);
   if (!band) throw new ApiError('band_not_active', 'No band has been activated yet.');
   if (band.status === 'lost') throw new ApiError('band_lost');
@@ -80,7 +80,7 @@ function announce(context: Context, actor: BandActor, student: BandOwner, happen
 }
 
 export async function activateBand(
-  context: Context,
+  context: TransactionContext,
   actor: BandActor,
   student: BandOwner,
   serial: string,
@@ -101,33 +101,47 @@ export async function activateBand(
     .where('status', '=', 'unassigned')
     .returning(['serial', 'status'])
     .executeTakeFirst();
-  // Thrown, so that the previous band is not left lost.
+  // Throwing undoes the transaction, so the previous band is not left marked as lost.
   if (!band) throw new ApiError('band_unavailable', undefined, { field: 'serial' });
   await announce(context, actor, student, previous ? 'replaced' : 'activated');
   return band;
 }
 
-export async function suspendBand(context: Context, actor: BandActor, student: BandOwner) {
+export async function suspendBand(context: TransactionContext, actor: BandActor, student: BandOwner) {
   const band = await requireBandInUse(context, student);
   if (band.status !== 'active') throw new ApiError('band_not_active', 'This band is already suspended.');
   await announce(context, actor, student, 'suspended');
   return updateBand(context, band, { status: 'suspended' });
 }
 
-export async function resumeBand(context: Context, actor: BandActor, student: BandOwner) {
+export async function resumeBand(context: TransactionContext, actor: BandActor, student: BandOwner) {
   const band = await requireBandInUse(context, student);
   if (band.status === 'suspended') await announce(context, actor, student, 'resumed');
   return updateBand(context, band, { status: 'active' });
 }
 
-export async function reportBandLost(context: Context, actor: BandActor, student: BandOwner) {
+export async function reportBandLost(context: TransactionContext, actor: BandActor, student: BandOwner) {
   const band = await requireBandInUse(context, student);
   await announce(context, actor, student, 'reported lost');
   return updateBand(context, band, { status: 'lost' });
 }
 
-export async function setBandPin(context: Context, actor: BandActor, student: BandOwner, pin: string) {
+export async function setBandPin(
+  context: TransactionContext,
+  actor: BandActor,
+  student: BandOwner,
+  pin: string,
+) {
   const band = await requireBandInUse(context, student);
   await announce(context, actor, student, 'given a new PIN');
   return updateBand(context, band, { pin_hash: hashPin(context, band.serial, pin) });
 }
+
+/** For an account that is closing: no band of theirs works again. */
+export async function retireBands({ db }: TransactionContext, studentId: string): Promise<void> {
+  await db.updateTable('wristbands').set({ status: 'lost' }).where('student_id', '=', studentId).execute();
+}
+
+/** The students who wear these bands, as part of a statement. */
+export const wearersOf = (serials: readonly string[]) =>
+  sql<string[]>`array(select student_id from wristbands where serial = any(${serials}))`;

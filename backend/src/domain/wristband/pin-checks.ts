@@ -1,8 +1,8 @@
 import { firstName, plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../common/context';
-import { defineRead } from '../../infrastructure/database/reads';
-import { asJson } from '../../infrastructure/database/sql';
+import type { Context, TransactionContext } from '../../platform/context';
+import { defineRead } from '../../platform/database/reads';
+import { asJson } from '../../platform/database/sql';
 import { notify } from '../notification/notify';
 import { queueSmsAlert } from '../notification/sms-outbox';
 import { smsName } from '../notification/sms-text';
@@ -21,11 +21,11 @@ export class PinChecks {
   private readonly changed = new Set<Band>();
 
   private constructor(
-    private readonly context: Context,
+    private readonly context: TransactionContext,
     private readonly bands: ReadonlyMap<string, Band>,
   ) {}
 
-  static read(context: Context, serials: readonly string[]) {
+  static read(context: TransactionContext, serials: readonly string[]) {
     const query = sql<Band>`
       select serial, status, student_id, pin_hash, wrong_pins from wristbands
       where serial = any(${serials}) and student_id is not null`;
@@ -39,7 +39,7 @@ export class PinChecks {
     return this.bands.get(serial)?.student_id;
   }
 
-  /** Only for a band whose student's wallet the caller has locked. */
+  /** Why the band or its PIN is refused, if it is. The caller must have locked the student's wallet. */
   check(serial: string, pin: string): Refusal | undefined {
     const band = this.bands.get(serial);
     if (band?.status !== 'active') return plainRefusal('band_not_active');

@@ -1,8 +1,11 @@
 import { wristbandApi } from '@school-wallet/contract';
-import { visibleStudent } from '../../common/access';
-import type { Router } from '../../common/router';
+import { staffBandApi } from '@school-wallet/contract/staff';
+import type { Router } from '../../platform/http/router';
+import { visibleStudent } from '../account/access';
+import { managedAccount } from '../account/managed';
+import { managedSchool } from '../school/schools';
 import { activateBand, reportBandLost, resumeBand, setBandPin, suspendBand } from './bands';
-import { reportBandMissing } from './missing';
+import { addSerials, listBands } from './stock';
 
 export function wristbandRoutes(router: Router): void {
   router.mutate(wristbandApi.activate, async (context, { caller, params, body }) =>
@@ -21,7 +24,15 @@ export function wristbandRoutes(router: Router): void {
       act(context, caller, await visibleStudent(context, caller, params.id)),
     );
   }
-  router.mutate(wristbandApi.reportMissing, async (context, { caller, params }) =>
-    reportBandMissing(context, caller, await visibleStudent(context, caller, params.id)),
+
+  router.handle(staffBandApi.list, async (context, { caller, params, query }) =>
+    listBands(context, (await managedSchool(context, caller, params.id)).id, query),
   );
+  router.mutate(staffBandApi.load, async (context, { caller, params, body }) =>
+    addSerials(context, (await managedSchool(context, caller, params.id)).id, body.serials),
+  );
+  router.mutate(staffBandApi.suspend, async (context, { caller, params }) => {
+    const student = await managedAccount(context, caller, params.id);
+    return suspendBand(context, { fullName: student.school_name }, student);
+  });
 }

@@ -1,0 +1,70 @@
+import { DAY_MS, plus } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import type { Context, TransactionContext } from '../../../platform/context';
+import { audit } from '../../audit/events';
+import type { RecoveryState } from '../tables';
+import { spentAt, UNTOUCHED } from './caps';
+
+const ACTOR = 'recovery';
+const KEEP_UNKNOWN_EVENTS_MS = 30 * DAY_MS;
+
+/** The key of an account ID's recovery row. It is hashed because people sometimes type their password as the ID. */
+export const recoverySubject = ({ secrets }: Context, accountId: string) =>
+  secrets.digest('recovery', accountId);
+
+/**
+ * Locks an account ID's recovery until the transaction ends. The user's row is locked first, as everywhere
+ * else, so nothing can deadlock with this or change the phone number meanwhile. An unknown or closed account
+ * has no `user`, but runs the same statements, so its timing gives nothing away.
+ */
+export async function openRecovery(context: TransactionContext, accountId: string) {
+  const { db, clock } = context;
+  const subject = recoverySubject(context, accountId);
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'role', 'full_name', 'phone', 'school_id', 'password_hash'])
+    .where('account_id', '=', accountId)
+    .where('closed_at', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const { state } = await db
+    .insertInto('recoveries')
+    .values({ subject, state: UNTOUCHED, prune_at: clock.now() })
+    .onConflict((conflict) => conflict.column('subject').doUpdateSet({ state: sql`recoveries.state` }))
+    .returning('state')
+    .executeTakeFirstOrThrow();
+  // The time is read after waiting for the locks, so a code that expired during the wait is refused.
+  return { subject, user, state, now: clock.now() };
+}
+
+export type Recovery = Awaited<ReturnType<typeof openRecovery>>;
+export type RecoveringUser = NonNullable<Recovery['user']>;
+
+export async function saveRecovery({ db }: Context, { subject, now }: Recovery, state: RecoveryState) {
+  await db
+    .updateTable('recoveries')
+    .set({ state, prune_at: spentAt(state, now) })
+    .where('subject', '=', subject)
+    .execute();
+}
+
+/** The hash includes the account and its phone number, so a code stops matching if that number changes. */
+export function hashCode({ secrets }: Context, { subject, user }: Recovery, code: string): string {
+  return secrets.digest('reset code', `${subject} ${user?.phone} ${code}`);
+}
+
+export function auditStep(context: Context, { user }: Recovery, action: string, details = {}): Promise<void> {
+  return audit(context, { actor: ACTOR, action, schoolId: user?.school_id, subjectId: user?.id, details });
+}
+
+export async function pruneRecoveries({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  await db.deleteFrom('recoveries').where('prune_at', '<=', now).execute();
+  // Anyone can cause audit events for unknown IDs, so those are not kept for good.
+  await db
+    .deleteFrom('audit_events')
+    .where('subject_id', 'is', null)
+    .where('actor', '=', ACTOR)
+    .where('created_at', '<', plus(now, -KEEP_UNKNOWN_EVENTS_MS))
+    .execute();
+}

@@ -1,0 +1,119 @@
+import { TRANSACTION_SIGNS, type Transaction } from '@school-wallet/contract';
+import { sql, type Expression } from 'kysely';
+import type { TransactionContext } from '../../platform/context';
+import { asJson } from '../../platform/database/sql';
+import type { Tables } from '../../platform/database/tables';
+import { newReference, timeOrderedId } from '../../platform/random';
+import type { TransferKind } from './tables';
+import type { LockedWallets } from './wallet-locks';
+
+type Entry = Omit<Tables['ledger_entries'], 'created_at'>;
+
+/** One wallet's side of a movement, which becomes one Transaction. */
+interface Side extends Pick<Transaction, 'type' | 'counterparty'> {
+  ownerId: string;
+}
+
+export interface Movement {
+  amountMinor: number;
+  channel: Transaction['channel'];
+  sides: [Side] | [Side, Side];
+  /** Where the money comes from or goes, when that is not another wallet. */
+  outside?: { type: Exclude<Entry['account_type'], 'wallet'>; id: string };
+  reference?: string;
+  note?: string | null;
+  /** The purchase that a refund or reversal returns. */
+  originalId?: string;
+  /** The database refuses a transfer without one. */
+  transferKind?: TransferKind;
+}
+
+type TransactionRow = Omit<Tables['transactions'], 'seq'>;
+
+/** The one place that moves money. Lock the wallets, add movements, then post them. */
+export class Ledger {
+  private readonly transactions: TransactionRow[] = [];
+  private readonly entries: Entry[] = [];
+
+  constructor(
+    private readonly context: TransactionContext,
+    private readonly wallets: LockedWallets,
+  ) {}
+
+  /** Answers a Transaction for each side, in order. The locked wallets show the new balances at once. */
+  add<const M extends Movement>(
+    movement: M,
+  ): M['sides'] extends [Side] ? [Transaction] : [Transaction, Transaction];
+  add({
+    amountMinor,
+    channel,
+    sides,
+    outside,
+    reference = newReference(),
+    note,
+    originalId,
+    transferKind,
+  }: Movement): Transaction[] {
+    const enter = (type: Entry['account_type'], id: string, amount: number) =>
+      this.entries.push({
+        reference,
+        account_type: type,
+        account_id: id,
+        amount_minor: amount,
+      });
+
+    return sides.map(({ ownerId, type, counterparty }) => {
+      const wallet = this.wallets.of(ownerId);
+      const change = TRANSACTION_SIGNS[type] * amountMinor;
+      wallet.balance_minor += change;
+      enter('wallet', wallet.id, change);
+      if (outside) enter(outside.type, outside.id, -change);
+      const transaction: Transaction = {
+        id: timeOrderedId(this.wallets.now),
+        wallet_id: wallet.id,
+        type,
+        amount_minor: amountMinor,
+        fee_minor: 0,
+        balance_after_minor: wallet.balance_minor,
+        status: 'success',
+        counterparty,
+        merchant_id: outside?.type === 'merchant' ? outside.id : null,
+        channel,
+        reference,
+        note: note || null,
+        created_at: this.wallets.now,
+      };
+      this.transactions.push({
+        ...transaction,
+        original_id: originalId ?? null,
+        transfer_kind: transferKind ?? null,
+      });
+      return transaction;
+    });
+  }
+
+  /**
+   * Writes the movements. Other owners' statements, given as `alongside`, run in the same round trip. The
+   * database refuses entries that do not add up to zero, and a balance below zero.
+   */
+  async post(...alongside: Expression<unknown>[]): Promise<void> {
+    const others = alongside.map((write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`);
+    await sql`
+      with ${sql.join(others, sql``)} written as (
+        insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
+          counterparty, merchant_id, channel, reference, note, original_id, transfer_kind, created_at)
+        select id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
+          counterparty, merchant_id, channel, reference, note, original_id, transfer_kind, created_at
+        from json_populate_recordset(null::transactions, ${asJson(this.transactions.splice(0))})
+      ), entered as (
+        insert into ledger_entries (reference, account_type, account_id, amount_minor, created_at)
+        select reference, account_type, account_id, amount_minor, ${this.wallets.now}
+        from json_populate_recordset(null::ledger_entries, ${asJson(this.entries.splice(0))})
+        returning account_type, account_id, amount_minor
+      ), changes as materialized (
+        select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id
+      )
+      update wallets set balance_minor = balance_minor + changes.amount
+      from changes where wallets.id = changes.id`.execute(this.context.db);
+  }
+}

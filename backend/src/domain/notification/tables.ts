@@ -1,0 +1,34 @@
+import type { Instant, NotificationKind, NotificationSubject } from '@school-wallet/contract';
+import type { Generated } from 'kysely';
+import type { Listed } from '../../platform/database/tables';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    notifications: Listed<{
+      user_id: string;
+      kind: NotificationKind;
+      title: string;
+      body: string;
+      subject: NotificationSubject;
+      /** How many events were folded into it. */
+      times: Generated<number>;
+      read: Generated<boolean>;
+      created_at: Instant;
+    }>;
+    sms_messages: Listed<{
+      user_id: string | null;
+      phone: string | null;
+      kind: string;
+      urgent: boolean;
+      /** Held only while the message waits. */
+      sealed_text: string | null;
+      status:
+        'waiting' | 'sent' | 'delivered' | 'undelivered' | 'refused' | 'expired' | 'cancelled' | 'withheld';
+      detail: string | null;
+      attempts: Generated<number>;
+      next_attempt_at: Instant;
+      expires_at: Instant;
+      created_at: Instant;
+    }>;
+  }
+}

@@ -1,0 +1,50 @@
+import { fields, type ParsedInputOf } from '@school-wallet/contract';
+import type { staffBandApi } from '@school-wallet/contract/staff';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/database/sql';
+import { pageByOffset } from '../../platform/paging';
+
+export function listBands(
+  { db }: Context,
+  schoolId: string,
+  { search, status, cursor }: ParsedInputOf<typeof staffBandApi.list>['query'],
+) {
+  let bands = db
+    .selectFrom('wristbands')
+    .leftJoin('users', 'users.id', 'student_id')
+    .select(['serial', 'status', 'student_id', 'full_name as student_name'])
+    .where('wristbands.school_id', '=', schoolId)
+    .orderBy('serial');
+  if (status) bands = bands.where('status', '=', status);
+  if (search) {
+    const part = fields.reference.safeParse(search).data;
+    bands = bands.where('serial', 'like', part ? `%${part}%` : '');
+  }
+  return pageByOffset(bands, cursor);
+}
+
+export async function addSerials(context: Context, schoolId: string, typed: string[]) {
+  // Sorted, so that two overlapping lists loaded at once cannot wait for each other.
+  const serials = [...new Set(typed)].sort();
+  const added = (await loadSerials(context, schoolId, serials)).length;
+  const taken = await context.db
+    .selectFrom('wristbands')
+    .select('serial')
+    .where('serial', '=', anyOf(serials))
+    .where('school_id', '<>', schoolId)
+    .execute();
+  return {
+    added,
+    already_loaded: serials.length - added - taken.length,
+    unavailable: taken.map(({ serial }) => serial),
+  };
+}
+
+/** Answers the serials that were new. */
+export async function loadSerials({ db }: Context, schoolId: string, serials: string[]): Promise<string[]> {
+  const { rows } = await sql<{ serial: string }>`
+    insert into wristbands (school_id, serial) select ${schoolId}, unnest(${serials}::text[])
+    on conflict do nothing returning serial`.execute(db);
+  return rows.map((row) => row.serial);
+}

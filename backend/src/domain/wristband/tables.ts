@@ -1,0 +1,17 @@
+import type { Instant, Wristband } from '@school-wallet/contract';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    wristbands: {
+      id: Generated<string>;
+      serial: string;
+      school_id: string;
+      student_id: string | null;
+      status: Generated<Wristband['status']>;
+      pin_hash: string | null;
+      wrong_pins: Generated<number>;
+      activated_at: Instant | null;
+    };
+  }
+}

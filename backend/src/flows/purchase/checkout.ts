@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { dayOf, isOverHalfDailyLimit, judgePurchase, PERIODS, type Refusal } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import { Ledger } from '../../domain/ledger/ledger';
+import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
+import { addingToSpend, type SpendChange } from '../../domain/limits/spend-rows';
+import { spendingOf, standingsOf, type Standing } from '../../domain/limits/standing';
+import { notify, type Notice } from '../../domain/notification/notify';
+import { wearersOf } from '../../domain/wristband/bands';
+import { PinChecks } from '../../domain/wristband/pin-checks';
+import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
+import { readTogether } from '../../platform/database/reads';
+import { ApiError, found } from '../../platform/errors';
+import {
+  claimId,
+  replay,
+  storedAnswers,
+  storingAnswers,
+  type Claim,
+  type Repeat,
+  type StoredAnswer,
+} from '../../platform/idempotency/keys';
+import { overHalfNotice, reportRefusals } from './alerts';
+import type { Order, Outcome, PaidPurchase, RefusedOrder } from './order';
+
+type Locking = Parameters<typeof lockWallets>[2];
+
+/** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
+class Checkout {
+  private readonly spend: SpendChange[] = [];
+  private readonly notices: Notice[] = [];
+  private readonly refused: RefusedOrder[] = [];
+  private readonly answered: { claim: Claim; answer: Repeat }[] = [];
+  private readonly ledger: Ledger;
+
+  private constructor(
+    private readonly context: TransactionContext,
+    private readonly wallets: LockedWallets,
+    private readonly pins: PinChecks,
+    private readonly standings: ReadonlyMap<string, Standing>,
+    private readonly stored: Map<string, StoredAnswer>,
+  ) {
+    this.ledger = new Ledger(context, wallets);
+  }
+
+  static async open(
+    context: TransactionContext,
+    orders: readonly Order[],
+    locking: Locking,
+  ): Promise<Checkout> {
+    const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
+    const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
+    const payers = sql<string[]>`${studentIds}::uuid[] || ${wearersOf(serials)}`;
+    const wallets = await lockWallets(context, payers, locking);
+    const [pins, standings, stored] = await readTogether(
+      context.db,
+      PinChecks.read(context, serials),
+      standingsOf(wallets.ownerIds, wallets.now),
+      // Read after the locks are won, so that a repeat sent while its original was running finds the original's
+      // answer.
+      storedAnswers(
+        context,
+        orders.map((order) => order.claim),
+      ),
+    );
+    // Each standing shares the locked wallet, so a later order sees the balance that an earlier one left.
+    for (const standing of standings.values()) standing.wallet = wallets.of(standing.id);
+    return new Checkout(context, wallets, pins, standings, stored);
+  }
+
+  /** Undefined when the payer's wallet is not among those locked. */
+  take(order: Order): Outcome | undefined {
+    const { claim, payer } = order;
+    const earlier = this.stored.get(claimId(claim));
+    if (earlier) return replay(earlier, claim);
+
+    const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
+    const student = studentId === undefined ? undefined : this.standings.get(studentId);
+    if (studentId !== undefined && !student) return undefined;
+    const outcome = student ? this.decide(order, student) : new ApiError('band_not_active');
+    const answer = claim.present(outcome);
+    this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
+    this.answered.push({ claim, answer });
+    return outcome;
+  }
+
+  private decide(order: Order, student: Standing): PaidPurchase | ApiError {
+    const { payer, merchant, amountMinor } = order;
+    const spending = spendingOf(student, this.wallets.now);
+    const refusal =
+      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin)) ||
+      judgePurchase({
+        amountMinor,
+        spending,
+        balanceMinor: student.wallet.balance_minor,
+        blockedCategories: student.blockedCategories,
+        merchant: {
+          category: merchant.category,
+          approved: merchant.approved && merchant.school_id === student.schoolId,
+        },
+      });
+    if (refusal) return this.refuse(order, student, refusal);
+
+    const [transaction] = this.ledger.add({
+      amountMinor,
+      channel: payer.channel,
+      sides: [{ ownerId: student.id, type: 'purchase', counterparty: merchant.name }],
+      outside: { type: 'merchant', id: merchant.id },
+    });
+    for (const period of PERIODS) student.periods[period].purchasesMinor += amountMinor;
+    this.spend.push({
+      wallet_id: student.wallet.id,
+      day: dayOf(this.wallets.now),
+      purchases_minor: amountMinor,
+    });
+    if (isOverHalfDailyLimit(spending, amountMinor)) {
+      this.notices.push(overHalfNotice(student, transaction, spendingOf(student, this.wallets.now)));
+    }
+    return { ...transaction, student_name: student.fullName };
+  }
+
+  private refuse(order: Order, student: Standing, refusal: Refusal): ApiError {
+    const id = randomUUID();
+    this.refused.push({ id, order, student, refusal });
+    const periods = refusal.periods.length > 0 ? refusal.periods : undefined;
+    return new ApiError(refusal.reason, refusal.message, { periods, decline_id: id });
+  }
+
+  async write(): Promise<void> {
+    await this.ledger.post(addingToSpend(this.spend), storingAnswers(this.context, this.answered));
+    await notify(this.context, this.notices);
+    await reportRefusals(this.context, this.refused, this.wallets.now);
+    await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
+  }
+}
+
+/** The only path by which a purchase is made. Every check and every write for these orders is one transaction. */
+export function checkOut(outer: Context, orders: readonly Order[], locking?: Locking) {
+  return inTransaction(outer, async (context) => {
+    const checkout = await Checkout.open(context, orders, locking);
+    const outcomes = orders.map((order) => checkout.take(order));
+    await checkout.write();
+    return outcomes;
+  });
+}

@@ -1,0 +1,63 @@
+const WORTH_A_LANE = 12;
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+interface BatchOptions<Item, Result> {
+  /** Answers in the order of its items. */
+  run(items: Item[]): Promise<Result[]>;
+  /** How many batches may run at once. */
+  lanes: number;
+  maxSize: number;
+  /** Whether the members of a batch that failed this way are tried again, each alone. */
+  retryAlone?(error: unknown): boolean;
+}
+
+/**
+ * Gathers items into batches. An item that arrives while nothing is running starts at once. Those that arrive
+ * while a batch is running wait, and then run together.
+ */
+export function createBatcher<Item, Result>(
+  options: BatchOptions<Item, Result>,
+): (item: Item) => Promise<Result> {
+  const queue: Waiting<Item, Result>[] = [];
+  let busyLanes = 0;
+  let dispatchDue = false;
+
+  async function settle(batch: Waiting<Item, Result>[], mayRetry: boolean): Promise<void> {
+    try {
+      const results = await options.run(batch.map((waiting) => waiting.item));
+      batch.forEach((waiting, index) => waiting.resolve(results[index] as Result));
+    } catch (error) {
+      if (mayRetry && options.retryAlone?.(error))
+        for (const waiting of batch) await settle([waiting], false);
+      else batch.forEach((waiting) => waiting.reject(error));
+    }
+  }
+
+  // Each batch has a fixed cost, so a second one starts beside the first only when enough items are waiting.
+  const laneWanted = () => busyLanes < options.lanes && queue.length > (busyLanes === 0 ? 0 : WORTH_A_LANE);
+
+  function dispatch(): void {
+    dispatchDue = false;
+    while (laneWanted()) {
+      busyLanes += 1;
+      void settle(queue.splice(0, options.maxSize), true).then(() => {
+        busyLanes -= 1;
+        dispatch();
+      });
+    }
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (dispatchDue || !laneWanted()) return;
+      // Waiting for the end of this turn of the event loop lets requests that arrived together share a batch.
+      dispatchDue = true;
+      setImmediate(dispatch);
+    });
+}

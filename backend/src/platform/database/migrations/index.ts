@@ -1,0 +1,20 @@
+import { accounts } from './0001-accounts';
+import { money } from './0002-money';
+import { limits } from './0003-limits';
+import { messages } from './0004-messages';
+import { recovery } from './0005-recovery';
+import { staff } from './0006-staff';
+import { roster } from './0007-roster';
+import { transferKinds } from './0008-transfer-kinds';
+
+/** A migration that has been released is never edited; a change is a new one. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accounts': accounts,
+  '0002-money': money,
+  '0003-limits': limits,
+  '0004-messages': messages,
+  '0005-recovery': recovery,
+  '0006-staff': staff,
+  '0007-roster': roster,
+  '0008-transfer-kinds': transferKinds,
+};

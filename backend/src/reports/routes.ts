@@ -1,0 +1,55 @@
+import { accountApi, tillApi } from '@school-wallet/contract';
+import {
+  staffAccountApi,
+  staffReportApi,
+  staffSchoolApi,
+  staffSignInApi,
+} from '@school-wallet/contract/staff';
+import { managedAccount } from '../domain/account/managed';
+import { managedSchool } from '../domain/school/schools';
+import { scopeOf } from '../domain/school/scope';
+import { forLongWork } from '../platform/context';
+import { Answer } from '../platform/http/answer';
+import type { Router } from '../platform/http/router';
+import { wholeList } from '../platform/paging';
+import { auditTrail } from './audit-trail';
+import { describeAccount, describePhone, findAccounts } from './directory';
+import { describeMe, listWards } from './home';
+import { reconcile } from './reconciliation';
+import { statement } from './statement';
+import { statementCsv } from './statement-csv';
+import { todaysSales } from './till-sales';
+
+export function reportRoutes(router: Router): void {
+  router.handle(accountApi.me, (context, { caller }) => describeMe(context, caller));
+  router.handle(accountApi.wards, async (context, { caller }) => wholeList(await listWards(context, caller)));
+  router.handle(tillApi.sales, (context, { caller, query }) =>
+    todaysSales(context, caller.merchant, query.cursor),
+  );
+
+  router.handle(staffAccountApi.find, async (context, { caller, query }) =>
+    findAccounts(context, await scopeOf(context, caller, query.school), query),
+  );
+  router.handle(staffAccountApi.get, (context, { caller, params }) =>
+    describeAccount(context, caller, params.id),
+  );
+  router.handle(staffSignInApi.phone, async (context, { caller, params }) =>
+    describePhone(context, caller.schoolId, await managedAccount(context, caller, params.id)),
+  );
+  router.handle(staffReportApi.audit, async (context, { caller, query }) =>
+    auditTrail(context, await scopeOf(context, caller, query.school), query),
+  );
+
+  router.handle(staffReportApi.statement, async (context, { caller, query }) =>
+    statement(forLongWork(context), { ...query, scope: await scopeOf(context, caller, query.school) }),
+  );
+  router.handle(staffReportApi.statementCsv, async (context, { caller, params, query }) => {
+    const coverage = { ...query, scope: await scopeOf(context, caller, query.school) };
+    const csv = await statementCsv(forLongWork(context), params.sheet, coverage);
+    return new Answer(200, csv, 'text/csv; charset=utf-8');
+  });
+  router.handle(staffSchoolApi.reconcile, async (context, { caller, params }) =>
+    reconcile(context, (await managedSchool(context, caller, params.id)).id),
+  );
+  router.handle(staffSchoolApi.reconcileAll, (context) => reconcile(context, null));
+}

@@ -1,0 +1,106 @@
+import { addDays, NETWORKS, startOfDay, type Day, type TransactionType } from '@school-wallet/contract';
+import type { Statement } from '@school-wallet/contract/staff';
+import { sql } from 'kysely';
+import { within, type Scope } from '../domain/school/scope';
+import { topUpsWithin } from '../domain/topup/desk';
+import type { Context } from '../platform/context';
+
+export interface Coverage {
+  scope: Scope;
+  from: Day;
+  to: Day;
+}
+
+/** Everything counts on the day its money moved, so the statement of a past day never changes. */
+const inRange = ({ from, to }: Coverage) =>
+  sql<boolean>`(transactions.created_at >= ${startOfDay(from)} and transactions.created_at < ${startOfDay(addDays(to, 1))})`;
+
+export async function merchantTotals({ db }: Context, coverage: Coverage): Promise<Statement['merchants']> {
+  const sumOf = (type: TransactionType) =>
+    sql<number>`coalesce(sum(amount_minor) filter (where type = ${type}), 0)`;
+  const rows = await db
+    .selectFrom('merchants')
+    .innerJoin('schools', 'schools.id', 'school_id')
+    .leftJoin('transactions', (join) => join.onRef('merchant_id', '=', 'merchants.id').on(inRange(coverage)))
+    .select([
+      'merchants.id',
+      'merchants.name',
+      'schools.name as school_name',
+      sql<number>`count(*) filter (where type = 'purchase')`.as('sales'),
+      sumOf('purchase').as('sales_minor'),
+      sumOf('refund').as('refunds_minor'),
+      sumOf('reversal').as('reversals_minor'),
+    ])
+    .where(within(coverage.scope, 'school_id'))
+    .groupBy(['merchants.id', 'schools.name'])
+    .orderBy('schools.name')
+    .orderBy('merchants.name')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    net_minor: row.sales_minor - row.refunds_minor - row.reversals_minor,
+  }));
+}
+
+const credits = (context: Context, coverage: Coverage) =>
+  topUpsWithin(context, coverage.scope)
+    .innerJoin('transactions', 'transactions.id', 'transaction_id')
+    .where(inRange(coverage));
+
+export async function networkTotals(context: Context, coverage: Coverage): Promise<Statement['networks']> {
+  const rows = await credits(context, coverage)
+    .select([
+      'network',
+      sql<number>`count(*)`.as('topups'),
+      sql<number>`sum(topups.amount_minor)`.as('amount_minor'),
+    ])
+    .groupBy('network')
+    .execute();
+  return NETWORKS.map(
+    (network) => rows.find((row) => row.network === network) ?? { network, topups: 0, amount_minor: 0 },
+  );
+}
+
+export function creditedTopUps(context: Context, coverage: Coverage) {
+  return credits(context, coverage)
+    .select(['network', 'topups.reference', 'provider_ref', 'network_transaction_id', 'topups.amount_minor'])
+    .select([
+      'topups.created_at as asked_at',
+      'transactions.created_at',
+      'owner.full_name',
+      'schools.name as school_name',
+    ])
+    .orderBy('network')
+    .orderBy('transactions.seq')
+    .execute();
+}
+
+export function payouts({ db }: Context, coverage: Coverage): Promise<Statement['payouts']> {
+  return db
+    .selectFrom('transactions')
+    .innerJoin('wallets', 'wallets.id', 'wallet_id')
+    .innerJoin('users', 'users.id', 'owner_id')
+    .innerJoin('schools', 'schools.id', 'school_id')
+    .select([
+      'transactions.created_at',
+      'reference',
+      'full_name',
+      'schools.name as school_name',
+      'note as reason',
+      'amount_minor',
+    ])
+    .where(within(coverage.scope, 'school_id'))
+    .where(inRange(coverage))
+    .where('type', '=', 'transfer_out')
+    .where('transfer_kind', '=', 'payout')
+    .orderBy('seq')
+    .execute();
+}
+
+export async function statement(context: Context, coverage: Coverage): Promise<Statement> {
+  return {
+    merchants: await merchantTotals(context, coverage),
+    networks: await networkTotals(context, coverage),
+    payouts: await payouts(context, coverage),
+  };
+}
