@@ -4,7 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['backend/test/**/*.test.ts'],
-    globalSetup: 'backend/test/support/with-postgres.ts',
+    globalSetup: ['backend/test/support/with-postgres.ts', 'backend/test/support/with-template.ts'],
+    isolate: false,
     env: { TZ: 'Pacific/Auckland' },
     testTimeout: 180_000,
     hookTimeout: 180_000,

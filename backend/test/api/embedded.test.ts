@@ -1,12 +1,12 @@
 import fs, { rmSync } from 'node:fs';
-import { syncBuiltinESMExports } from 'node:module';
 import { authApi, MINUTE_MS, plus } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
 import { staffSchoolApi } from '@school-wallet/contract/staff';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { openEmbedded } from '../../src/infrastructure/database/embedded';
 import { createLog } from '../../src/infrastructure/log';
 import { eventually, times } from '../support/backend';
+import { spyOnBuiltin } from '../support/builtins';
 import { createClient } from '../support/client';
 import { freePorts } from '../support/ports';
 import { spawnBackend, testEnvironment } from '../support/process';
@@ -67,8 +67,7 @@ test('demo mode on the embedded database survives kill -9 with nothing acknowled
 }, 240_000);
 
 test('a commit on the embedded database reaches the disk', async () => {
-  const fsync = vi.spyOn(fs, 'fsyncSync');
-  syncBuiltinESMExports();
+  const fsync = spyOnBuiltin(fs, 'fsyncSync');
   const database = await openEmbedded(env.DATA_DIR, createLog('silent'));
   fsync.mockClear();
   await database.pool.query('create table written ()');

@@ -1,15 +1,12 @@
-import { randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
 import { accountApi, authApi, MINUTE_MS, notificationApi, SECOND_MS } from '@school-wallet/contract';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { eventually, useBackend } from '../support/backend';
+import { spyOnBuiltin } from '../support/builtins';
 import { NEW_PASSWORD, otherThan, recoveryOf } from '../support/recovery';
 import { PASSWORD } from '../support/school';
 
-vi.mock('node:crypto', async (original) => {
-  const crypto = await original();
-  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
-});
-const drawNext = (number) => randomInt.mockReturnValueOnce(number);
+const drawNext = (number) => spyOnBuiltin(crypto, 'randomInt').mockReturnValueOnce(number);
 
 const backend = useBackend();
 let school, guardian, recovery;

@@ -1,19 +1,12 @@
+import crypto from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { pruneLocks } from '../../src/domain/auth/lock';
 import { pruneRecoveries } from '../../src/domain/recovery/records';
 import { useBackend } from '../support/backend';
+import { spyOnBuiltin } from '../support/builtins';
 import { inventedAccount, recoveryOf } from '../support/recovery';
-
-// Every code is 500000, so that no guess below is right by luck.
-vi.mock('node:crypto', async (original) => {
-  const crypto = await original();
-  return {
-    ...crypto,
-    randomInt: (...range) => (range[0] === 1_000_000 ? 500_000 : crypto.randomInt(...range)),
-  };
-});
 
 const backend = useBackend();
 
@@ -49,6 +42,9 @@ const mostWithin = (ms, instants) =>
   Math.max(0, ...instants.map((from) => instants.filter((at) => at >= from && at < from + ms).length));
 
 test('a real and an invented ID answer alike, and neither passes a cap', async () => {
+  // Every code is 500000, so that no guess is right by luck.
+  const { randomInt } = crypto;
+  spyOnBuiltin(crypto, 'randomInt').mockImplementation((...range) => range[0] === 1_000_000 ? 500_000 : randomInt(...range));
   const { wards } = await backend.school({ wards: 20 });
   const seen = new Set();
   let mostInAYear = 0;

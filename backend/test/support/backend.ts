@@ -5,12 +5,13 @@ import { demoSettings, readSettings } from '../../src/config/settings';
 import { DemoClock } from '../../src/demo/clock';
 import { startDemo } from '../../src/demo/start';
 import { createClient } from './client';
-import { testEnvironment } from './process';
+import { migratedEnvironment, testEnvironment } from './process';
 import { createSchool } from './school';
 
 /**
  * A demo backend in this process for the tests of one file. Its clock stands still until a test moves it, so a
- * test can sit on the last second of a day however slow the machine is.
+ * test can sit on the last second of a day however slow the machine is. Its database is new, unless the settings
+ * in `overrides` bring a DATA_DIR.
  */
 export function useBackend(overrides = {}, outside = {}) {
   let now = '2027-03-01T09:00:00.000Z';
@@ -24,7 +25,7 @@ export function useBackend(overrides = {}, outside = {}) {
     sql: async (strings, ...values) => (await sql(strings, ...values).execute(backend.context.db)).rows,
   };
   beforeAll(async () => {
-    env = await testEnvironment(overrides);
+    env = await (overrides.DATA_DIR ? testEnvironment : migratedEnvironment)(overrides);
     // Background work begins during the start, and must not see the real date either.
     const whileStarting = vi.spyOn(DemoClock.prototype, 'now').mockImplementation(backend.now);
     Object.assign(backend, await startDemo(readSettings(demoSettings, env), outside));

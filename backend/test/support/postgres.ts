@@ -81,9 +81,10 @@ export async function query(databaseUrl, text, values) {
   }
 }
 
-/** Answers the URL of a new, empty database on that server. */
-export async function createDatabase(serverUrl = process.env.TEST_POSTGRES_URL) {
+/** Answers the URL of a new database on that server: an empty one, or a copy of the one at `templateUrl`. */
+export async function createDatabase(serverUrl = process.env.TEST_POSTGRES_URL, templateUrl = undefined) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await query(serverUrl, `create database ${name}`);
+  const template = templateUrl ? new URL(templateUrl).pathname.slice(1) : 'default';
+  await query(serverUrl, `create database ${name} template ${template}`);
   return new URL(name, serverUrl).href;
 }

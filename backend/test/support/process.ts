@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -11,7 +11,7 @@ const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'wallet-test-'));
 
-/** Settings for a test backend with a database of its own: on PostgreSQL when there is one, else embedded. */
+/** Settings for a test backend with an empty database of its own: on PostgreSQL when there is one, else embedded. */
 export async function testEnvironment(overrides = {}) {
   return {
     PORT: '0',
@@ -22,6 +22,15 @@ export async function testEnvironment(overrides = {}) {
     RATE_LIMIT_PER_MINUTE: '100000000',
     ...overrides,
   };
+}
+
+/** The same with a copy of the migrated database that with-template.ts made, which starts much sooner. */
+export async function migratedEnvironment(overrides = {}) {
+  const { TEST_POSTGRES_URL, TEST_TEMPLATE_DATA_DIR, TEST_TEMPLATE_DATABASE_URL } = process.env;
+  const DATA_DIR = scratchFolder();
+  cpSync(TEST_TEMPLATE_DATA_DIR, DATA_DIR, { recursive: true });
+  const DATABASE_URL = TEST_POSTGRES_URL ? await createDatabase(TEST_POSTGRES_URL, TEST_TEMPLATE_DATABASE_URL) : '';
+  return testEnvironment({ DATA_DIR, DATABASE_URL, ...overrides });
 }
 
 /** Runs `school-wallet <command>` from source, or the built file in `env.BUILT_CLI`, and waits until it names its address. */
