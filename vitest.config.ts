@@ -10,6 +10,7 @@ const inZone = (TZ: string, include: string[]) => ({
     // Files share their worker's modules, so the embedded database is compiled once a worker and not once a file.
     // A test must therefore undo its spies, and cannot use vi.mock.
     isolate: false,
+    expect: { requireAssertions: true },
     testTimeout: 90_000,
     hookTimeout: 120_000,
   },

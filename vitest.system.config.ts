@@ -6,6 +6,7 @@ export default defineConfig({
     include: ['backend/test/**/*.test.ts'],
     globalSetup: ['backend/test/support/with-postgres.ts', 'backend/test/support/with-template.ts'],
     isolate: false,
+    expect: { requireAssertions: true },
     env: { TZ: 'Pacific/Auckland' },
     testTimeout: 180_000,
     hookTimeout: 180_000,

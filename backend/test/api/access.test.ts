@@ -103,9 +103,9 @@ test('every route is in the table and has an example', async () => {
 test.each(TABLE)('%s answers %j, and succeeds for its rightful caller', async (route, expected) => {
   const outcomes = [];
   for (const caller of [...callers, undefined]) {
-    const { as, status: usual, ...input } = await EXAMPLES[route](school);
+    const { as, ...input } = await EXAMPLES[route](school);
     const { status } = await (caller ?? as).call(endpointOf(route), input);
-    outcomes.push(status < 300 || status === usual ? OK : status);
+    outcomes.push(status < 300 ? OK : status);
   }
   expect(outcomes).toEqual([...expected, OK]);
 });

@@ -45,9 +45,20 @@ function* malformed(operation, input) {
     for (const value of WRONG_FOR[schema.type ?? schema.anyOf[0].type])
       yield { ...input, body: { ...rest, [name]: value } };
   }
-  if (input.body === undefined) return;
+  if (input.body !== undefined) yield* withWrongBodies(input);
+}
+
+function* withWrongBodies(input) {
   for (const body of WRONG_BODIES) yield { ...input, body };
   yield { ...input, body: raw('a=1'), headers: { 'content-type': 'application/x-www-form-urlencoded' } };
+}
+
+/** A route that takes no input can still be sent a query, a body or a key that it never asked for. */
+function* uncalledFor({ method }, input) {
+  for (const value of WRONG_IN_URL) yield { ...input, query: { cursor: value, [value]: '' } };
+  if (method === 'GET') return;
+  yield { ...input, key: 'k'.repeat(3000) };
+  yield* withWrongBodies(input);
 }
 
 let school, operations;
@@ -62,7 +73,9 @@ test.each(Object.keys(EXAMPLES))(
   async (route) => {
     const { as, ...input } = await EXAMPLES[route](school);
     const before = await balances();
-    for (const attempt of malformed(operations.get(route), input)) {
+    const attempts = [...malformed(operations.get(route), input)];
+    if (attempts.length === 0) attempts.push(...uncalledFor(endpointOf(route), input));
+    for (const attempt of attempts) {
       const { status } = await as.call(endpointOf(route), attempt);
       expect(status, JSON.stringify(attempt).slice(0, 300)).toBeLessThan(500);
     }

@@ -8,16 +8,14 @@ const backend = useBackend();
 let school;
 
 async function callExample(route) {
-  const { as, status, ...input } = await EXAMPLES[route](school);
-  return as.call(endpointOf(route), input);
+  const { as, ...input } = await EXAMPLES[route](school);
+  return as.ok(endpointOf(route), input);
 }
-
-const statusBefore = {};
 
 // Every call is made once, so that its statements are prepared before the tables change under them.
 beforeAll(async () => {
   school = await exampleSchool(backend);
-  for (const route of Object.keys(EXAMPLES)) statusBefore[route] = (await callExample(route)).status;
+  for (const route of Object.keys(EXAMPLES)) await callExample(route);
   for (const { tablename } of await backend.sql`select tablename from pg_tables where schemaname = 'public'`)
     await backend.sql`alter table ${sql.id(tablename)} add column added_later text not null default 'private'`;
   school = await exampleSchool(backend);
@@ -26,8 +24,7 @@ beforeAll(async () => {
 test.each(Object.keys(EXAMPLES))(
   'after a migration adds a column to every table, %s still works and does not show it',
   async (route) => {
-    const { status, body } = await callExample(route);
-    expect(status).toBe(statusBefore[route]);
+    const body = await callExample(route);
     expect(JSON.stringify(body ?? null)).not.toContain('added_later');
   },
 );

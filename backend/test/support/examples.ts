@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, limitApi, supportApi, topUpApi } from '@school-wallet/contract';
-import { readableCode } from '../../src/common/random';
+import { authApi, limitApi, MINUTE_MS, plus, supportApi, topUpApi } from '@school-wallet/contract';
+import { staffAccountApi } from '@school-wallet/contract/staff';
+import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
+import { recoveryOf } from './recovery';
 import { PASSWORD, PIN, WAITING_NUMBER } from './school';
 import { STAFF_EXAMPLES } from './staff-examples';
 
@@ -42,9 +44,8 @@ const ownTicket = async ({ guardian }) => ({
 });
 
 /**
- * A valid call of every route: `{ as, params, query, body }`, with its `status` if that is not a success. Each can be made any
- * number of times in a school from `readyForExamples`. The access table, the malformed-input test and the
- * benchmark all start from these.
+ * A successful call of every route: `{ as, params, query, body }`. Each can be made any number of times in a
+ * school from `readyForExamples`. The access table, the malformed-input test and the benchmark start from these.
  */
 export const EXAMPLES = {
   'GET /health': ({ nobody }) => ({ as: nobody }),
@@ -68,11 +69,16 @@ export const EXAMPLES = {
     return { as: user, body: { current_password: PASSWORD, new_password: `${readableCode(12)}a7` } };
   },
   'POST /auth/forgot': ({ nobody }) => ({ as: nobody, body: { account_id: readableCode(10) } }),
-  'POST /auth/reset': ({ nobody }) => ({
-    as: nobody,
-    body: { account_id: readableCode(10), code: '004217', new_password: PASSWORD },
-    status: 422,
-  }),
+  async 'POST /auth/reset'({ nobody, staff, id }) {
+    const student = { role: 'student', full_name: 'Invented Pupil', admission_number: readableCode(8) };
+    const phone = `024${readableCode(7, '0123456789')}`;
+    const { account_id } = await staff.ok(staffAccountApi.issue, {
+      params: { id },
+      body: { ...student, phone },
+    });
+    const code = await recoveryOf(nobody.baseUrl, { account_id, phone }).getCode();
+    return { as: nobody, body: { account_id, code, new_password: PASSWORD } };
+  },
 
   'GET /me': asGuardian(),
   'PATCH /me': asGuardian({ body: { sms_alerts: true, push_token: 'token' } }),
@@ -220,8 +226,18 @@ export const EXAMPLES = {
   'POST /notifications/read': asGuardian({ body: { ids: [randomUUID()] } }),
 
   'POST /demo/schools': ({ nobody }) => ({ as: nobody, body: { wards: 0 } }),
-  'GET /demo/sample': ({ nobody }) => ({ as: nobody, status: 404 }),
-  'POST /demo/clock': ({ nobody }) => ({ as: nobody, body: { now: '2020-01-01T00:00:00Z' }, status: 400 }),
+  async 'GET /demo/sample'({ nobody, sql }) {
+    // Seeding the real sample takes seconds.
+    const sample = { users: [], staff: [], tills: [], bands: [], spare_serials: [] };
+    await sql(`insert into stamps (name, value) values ('sample', $1) on conflict do nothing`, [
+      JSON.stringify(sample),
+    ]);
+    return { as: nobody };
+  },
+  async 'POST /demo/clock'({ nobody, guardian }) {
+    const { headers } = await guardian.call(endpointOf('GET /me'));
+    return { as: nobody, body: { now: plus(headers.get('x-server-time'), MINUTE_MS) } };
+  },
   'GET /demo/sms': ({ nobody }) => ({ as: nobody, query: { to: WAITING_NUMBER } }),
   'GET /demo/momo': ({ nobody }) => ({ as: nobody, query: { to: WAITING_NUMBER } }),
   'POST /demo/momo/:topup_id': async (school) => ({
