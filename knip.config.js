@@ -14,7 +14,8 @@ export default {
     },
     // moment-timezone's peer, which it extends.
     contract: { entry: ['test/**/*.test.ts'], ignoreDependencies: ['moment'] },
-    backend: { entry: ['src/flows/roster/workbook-reader.js', 'test/**/*.test.ts'] },
+    // Nothing imports a tables.ts that only adds to the Tables type.
+    backend: { entry: ['src/**/tables.ts', 'src/flows/roster/workbook-reader.js', 'test/**/*.test.ts'] },
     mobile: {
       entry: ['**/*.web.{ts,tsx}', '*.config.js', 'scripts/*.mjs'],
       // Reanimated's peer, a preset named in Babel's configuration, and a package that knip assumes.

@@ -46,7 +46,7 @@ export function reportRoutes(router: Router): void {
   router.handle(staffReportApi.statementCsv, async (context, { caller, params, query }) => {
     const coverage = { ...query, scope: await scopeOf(context, caller, query.school) };
     const csv = await statementCsv(forLongWork(context), params.sheet, coverage);
-    return new Answer(200, csv, 'text/csv; charset=utf-8');
+    return new Answer(200, csv, { 'content-type': 'text/csv; charset=utf-8' });
   });
   router.handle(staffSchoolApi.reconcile, async (context, { caller, params }) =>
     reconcile(context, (await managedSchool(context, caller, params.id)).id),

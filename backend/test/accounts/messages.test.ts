@@ -1,9 +1,9 @@
 import { HOUR_MS, notificationApi, supportApi } from '@school-wallet/contract';
 import { describe, expect, test } from 'vitest';
-import { inTransaction } from '../../src/common/context';
+import { inTransaction } from '../../src/platform/context';
 import { queueSms } from '../../src/domain/notification/sms-outbox';
 import { toSmsText } from '../../src/domain/notification/sms-text';
-import { deliveryReportPath } from '../../src/infrastructure/sms/gateway';
+import { deliveryReportPath } from '../../src/platform/sms/gateway';
 import { eventually, times, useBackend } from '../support/backend';
 
 const gateway = { up: true, sent: [] };

@@ -1,7 +1,7 @@
 import { DAY_MS, limitApi, notificationApi, tillApi, walletApi } from '@school-wallet/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { inTransaction } from '../../src/common/context';
-import { findPurchase, reversePurchase } from '../../src/domain/purchase/returns';
+import { inTransaction } from '../../src/platform/context';
+import { reversePurchase } from '../../src/flows/purchase/returns';
 import { times, useBackend } from '../support/backend';
 import { PASSWORD } from '../support/school';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
-import { Environment } from '../../src/config/environment';
-import { createProviders, readNetworkSettings } from '../../src/config/networks';
+import { Environment } from '../../src/platform/settings/environment';
+import { createProviders, readNetworkSettings } from '../../src/platform/settings/networks';
 import { SIMULATORS } from './simulators';
 
 export const PUBLIC_URL = 'http://127.0.0.1:9';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createKannelGateway } from '../../src/infrastructure/sms/kannel';
+import { createKannelGateway } from '../../src/platform/sms/kannel';
 import { NEVER, startServer } from './simulators/server';
 
 const MESSAGE = { id: randomUUID(), to: '0241234567', text: 'Your code is 004217', validMinutes: 10 };

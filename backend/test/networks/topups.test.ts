@@ -1,6 +1,6 @@
 import { MINUTE_MS, NETWORKS, notificationApi, topUpApi, TOPUP_FAILURES } from '@school-wallet/contract';
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { callbackPath } from '../../src/infrastructure/momo/provider';
+import { callbackPath } from '../../src/platform/momo/provider';
 import { eventually, useBackend } from '../support/backend';
 import { providersFrom, PUBLIC_URL } from './connect';
 import { deliver, startSimulators } from './simulators';

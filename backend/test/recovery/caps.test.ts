@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { staffSignInApi } from '@school-wallet/contract/staff';
-import { inTransaction } from '../../src/common/context';
-import { cancelResetCode, clearRecovery } from '../../src/domain/recovery/cancel';
-import { pruneRecoveries } from '../../src/domain/recovery/records';
+import { inTransaction } from '../../src/platform/context';
+import { cancelResetCode } from '../../src/domain/auth/recovery/cancel';
+import { pruneRecoveries } from '../../src/domain/auth/recovery/records';
 import { useBackend } from '../support/backend';
 import { inventedAccount, otherThan, recoveryOf } from '../support/recovery';
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { inTransaction } from '../../src/common/context';
+import { inTransaction } from '../../src/platform/context';
 import { queueSms } from '../../src/domain/notification/sms-outbox';
 import { eventually, useBackend } from '../support/backend';
 import { codeIn, inventedAccount, recoveryOf } from '../support/recovery';

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { pruneLocks } from '../../src/domain/auth/lock';
-import { pruneRecoveries } from '../../src/domain/recovery/records';
+import { pruneRecoveries } from '../../src/domain/auth/recovery/records';
 import { useBackend } from '../support/backend';
 import { spyOnBuiltin } from '../support/builtins';
 import { inventedAccount, recoveryOf } from '../support/recovery';
@@ -44,7 +44,9 @@ const mostWithin = (ms, instants) =>
 test('a real and an invented ID answer alike, and neither passes a cap', async () => {
   // Every code is 500000, so that no guess is right by luck.
   const { randomInt } = crypto;
-  spyOnBuiltin(crypto, 'randomInt').mockImplementation((...range) => range[0] === 1_000_000 ? 500_000 : randomInt(...range));
+  spyOnBuiltin(crypto, 'randomInt').mockImplementation((...range) =>
+    range[0] === 1_000_000 ? 500_000 : randomInt(...range),
+  );
   const { wards } = await backend.school({ wards: 20 });
   const seen = new Set();
   let mostInAYear = 0;

@@ -1,7 +1,7 @@
 import { accountApi, authApi, DAY_MS, MINUTE_MS, notificationApi } from '@school-wallet/contract';
 import { rosterApi } from '@school-wallet/contract/staff';
 import { describe, expect, test } from 'vitest';
-import { pruneImports, startRecord } from '../../src/domain/roster/records';
+import { pruneImports, startRecord } from '../../src/flows/roster/records';
 import { eventually, useBackend } from '../support/backend';
 import { userAt } from '../support/school';
 import {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readRoster } from '../../src/domain/roster/review';
+import { readRoster } from '../../src/flows/roster/review';
 import { useBackend } from '../support/backend';
 import {
   CELLS,

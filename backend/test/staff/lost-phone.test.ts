@@ -1,7 +1,7 @@
 import { accountApi, MINUTE_MS } from '@school-wallet/contract';
 import { staffReportApi, staffSignInApi } from '@school-wallet/contract/staff';
 import { describe, expect, it } from 'vitest';
-import { prepareUnusedSlips, reissueUnusedSlips } from '../../src/domain/staff/slips';
+import { prepareUnusedSlips, reissueUnusedSlips } from '../../src/domain/auth/reissue';
 import { eventually, useBackend } from '../support/backend';
 import { NEW_PASSWORD, recoveryOf } from '../support/recovery';
 import { about, inboxOf, supportOf } from './office';

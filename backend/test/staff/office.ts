@@ -1,7 +1,7 @@
 import { accountApi, notificationApi, supportApi } from '@school-wallet/contract';
 import { staffAccountApi, staffWalletApi } from '@school-wallet/contract/staff';
 import { hashPassword } from '../../src/domain/auth/passwords';
-import { createStaff } from '../../src/domain/school/issuing';
+import { createStaff } from '../../src/domain/account/staff';
 import { PASSWORD, staffAt } from '../support/school';
 
 /** The input of a call about one account, school, merchant, ticket or top-up. */

@@ -1,9 +1,9 @@
 import { rmSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, vi } from 'vitest';
-import { demoSettings, readSettings } from '../../src/config/settings';
-import { DemoClock } from '../../src/demo/clock';
-import { startDemo } from '../../src/demo/start';
+import { demoSettings, readSettings } from '../../src/platform/settings/settings';
+import { DemoClock } from '../../src/modes/demo/clock';
+import { startDemo } from '../../src/modes/demo/start';
 import { createClient } from './client';
 import { migratedEnvironment, testEnvironment } from './process';
 import { createSchool } from './school';

@@ -29,7 +29,9 @@ export async function migratedEnvironment(overrides = {}) {
   const { TEST_POSTGRES_URL, TEST_TEMPLATE_DATA_DIR, TEST_TEMPLATE_DATABASE_URL } = process.env;
   const DATA_DIR = scratchFolder();
   cpSync(TEST_TEMPLATE_DATA_DIR, DATA_DIR, { recursive: true });
-  const DATABASE_URL = TEST_POSTGRES_URL ? await createDatabase(TEST_POSTGRES_URL, TEST_TEMPLATE_DATABASE_URL) : '';
+  const DATABASE_URL = TEST_POSTGRES_URL
+    ? await createDatabase(TEST_POSTGRES_URL, TEST_TEMPLATE_DATABASE_URL)
+    : '';
   return testEnvironment({ DATA_DIR, DATABASE_URL, ...overrides });
 }
 

@@ -1,7 +1,7 @@
 import { authApi, recoveryApi } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { readableCode } from '../../src/common/random';
+import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
 
 export const NEW_PASSWORD = 'kenkey-and-9-fish';

@@ -1,6 +1,6 @@
 import { dayOf, supportApi } from '@school-wallet/contract';
 import { rosterApi, staffAccountApi, staffMerchantApi, staffSessionApi } from '@school-wallet/contract/staff';
-import { readableCode } from '../../src/common/random';
+import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
 
 const onSchool =

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { Environment } from '../../src/config/environment';
-import { createGateway, kannelSettings } from '../../src/config/networks';
+import { Environment } from '../../src/platform/settings/environment';
+import { createGateway, kannelSettings } from '../../src/platform/settings/networks';
 import { startServer } from '../networks/simulators/server';
 import { startKannel } from '../support/kannel';
 

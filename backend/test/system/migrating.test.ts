@@ -26,9 +26,11 @@ async function hold(statement) {
 }
 
 const waitingFor = async (table) =>
-  (await backend.sql`
+  (
+    await backend.sql`
     select from pg_locks where not granted and relation = ${sql.lit(table)}::regclass
-      and database = (select oid from pg_database where datname = current_database())`).length;
+      and database = (select oid from pg_database where datname = current_database())`
+  ).length;
 
 test('a migration that meets a long report steps aside for the tills, and is applied afterwards', async () => {
   const finishReport = await hold('select count(*) from wallets');

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { demoSettings, readSettings } from '../../src/config/settings';
-import { startDemo } from '../../src/demo/start';
+import { demoSettings, readSettings } from '../../src/platform/settings/settings';
+import { startDemo } from '../../src/modes/demo/start';
 import { times } from '../support/backend';
 import { query } from '../support/postgres';
 import { testEnvironment } from '../support/process';

@@ -10,6 +10,10 @@ const RECORDINGS = join(import.meta.dirname, 'releases');
 
 export const RELEASES = readdirSync(RECORDINGS);
 
+/** 0.1.0 let these two columns into the staff's list of merchants. They were never in the contract. */
+const withoutStrayColumns = (name, value) =>
+  ['school_id', 'merchant_id'].includes(name) ? undefined : value;
+
 /** Puts a release's data where the release left it, with no help from today's code. Answers the settings. */
 async function restore(dump, secret) {
   const DATA_DIR = scratchFolder();
@@ -35,7 +39,7 @@ export function useRelease(version) {
   const answers = read('answers.jsonl')
     .trim()
     .split('\n')
-    .map((line) => JSON.parse(line));
+    .map((line) => JSON.parse(line, line.includes('"till_keys"') ? withoutStrayColumns : undefined));
   const settings = {};
   beforeAll(async () => void Object.assign(settings, await restore(read('database.sql'), facts.secret)));
   const backend = useBackend(settings);

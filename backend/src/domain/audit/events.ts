@@ -1,3 +1,4 @@
+import type { Instant } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { StaffCaller, StaffChange } from '../../platform/callers';
 import type { Context } from '../../platform/context';
@@ -51,4 +52,13 @@ export async function auditStaffChange(
     subjectId: params.id,
     details: { params, body: endpoint.body && body },
   });
+}
+
+export async function pruneEventsAboutNobody({ db }: Context, actor: string, before: Instant): Promise<void> {
+  await db
+    .deleteFrom('audit_events')
+    .where('subject_id', 'is', null)
+    .where('actor', '=', actor)
+    .where('created_at', '<', before)
+    .execute();
 }

@@ -1,4 +1,12 @@
-import { HOUR_MS, MINUTE_MS, plus, SECOND_MS, SESSION_IDLE_MS, type Instant, type Tokens } from '@school-wallet/contract';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  plus,
+  SECOND_MS,
+  SESSION_IDLE_MS,
+  type Instant,
+  type Tokens,
+} from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';

@@ -1,4 +1,11 @@
-import { addDays, PAGE_SIZE, startOfDay, type ParsedInputOf, type Transaction, type walletApi } from '@school-wallet/contract';
+import {
+  addDays,
+  PAGE_SIZE,
+  startOfDay,
+  type ParsedInputOf,
+  type Transaction,
+  type walletApi,
+} from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';

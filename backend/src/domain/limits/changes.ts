@@ -1,4 +1,10 @@
-import { CATEGORY_NAMES, CURRENT_PERIOD_NAMES, firstName, formatMoney, type LimitChange } from '@school-wallet/contract';
+import {
+  CATEGORY_NAMES,
+  CURRENT_PERIOD_NAMES,
+  firstName,
+  formatMoney,
+  type LimitChange,
+} from '@school-wallet/contract';
 import type { UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { mapPage, pageBySeq } from '../../platform/paging';

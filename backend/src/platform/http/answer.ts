@@ -9,13 +9,18 @@ export class Answer {
   constructor(
     readonly status: number,
     readonly text: string | null,
-    readonly contentType = 'application/json; charset=utf-8',
+    readonly headers: Record<string, string | number> = {},
   ) {}
 }
 
 export function errorAnswer({ code, message, details }: ApiError): Answer {
   const body: ErrorBody = { error: { code, message, details } };
-  return new Answer(ERRORS[code].status, JSON.stringify(body));
+  const wait = details.retry_after_s;
+  return new Answer(
+    ERRORS[code].status,
+    JSON.stringify(body),
+    wait === undefined ? {} : { 'retry-after': wait },
+  );
 }
 
 /** Turns what a call produced into its answer. */
@@ -34,7 +39,10 @@ export function presenterOf({ response }: Endpoint): Presenter {
   };
 }
 
-export function send(reply: FastifyReply, { status, text, contentType }: Answer): void {
-  if (text !== null) void reply.type(contentType);
-  void reply.code(status).send(text ?? undefined);
+export function send(reply: FastifyReply, { status, text, headers }: Answer): void {
+  if (text !== null) void reply.type('application/json; charset=utf-8');
+  void reply
+    .code(status)
+    .headers(headers)
+    .send(text ?? undefined);
 }

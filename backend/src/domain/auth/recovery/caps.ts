@@ -1,4 +1,11 @@
-import { DAY_MS, plus, RESEND_GAP_MS, RESET_CODE_LIFE_MS, secondsUntil, type Instant } from '@school-wallet/contract';
+import {
+  DAY_MS,
+  plus,
+  RESEND_GAP_MS,
+  RESET_CODE_LIFE_MS,
+  secondsUntil,
+  type Instant,
+} from '@school-wallet/contract';
 import type { RecoveryState } from '../tables';
 
 /** At most `most` events in any stretch of `withinMs`. */

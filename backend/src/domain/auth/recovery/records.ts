@@ -1,7 +1,7 @@
 import { DAY_MS, plus } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, TransactionContext } from '../../../platform/context';
-import { audit } from '../../audit/events';
+import { audit, pruneEventsAboutNobody } from '../../audit/events';
 import type { RecoveryState } from '../tables';
 import { spentAt, UNTOUCHED } from './caps';
 
@@ -57,14 +57,9 @@ export function auditStep(context: Context, { user }: Recovery, action: string, 
   return audit(context, { actor: ACTOR, action, schoolId: user?.school_id, subjectId: user?.id, details });
 }
 
-export async function pruneRecoveries({ db, clock }: Context): Promise<void> {
-  const now = clock.now();
-  await db.deleteFrom('recoveries').where('prune_at', '<=', now).execute();
+export async function pruneRecoveries(context: Context): Promise<void> {
+  const now = context.clock.now();
+  await context.db.deleteFrom('recoveries').where('prune_at', '<=', now).execute();
   // Anyone can cause audit events for unknown IDs, so those are not kept for good.
-  await db
-    .deleteFrom('audit_events')
-    .where('subject_id', 'is', null)
-    .where('actor', '=', ACTOR)
-    .where('created_at', '<', plus(now, -KEEP_UNKNOWN_EVENTS_MS))
-    .execute();
+  await pruneEventsAboutNobody(context, ACTOR, plus(now, -KEEP_UNKNOWN_EVENTS_MS));
 }
