@@ -7,7 +7,9 @@ const project = (platform) => ({
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // A Wednesday morning, so that no test meets the end of a day, week or month by chance.
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-02-03T10:00:00Z') },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 60_000 };
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 60_000, maxWorkers: '100%' };

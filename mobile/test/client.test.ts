@@ -6,10 +6,12 @@ import { MAX_READS } from '@/services/reads';
 import { logIn } from '@/services/session';
 import { serve } from './support/app';
 import { queryClient } from './support/process';
-import { answer, noAnswer, server } from './support/server';
+import { ward } from './support/samples';
+import { noAnswer, outsideContract, server } from './support/server';
 
-const SUSPEND = 'POST /wards/w/wristband/suspend';
-const suspend = () => wristbandCalls.suspend('w').catch(() => {});
+const SUSPEND = `POST /wards/${ward.id}/wristband/suspend`;
+const band = (status) => ({ serial: 'BAND234567', status });
+const suspend = () => wristbandCalls.suspend(ward.id).catch(() => {});
 const keys = () => server.requests(SUSPEND).map(({ key }) => key);
 
 beforeEach(async () => {
@@ -21,7 +23,7 @@ beforeEach(async () => {
 test('a write sent again after no answer keeps its key, until it is answered', async () => {
   await suspend();
   await notificationCalls.markRead().catch(() => {});
-  server.on(SUSPEND, {});
+  server.on(SUSPEND, band('suspended'));
   await suspend();
   await suspend();
 
@@ -31,9 +33,9 @@ test('a write sent again after no answer keeps its key, until it is answered', a
 });
 
 test('the same write after a different one is new, not a retry', async () => {
-  server.on('POST /wards/w/wristband/resume', {});
+  server.on(`POST /wards/${ward.id}/wristband/resume`, band('active'));
   await suspend();
-  await wristbandCalls.resume('w');
+  await wristbandCalls.resume(ward.id);
   await suspend();
 
   const writes = server.requests().filter(({ route }) => route.includes('wristband'));
@@ -41,7 +43,7 @@ test('the same write after a different one is new, not a retry', async () => {
 });
 
 test.each([200, 401, 502])("someone else's page with status %i is no answer", async (status) => {
-  server.on('GET /me', answer(status, '<html>Buy a data bundle</html>'));
+  server.on('GET /me', outsideContract(status, '<html>Buy a data bundle</html>'));
   await expect(accountCalls.me()).rejects.toMatchObject({ code: 'unreachable' });
 });
 

@@ -12,9 +12,6 @@ import { server } from './support/server';
 const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const wardReads = () => server.requests('GET /wards').length;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('old figures say their age while a refresh hangs', async () => {
   await openApp();
   await wait(1);
@@ -38,7 +35,6 @@ test('an open Home learns of a purchase within a minute, and asks nothing in the
   const before = wardReads();
   await wait(130);
   expect(wardReads()).toBe(before);
-  await act(async () => phone.setAppState('active'));
 });
 
 test("yesterday's card on a hidden screen asks for nothing", async () => {

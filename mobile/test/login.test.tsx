@@ -28,7 +28,7 @@ test('an unreachable server keeps what was typed', async () => {
 test('a lock counts down for its own account and no other', async () => {
   server.on('POST /auth/login', refusal('locked', { retry_after_s: 900 }));
   await submitLogin();
-  expect(await screen.findByRole('button', { name: /^Try again in 1[45]:\d\d$/ })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Try again in 15:00' })).toBeDisabled();
 
   await type('Account ID', 'STUDE2345');
   expect(screen.getByRole('button', { name: 'Log in' })).toBeEnabled();

@@ -26,7 +26,6 @@ async function save(code = '004217') {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   serve();
   server.on(FORGOT, { expires_in_s: 600, resend_in_s: 60 });
   server.on(RESET, undefined);
@@ -34,7 +33,6 @@ beforeEach(async () => {
   await type('Account ID', 'guard-2345');
   await press('Forgot password');
 });
-afterEach(() => jest.useRealTimers());
 
 test('a code sent a moment ago is awaited with its own deadlines', async () => {
   server.on(FORGOT, refusal('too_soon', { retry_after_s: 20 }));

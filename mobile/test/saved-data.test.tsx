@@ -37,7 +37,6 @@ function saveReads(queries) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await install(guardian);
   serveAsRecorded(guardian);
 });

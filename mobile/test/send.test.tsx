@@ -209,13 +209,15 @@ describe('a payment still on its way', () => {
     await logIn(guardian.account_id, 'secret123');
     await new Promise((arrived) => {
       server.on(TRANSFER, () => new Promise((resolve) => arrived((reply = resolve))));
-      paying = pay((key) => walletCalls.transfer({}, key));
+      paying = pay((key) =>
+        walletCalls.transfer({ ward_id: ward.id, amount_minor: 1250, password: 'secret123' }, key),
+      );
     });
   });
 
   test('is not settled, which would cancel it', async () => {
     const settling = settleEarlierPayment();
-    await new Promise((resolve) => setTimeout(resolve, 20));
+    await jest.advanceTimersByTimeAsync(20);
     reply(sent);
 
     expect(await settling).toBeNull();

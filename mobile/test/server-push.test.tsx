@@ -23,16 +23,11 @@ async function listen() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   heard = [];
   serve();
   await logIn(guardian.account_id, 'secret123');
 });
-afterEach(() => {
-  stop?.();
-  focusManager.setFocused(undefined);
-  jest.useRealTimers();
-});
+afterEach(() => stop?.());
 
 test('register answers a token only with permission, and never prompts', async () => {
   const push = createServerPush(guardian.id);

@@ -19,14 +19,8 @@ async function everythingStored() {
 const untilSaved = (words) =>
   waitFor(async () => expect(await everythingStored()).toContain(words), { timeout: 5000 });
 
-/**
- * Moves the phone's clock with no timer firing, as sleep does. It is never moved back: the cache's throttle
- * would wait out the difference and keep Jest from exiting.
- */
-function sleep(minutes) {
-  const now = Date.now;
-  Date.now = () => now() + minutes * MINUTE_MS;
-}
+/** Moves the phone's clock with no timer firing, as sleep does. */
+const sleep = (minutes) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
 
 describe('a shared phone', () => {
   test('keeps nothing of a guardian who logs out with a read in flight', async () => {
@@ -40,7 +34,7 @@ describe('a shared phone', () => {
 
     await act(() => endSession('logout'));
     // Longer than the cache's throttle, so that a save queued before logout falls due.
-    await act(() => new Promise((resolve) => setTimeout(resolve, 1200)));
+    await act(() => jest.advanceTimersByTimeAsync(1200));
     expect(await everythingStored()).not.toMatch(/Akosua|Kofi|73100|refresh-/);
 
     serve(student);
@@ -183,7 +177,7 @@ describe('with no server', () => {
     await untilSaved('Kofi');
     const before = server.requests('GET /me').length;
     server.on('GET /me', noAnswer);
-    await act(() => queryClient().invalidateQueries());
+    await act(async () => void queryClient().invalidateQueries());
 
     await screen.findByText(/^Last updated \d\d:\d\d$/);
     expect(server.requests('GET /me')).toHaveLength(before + 3);

@@ -1,21 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { goTo, openApp, press, restartApp, type } from './support/app';
 import { phone } from './support/phone';
-import { guardian, page, uuid, ward } from './support/samples';
+import { guardian, page, topUp, uuid, ward } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
 
-const topUp = {
-  id: uuid(300),
-  target_wallet_id: ward.wallet.id,
-  network: 'mtn',
-  msisdn: '0241234567',
-  amount_minor: 5000,
-  status: 'awaiting_approval',
-  reference: 'SW4T8N2PQ6',
-  failure_message: null,
-  transaction_id: null,
-  expires_in_s: 180,
-};
 const START = 'POST /topups';
 const SETTLE = 'POST /payments/settle';
 const POLL = `GET /topups/${topUp.id}`;
@@ -68,7 +56,7 @@ describe('the form', () => {
     await act(async () =>
       deliver(page([{ id: uuid(5), network: 'telecel', msisdn: '0201112222', label: '' }])),
     );
-    await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+    await act(() => jest.advanceTimersByTimeAsync(20));
 
     expect(screen.getByLabelText('MoMo number')).toHaveDisplayValue('0559998888');
   });
@@ -151,10 +139,8 @@ describe('waiting for approval', () => {
   beforeEach(async () => {
     await openApp();
     server.on(POLL, topUp);
-    jest.useFakeTimers();
     await goTo('TopUpStatus', { topUpId: topUp.id });
   });
-  afterEach(() => jest.useRealTimers());
 
   test.each([
     [{ status: 'success' }, 'Top-up successful'],

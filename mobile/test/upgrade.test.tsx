@@ -29,9 +29,6 @@ async function logInAs(saved) {
   await press('Log in');
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('offline after an upgrade', () => {
   test.each(['guardian', 'student'])("each of a %s's saved reads is there, with its time", async (who) => {
     await upgrade(recorded[who], offline);

@@ -10,16 +10,17 @@ import { refusal, server } from './support/server';
 const DECLINE = `${WARD}/declines/${decline().id}`;
 const open_request = { decline_id: decline().id, amount_minor: 500, merchant: 'Canteen' };
 const daysFromNow = (count) => plus(new Date().toISOString(), count * DAY_MS);
+const { spending } = wardWith();
 const extra = {
   id: uuid(500),
   period: 'daily',
   amount_minor: 300,
   granted_by_name: 'Yaw Mensah',
-  lapses_at: wardWith().spending.daily.resets_at,
+  created_at: daysFromNow(0),
+  lapses_at: spending.daily.resets_at,
 };
 
 const setClockAhead = (days) => act(async () => useClock.setState({ offsetMs: days * DAY_MS }));
-afterEach(() => setClockAhead(0));
 
 describe('the ward card', () => {
   test("shows today's spend and the limit nearest to stopping it, asking the server for nothing more", async () => {
@@ -35,7 +36,7 @@ describe('the ward card', () => {
   });
 
   test('allows a request in one tap, and offers a top-up when the balance is short too', async () => {
-    server.on(`POST ${DECLINE}/allow`, { granted: [], balance_short_minor: 100 });
+    server.on(`POST ${DECLINE}/allow`, { granted: [], balance_short_minor: 100, spending });
     await openWard(null, { ...wardWith({ balanceMinor: 400 }), open_request });
     await screen.findByText('The balance is GHS 1.00 short as well.');
     await press(/^Allow Kofi's/);
@@ -74,7 +75,7 @@ test('Ward detail explains refunds and extras, and reads its chart aloud', async
 });
 
 test('an extra that another limit would cancel out is pointed out before it is granted', async () => {
-  server.on(`POST ${WARD}/extras`, {});
+  server.on(`POST ${WARD}/extras`, { spending });
   await openWard('WardDetail', wardWith({ weekly: { limitMinor: 1100 } }));
   await press('Allow extra');
   await type('Extra amount', '5');

@@ -66,5 +66,7 @@ export async function openWard(screenName, shown = wardWith(), lists = {}) {
   if (screenName) await goTo(screenName, { wardId: ward.id });
 }
 
-export const openAsStudent = (shown = wardWith(), lists = {}) =>
-  openApp({ ...student, ...shown }, () => serveWard(shown, lists));
+export function openAsStudent(shown = wardWith(), lists = {}) {
+  const { open_request, ...own } = shown;
+  return openApp({ ...student, ...own }, () => serveWard(shown, lists));
+}

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Credentials } from '@/api/credentials';
 import { closeReads, useReads } from '@/services/reads';
 import { useClock } from '@/store/clock';
@@ -19,6 +19,7 @@ export function killApp() {
   Credentials.current = null;
   closeReads();
   onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
   for (const store of [
     useSession,
     useConnection,

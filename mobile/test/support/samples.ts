@@ -20,7 +20,7 @@ const person = {
   school,
 };
 
-export const ward = {
+const kofi = {
   id: uuid(2),
   full_name: 'Kofi Mensah',
   school,
@@ -30,8 +30,9 @@ export const ward = {
     new Date().toISOString(),
   ),
   wristband: null,
-  open_request: null,
 };
+
+export const ward = { ...kofi, open_request: null };
 
 export const guardian = {
   ...person,
@@ -44,7 +45,7 @@ export const guardian = {
   invitations: [],
 };
 
-export const student = { ...person, ...ward, account_id: 'STUDE2345', role: 'student', phone: null };
+export const student = { ...person, ...kofi, account_id: 'STUDE2345', role: 'student', phone: null };
 
 export const policy = {
   school_id: school.id,
@@ -71,6 +72,23 @@ export const transaction = (changes = {}) => ({
   created_at: '2027-02-01T00:30:00.000Z',
   ...changes,
 });
+
+export const topUp = {
+  id: uuid(300),
+  payer_id: guardian.id,
+  target_wallet_id: ward.wallet.id,
+  network: 'mtn',
+  msisdn: '0241234567',
+  amount_minor: 5000,
+  status: 'awaiting_approval',
+  reference: 'SW4T8N2PQ6',
+  provider_ref: 'provider-1',
+  failure_message: null,
+  transaction_id: null,
+  expires_in_s: 180,
+  created_at: new Date().toISOString(),
+  updated_at: new Date().toISOString(),
+};
 
 export const notification = (n, changes = {}) => ({
   id: uuid(300 + n),

@@ -3,6 +3,9 @@ import axios from 'axios';
 import { phone } from './phone';
 import { server } from './server';
 
+// React records a stack for every element it makes, which is slow at Jest's depth of 100. This is Node's own.
+Error.stackTraceLimit = 10;
+
 process.env.EXPO_PUBLIC_API_URL = 'https://wallet.test';
 axios.defaults.adapter = server.adapter;
 
@@ -27,6 +30,8 @@ jest.mock('expo-local-authentication', () => require('./phone').localAuthenticat
 jest.mock('expo-notifications', () => require('./phone').notifications);
 
 beforeEach(async () => {
+  // A new clock, without the last test's time or timers.
+  jest.useFakeTimers();
   require('./process').killApp();
   jest.clearAllMocks();
   server.reset();
@@ -35,4 +40,4 @@ beforeEach(async () => {
   await require('@/services/activity').activity.load();
 });
 
-afterAll(() => require('./process').killApp());
+afterEach(() => expect(server.takeBreaches()).toEqual([]));
