@@ -76,11 +76,19 @@ const errorDetails = z.looseObject({
 });
 export type ErrorDetails = z.infer<typeof errorDetails>;
 
+const errorCode = z.enum(Object.keys(ERRORS) as ErrorCode[]);
+
 export const errorBody = z.object({
-  error: z.object({
-    code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
-    message: z.string(),
-    details: errorDetails,
-  }),
+  error: z.object({ code: errorCode, message: z.string(), details: errorDetails }),
 });
 export type ErrorBody = z.infer<typeof errorBody>;
+
+const receivedError = errorBody.shape.error.extend({
+  code: z.string().transform((code) => errorCode.safeParse(code).data ?? ('unrecognised' as const)),
+});
+/** A code that was added after this client was built becomes `unrecognised`. Its message is still fit to show. */
+export type ReceivedError = z.output<typeof receivedError>;
+
+/** How a client reads a failed answer. Undefined when the body is not ours, such as a proxy's page. */
+export const errorIn = (body: unknown): ReceivedError | undefined =>
+  z.object({ error: receivedError }).safeParse(body).data?.error;

@@ -10,6 +10,7 @@ export * from './endpoints/wallets';
 export * from './endpoints/wristbands';
 export * from './rules/amounts';
 export * from './rules/calendar';
+export * from './rules/later-words';
 export * from './rules/limit-preview';
 export * from './rules/passwords';
 export * from './rules/phones';

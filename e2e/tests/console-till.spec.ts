@@ -102,3 +102,22 @@ test('a key revoked after a lost reply does not make the sale read as unpaid', a
   await page.keyboard.press('Enter');
   await expect(result(page)).toContainText(/No answer.*look for this payment in today's sales/);
 });
+
+test("an error code added later shows the server's message", async ({ page, school }) => {
+  const failWith = (status, code, message) =>
+    page.route(
+      PURCHASES,
+      (route) => route.fulfill({ status, json: { error: { code, message, details: {} } } }),
+      { times: 1 },
+    );
+
+  await failWith(422, 'outside_hours', 'Lunch is sold from noon.');
+  await charge(page, '5', school.ward);
+  await expect(result(page)).toContainText(/Not paid: GHS 5\.00.*Lunch is sold from noon\./);
+
+  await failWith(503, 'upgrading', 'Back in five minutes.');
+  await charge(page, '5', school.ward);
+  await expect(result(page)).toContainText('Back in five minutes. It may have gone through.');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(result(page)).toContainText('Paid GHS 5.00');
+});

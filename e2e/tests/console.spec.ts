@@ -250,3 +250,25 @@ test('every section is accessible, and an idle console logs itself out', async (
   await expect(page.getByLabel('Username')).toBeVisible();
   await expectAccessible(page);
 });
+
+test("a console left open shows a newer server's statuses and errors", async ({ page, school }) => {
+  await openTicket(school.guardian);
+  await page.route(/\/admin\/tickets(\?|$)/, async (route) => {
+    const list = await (await route.fetch()).json();
+    await route.fulfill({
+      json: {
+        ...list,
+        items: list.items.map((ticket) => ({ ...ticket, status: 'on_hold', category: 'school_bus' })),
+      },
+    });
+  });
+  const error = { code: 'ticket_archived', message: 'This ticket has been archived.', details: {} };
+  await page.route('**/admin/tickets/*', (route) => route.fulfill({ status: 410, json: { error } }));
+  await logIn(page, school.staff);
+  await page.goto('/console/tickets');
+
+  const row = page.getByRole('row').nth(1);
+  await expect(row).toContainText(/School bus.*On hold/);
+  await row.getByRole('link').click();
+  await expect(page.getByText(error.message)).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { formatMoney, ROLE_NAMES, type ResponseOf } from '@school-wallet/contract';
+import { formatMoney, nameOf, ROLE_NAMES, type ResponseOf } from '@school-wallet/contract';
 import { staffAccountApi, staffBandApi, type Account } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { change, useRead } from '../api/queries';
@@ -49,7 +49,7 @@ function AccountView({ account }: { account: ResponseOf<typeof staffAccountApi.g
       <Card>
         <Facts
           of={{
-            [ROLE_NAMES[account.role]]: account.school_name,
+            [nameOf(account.role, ROLE_NAMES)]: account.school_name,
             'Account ID': account.account_id,
             'Admission number': account.admission_number,
             Phone: phoneOf(account),

@@ -1,4 +1,4 @@
-import { formatAmount, formatPhone, ROLE_NAMES } from '@school-wallet/contract';
+import { formatAmount, formatPhone, nameOf, ROLE_NAMES } from '@school-wallet/contract';
 import { staffAccountApi, type Account } from '@school-wallet/contract/staff';
 import { Link } from 'wouter';
 import { usePages } from '../api/queries';
@@ -22,7 +22,8 @@ export function accountColumns(section: string): Column<Account>[] {
     {
       title: 'Name',
       cell: (account) => <Link href={`${section}/${account.id}`}>{account.full_name}</Link>,
-      note: (account) => [ROLE_NAMES[account.role], account.admission_number].filter(Boolean).join(' · '),
+      note: (account) =>
+        [nameOf(account.role, ROLE_NAMES), account.admission_number].filter(Boolean).join(' · '),
     },
     { title: 'Account ID', cell: (account) => account.account_id },
     { title: 'Phone', cell: phoneOf },

@@ -1,4 +1,4 @@
-import { formatDateTime, ROLE_NAMES } from '@school-wallet/contract';
+import { formatDateTime, nameOf, ROLE_NAMES } from '@school-wallet/contract';
 import { staffAccountApi, staffSignInApi, type Account, type SmsStatus } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { change, useRead } from '../api/queries';
@@ -67,7 +67,9 @@ function Help({ account }: { account: Account }) {
       <Card>
         <Facts
           of={{
-            [ROLE_NAMES[account.role]]: <Link href={`/accounts/${account.id}`}>{account.full_name}</Link>,
+            [nameOf(account.role, ROLE_NAMES)]: (
+              <Link href={`/accounts/${account.id}`}>{account.full_name}</Link>
+            ),
             'Account ID': account.account_id,
             Phone: phoneOf(account),
             Password: account.must_change_password ? 'Temporary' : 'Their own',

@@ -2,7 +2,8 @@ import {
   formatAmount,
   formatDateTime,
   formatMoney,
-  TRANSACTION_SIGNS,
+  nameOf,
+  signOf,
   TRANSACTION_TYPE_NAMES,
 } from '@school-wallet/contract';
 import { staffWalletApi, type Account, type WalletEntry } from '@school-wallet/contract/staff';
@@ -93,13 +94,13 @@ const COLUMNS: Column<WalletEntry>[] = [
   { title: 'When', cell: (entry) => formatDateTime(entry.created_at), note: (entry) => entry.reference },
   {
     title: 'What',
-    cell: (entry) => `${TRANSACTION_TYPE_NAMES[entry.type]} · ${entry.counterparty}`,
+    cell: (entry) => `${nameOf(entry.type, TRANSACTION_TYPE_NAMES)} · ${entry.counterparty}`,
     note: (entry) => entry.note,
   },
   {
     title: 'Amount (GHS)',
     end: true,
-    cell: (entry) => (TRANSACTION_SIGNS[entry.type] > 0 ? '+' : '−') + formatAmount(entry.amount_minor),
+    cell: (entry) => signOf(entry.type) + formatAmount(entry.amount_minor),
   },
   { title: 'Balance', end: true, cell: (entry) => formatAmount(entry.balance_after_minor) },
 ];

@@ -1,15 +1,16 @@
 import {
+  errorIn,
   pathOf,
   SECOND_MS,
   type Endpoint,
-  type ErrorBody,
-  type ErrorCode,
   type InputOf,
+  type ReceivedError,
   type ResponseOf,
 } from '@school-wallet/contract';
 import { staffToken, tillKey } from './stored';
 
 const PATIENCE_MS = 60 * SECOND_MS;
+const NO_ANSWER = "Can't connect, try again";
 
 /** A refusal by the server or by a form. Without a status, no answer came. */
 export class Failure extends Error {
@@ -17,13 +18,17 @@ export class Failure extends Error {
     message: string,
     readonly status?: number,
     readonly field?: string,
-    readonly code?: ErrorCode,
+    readonly code?: ReceivedError['code'],
   ) {
     super(message);
   }
 
-  static of(status: number, { error }: ErrorBody): Failure {
-    return new Failure(error.message, status, error.details.field, error.code);
+  /** Anything but our own error body, such as a proxy's page, counts as no answer. */
+  static of(status: number, body: unknown): Failure {
+    const error = errorIn(body);
+    return error
+      ? new Failure(error.message, status, error.details.field, error.code)
+      : new Failure(NO_ANSWER);
   }
 }
 
@@ -68,9 +73,9 @@ async function request<T>(
     });
     if (response.ok) return await read(response);
     if (response.status === 401 && token === staffToken.get()) staffToken.set(null);
-    throw Failure.of(response.status, (await response.json()) as ErrorBody);
+    throw Failure.of(response.status, await response.json());
   } catch (error) {
-    throw error instanceof Failure ? error : new Failure("Can't connect, try again");
+    throw error instanceof Failure ? error : new Failure(NO_ANSWER);
   }
 }
 

@@ -1,3 +1,4 @@
+import { inPlainWords } from '@school-wallet/contract';
 import { Badge, type Tone } from './Layout';
 
 const STATUSES = {
@@ -30,6 +31,6 @@ const STATUSES = {
 } satisfies Record<string, [string, Tone]>;
 
 export function Status({ of }: { of: keyof typeof STATUSES }) {
-  const [text, tone] = STATUSES[of];
+  const [text, tone] = STATUSES[of] ?? [inPlainWords(of), 'quiet'];
   return <Badge tone={tone}>{text}</Badge>;
 }

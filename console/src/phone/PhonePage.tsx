@@ -2,6 +2,7 @@ import {
   formatDateTime,
   formatMoney,
   formatPhone,
+  nameOf,
   NETWORK_NAMES,
   SECOND_MS,
   type ResponseOf,
@@ -27,7 +28,8 @@ function PromptItem({ prompt }: { prompt: Prompt }) {
   return (
     <li>
       <small>
-        {NETWORK_NAMES[prompt.network]} · {formatPhone(prompt.msisdn)} · {formatDateTime(prompt.created_at)}
+        {nameOf(prompt.network, NETWORK_NAMES)} · {formatPhone(prompt.msisdn)} ·{' '}
+        {formatDateTime(prompt.created_at)}
       </small>
       <p>
         Pay <strong>{formatMoney(prompt.amount_minor)}</strong> to School Wallet?{' '}

@@ -1,6 +1,7 @@
 import {
   formatAmount,
   formatDateTime,
+  nameOf,
   NETWORK_NAMES,
   periodsAt,
   type InputOf,
@@ -85,7 +86,7 @@ function Sheets({
           label="Networks"
           rows={networks}
           columns={[
-            { title: 'Network', cell: (row) => NETWORK_NAMES[row.network], total: 'Total' },
+            { title: 'Network', cell: (row) => nameOf(row.network, NETWORK_NAMES), total: 'Total' },
             summed('Top-ups', 'topups', networks, count),
             summed('Amount (GHS)', 'amount_minor', networks),
           ]}

@@ -1,4 +1,4 @@
-import { CATEGORY_NAMES, formatDate, type Category } from '@school-wallet/contract';
+import { CATEGORY_NAMES, formatDate, nameOf, type Category } from '@school-wallet/contract';
 import { staffMerchantApi, type MerchantWithKeys } from '@school-wallet/contract/staff';
 import { change, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
@@ -83,7 +83,7 @@ function MerchantCard({ merchant }: { merchant: MerchantWithKeys }) {
       }
     >
       <p>
-        {CATEGORY_NAMES[merchant.category]}{' '}
+        {nameOf(merchant.category, CATEGORY_NAMES)}{' '}
         {merchant.approved ? <Badge tone="good">Approved</Badge> : <Badge tone="warning">Not approved</Badge>}
       </p>
       <Table

@@ -1,5 +1,6 @@
 import {
   formatDateTime,
+  nameOf,
   ROLE_NAMES,
   TICKET_CATEGORY_NAMES,
   type ResponseOf,
@@ -22,9 +23,13 @@ const COLUMNS: Column<StaffTicket>[] = [
   {
     title: 'Subject',
     cell: (ticket) => <Link href={`/tickets/${ticket.id}`}>{ticket.subject}</Link>,
-    note: (ticket) => TICKET_CATEGORY_NAMES[ticket.category],
+    note: (ticket) => nameOf(ticket.category, TICKET_CATEGORY_NAMES),
   },
-  { title: 'From', cell: (ticket) => ticket.user_name, note: (ticket) => ROLE_NAMES[ticket.user_role] },
+  {
+    title: 'From',
+    cell: (ticket) => ticket.user_name,
+    note: (ticket) => nameOf(ticket.user_role, ROLE_NAMES),
+  },
   { title: 'Updated', cell: (ticket) => formatDateTime(ticket.updated_at) },
   { title: 'Status', cell: (ticket) => <Status of={ticket.status} /> },
 ];
@@ -68,12 +73,12 @@ function Thread({ ticket }: { ticket: ResponseOf<typeof staffTicketApi.thread> }
       <Card>
         <Facts
           of={{
-            [ROLE_NAMES[ticket.user_role]]: ticket.user_managed ? (
+            [nameOf(ticket.user_role, ROLE_NAMES)]: ticket.user_managed ? (
               <Link href={`/accounts/${ticket.user_id}`}>{ticket.user_name}</Link>
             ) : (
               ticket.user_name
             ),
-            Category: TICKET_CATEGORY_NAMES[ticket.category],
+            Category: nameOf(ticket.category, TICKET_CATEGORY_NAMES),
             Status: <Status of={ticket.status} />,
             Reference: reference && (
               <>

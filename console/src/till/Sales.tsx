@@ -1,9 +1,11 @@
-import { formatAmount, formatMoney, formatTime, toDecimal, type Sale } from '@school-wallet/contract';
+import { formatAmount, formatMoney, formatTime, nameOf, toDecimal, type Sale } from '@school-wallet/contract';
 import { Action } from '../parts/Dialog';
 import { AmountField, Field } from '../parts/Form';
 import { Badge } from '../parts/Layout';
 import type { Column } from '../parts/Table';
 import type { usePayments } from './usePayments';
+
+const CHANNEL_NAMES = { app: 'App', wristband: 'Band', momo: 'MoMo' };
 
 type OnRefund = ReturnType<typeof usePayments>['refund'];
 
@@ -41,7 +43,7 @@ export function saleColumns(onRefund: OnRefund | undefined): Column<Sale>[] {
       title: 'Sale',
       cell: (sale) => sale.student_name,
       note: (sale) =>
-        `${formatTime(sale.created_at)} · ${sale.channel === 'app' ? 'App' : 'Band'} · ${sale.reference}`,
+        `${formatTime(sale.created_at)} · ${nameOf(sale.channel, CHANNEL_NAMES)} · ${sale.reference}`,
     },
     {
       title: 'GHS',

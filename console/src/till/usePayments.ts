@@ -1,11 +1,4 @@
-import {
-  formatMoney,
-  SECOND_MS,
-  tillApi,
-  type ErrorBody,
-  type InputOf,
-  type ResponseOf,
-} from '@school-wallet/contract';
+import { formatMoney, SECOND_MS, tillApi, type InputOf, type ResponseOf } from '@school-wallet/contract';
 import { useEffect, useState } from 'react';
 import { call, Failure, isUncertain, newKey } from '../api/client';
 import { queryClient } from '../api/queries';
@@ -50,7 +43,7 @@ const waiting = ({ amountMinor }: Payment): Outcome => ({
 /** Learns what became of a payment from its key alone. One that never arrived is cancelled for good. */
 async function settle({ key }: Payment): Promise<Receipt> {
   const { status, body } = await call(tillApi.settle, { body: { key } }, { patienceMs: PATIENCE_MS });
-  if (status >= 300) throw Failure.of(status, body as ErrorBody);
+  if (status >= 300) throw Failure.of(status, body);
   return body as Receipt;
 }
 
@@ -72,7 +65,9 @@ async function follow(
         show(waiting(payment));
         void follow(payment, send, show, true);
       };
-      const detail = 'It may have gone through. Try again to find out: it cannot be counted twice.';
+      const advice = 'It may have gone through. Try again to find out: it cannot be counted twice.';
+      const unrecognised = error instanceof Failure && error.code === 'unrecognised';
+      const detail = unrecognised ? `${error.message} ${advice}` : advice;
       return show({ ...unknown, detail, open: true, retry });
     }
     const { status, message, code } = error as Failure;

@@ -4,6 +4,8 @@ import {
   formatInAccra,
   formatMoney,
   formatPhone,
+  inPlainWords,
+  nameOf,
   NETWORK_NAMES,
 } from '@school-wallet/contract';
 import { staffTopUpApi, type StaffTopUp, type TopUpStory } from '@school-wallet/contract/staff';
@@ -35,6 +37,12 @@ const ATTENTION = {
   },
 };
 
+const attentionOf = (word: keyof typeof ATTENTION) =>
+  ATTENTION[word] ?? {
+    name: inPlainWords(word),
+    advice: `${inPlainWords(word)}. Reload this page to see what to do.`,
+  };
+
 const COLUMNS: Column<StaffTopUp>[] = [
   {
     title: 'Reference',
@@ -45,13 +53,13 @@ const COLUMNS: Column<StaffTopUp>[] = [
   {
     title: 'Paid from',
     cell: (topUp) => <span className="unbroken">{formatPhone(topUp.msisdn)}</span>,
-    note: (topUp) => NETWORK_NAMES[topUp.network],
+    note: (topUp) => nameOf(topUp.network, NETWORK_NAMES),
   },
   {
     title: 'Status',
     cell: ({ status, attention }) => (
       <>
-        <Status of={status} /> {attention && <Badge tone="bad">{ATTENTION[attention].name}</Badge>}
+        <Status of={status} /> {attention && <Badge tone="bad">{attentionOf(attention).name}</Badge>}
       </>
     ),
   },
@@ -120,7 +128,7 @@ function Story({ topUp }: { topUp: TopUpStory }) {
         )
       }
     >
-      {topUp.attention && <p className="notice warning">{ATTENTION[topUp.attention].advice}</p>}
+      {topUp.attention && <p className="notice warning">{attentionOf(topUp.attention).advice}</p>}
       <Card>
         <Facts
           of={{
@@ -129,7 +137,7 @@ function Story({ topUp }: { topUp: TopUpStory }) {
             Why: topUp.failure_message,
             Wallet: <Link href={`/accounts/${topUp.owner_id}`}>{topUp.owner_name}</Link>,
             Payer: topUp.payer_name,
-            'Paid from': `${NETWORK_NAMES[topUp.network]} ${formatPhone(topUp.msisdn)}`,
+            'Paid from': `${nameOf(topUp.network, NETWORK_NAMES)} ${formatPhone(topUp.msisdn)}`,
             'Request ID': topUp.provider_ref,
             "Network's ID": topUp.network_transaction_id,
           }}

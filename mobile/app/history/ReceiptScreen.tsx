@@ -1,4 +1,4 @@
-import { TRANSACTION_TYPE_NAMES, type Transaction } from '@school-wallet/contract';
+import { nameOf, TRANSACTION_TYPE_NAMES, type Transaction } from '@school-wallet/contract';
 import {
   Badge,
   Button,
@@ -12,7 +12,7 @@ import {
   Screen,
   Text,
 } from '@/components/common';
-import { TYPE_ICONS } from '@/components/transaction/icons';
+import { iconOf } from '@/components/transaction/icons';
 import { useKnownWallets } from '@/hooks/account/wallets';
 import { useReceipt, useShareReceipt } from '@/hooks/history/transactions';
 import type { ScreenProps } from '@/navigation/routes';
@@ -37,17 +37,13 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
     return (
       <>
         <Column gap="sm" style={{ alignItems: 'center' }}>
-          <IconDisc
-            name={justPaid ? 'check' : TYPE_ICONS[type]}
-            tone={justPaid ? 'success' : 'info'}
-            size={56}
-          />
+          <IconDisc name={justPaid ? 'check' : iconOf(type)} tone={justPaid ? 'success' : 'info'} size={56} />
           <Text variant="display" center>
             {signedAmount(transaction)}
           </Text>
           <Inline wrap style={{ justifyContent: 'center' }}>
-            <Text color="muted">{TRANSACTION_TYPE_NAMES[type]}</Text>
-            <Badge label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />
+            <Text color="muted">{nameOf(type, TRANSACTION_TYPE_NAMES)}</Text>
+            <Badge label={nameOf(status, STATUS_NAMES)} tone={STATUS_TONES[status]} />
           </Inline>
         </Column>
         {justPaid && <Button label="Done" onPress={navigation.goBack} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CATEGORY_NAMES, firstName } from '@school-wallet/contract';
+import { CATEGORY_NAMES, firstName, nameOf } from '@school-wallet/contract';
 import { Button, Notice, QueryView, Screen } from '@/components/common';
 import { leadingDecline, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
 import { CanSpendCard } from '@/components/limits/CanSpendCard';
@@ -23,7 +23,7 @@ export function StudentHomeScreen() {
   const extras = useExtras(id);
   const blocked = useBlockedCategories(id);
   const leading = leadingDecline(useServerNow(), declines.data, recent.data);
-  const blockedNames = blocked.data?.map((category) => CATEGORY_NAMES[category]) ?? [];
+  const blockedNames = blocked.data?.map((category) => nameOf(category, CATEGORY_NAMES)) ?? [];
 
   return (
     <Screen

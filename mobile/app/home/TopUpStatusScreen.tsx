@@ -1,4 +1,4 @@
-import { formatPhone, NETWORK_NAMES } from '@school-wallet/contract';
+import { formatPhone, nameOf, NETWORK_NAMES } from '@school-wallet/contract';
 import { Button, DetailRow, Group, QueryView, Screen } from '@/components/common';
 import { ApprovalHelp } from '@/components/topup/ApprovalHelp';
 import { TopUpOutcome } from '@/components/topup/TopUpOutcome';
@@ -48,7 +48,7 @@ export function TopUpStatusScreen({ navigation, route }: ScreenProps<'TopUpStatu
               {target && <DetailRow label="To" value={target.name} />}
               <DetailRow
                 label="From"
-                value={`${NETWORK_NAMES[topUp.network]} ${formatPhone(topUp.msisdn)}`}
+                value={`${nameOf(topUp.network, NETWORK_NAMES)} ${formatPhone(topUp.msisdn)}`}
               />
               <DetailRow label="Reference" value={topUp.reference} />
             </Group>

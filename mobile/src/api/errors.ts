@@ -1,8 +1,8 @@
-import { errorBody, type ErrorCode, type ErrorDetails } from '@school-wallet/contract';
+import { errorIn, type ErrorDetails, type ReceivedError } from '@school-wallet/contract';
 import { MESSAGES } from '@/constants/messages';
 
 /** `unreachable`: no answer came from our server. `signed_out`: the session ended while the call was out. */
-type Code = ErrorCode | 'unreachable' | 'signed_out';
+type Code = ReceivedError['code'] | 'unreachable' | 'signed_out';
 
 /** What every call rejects with. Its message is fit to show. */
 export class ApiError extends Error {
@@ -26,7 +26,7 @@ export const signedOut = () => new ApiError('signed_out', 'Please log in again.'
 
 /** Anything but our own error body, such as a proxy's page, says nothing of what the server did. */
 export function errorFromAnswer(status: number, body: unknown): ApiError {
-  const error = errorBody.safeParse(body).data?.error;
+  const error = errorIn(body);
   return error ? new ApiError(error.code, error.message, status, error.details) : unreachable();
 }
 
@@ -37,6 +37,11 @@ export function hasCode(error: unknown, ...codes: Code[]): error is ApiError {
 /** The server said no, as against an outcome that is not known. */
 export function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
+
+/** The fault lies with the connection or the server, so the same call may work in a moment. */
+export function isTemporary(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === 'unreachable' || error.status >= 500);
 }
 
 export function messageOf(error: unknown): string {

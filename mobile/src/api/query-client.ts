@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@school-wallet/contract';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { hasCode } from './errors';
+import { isTemporary } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -24,8 +24,7 @@ export function createQueryClient(): QueryClient {
       queries: {
         // Reads are dropped by count, not by age. A clean-up timer would also keep them in memory after logout.
         gcTime: Infinity,
-        retry: (failures, error) =>
-          failures < READ_RETRIES && hasCode(error, 'unreachable', 'internal', 'unavailable'),
+        retry: (failures, error) => failures < READ_RETRIES && isTemporary(error),
       },
       // A write fails at once when offline. It is forgotten quickly, because its input may hold a password.
       mutations: { networkMode: 'always', gcTime: SECOND_MS },

@@ -1,7 +1,8 @@
 import {
   formatDateTime,
   formatMoney,
-  TRANSACTION_SIGNS,
+  nameOf,
+  signOf,
   TRANSACTION_TYPE_NAMES,
   type Transaction,
   type TransactionType,
@@ -31,20 +32,20 @@ const COUNTERPARTY_LABELS: Record<TransactionType, string> = {
 };
 
 export function signedAmount({ type, amount_minor }: Transaction): string {
-  return `${TRANSACTION_SIGNS[type] > 0 ? '+' : '−'}${formatMoney(amount_minor)}`;
+  return signOf(type) + formatMoney(amount_minor);
 }
 
 /** The receipt's facts, for the screen and the PDF alike. */
 export function receiptLines(transaction: Transaction, owner?: string): { label: string; value: string }[] {
   const lines = {
-    [COUNTERPARTY_LABELS[transaction.type]]: transaction.counterparty,
+    [COUNTERPARTY_LABELS[transaction.type] ?? 'With']: transaction.counterparty,
     'Wallet of': owner,
     Note: transaction.note,
     'Date and time': formatDateTime(transaction.created_at),
     Amount: formatMoney(transaction.amount_minor),
     Fee: formatMoney(transaction.fee_minor),
     'Balance after': formatMoney(transaction.balance_after_minor),
-    Channel: CHANNEL_NAMES[transaction.channel],
+    Channel: nameOf(transaction.channel, CHANNEL_NAMES),
     Reference: transaction.reference,
   };
   return Object.entries(lines).flatMap(([label, value]) => (value ? [{ label, value }] : []));
@@ -57,7 +58,7 @@ export function receiptHtml(transaction: Transaction, owner?: string): string {
   const { text, muted, border, primary } = palettes.light;
   const rows = [
     ...receiptLines(transaction, owner),
-    { label: 'Status', value: STATUS_NAMES[transaction.status] },
+    { label: 'Status', value: nameOf(transaction.status, STATUS_NAMES) },
   ]
     .map(({ label, value }) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`)
     .join('');
@@ -80,7 +81,7 @@ export function receiptHtml(transaction: Transaction, owner?: string): string {
 </head>
 <body>
 <h1>School Wallet receipt</h1>
-<p>${TRANSACTION_TYPE_NAMES[transaction.type]}</p>
+<p>${escapeHtml(nameOf(transaction.type, TRANSACTION_TYPE_NAMES))}</p>
 <h2>${signedAmount(transaction)}</h2>
 <table>${rows}</table>
 <p>Times are Ghana time (GMT).</p>

@@ -1,16 +1,10 @@
-import {
-  CURRENT_PERIOD_NAMES,
-  firstName,
-  formatMoney,
-  shortfallsFor,
-  type Ward,
-} from '@school-wallet/contract';
+import { firstName, formatMoney, shortfallsFor, type Ward } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
 import { Button, Column, ErrorNotice, Inline, Text } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { useAllowDecline, useRefuseRequest } from '@/hooks/limits/declines';
 import { useOnline } from '@/store/connection';
-import { listed, withWholeAmounts } from './wording';
+import { describeExtra, listed, withWholeAmounts } from './wording';
 
 interface Props {
   ward: Ward;
@@ -20,9 +14,7 @@ interface Props {
 }
 
 function describeAllowing({ spending }: Ward, amountMinor: number): string {
-  const extras = shortfallsFor(spending, amountMinor).map(
-    ({ period, amount_minor }) => `${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period]}`,
-  );
+  const extras = shortfallsFor(spending, amountMinor).map(describeExtra);
   return extras.length > 0 ? `Allowing it gives ${listed(extras)}.` : 'No limit stops it any more.';
 }
 

@@ -2,6 +2,8 @@ import {
   CATEGORY_NAMES,
   formatDateTime,
   formatMoney,
+  inPlainWords,
+  nameOf,
   PERIOD_NAMES,
   type LimitChange,
 } from '@school-wallet/contract';
@@ -10,13 +12,18 @@ import { Card, Icon, IconDisc, Inline, Text, type IconName } from '@/components/
 import type { Tone } from '@/constants/theme';
 import { useLargeText } from '@/hooks/common/theme';
 
+/** The kinds of change that go from one amount to another. */
+const WITH_AMOUNTS: LimitChange['kind'][] = ['limit', 'extra', 'policy'];
+
 function headline(change: LimitChange): [title: string, icon: IconName, tone: Tone] {
   const { kind, period, category, blocked, from_minor: from, to_minor: to } = change;
-  if (category) {
-    const name = CATEGORY_NAMES[category];
+  if (kind === 'block' && category) {
+    const name = nameOf(category, CATEGORY_NAMES);
     return blocked ? [`${name} blocked`, 'slash', 'danger'] : [`${name} unblocked`, 'check', 'success'];
   }
-  const name = period ? PERIOD_NAMES[period] : 'Spending';
+  // A kind that a newer server has added is told in the server's own words.
+  if (!WITH_AMOUNTS.includes(kind)) return [inPlainWords(change.summary), 'sliders', 'neutral'];
+  const name = period ? nameOf(period, PERIOD_NAMES) : 'Spending';
   const rose = (to ?? 0) > (from ?? 0);
   if (kind === 'policy') return [`${name} limits turned ${to === null ? 'off' : 'on'}`, 'home', 'neutral'];
   if (kind === 'extra')
@@ -45,7 +52,7 @@ export function ChangeCard({ change }: { change: LimitChange }) {
         {!largeText && <IconDisc name={icon} tone={tone} />}
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
-          {kind !== 'block' && (
+          {WITH_AMOUNTS.includes(kind) && (
             <Inline wrap style={styles.amounts}>
               <Text color="muted">{amount(change.from_minor)}</Text>
               <Icon name="arrow-right" size={16} />

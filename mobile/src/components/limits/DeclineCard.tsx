@@ -3,6 +3,7 @@ import {
   formatInAccra,
   formatMoney,
   formatTime,
+  nameOf,
   type Decline,
   type Ward,
 } from '@school-wallet/contract';
@@ -44,7 +45,7 @@ export function DeclineCard({ studentId, decline, ward }: Props) {
             {formatMoney(amount_minor)} at {merchant}
           </Text>
           <Text variant="small" color="muted">
-            Declined · {when} · {decline.channel === 'app' ? 'App' : 'Band'}
+            Declined · {when} · {nameOf(decline.channel, { app: 'App', wristband: 'Band' })}
           </Text>
         </View>
       </Inline>
@@ -72,6 +73,8 @@ function Outcome({
   if (allowed_by_name) return <Badge tone="success" icon="check" label={`Allowed by ${allowed_by_name}`} />;
   if (request_status === null) return null;
   if (request_status === 'refused') return <Badge icon="x" label="Asked, and the answer was no" />;
+  // A newer server may have more answers than this version knows.
+  if (!['open', 'approved', 'lapsed'].includes(request_status)) return <Badge label="Asked" />;
   return today ? (
     <Badge tone="warning" icon="clock" label="Asked, waiting for an answer" />
   ) : (

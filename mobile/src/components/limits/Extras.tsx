@@ -1,10 +1,11 @@
-import { CURRENT_PERIOD_NAMES, formatMoney, type Extra } from '@school-wallet/contract';
+import type { Extra } from '@school-wallet/contract';
 import { Button, ErrorNotice, Group, Row } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { useWithdrawExtra } from '@/hooks/limits/limits';
 import { useOnline } from '@/store/connection';
 import { useIsGuardian } from '@/store/session';
 import { toast } from '@/store/toast';
+import { describeExtra } from './wording';
 
 /** The extras in force. A guardian can withdraw each. */
 export function Extras({ studentId, extras = [] }: { studentId: string; extras?: Extra[] }) {
@@ -16,7 +17,7 @@ export function Extras({ studentId, extras = [] }: { studentId: string; extras?:
     <>
       <Group>
         {extras.map(({ id, period, amount_minor, granted_by_name }) => {
-          const title = `${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period]}`;
+          const title = describeExtra({ period, amount_minor });
           return (
             <Row
               key={id}

@@ -27,6 +27,9 @@ export const limitedPeriods = (spending: Spending) =>
 export const describeLeft = (period: Period, remainingMinor: number) =>
   `${formatMoney(remainingMinor)} left ${CURRENT_PERIOD_NAMES[period]}`;
 
+export const describeExtra = ({ period, amount_minor }: { period: Period; amount_minor: number }) =>
+  `${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period] ?? 'for now'}`;
+
 /** Why "Can spend now" is no higher. */
 export function describeHold(spending: Spending): string {
   const { held_by: holder, can_spend_now_minor: canSpend } = spending;
@@ -37,6 +40,8 @@ export function describeHold(spending: Spending): string {
       ? 'The whole balance. The limits would allow more.'
       : 'The whole balance. No limit is set.';
   }
+  // A newer server may name a rule that this version does not know.
+  if (!PERIODS.includes(holder)) return 'The most that can be spent at the moment.';
   const { limit_minor, resets_at } = spending[holder];
   if (limit_minor === 0 && canSpend === 0) return `The ${holder} limit is set to zero.`;
   const reset = describeReset(holder, resets_at);

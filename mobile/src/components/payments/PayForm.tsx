@@ -2,6 +2,7 @@ import {
   CATEGORY_NAMES,
   formatMoney,
   judgePurchase,
+  nameOf,
   type Category,
   type Decline,
   type Merchant,
@@ -59,7 +60,7 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
 
   const options = merchants.map(({ id, name, category }) => ({
     value: id,
-    label: blocked.includes(category) ? `${name} (${CATEGORY_NAMES[category]}, blocked)` : name,
+    label: blocked.includes(category) ? `${name} (${nameOf(category, CATEGORY_NAMES)}, blocked)` : name,
   }));
   return (
     <>

@@ -1,4 +1,4 @@
-import { formatPhone, NETWORK_NAMES, type SavedMomo } from '@school-wallet/contract';
+import { formatPhone, nameOf, NETWORK_NAMES, type SavedMomo } from '@school-wallet/contract';
 import { IconButton, Row } from '@/components/common';
 import { useOnline } from '@/store/connection';
 import { confirm } from '@/store/dialog';
@@ -27,7 +27,7 @@ export function SavedNumberRow({ number, busy, onDelete }: Props) {
     <Row
       icon="smartphone"
       title={phone}
-      subtitle={[NETWORK_NAMES[number.network], number.label].filter(Boolean).join(' · ')}
+      subtitle={[nameOf(number.network, NETWORK_NAMES), number.label].filter(Boolean).join(' · ')}
       trailing={
         <IconButton
           icon="trash-2"

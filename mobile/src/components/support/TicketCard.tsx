@@ -1,6 +1,6 @@
-import { TICKET_CATEGORY_NAMES, type Ticket } from '@school-wallet/contract';
+import { nameOf, TICKET_CATEGORY_NAMES, type Ticket } from '@school-wallet/contract';
 import { Badge, Card, Column, Inline, Text, When } from '@/components/common';
-import { STATUS_BADGES } from './wording';
+import { badgeOf } from './wording';
 
 export function TicketCard({ ticket, onPress }: { ticket: Ticket; onPress?: () => void }) {
   return (
@@ -14,8 +14,8 @@ export function TicketCard({ ticket, onPress }: { ticket: Ticket; onPress?: () =
         )}
       </Column>
       <Inline spread>
-        <Badge {...STATUS_BADGES[ticket.status]} />
-        <When label={TICKET_CATEGORY_NAMES[ticket.category]} time={ticket.updated_at} />
+        <Badge {...badgeOf(ticket.status)} />
+        <When label={nameOf(ticket.category, TICKET_CATEGORY_NAMES)} time={ticket.updated_at} />
       </Inline>
     </Card>
   );

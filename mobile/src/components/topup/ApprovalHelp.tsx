@@ -9,5 +9,6 @@ const ROUTES: Record<Network, string> = {
 };
 
 export function ApprovalHelp({ network }: { network: Network }) {
-  return <Notice icon="phone" title="No prompt?" message={ROUTES[network]} />;
+  const route = ROUTES[network] ?? 'Open your MoMo menu and look for a payment waiting for your approval.';
+  return <Notice icon="phone" title="No prompt?" message={route} />;
 }

@@ -3,7 +3,8 @@ import {
   formatInAccra,
   formatMoney,
   formatTime,
-  TRANSACTION_SIGNS,
+  nameOf,
+  signOf,
   TRANSACTION_TYPE_NAMES,
   type Transaction,
   type TransactionType,
@@ -12,7 +13,7 @@ import { View } from 'react-native';
 import { Row, Text } from '@/components/common';
 import { useLargeText } from '@/hooks/common/theme';
 import { signedAmount, STATUS_NAMES } from '@/services/receipt';
-import { TYPE_ICONS } from './icons';
+import { iconOf } from './icons';
 
 interface Props {
   transaction: Transaction;
@@ -26,24 +27,27 @@ const TITLE_PREFIXES: Partial<Record<TransactionType, string>> = {
   transfer_in: 'From ',
   transfer_out: 'To ',
 };
-/** Named even where the owner or date takes the room, since a merchant's row is otherwise read as a purchase. */
-const SURPRISING: TransactionType[] = ['refund', 'reversal'];
+/** These go unnamed where the owner or date takes the room. Any other would be mistaken for a purchase. */
+const EVERYDAY: TransactionType[] = ['topup', 'transfer_in', 'transfer_out', 'purchase'];
 
 /** Opens the receipt. Put it in a Group. */
 export function TransactionRow({ transaction, withDate, owner }: Props) {
   const navigation = useNavigation();
   const alignItems = useLargeText() ? 'flex-start' : 'flex-end';
   const { id, type, status, counterparty, created_at, balance_after_minor } = transaction;
-  const incoming = TRANSACTION_SIGNS[type] > 0;
+  const incoming = signOf(type) === '+';
   const when = withDate ? formatInAccra(created_at, 'D MMM, HH:mm') : formatTime(created_at);
-  const kind = (owner || withDate) && !SURPRISING.includes(type) ? undefined : TRANSACTION_TYPE_NAMES[type];
+  const kind =
+    (owner || withDate) && EVERYDAY.includes(type) ? undefined : nameOf(type, TRANSACTION_TYPE_NAMES);
 
   return (
     <Row
-      icon={TYPE_ICONS[type]}
+      icon={iconOf(type)}
       tone={incoming ? 'success' : 'neutral'}
       title={(TITLE_PREFIXES[type] ?? '') + counterparty}
-      subtitle={[when, owner, status === 'success' ? kind : STATUS_NAMES[status]].filter(Boolean).join(' · ')}
+      subtitle={[when, owner, status === 'success' ? kind : nameOf(status, STATUS_NAMES)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => navigation.navigate('Receipt', { transactionId: id })}
       trailing={
         <View style={{ alignItems }}>

@@ -1,7 +1,7 @@
 import type { TransactionType } from '@school-wallet/contract';
 import type { IconName } from '@/components/common';
 
-export const TYPE_ICONS: Record<TransactionType, IconName> = {
+const TYPE_ICONS: Record<TransactionType, IconName> = {
   topup: 'plus',
   transfer_in: 'arrow-down-left',
   transfer_out: 'arrow-up-right',
@@ -9,3 +9,5 @@ export const TYPE_ICONS: Record<TransactionType, IconName> = {
   refund: 'corner-up-left',
   reversal: 'rotate-ccw',
 };
+
+export const iconOf = (type: TransactionType): IconName => TYPE_ICONS[type] ?? 'file-text';

@@ -1,15 +1,20 @@
-import type { Wristband } from '@school-wallet/contract';
+import { inPlainWords, type Wristband } from '@school-wallet/contract';
 import { Badge, Row, type IconName } from '@/components/common';
 import type { Tone } from '@/constants/theme';
 
-const LOOKS: Record<Wristband['status'], { label: string; tone: Tone; icon: IconName }> = {
+type Look = { label: string; tone: Tone; icon: IconName };
+
+const LOOKS: Record<Wristband['status'], Look> = {
   unassigned: { label: 'No band', tone: 'neutral', icon: 'watch' },
   active: { label: 'Band active', tone: 'success', icon: 'watch' },
   suspended: { label: 'Band suspended', tone: 'warning', icon: 'pause' },
   lost: { label: 'Band lost', tone: 'danger', icon: 'x' },
 };
 
-export const lookOf = (band: Wristband | null) => LOOKS[band?.status ?? 'unassigned'];
+export function lookOf(band: Wristband | null): Look {
+  const status = band?.status ?? 'unassigned';
+  return LOOKS[status] ?? { label: inPlainWords(`band ${status}`), tone: 'neutral', icon: 'watch' };
+}
 
 /** Active or suspended: the band that a new one would replace. */
 export const isInUse = (band: Wristband | null): band is Wristband =>

@@ -42,7 +42,7 @@ export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward 
         <BandBadge band={band} />
       </View>
       <Text variant="small" color="muted" center>
-        {MEANINGS[band?.status ?? 'unassigned'](firstName(full_name))}
+        {MEANINGS[band?.status ?? 'unassigned']?.(firstName(full_name))}
       </Text>
     </Card>
   );

@@ -26,7 +26,7 @@ export function approvalDeadline(topUp: TopUp | undefined, readAt: number): numb
   return waiting ? readAt + topUp.expires_in_s * SECOND_MS : undefined;
 }
 
-/** `pending` is a request whose three minutes passed without the app learning the outcome. */
+/** `pending` is a request that is no longer waiting for approval, and whose outcome the app does not know. */
 export type TopUpStage = 'waiting' | 'pending' | 'success' | 'failed' | 'expired';
 
 /** Follows a top-up, asking every five seconds until it has an outcome or its three minutes are up. */
@@ -40,11 +40,14 @@ export function useTopUpProgress(id: string) {
       return deadline !== undefined && state.errorUpdatedAt < deadline && POLL_MS;
     },
   });
-  const secondsLeft = useCountdown(approvalDeadline(query.data, query.dataUpdatedAt));
+  const deadline = approvalDeadline(query.data, query.dataUpdatedAt);
+  const secondsLeft = useCountdown(deadline);
   const unheard = secondsLeft === 0 && (!online || query.failureCount > 0 || query.isError);
 
   const status = query.data?.status;
   const answered = status === 'success' || status === 'failed' || status === 'expired';
-  const stage: TopUpStage = answered ? status : unheard ? 'pending' : 'waiting';
+  // Neither answered nor waiting: a status that a newer server has added.
+  const unrecognised = status !== undefined && deadline === undefined;
+  const stage: TopUpStage = answered ? status : unheard || unrecognised ? 'pending' : 'waiting';
   return { query, stage, secondsLeft };
 }
