@@ -184,7 +184,7 @@ describe('with no server', () => {
 
     await act(() => queryClient().setQueryData(['marker'], 'saved after the failure'));
     await untilSaved('saved after the failure');
-    phone.setOnline(false);
+    act(() => phone.setOnline(false));
     await restartApp();
     expect(await screen.findByText(BALANCE)).toBeOnTheScreen();
     expect(screen.getByText("You're offline")).toBeOnTheScreen();

@@ -21,7 +21,7 @@ interface Props {
 const LOCK_FAILED = "Your phone's lock did not confirm it. Enter your password instead.";
 const schema = z.object({ password: fields.password });
 
-/** Confirms a payment with the phone's lock or the password, sends it and opens the receipt. Mount it to open it. */
+/** Confirms a payment with the phone's lock or the password, sends it and opens the receipt. Open while rendered. */
 export function ConfirmPaymentSheet({ order, recipient, onClose, onRefused }: Props) {
   const form = useZodForm(schema, { password: '' });
   const payment = useOrderPayment(order);

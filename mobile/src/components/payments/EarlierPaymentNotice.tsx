@@ -6,7 +6,7 @@ import { resultRoute, useEarlierPayment, useSettleOnFocus } from '@/hooks/paymen
 import { isTopUp } from '@/services/payments';
 import type { Payment } from '@/store/earlier-payment';
 
-/** For both Homes: tells what became of a payment whose answer was lost. */
+/** On a guardian's or student's Home, tells what became of a payment whose answer was lost. */
 export function EarlierPaymentNotice() {
   useSettleOnFocus();
   const { earlier, acknowledge } = useEarlierPayment();
@@ -21,7 +21,7 @@ export function EarlierPaymentNotice() {
   );
 }
 
-/** For a payment form, which sends nothing while this shows. */
+/** On a payment form, warns that an earlier payment went through. The form sends nothing until it is dismissed. */
 export function HeldBackNotice() {
   const { earlier, acknowledge } = useEarlierPayment();
   if (!earlier || !('payment' in earlier)) return null;

@@ -9,7 +9,7 @@ import { useColors } from '@/hooks/common/theme';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   wallets: NamedWallet[];
-  /** Which id the field holds. */
+  /** Which of the chosen wallet's ids becomes the field's value. */
   holds: 'wallet' | 'owner';
 }
 
