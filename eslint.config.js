@@ -86,6 +86,11 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...EVERY_COLUMN, ...ANOTHER_CLOCK] },
   },
   forbid(['mobile/app/**', 'mobile/src/components/**'], ['axios', '**/api/client'], 'Screens call hooks.'),
+  forbid(
+    ['mobile/src/{api,device,services,store}/**'],
+    ['@/hooks/*', '@/components/*'],
+    'Imports run one way.',
+  ),
   {
     files: ['**/*.cjs', 'mobile/**/*.js', ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
