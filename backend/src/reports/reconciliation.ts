@@ -1,6 +1,7 @@
 import { formatMoney, TRANSACTION_SIGNS, TRANSACTION_TYPES } from '@school-wallet/contract';
 import type { Reconciliation } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { forLongWork, type Context } from '../platform/context';
 
 const MAX_PROBLEMS = 500;
@@ -69,10 +70,13 @@ const walletsOf = (schoolId: string | null) => sql`
   select wallets.id, balance_minor from wallets join users on users.id = owner_id
   where ${schoolId}::uuid is null or school_id = ${schoolId}`;
 
+// Each one reads every transaction, so they take turns and leave connections for statements and imports.
+const inTurn = pLimit(1);
+
 /** Checks one school's wallets, or all. It is one statement, so payments made meanwhile cannot look like faults. */
 export async function reconcile(context: Context, schoolId: string | null): Promise<Reconciliation> {
   const { db } = forLongWork(context);
-  const { rows } = await mismatches(schoolId).execute(db);
+  const { rows } = await inTurn(() => mismatches(schoolId).execute(db));
   const counted = await sql<{ count: number }>`select count(*) from (${walletsOf(schoolId)}) scope`.execute(
     db,
   );

@@ -92,7 +92,7 @@ export function payouts({ db }: Context, coverage: Coverage): Promise<Statement[
     .where(within(coverage.scope, 'school_id'))
     .where(inRange(coverage))
     .where('type', '=', 'transfer_out')
-    .where('transfer_kind', '=', 'payout')
+    .where('is_payout', '=', true)
     .orderBy('seq')
     .execute();
 }

@@ -49,6 +49,38 @@ test('a migration that meets a long report steps aside for the tills, and is app
   expect((await school.buy(school.ward, 100)).status).toBe(200);
 });
 
+test('a migration waits for a vacuum’s lock long enough to end an autovacuum, and sales pass meanwhile', async () => {
+  const finishVacuum = await hold('lock table wallets in share update exclusive mode');
+  const database = openPostgres(url, { warn: vi.fn() });
+  const scripts = { later: 'alter table wallets add column added_after_vacuum text' };
+  const migrated = applyMigrations(database, { warn: vi.fn() }, scripts, 'more').finally(() =>
+    database.close(),
+  );
+  await eventually(async () =>
+    expect(
+      await backend.sql`
+        select from pg_locks where relation = 'wallets'::regclass
+          and database = (select oid from pg_database where datname = current_database())
+          and waitstart < clock_timestamp() - current_setting('deadlock_timeout')::interval`,
+    ).toHaveLength(1),
+  );
+  expect((await school.buy(school.ward, 100)).status).toBe(200);
+  await finishVacuum();
+  await migrated;
+});
+
+test('reconciliations that are stuck leave a connection for a statement', async () => {
+  await school.staff.session();
+  const release = await hold('lock table daily_spend');
+  const reconciliations = times(4, () => school.reconcile());
+  await eventually(async () => expect(await waitingFor('daily_spend')).toBeGreaterThan(0));
+  const query = { from: '2027-03-01', to: '2027-03-01' };
+  expect((await school.staff.call(staffReportApi.statement, { query })).status).toBe(200);
+  expect(await waitingFor('daily_spend')).toBe(1);
+  await release();
+  await reconciliations;
+});
+
 test('reports that are stuck take no connection from the tills', async () => {
   await school.staff.session();
   // Statements read the top-ups, and a sale does not.

@@ -67,12 +67,12 @@ describe.each(RELEASES)('the data of release %s', (version) => {
     test('with each transfer marked as a payout or as money sent to a ward', async () => {
       expect(
         await backend.sql`
-          select distinct type, transfer_kind, counterparty in (select name from schools) as to_a_school
-          from transactions where transfer_kind is not null order by type, transfer_kind`,
+          select distinct type, is_payout, counterparty in (select name from schools) as to_a_school
+          from transactions where is_payout or type like 'transfer%' order by type, is_payout`,
       ).toEqual([
-        { type: 'transfer_in', transfer_kind: 'to_ward', to_a_school: false },
-        { type: 'transfer_out', transfer_kind: 'payout', to_a_school: true },
-        { type: 'transfer_out', transfer_kind: 'to_ward', to_a_school: false },
+        { type: 'transfer_in', is_payout: false, to_a_school: false },
+        { type: 'transfer_out', is_payout: false, to_a_school: false },
+        { type: 'transfer_out', is_payout: true, to_a_school: true },
       ]);
     });
 

@@ -4,7 +4,6 @@ import type { TransactionContext } from '../../platform/context';
 import { asJson } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
 import { newReference, timeOrderedId } from '../../platform/random';
-import type { TransferKind } from './tables';
 import type { LockedWallets } from './wallet-locks';
 
 type Entry = Omit<Tables['ledger_entries'], 'created_at'>;
@@ -24,8 +23,7 @@ export interface Movement {
   note?: string | null;
   /** The purchase that a refund or reversal returns. */
   originalId?: string;
-  /** The database refuses a transfer without one. */
-  transferKind?: TransferKind;
+  isPayout?: boolean;
 }
 
 type TransactionRow = Omit<Tables['transactions'], 'seq'>;
@@ -52,7 +50,7 @@ export class Ledger {
     reference = newReference(),
     note,
     originalId,
-    transferKind,
+    isPayout = false,
   }: Movement): Transaction[] {
     const enter = (type: Entry['account_type'], id: string, amount: number) =>
       this.entries.push({
@@ -86,7 +84,7 @@ export class Ledger {
       this.transactions.push({
         ...transaction,
         original_id: originalId ?? null,
-        transfer_kind: transferKind ?? null,
+        is_payout: isPayout,
       });
       return transaction;
     });
@@ -101,9 +99,9 @@ export class Ledger {
     await sql`
       with ${sql.join(others, sql``)} written as (
         insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, transfer_kind, created_at)
+          counterparty, merchant_id, channel, reference, note, original_id, is_payout, created_at)
         select id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, transfer_kind, created_at
+          counterparty, merchant_id, channel, reference, note, original_id, is_payout, created_at
         from json_populate_recordset(null::transactions, ${asJson(this.transactions.splice(0))})
       ), entered as (
         insert into ledger_entries (reference, account_type, account_id, amount_minor, created_at)

@@ -21,7 +21,7 @@ export async function walletEntries(
 ) {
   const newest = db
     .selectFrom('transactions')
-    .select([...TRANSACTION_COLUMNS, 'seq', 'transfer_kind'])
+    .select([...TRANSACTION_COLUMNS, 'seq', 'is_payout'])
     .select([RETURNED_MINOR.as('returned_minor'), OTHER_SIDE_SCHOOL.as('other_school')])
     .where('wallet_id', '=', db.selectFrom('wallets').select('id').where('owner_id', '=', account.id))
     .where(beforeCursor(cursor))
@@ -30,7 +30,7 @@ export async function walletEntries(
     .limit(sql.lit(PAGE_SIZE + 1));
   const rows = await (reference ? newest.where('reference', '=', reference) : newest).execute();
   return mapPage(toPage(rows, PAGE_SIZE, timeCursor), ({ other_school, ...entry }): WalletEntry => {
-    if (entry.transfer_kind !== 'to_ward') return entry;
+    if (!entry.type.startsWith('transfer') || entry.is_payout) return entry;
     const hidden = entry.type === 'transfer_out' && scope !== null && other_school !== scope;
     // A transfer's note is between a guardian and their ward.
     return { ...entry, note: null, counterparty: hidden ? 'A ward' : entry.counterparty };

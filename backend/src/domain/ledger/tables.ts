@@ -1,9 +1,6 @@
 import type { Instant, Transaction, Wallet } from '@school-wallet/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-/** `to_ward` is a guardian's money sent to a ward. `payout` is money that the school handed out of a wallet. */
-export type TransferKind = 'to_ward' | 'payout';
-
 declare module '../../platform/database/tables' {
   interface Tables {
     wallets: {
@@ -18,8 +15,8 @@ declare module '../../platform/database/tables' {
       seq: GeneratedAlways<number>;
       /** The purchase that a refund or reversal returns. */
       original_id: string | null;
-      /** Set on every `transfer_in` and `transfer_out`, and on nothing else. */
-      transfer_kind: TransferKind | null;
+      /** Money that the school handed out of the wallet, rather than money sent to a ward. */
+      is_payout: boolean | null;
     };
     ledger_entries: {
       reference: string;

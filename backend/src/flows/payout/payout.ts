@@ -23,7 +23,7 @@ export async function payOut(
   const [payout] = ledger.add({
     amountMinor,
     channel: 'app',
-    transferKind: 'payout',
+    isPayout: true,
     note: reason,
     sides: [{ ownerId: account.id, type: 'transfer_out', counterparty: account.school_name }],
     outside: { type: 'school', id: account.school_id },

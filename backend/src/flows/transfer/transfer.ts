@@ -32,7 +32,6 @@ export async function sendToWard(
   const [sent, received] = ledger.add({
     amountMinor: amount_minor,
     channel: 'app',
-    transferKind: 'to_ward',
     note,
     sides: [
       { ownerId: guardian.id, type: 'transfer_out', counterparty: ward.full_name },

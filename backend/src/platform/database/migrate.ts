@@ -15,7 +15,18 @@ const LOCK_WAIT_MS = 200;
 const RETRY_AFTER_MS = 2 * SECOND_MS;
 const MOST_TRIES = 300;
 
+/**
+ * An autovacuum gives up its table only to someone who has waited a whole second. This lock makes it do so, and
+ * can safely be waited for, because it stops no reading or writing.
+ */
+const STOP_AUTOVACUUM = sql`do $$ begin
+  set local lock_timeout = '5s';
+  execute (select 'lock table ' || string_agg(quote_ident(tablename), ', ') || ' in share update exclusive mode'
+    from pg_tables where schemaname = current_schema and tableowner = current_user);
+end $$`;
+
 async function runScript(transaction: Db, script: string): Promise<void> {
+  await STOP_AUTOVACUUM.execute(transaction);
   await sql`set local lock_timeout = ${sql.lit(LOCK_WAIT_MS)}`.execute(transaction);
   await sql.raw(script).execute(transaction);
 }

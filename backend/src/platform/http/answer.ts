@@ -33,7 +33,7 @@ export function presenterOf({ response }: Endpoint): Presenter {
     if (result instanceof Answer) return result;
     if (result instanceof ApiError) return errorAnswer(result);
     if (!response) return new Answer(204, null);
-    // In this dialect a field is simply marked nullable, which spares the serializer a search among alternatives.
+    // OpenAPI 3.0 marks a field `nullable`. Later dialects use `anyOf`, which is much slower to serialize.
     serialize ??= buildSerializer(z.toJSONSchema(response, { target: 'openapi-3.0' }) as Schema);
     return new Answer(200, serialize(result));
   };

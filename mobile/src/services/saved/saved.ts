@@ -1,6 +1,6 @@
 // Everything the app keeps on the phone. Installed phones hold values under these keys and in these formats, so a
 // change here must still read the old ones. test/upgrade.test.tsx checks that.
-import { authApi, DAY_MS } from '@school-wallet/contract';
+import { authApi, DAY_MS, idempotencyKey } from '@school-wallet/contract';
 import { z } from 'zod';
 import { isAnswerTo } from '@/api/query-shapes';
 import { plainStorage } from '@/device/plain-storage';
@@ -55,5 +55,5 @@ export const saved = {
   reads: cacheEntry(plainStorage, 'reads', json(reads)),
 
   /** The idempotency key of this user's payment whose outcome they have not seen. Missing it could pay twice. */
-  paymentKey: (userId: string) => essentialEntry(plainStorage, `payment:${userId}`, text),
+  paymentKey: (userId: string) => essentialEntry(plainStorage, `payment:${userId}`, idempotencyKey),
 };

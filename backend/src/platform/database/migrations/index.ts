@@ -5,7 +5,7 @@ import { messages } from './0004-messages';
 import { recovery } from './0005-recovery';
 import { staff } from './0006-staff';
 import { roster } from './0007-roster';
-import { transferKinds } from './0008-transfer-kinds';
+import { payouts } from './0008-payouts';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -16,5 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0005-recovery': recovery,
   '0006-staff': staff,
   '0007-roster': roster,
-  '0008-transfer-kinds': transferKinds,
+  '0008-payouts': payouts,
 };
