@@ -77,6 +77,14 @@ test("while a payment's key cannot be read, it is kept and nothing new is sent",
   expect(await AsyncStorage.multiGet([PAYMENT])).toEqual([[PAYMENT, guardian.asyncStorage[PAYMENT]]]);
 });
 
+test('a damaged payment key, which the server could never settle, does not stop payments for good', async () => {
+  await AsyncStorage.setItem(PAYMENT, '\u0000\u0000');
+  await restoreSession();
+  const send = jest.fn(async () => ({ id: 'paid' }));
+
+  expect(await pay(send)).toEqual({ id: 'paid' });
+});
+
 test('a read that does not fit the contract is dropped, and the others show', async () => {
   const [me, wards, ...others] = readsOf(guardian);
   delete wards.state.data[0].spending;
