@@ -13,6 +13,7 @@ export * from './rules/calendar';
 export * from './rules/later-words';
 export * from './rules/limit-preview';
 export * from './rules/passwords';
+export * from './rules/pay-once';
 export * from './rules/phones';
 export * from './rules/retry-keys';
 export * from './rules/spending';
