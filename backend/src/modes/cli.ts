@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { ApiError } from '../platform/errors';
 import { StartupError } from '../platform/startup-error';
 import { addOperatorCommands } from './commands/operator';
 
@@ -7,7 +8,7 @@ import { addOperatorCommands } from './commands/operator';
  * because an error's other fields can hold values from the database.
  */
 function explain(error: unknown): string {
-  if (error instanceof StartupError) return error.message;
+  if (error instanceof StartupError || error instanceof ApiError) return error.message;
   if (!(error instanceof Error)) return String(error);
   if ('syscall' in error && error.syscall === 'listen') {
     return `Cannot listen (${error.message}). Stop whatever uses that address, or set another HOST or PORT.`;

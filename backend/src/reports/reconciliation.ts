@@ -50,8 +50,8 @@ const mismatches = (schoolId: string | null) => sql<Mismatch>`
       select wallet_id as id, sum(case when type = any(${DEBITS}) then -amount_minor else amount_minor end) as total
       from moves group by 1) sums using (id)
     union all
-    select 'topups', id, null, asked, credited from scope
-      left join (select target_wallet_id as id, sum(amount_minor) as asked from topups where status = 'success' group by 1) a using (id)
+    select 'topups', id, null, paid, credited from scope
+      left join (select target_wallet_id as id, sum(coalesce(paid_minor, amount_minor)) as paid from topups where status = 'success' group by 1) a using (id)
       left join (select wallet_id as id, sum(amount_minor) as credited from moves where type = 'topup' group by 1) c using (id)
     union all select 'spend_purchases', wallet_id, day::text, purchases_minor, purchases from spend_rows
     union all select 'spend_refunds', wallet_id, day::text, refunds_minor, refunds from spend_rows

@@ -23,9 +23,7 @@ import { todaysSales } from './till-sales';
 export function reportRoutes(router: Router): void {
   router.handle(accountApi.me, (context, { caller }) => describeMe(context, caller));
   router.handle(accountApi.wards, async (context, { caller }) => wholeList(await listWards(context, caller)));
-  router.handle(tillApi.sales, (context, { caller, query }) =>
-    todaysSales(context, caller.merchant, query.cursor),
-  );
+  router.handle(tillApi.sales, (context, { caller, query }) => todaysSales(context, caller, query.cursor));
 
   router.handle(staffAccountApi.find, async (context, { caller, query }) =>
     findAccounts(context, await scopeOf(context, caller, query.school), query),

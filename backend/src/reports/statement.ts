@@ -52,7 +52,7 @@ export async function networkTotals(context: Context, coverage: Coverage): Promi
     .select([
       'network',
       sql<number>`count(*)`.as('topups'),
-      sql<number>`sum(topups.amount_minor)`.as('amount_minor'),
+      sql<number>`sum(transactions.amount_minor)`.as('amount_minor'),
     ])
     .groupBy('network')
     .execute();
@@ -63,7 +63,13 @@ export async function networkTotals(context: Context, coverage: Coverage): Promi
 
 export function creditedTopUps(context: Context, coverage: Coverage) {
   return credits(context, coverage)
-    .select(['network', 'topups.reference', 'provider_ref', 'network_transaction_id', 'topups.amount_minor'])
+    .select([
+      'network',
+      'topups.reference',
+      'provider_ref',
+      'network_transaction_id',
+      'transactions.amount_minor',
+    ])
     .select([
       'topups.created_at as asked_at',
       'transactions.created_at',
@@ -86,12 +92,14 @@ export function payouts({ db }: Context, coverage: Coverage): Promise<Statement[
       'reference',
       'full_name',
       'schools.name as school_name',
-      'note as reason',
-      'amount_minor',
+      sql<string | null>`case when type = 'reversal'
+        then 'Cancels ' || (select reference from transactions payout where payout.id = transactions.original_id) || ': ' || note
+        else note end`.as('reason'),
+      sql<number>`case when type = 'reversal' then -amount_minor else amount_minor end`.as('amount_minor'),
     ])
     .where(within(coverage.scope, 'school_id'))
     .where(inRange(coverage))
-    .where('type', '=', 'transfer_out')
+    .where('type', 'in', ['transfer_out', 'reversal'])
     .where('is_payout', '=', true)
     .orderBy('seq')
     .execute();

@@ -2,13 +2,13 @@ import { PAGE_SIZE, periodsAt } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { beforeCursor, timeCursor } from '../domain/ledger/history';
 import { RETURNED_MINOR } from '../domain/ledger/purchases';
-import type { SchoolMerchant } from '../platform/callers';
+import type { TillCaller } from '../platform/callers';
 import type { Context } from '../platform/context';
 import { toPage } from '../platform/paging';
 
 export async function todaysSales(
   { db, clock }: Context,
-  merchant: SchoolMerchant,
+  { id, merchant }: TillCaller,
   cursor: string | undefined,
 ) {
   const today = db
@@ -42,5 +42,5 @@ export async function todaysSales(
   const totals = await today
     .select([totalOf('purchase').as('sales_minor'), totalOf('refund').as('refunds_minor')])
     .executeTakeFirstOrThrow();
-  return { ...toPage(rows, PAGE_SIZE, timeCursor), ...totals, merchant_name: merchant.name };
+  return { ...toPage(rows, PAGE_SIZE, timeCursor), ...totals, till_id: id, merchant_name: merchant.name };
 }

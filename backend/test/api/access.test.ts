@@ -52,7 +52,7 @@ const TABLE = [
   ...routes(
     THE_GUARDIAN,
     `
-    POST /transfers, POST /topups, GET /topups/:id, DELETE /momo-numbers/:id, POST /wards/:id/invitation
+    POST /transfers, POST /topups, GET /topups/:id, POST /topups/:id/dismiss, DELETE /momo-numbers/:id, POST /wards/:id/invitation
     PUT /wards/:id/limits, PUT /wards/:id/blocked-categories, PUT /wards/:id/blocked-categories/:category
     POST /wards/:id/extras, DELETE /wards/:id/extras/:extra_id
     POST /wards/:id/declines/:decline_id/allow, POST /wards/:id/declines/:decline_id/refuse
@@ -67,7 +67,7 @@ const TABLE = [
   ...routes(
     STAFF,
     `
-    POST /admin/logout, GET /admin/me, GET /admin/reconciliation, GET /admin/audit
+    POST /admin/logout, POST /admin/settle, GET /admin/me, GET /admin/reconciliation, GET /admin/audit
     PUT /admin/schools/:id, GET /admin/schools/:id/policy, PUT /admin/schools/:id/policy, GET /admin/schools/:id/reconciliation
     POST /admin/schools/:id/accounts, GET /admin/schools/:id/slips, POST /admin/schools/:id/slips
     POST /admin/schools/:id/roster, GET /admin/schools/:id/merchants, POST /admin/schools/:id/merchants
@@ -76,8 +76,9 @@ const TABLE = [
     POST /admin/accounts/:id/guardians, DELETE /admin/accounts/:id/guardians/:guardian_id
     GET /admin/accounts/:id/phone, PUT /admin/accounts/:id/phone, POST /admin/accounts/:id/password
     GET /admin/accounts/:id/transactions, PUT /admin/accounts/:id/wallet, POST /admin/accounts/:id/payouts
-    POST /admin/accounts/:id/reversals, POST /admin/accounts/:id/wristband/suspend
+    POST /admin/accounts/:id/payouts/cancel, POST /admin/accounts/:id/reversals, POST /admin/accounts/:id/wristband/suspend
     GET /admin/topups, GET /admin/topups/:id, POST /admin/topups/:id/ask, POST /admin/topups/:id/looked-into
+    POST /admin/topups/:id/credit, POST /admin/merchants/:id/till-keys/:key_id/replace
     PATCH /admin/merchants/:id, POST /admin/merchants/:id/till-keys, DELETE /admin/merchants/:id/till-keys/:key_id
     GET /admin/tickets, GET /admin/tickets/:id, POST /admin/tickets/:id/messages, POST /admin/tickets/:id/close
     GET /admin/schools/:id/roster-imports, POST /admin/schools/:id/roster-imports/:import_id/slips

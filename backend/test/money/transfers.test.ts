@@ -83,3 +83,20 @@ test('a note past 140 characters is refused with the limit', async () => {
     '140',
   );
 });
+
+test("a note is for its sender and the ward, and not for the ward's other guardian", async () => {
+  const school = await backend.school();
+  const { guardian, otherGuardian, ward } = school;
+  await school.fund(guardian, 500);
+  const body = { ward_id: ward.id, amount_minor: 100, note: 'Between us', password: guardian.password };
+  await guardian.ok(walletApi.transfer, { body });
+  const notesFor = async (reader) => {
+    const [received] = (await reader.ok(walletApi.transactions, { query: { wallet: ward.wallet_id } })).items;
+    return [received.note, (await reader.ok(walletApi.transaction, { params: received })).note];
+  };
+  expect(await Promise.all([guardian, ward, otherGuardian].map(notesFor))).toEqual([
+    [body.note, body.note],
+    [body.note, body.note],
+    [null, null],
+  ]);
+});

@@ -118,3 +118,32 @@ test('a code goes ahead of messages that were waiting before it', async () => {
   await eventually(() => expect(send).toHaveBeenCalledTimes(32));
   expect(send.mock.calls.findIndex(([{ to }]) => to === guardian.phone)).toBeLessThanOrEqual(10);
 });
+
+test('a message whose replies are lost is handed over three times at most, and a report still finds it', async () => {
+  send.mockImplementation(async () => ({ state: 'unknown', detail: 'timed out' }));
+  await unsentCode();
+  for (const handedOver of [2, 3]) {
+    backend.advance(MINUTE_MS);
+    await eventually(() => expect(offered()).toHaveLength(handedOver));
+  }
+  backend.advance(MINUTE_MS);
+  await eventually(async () => expect(await outbox()).toEqual([erased('unconfirmed')]));
+  expect(offered()).toHaveLength(3);
+
+  await fetch(`${backend.url}/callbacks/sms/${offered()[0].id}?event=1`);
+  expect(await outbox()).toEqual([erased('delivered')]);
+});
+
+test.each([
+  [1, 'delivered'],
+  [2, 'undelivered'],
+  [8, 'sent'],
+  [16, 'refused'],
+  [34, 'expired'],
+])('a report of event %i is acknowledged with 200, and leaves the message %s', async (event, status) => {
+  send.mockImplementation(up);
+  await recovery.forgot();
+  await eventually(async () => expect(await outbox()).toEqual([erased('sent')]));
+  expect((await fetch(`${backend.url}/callbacks/sms/${offered()[0].id}?event=${event}`)).status).toBe(200);
+  expect(await outbox()).toEqual([erased(status)]);
+});

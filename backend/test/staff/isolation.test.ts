@@ -3,7 +3,7 @@ import * as staffContract from '@school-wallet/contract/staff';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { CLEAN, csv, upload } from '../roster/files';
 import { useBackend } from '../support/backend';
-import { about, linkAcross, openTicket } from './office';
+import { about, linkAcross, openTicket, payOut } from './office';
 
 const { staffAccountApi, staffBandApi, staffMerchantApi, staffReportApi, staffSchoolApi, staffSessionApi } =
   staffContract;
@@ -18,7 +18,7 @@ async function busySchool() {
   const school = await backend.school();
   await school.giveBand(school.ward);
   const topUp = await school.fund(school.ward, 5000);
-  await school.answerPrompt(topUp, 'decline');
+  await backend.sql`update topups set attention = 'conflict' where id = ${topUp.id}`;
   const { reference } = (await school.buy(school.ward, 100)).body;
   await upload(school, csv('X1,Ato,,Ekow,0244100209,'));
   const [rosterImport] = (await school.staff.ok(rosterApi.recent, about(school))).items;
@@ -26,6 +26,8 @@ async function busySchool() {
     ...school,
     rosterImport,
     topUp,
+    underpaid: await school.payAnotherAmount(school.ward, 200, 150),
+    payout: (await payOut(school.staff, school.ward, 100)).body,
     reference,
     ticket: await openTicket(school.guardian),
     leaver: school.wards[1],
@@ -55,15 +57,18 @@ const CALLS = [
   [staffWalletApi.transactions, (s) => about(s.guardian)],
   [staffWalletApi.setStatus, (s) => about(s.guardian, { status: 'frozen' })],
   [staffWalletApi.payOut, (s) => about(s.ward, { amount_minor: 100, reason })],
+  [staffWalletApi.cancelPayout, (s) => about(s.ward, { reference: s.payout.reference, reason })],
   [staffWalletApi.reverse, (s) => about(s.ward, { reference: s.reference, reason })],
   [staffTopUpApi.find, inSchool],
   [staffTopUpApi.get, (s) => about(s.topUp)],
   [staffTopUpApi.askAgain, (s) => about(s.topUp)],
+  [staffTopUpApi.credit, (s) => about(s.underpaid, { amount_minor: 150, reason })],
   [staffTopUpApi.markLookedInto, (s) => about(s.topUp, { reason })],
   [staffMerchantApi.list, (s) => about(s)],
   [staffMerchantApi.add, (s) => about(s, { name: 'Stall', category: 'other', approved: true })],
   [staffMerchantApi.change, (s) => about(s.kiosk, { approved: true })],
   [staffMerchantApi.issueKey, (s) => about(s.canteen, { label: 'Second' })],
+  [staffMerchantApi.replaceKey, (s) => ({ params: { id: s.canteen.id, key_id: s.canteen.till_id } })],
   [staffMerchantApi.revokeKey, (s) => ({ params: { id: s.canteen.id, key_id: s.canteen.till_id } })],
   [staffBandApi.list, (s) => about(s)],
   [staffBandApi.load, (s) => about(s, { serials: ['ZZZZZ22222'] })],
@@ -117,6 +122,9 @@ it("answers 404 for each of another school's things, and changes nothing", async
   }
   const foreignKey = { params: { id: ours.canteen.id, key_id: theirs.canteen.till_id } };
   const foreignPurchase = about(ours.ward, { reference: theirs.reference, reason });
+  const foreignPayout = about(ours.ward, { reference: theirs.payout.reference, reason });
+  expect((await ours.staff.call(staffWalletApi.cancelPayout, foreignPayout)).status).toBe(404);
+  expect((await ours.staff.call(staffMerchantApi.replaceKey, foreignKey)).status).toBe(404);
   expect((await ours.staff.call(staffMerchantApi.revokeKey, foreignKey)).status).toBe(404);
   expect((await ours.staff.call(staffWalletApi.reverse, foreignPurchase)).status).toBe(404);
   expect((await ours.staff.call(staffSchoolApi.reconcileAll)).status).toBe(403);

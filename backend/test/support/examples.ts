@@ -130,6 +130,11 @@ export const EXAMPLES = {
     as: guardian,
     params: { id: (await guardian.ok(topUpApi.list)).items[0].id },
   }),
+  async 'POST /topups/:id/dismiss'(school) {
+    const { body: topUp } = await school.startTopUp(school.ward, 100);
+    await school.answerPrompt(topUp, 'decline');
+    return { as: school.guardian, params: { id: topUp.id } };
+  },
   'GET /networks': asGuardian(),
   'GET /momo-numbers': asGuardian(),
   'POST /momo-numbers': asGuardian({ body: momoNumber }),

@@ -91,6 +91,15 @@ export function schoolAt(url, made) {
       await school.answerPrompt(topUp, 'approve');
       return topUp;
     },
+    /** A top-up for which the network reports that another amount was paid. */
+    async payAnotherAmount(target, askedMinor, paid_minor) {
+      const { body: topUp } = await school.startTopUp(target, askedMinor);
+      await nobody.ok(demoApi.answerPrompt, {
+        params: { topup_id: topUp.id },
+        body: { outcome: 'approve', paid_minor },
+      });
+      return topUp;
+    },
     async giveBand(ward) {
       const serial = spareSerials.shift();
       await guardian.ok(wristbandApi.activate, { params: { id: ward.id }, body: { serial, pin: PIN } });

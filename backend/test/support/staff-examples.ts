@@ -1,5 +1,11 @@
 import { dayOf, supportApi } from '@school-wallet/contract';
-import { rosterApi, staffAccountApi, staffMerchantApi, staffSessionApi } from '@school-wallet/contract/staff';
+import {
+  rosterApi,
+  staffAccountApi,
+  staffMerchantApi,
+  staffSessionApi,
+  staffWalletApi,
+} from '@school-wallet/contract/staff';
 import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
 
@@ -37,9 +43,14 @@ const onTicket =
   };
 const onTopUp = (body) => async (school) => {
   const topUp = await school.fund(school.ward, 100);
-  await school.answerPrompt(topUp, 'decline');
+  await school.sql(`update topups set attention = 'conflict' where id = $1`, [topUp.id]);
   return { as: school.staff, params: { id: topUp.id }, body };
 };
+
+async function onSpareTill({ staff, bookshop: { id } }) {
+  const key = await staff.ok(staffMerchantApi.issueKey, { params: { id }, body: { label: 'Spare' } });
+  return { as: staff, params: { id, key_id: key.id } };
+}
 
 async function statementDay(school) {
   const day = dayOf((await school.staff.call(staffSessionApi.me)).headers.get('x-server-time'));
@@ -69,6 +80,7 @@ export const STAFF_EXAMPLES = {
     const { access_token } = await school.nobody.ok(staffSessionApi.login, { body: logInBody(school) });
     return { as: createClient(school.nobody.baseUrl, access_token) };
   },
+  'POST /admin/settle': ({ staff }) => ({ as: staff, body: { key: readableCode(20) } }),
   'GET /admin/me': ({ staff }) => ({ as: staff }),
   'PUT /admin/schools/:id': onSchool({ body: { name: 'Invented School', phone: '0300000009' } }),
   'GET /admin/schools/:id/policy': onSchool(),
@@ -108,11 +120,22 @@ export const STAFF_EXAMPLES = {
   'GET /admin/accounts/:id/transactions': onWard(),
   'PUT /admin/accounts/:id/wallet': onNewAccount({ status: 'frozen' }),
   'POST /admin/accounts/:id/payouts': onWard({ body: { amount_minor: 1, reason } }),
+  async 'POST /admin/accounts/:id/payouts/cancel'(school) {
+    const payout = await school.staff.ok(staffWalletApi.payOut, {
+      params: school.ward,
+      body: { amount_minor: 1, reason },
+    });
+    return onWard({ body: { reference: payout.reference, reason } })(school);
+  },
   'POST /admin/accounts/:id/reversals': async (school) =>
     onWard({ body: { reference: (await school.buy(school.ward, 1)).body.reference, reason } })(school),
   'GET /admin/topups': inSchool({ show: 'all' }),
   'GET /admin/topups/:id': onTopUp(),
   'POST /admin/topups/:id/ask': onTopUp(),
+  async 'POST /admin/topups/:id/credit'(school) {
+    const { id } = await school.payAnotherAmount(school.ward, 200, 150);
+    return { as: school.staff, params: { id }, body: { amount_minor: 150, reason } };
+  },
   'POST /admin/topups/:id/looked-into': onTopUp({ reason }),
 
   'GET /admin/schools/:id/merchants': onSchool(),
@@ -128,10 +151,8 @@ export const STAFF_EXAMPLES = {
     params: { id: bookshop.id },
     body: { label: 'Spare' },
   }),
-  async 'DELETE /admin/merchants/:id/till-keys/:key_id'({ staff, bookshop: { id } }) {
-    const key = await staff.ok(staffMerchantApi.issueKey, { params: { id }, body: { label: 'Spare' } });
-    return { as: staff, params: { id, key_id: key.id } };
-  },
+  'POST /admin/merchants/:id/till-keys/:key_id/replace': onSpareTill,
+  'DELETE /admin/merchants/:id/till-keys/:key_id': onSpareTill,
   'GET /admin/schools/:id/wristbands': onSchool({ query: { status: 'active' } }),
   'POST /admin/schools/:id/wristbands': (school) =>
     onSchool({ body: { serials: [readableCode(10)] } })(school),

@@ -8,6 +8,7 @@ import {
   limitApi,
   MINUTE_MS,
   tillApi,
+  topUpApi,
   walletApi,
   wristbandApi,
 } from '@school-wallet/contract';
@@ -18,6 +19,7 @@ import { describe, expect, test } from 'vitest';
 import { eventually } from '../support/backend';
 import { endpointOf } from '../support/examples';
 import { NEW_PASSWORD, recoveryOf } from '../support/recovery';
+import { expectedAnswers } from './meant-changes';
 import { RELEASES, useRelease } from './release';
 
 /** A CSV sheet becomes rows of named cells, so that it too may gain a column. */
@@ -39,10 +41,13 @@ describe.each(RELEASES)('the data of release %s', (version) => {
   // These come first, while nothing has been written and the clock has not moved.
   describe('is all there', () => {
     // A field added since is ignored. A value or row that is lost, changed or added is not.
-    test.each(release.answers)('$as: $route', async ({ as: caller, route, query, body }) => {
-      const today = await as(caller).ok(endpointOf(route), { query });
-      expect(comparable(today)).toMatchObject(comparable(body));
-    });
+    test.each(expectedAnswers(version, release))(
+      '$as: $route',
+      async ({ as: caller, route, query, body }) => {
+        const today = await as(caller).ok(endpointOf(route), { query });
+        expect(comparable(today)).toMatchObject(comparable(body));
+      },
+    );
 
     test('with a top-up in every state', async () => {
       const states = {};
@@ -62,6 +67,16 @@ describe.each(RELEASES)('the data of release %s', (version) => {
         declined: ['failed', null],
         neverReceived: ['failed', null],
       });
+    });
+
+    test("with the top-ups that have no ending yet on the payer's Home, and no old failures", async () => {
+      const { items } = await as('efua').ok(topUpApi.list, { query: { undismissed: 'true' } });
+      expect(items.map(({ id, left_to_staff }) => [id, left_to_staff])).toEqual([
+        [topUps.awaiting.id, false],
+        [topUps.expired.id, false],
+        [topUps.unknown.id, true],
+        [topUps.mismatched.id, true],
+      ]);
     });
 
     test('with each transfer marked as a payout or as money sent to a ward', async () => {

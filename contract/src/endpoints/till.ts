@@ -42,6 +42,8 @@ export const tillApi = defineEndpoints({
     access: 'till',
     query: paged,
     response: listOf(sale).extend({
+      /** Stays the same when the till's key is replaced. */
+      till_id: id,
       merchant_name: z.string(),
       sales_minor: z.int(),
       refunds_minor: z.int(),

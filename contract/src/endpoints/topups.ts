@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { amountMinor, byId, id, listOf, paged, phone, text, TEXT_LIMITS } from '../schemas/fields';
+import { amountMinor, byId, flag, id, listOf, paged, phone, text, TEXT_LIMITS } from '../schemas/fields';
 import { network, savedMomo, topUp } from '../schemas/topups';
 
 export const topUpApi = defineEndpoints({
@@ -16,15 +16,24 @@ export const topUpApi = defineEndpoints({
   list: {
     method: 'GET',
     path: '/topups',
-    summary: "The payer's top-ups; with open=true, those that may still be paid",
+    summary:
+      "The payer's top-ups. With open=true, the last day's that may still be paid; with undismissed=true, also those that failed or were left to staff",
     access: 'guardian',
-    query: paged.extend({ open: z.enum(['true', 'false']).optional() }),
+    query: paged.extend({ open: flag, undismissed: flag }),
     response: listOf(topUp),
   },
   get: {
     method: 'GET',
     path: '/topups/:id',
     summary: 'One top-up',
+    access: 'guardian',
+    params: byId,
+    response: topUp,
+  },
+  dismiss: {
+    method: 'POST',
+    path: '/topups/:id/dismiss',
+    summary: 'Take an expired or failed top-up off Home. If it is paid after all, it is still credited',
     access: 'guardian',
     params: byId,
     response: topUp,

@@ -21,3 +21,12 @@ export function plus(instant: Instant, ms: number): Instant {
 export function secondsUntil(deadline: Instant, now: Instant): number {
   return Math.max(0, Math.ceil((Date.parse(deadline) - Date.parse(now)) / SECOND_MS));
 }
+
+const count = (amount: number, unit: string) => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
+
+/** "15 minutes", "3 hours" or "4 days". Rounded up, so that coming back at the stated time works. */
+export function describeWait(seconds: number): string {
+  const [minutes, hours] = [Math.ceil(seconds / 60), Math.ceil(seconds / 3600)];
+  if (minutes < 60) return count(minutes, 'minute');
+  return hours <= 48 ? count(hours, 'hour') : count(Math.ceil(hours / 24), 'day');
+}

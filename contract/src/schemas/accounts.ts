@@ -10,6 +10,8 @@ export type Role = z.infer<typeof role>;
 export const wristband = z.object({
   serial: z.string(),
   status: z.enum(['unassigned', 'active', 'suspended', 'lost']),
+  /** Present when the band cannot pay until a guardian sets a new PIN. */
+  needs_pin: z.boolean().optional(),
 });
 export type Wristband = z.infer<typeof wristband>;
 

@@ -66,6 +66,9 @@ const pesewas = z
 export const amountMinor = pesewas.min(1, 'An amount must be more than zero.');
 export const limitMinor = pesewas.min(0, 'A limit cannot be negative.');
 
+/** A yes or no in a query string. */
+export const flag = z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional();
+
 export const byId = z.object({ id });
 export const paged = z.object({ cursor: z.string().max(100).optional() });
 

@@ -28,6 +28,10 @@ export const topUp = z.object({
   provider_ref: z.string(),
   /** Ours, and the Transaction's too once the top-up succeeds. */
   reference: z.string(),
+  /** What the network says was paid, when that is not the amount asked for. A successful top-up credited this. */
+  paid_minor: z.int().nullable(),
+  /** Not credited, and left to the school: the network gave no outcome in 24 hours, or reports another payment. */
+  left_to_staff: z.boolean(),
   failure_message: z.string().nullable(),
   transaction_id: id.nullable(),
   expires_in_s: z.int(),

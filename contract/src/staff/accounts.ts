@@ -54,6 +54,7 @@ const smsStatus = z.object({
   status: z.enum([
     'waiting',
     'sent',
+    'unconfirmed',
     'delivered',
     'undelivered',
     'refused',

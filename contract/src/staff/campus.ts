@@ -16,6 +16,8 @@ const merchantWithKeys = staffMerchant.extend({
 });
 export type MerchantWithKeys = z.infer<typeof merchantWithKeys>;
 
+const tillKey = z.object({ id, key: z.string() });
+
 export const staffMerchantApi = defineEndpoints({
   list: {
     ...readOne,
@@ -43,7 +45,14 @@ export const staffMerchantApi = defineEndpoints({
     path: '/admin/merchants/:id/till-keys',
     summary: 'Issue a till key',
     body: z.object({ label: requiredText('The label', TEXT_LIMITS.label) }),
-    response: z.object({ id, key: z.string() }),
+    response: tillKey,
+  },
+  replaceKey: {
+    ...actOnOne,
+    path: '/admin/merchants/:id/till-keys/:key_id/replace',
+    summary: 'Give a till a new key',
+    params: byId.extend({ key_id: id }),
+    response: tillKey,
   },
   revokeKey: {
     method: 'DELETE',

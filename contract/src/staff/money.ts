@@ -5,7 +5,11 @@ import { topUp } from '../schemas/topups';
 import { transaction, wallet } from '../schemas/wallets';
 import { actOnOne, readOne, reason, searchedList } from './scope';
 
-const walletEntry = transaction.extend({ returned_minor: z.int() });
+const walletEntry = transaction.extend({
+  returned_minor: z.int(),
+  /** A payout of the last 7 days that still stands, from an open account. */
+  can_cancel: z.boolean(),
+});
 export type WalletEntry = z.infer<typeof walletEntry>;
 
 export const staffWalletApi = defineEndpoints({
@@ -31,6 +35,14 @@ export const staffWalletApi = defineEndpoints({
     body: z.object({ amount_minor: amountMinor, reason }),
     response: transaction,
   },
+  cancelPayout: {
+    ...actOnOne,
+    path: '/admin/accounts/:id/payouts/cancel',
+    summary: 'Cancel a payout',
+    movesMoney: true,
+    body: z.object({ reference, reason }),
+    response: transaction,
+  },
   reverse: {
     ...actOnOne,
     path: '/admin/accounts/:id/reversals',
@@ -41,9 +53,13 @@ export const staffWalletApi = defineEndpoints({
   },
 });
 
-/** Of a number that another school's guardian paid from, `msisdn` shows only the last three digits. */
+/**
+ * Of a number that another school's guardian paid from, `msisdn` shows only the last three digits. It is empty for
+ * a payment that the operator credited after a restore, whose payer is not known.
+ */
 const staffTopUp = topUp.extend({
-  attention: z.enum(['unknown', 'conflict', 'mismatch']).nullable(),
+  /** No outcome in 24 hours, answers that disagree, another payment than was asked, or a fault in our set-up. */
+  attention: z.enum(['unknown', 'conflict', 'mismatch', 'set_up']).nullable(),
   network_transaction_id: z.string().nullable(),
   payer_name: z.string(),
   owner_id: id,
@@ -74,6 +90,14 @@ export const staffTopUpApi = defineEndpoints({
     ...actOnOne,
     path: '/admin/topups/:id/ask',
     summary: 'Ask the network about a top-up again',
+    response: topUpStory.extend({ network_answered: z.boolean() }),
+  },
+  credit: {
+    ...actOnOne,
+    path: '/admin/topups/:id/credit',
+    summary: 'Credit the amount that the network says was paid',
+    movesMoney: true,
+    body: z.object({ amount_minor: amountMinor, reason }),
     response: topUpStory,
   },
   markLookedInto: {

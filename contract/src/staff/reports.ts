@@ -36,6 +36,7 @@ const statement = z.object({
       full_name: z.string(),
       school_name: z.string(),
       reason: z.string().nullable(),
+      /** Negative for a cancellation. */
       amount_minor: z.int(),
     }),
   ),

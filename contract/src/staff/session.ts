@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
+import { walletApi } from '../endpoints/wallets';
 import { id, password, requiredText } from '../schemas/fields';
 import { school } from '../schemas/schools';
 
@@ -17,6 +18,7 @@ export const staffSessionApi = defineEndpoints({
     response: z.object({ access_token: z.string() }),
   },
   logout: { method: 'POST', path: '/admin/logout', summary: 'End this staff session', access: 'staff' },
+  settle: { ...walletApi.settlePayment, path: '/admin/settle', access: 'staff' },
   me: {
     method: 'GET',
     path: '/admin/me',

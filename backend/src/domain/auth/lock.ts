@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, plus, secondsUntil, type Instant } from '@school-wallet/contract';
+import { DAY_MS, describeWait, MINUTE_MS, plus, secondsUntil, type Instant } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -20,9 +20,9 @@ export function lockSubject({ secrets }: Context, kind: 'user' | 'staff', name: 
 function refuseWhileLocked(guard: { locked_until: Instant | null } | undefined, now: Instant): void {
   if (!guard?.locked_until || guard.locked_until <= now) return;
   const seconds = secondsUntil(guard.locked_until, now);
-  const minutes = Math.ceil(seconds / 60);
-  const wait = `${minutes} minute${minutes === 1 ? '' : 's'}`;
-  throw new ApiError('locked', `Too many wrong passwords. Try again in ${wait}.`, { retry_after_s: seconds });
+  throw new ApiError('locked', `Too many wrong passwords. Try again in ${describeWait(seconds)}.`, {
+    retry_after_s: seconds,
+  });
 }
 
 function recordFailure({ db }: Context, subject: string, now: Instant) {

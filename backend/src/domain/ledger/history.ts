@@ -29,6 +29,13 @@ export const TRANSACTION_COLUMNS = [
   'created_at',
 ] as const satisfies (keyof Transaction)[];
 
+/** The columns as this user may see them. The note on money sent to a ward is between its sender and that ward. */
+function columnsFor({ walletId }: UserCaller) {
+  const note = sql<string | null>`case when type <> 'transfer_in' or exists (
+    select from transactions own where own.reference = transactions.reference and own.wallet_id = ${walletId}) then note end`;
+  return [...TRANSACTION_COLUMNS.filter((column) => column !== 'note'), note.as('note')];
+}
+
 /** History is sorted by time and then by `seq`, so a cursor holds both. A date filter then uses the same index. */
 export const timeCursor = (row: { created_at: string; seq: number }) =>
   `${Date.parse(row.created_at)}-${row.seq}`;
@@ -50,7 +57,8 @@ export async function listTransactions(context: Context, user: UserCaller, filte
   // One page is read from each wallet and the pages are merged, so a long history costs no more than a short one.
   let newest = context.db
     .selectFrom('transactions')
-    .select([...TRANSACTION_COLUMNS, 'seq'])
+    .select(columnsFor(user))
+    .select('seq')
     .where('wallet_id', '=', sql.ref<string>('wallets.id'))
     .where(beforeCursor(cursor))
     .where('created_at', '>=', from ? startOfDay(from) : '-infinity')
@@ -71,10 +79,10 @@ export async function listTransactions(context: Context, user: UserCaller, filte
   return toPage(rows, limit, timeCursor);
 }
 
-function visibleTransactions(context: Context, user: Pick<UserCaller, 'id'>) {
+function visibleTransactions(context: Context, user: UserCaller) {
   return context.db
     .selectFrom('transactions')
-    .select(TRANSACTION_COLUMNS)
+    .select(columnsFor(user))
     .where('wallet_id', 'in', visibleWallets(context, user).select('wallets.id'));
 }
 

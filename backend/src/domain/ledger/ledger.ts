@@ -21,7 +21,7 @@ export interface Movement {
   outside?: { type: Exclude<Entry['account_type'], 'wallet'>; id: string };
   reference?: string;
   note?: string | null;
-  /** The purchase that a refund or reversal returns. */
+  /** The purchase or payout that a refund or reversal returns. */
   originalId?: string;
   isPayout?: boolean;
 }

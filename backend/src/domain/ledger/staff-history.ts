@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { mapPage, toPage } from '../../platform/paging';
 import type { Scope } from '../school/scope';
 import { beforeCursor, timeCursor, TRANSACTION_COLUMNS } from './history';
+import { obstacleToCancelling } from './payouts';
 import { RETURNED_MINOR } from './purchases';
 
 /** For money sent to a ward, the school of the wallet at the other end. */
@@ -14,7 +15,7 @@ const OTHER_SIDE_SCHOOL = sql<string | null>`(
   where other.reference = transactions.reference and other.wallet_id <> transactions.wallet_id)`;
 
 export async function walletEntries(
-  { db }: Context,
+  { db, clock }: Context,
   scope: Scope,
   account: Account,
   { reference, cursor }: { reference?: string; cursor?: string },
@@ -29,8 +30,10 @@ export async function walletEntries(
     .orderBy('seq', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1));
   const rows = await (reference ? newest.where('reference', '=', reference) : newest).execute();
-  return mapPage(toPage(rows, PAGE_SIZE, timeCursor), ({ other_school, ...entry }): WalletEntry => {
-    if (!entry.type.startsWith('transfer') || entry.is_payout) return entry;
+  return mapPage(toPage(rows, PAGE_SIZE, timeCursor), ({ other_school, ...row }): WalletEntry => {
+    const isPayout = row.type === 'transfer_out' && row.is_payout === true;
+    const entry = { ...row, can_cancel: isPayout && !obstacleToCancelling(row, account, clock.now()) };
+    if (!entry.type.startsWith('transfer') || isPayout) return entry;
     const hidden = entry.type === 'transfer_out' && scope !== null && other_school !== scope;
     // A transfer's note is between a guardian and their ward.
     return { ...entry, note: null, counterparty: hidden ? 'A ward' : entry.counterparty };

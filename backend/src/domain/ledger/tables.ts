@@ -13,9 +13,9 @@ declare module '../../platform/database/tables' {
     };
     transactions: Transaction & {
       seq: GeneratedAlways<number>;
-      /** The purchase that a refund or reversal returns. */
+      /** The purchase or payout that a refund or reversal returns. */
       original_id: string | null;
-      /** Money that the school handed out of the wallet, rather than money sent to a ward. */
+      /** Money that the school handed out of the wallet, or the reversal that cancels that. */
       is_payout: boolean | null;
     };
     ledger_entries: {

@@ -10,7 +10,7 @@ import {
   listMerchants,
   managedMerchant,
 } from './merchants';
-import { issueTillKey, revokeTillKey } from './tills';
+import { issueTillKey, replaceTillKey, revokeTillKey } from './tills';
 
 export function merchantRoutes(router: Router): void {
   router.handle(walletApi.merchants, async (context, { caller }) =>
@@ -28,6 +28,9 @@ export function merchantRoutes(router: Router): void {
   );
   router.mutate(staffMerchantApi.issueKey, async (context, { caller, params, body }) =>
     issueTillKey(context, (await managedMerchant(context, caller, params.id)).id, body.label),
+  );
+  router.mutate(staffMerchantApi.replaceKey, async (context, { caller, params }) =>
+    replaceTillKey(context, await managedMerchant(context, caller, params.id), params.key_id),
   );
   router.mutate(staffMerchantApi.revokeKey, async (context, { caller, params }) =>
     revokeTillKey(context, await managedMerchant(context, caller, params.id), params.key_id),

@@ -4,14 +4,34 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { hashToken, newToken } from '../../platform/random';
 
+const newTillKey = () => `till_${newToken()}`;
+
 /** Only its hash is kept, so this is the one time the key can be shown. */
 export async function issueTillKey({ db, clock }: Context, merchantId: string, label: string) {
-  const key = `till_${newToken()}`;
+  const key = newTillKey();
   const { id } = await db
     .insertInto('till_keys')
     .values({ merchant_id: merchantId, key_hash: hashToken(key), label, created_at: clock.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
+  return { id, key };
+}
+
+/**
+ * The till stays the same caller, so under its new key it can still learn what became of its payments. A revoked
+ * till works again.
+ */
+export async function replaceTillKey({ db }: Context, merchant: SchoolMerchant, id: string) {
+  const key = newTillKey();
+  found(
+    await db
+      .updateTable('till_keys')
+      .set({ key_hash: hashToken(key), revoked_at: null })
+      .where('id', '=', id)
+      .where('merchant_id', '=', merchant.id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
   return { id, key };
 }
 

@@ -1,5 +1,6 @@
 import { fields, notificationApi, type Endpoint } from '@school-wallet/contract';
 import { z } from 'zod';
+import { Answer } from '../../platform/http/answer';
 import type { Router } from '../../platform/http/router';
 import { deliveryReportPath } from '../../platform/sms/gateway';
 import { listNotifications, markRead, unreadNotifications } from './inbox';
@@ -22,7 +23,9 @@ export function notificationRoutes(router: Router): void {
   router.mutate(notificationApi.markRead, (context, { caller, body }) =>
     markRead(context, caller.id, body.ids),
   );
-  router.handle(deliveryReport, (context, { params, query }) =>
-    recordDeliveryReport(context, params.id, query.event),
-  );
+  router.handle(deliveryReport, async (context, { params, query }) => {
+    await recordDeliveryReport(context, params.id, query.event);
+    // Kannel sends a report again after a 204.
+    return new Answer(200, null);
+  });
 }

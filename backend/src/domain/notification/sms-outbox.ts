@@ -14,6 +14,8 @@ export interface SmsDraft {
   text: string;
   /** Goes ahead of other messages. */
   urgent?: boolean;
+  /** Counts toward its reader's daily cap on alerts. */
+  isAlert?: boolean;
   expiresAt?: Instant;
   /** Why it is recorded but not sent. */
   withheld?: string;
@@ -32,6 +34,7 @@ export async function queueSms(context: Context, draft: SmsDraft): Promise<strin
       phone: draft.phone,
       kind: draft.kind,
       urgent: draft.urgent ?? false,
+      is_alert: draft.isAlert ?? false,
       sealed_text: withheld ? null : sealed,
       status: withheld ? 'withheld' : 'waiting',
       detail: withheld ?? null,
@@ -42,30 +45,6 @@ export async function queueSms(context: Context, draft: SmsDraft): Promise<strin
     .execute();
   context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
   return id;
-}
-
-/** Texts one guardian, or all of a student's, unless they have turned alerts off. */
-export async function queueSmsAlert(
-  context: Context,
-  to: { user: string } | { guardiansOf: string },
-  alert: Pick<SmsDraft, 'kind' | 'text'>,
-): Promise<void> {
-  const { db } = context;
-  const willing = db
-    .selectFrom('users')
-    .select(['id', 'phone'])
-    .where('sms_alerts', '=', true)
-    .where('closed_at', 'is', null);
-  const guardiansOf = (studentId: string) =>
-    db
-      .selectFrom('guardian_links')
-      .select('guardian_id')
-      .where('student_id', '=', studentId)
-      .where('active', '=', true);
-  const readers =
-    'user' in to ? willing.where('id', '=', to.user) : willing.where('id', 'in', guardiansOf(to.guardiansOf));
-  for (const { id, phone } of await readers.execute())
-    await queueSms(context, { ...alert, userId: id, phone });
 }
 
 /** Drops a user's messages of one kind that have not gone out yet. */

@@ -1,4 +1,5 @@
-import type { Instant, NotificationKind, NotificationSubject } from '@school-wallet/contract';
+import type { Day, Instant, NotificationKind, NotificationSubject } from '@school-wallet/contract';
+import type { SmsStatus } from '@school-wallet/contract/staff';
 import type { Generated } from 'kysely';
 import type { Listed } from '../../platform/database/tables';
 
@@ -22,10 +23,14 @@ declare module '../../platform/database/tables' {
       urgent: boolean;
       /** Held only while the message waits. */
       sealed_text: string | null;
-      status:
-        'waiting' | 'sent' | 'delivered' | 'undelivered' | 'refused' | 'expired' | 'cancelled' | 'withheld';
+      status: SmsStatus['status'];
       detail: string | null;
       attempts: Generated<number>;
+      /** The attempts in which the gateway may have taken it. */
+      hand_overs: Generated<number>;
+      is_alert: boolean;
+      /** The day toward whose cap this alert was counted. */
+      counted_on: Day | null;
       next_attempt_at: Instant;
       expires_at: Instant;
       created_at: Instant;

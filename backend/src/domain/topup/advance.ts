@@ -1,21 +1,24 @@
 import { formatMoney, NETWORK_NAMES } from '@school-wallet/contract';
 import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
+import { lockName } from '../../platform/database/sql';
 import { ApiError } from '../../platform/errors';
 import { Ledger } from '../ledger/ledger';
 import { lockWallets } from '../ledger/wallet-locks';
 import { notify } from '../notification/notify';
 import { ownerOf, tellPayer } from './news';
-import { addToTimeline, TOPUP_COLUMNS } from './records';
+import { TOPUP_COLUMNS } from './records';
 import type { TopUpRow } from './tables';
+import { addToTimeline } from './timeline';
 import { nextStep, type TopUpEvent } from './transition';
 
 /** Answers the id of the Transaction. */
 async function credit(context: TransactionContext, row: TopUpRow): Promise<string> {
   const owner = await ownerOf(context, row);
+  const amountMinor = row.paid_minor ?? row.amount_minor;
   const ledger = new Ledger(context, await lockWallets(context, [owner.id]));
   // The counterparty names no number: the ward's other guardians read this row too.
   const [transaction] = ledger.add({
-    amountMinor: row.amount_minor,
+    amountMinor,
     channel: 'momo',
     reference: row.reference,
     sides: [
@@ -28,18 +31,37 @@ async function credit(context: TransactionContext, row: TopUpRow): Promise<strin
     outside: { type: 'network', id: row.network },
   });
   await ledger.post();
-  await tellPayer(context, row, owner, { transactionId: transaction.id });
   if (owner.id !== row.payer_id) {
     await notify(context, {
       to: { user: owner.id },
       kind: 'wallet_changed',
-      title: `${formatMoney(row.amount_minor)} was added`,
+      title: `${formatMoney(amountMinor)} was added`,
       body: 'A guardian topped up your wallet.',
       subject: { ward_id: owner.id, transaction_id: transaction.id },
     });
   }
   await addToTimeline(context, row.id, 'Wallet credited');
   return transaction.id;
+}
+
+/**
+ * One network transaction credits once, so a "paid" answer is checked against the other top-ups. The transaction's
+ * id is locked, in case two are answered with it at the same moment.
+ */
+async function checked({ db }: TransactionContext, row: TopUpRow, event: TopUpEvent): Promise<TopUpEvent> {
+  if (!('answer' in event) || event.answer.state !== 'success' || !event.answer.networkTransactionId)
+    return event;
+  const id = event.answer.networkTransactionId;
+  await lockName(db, `${row.network} payment ${id}`);
+  const other = await db
+    .selectFrom('topups')
+    .select('reference')
+    .where('network_transaction_id', '=', id)
+    .where('network', '=', row.network)
+    .where('status', '=', 'success')
+    .where('id', '<>', row.id)
+    .executeTakeFirst();
+  return { ...event, answer: { ...event.answer, creditedAs: other?.reference } };
 }
 
 /**
@@ -55,17 +77,14 @@ export function advanceTopUp(outer: Context, id: string, event: TopUpEvent) {
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
-    const step = nextStep(before, event, clock.now());
+    const step = nextStep(before, await checked(context, before, event), clock.now());
     if (step instanceof ApiError) throw step;
 
     if (step.note) await addToTimeline(context, id, step.note);
     const row = { ...before, ...step.changes };
-    if (row.status !== before.status) {
-      if (row.status === 'success') row.transaction_id = await credit(context, row);
-      if (row.failure) await tellPayer(context, row, await ownerOf(context, row), { failure: row.failure });
-      row.updated_at = clock.now();
-    }
+    if (step.news === 'credited') row.transaction_id = await credit(context, row);
+    if (step.news) await tellPayer(context, row, step.news);
     await db.updateTable('topups').set(row).where('id', '=', id).execute();
-    return { row, resend: step.resend };
+    return { before, row, resend: step.resend };
   });
 }

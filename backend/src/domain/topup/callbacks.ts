@@ -5,6 +5,7 @@ import { found } from '../../platform/errors';
 import type { CallbackReading } from '../../platform/momo/provider';
 import { advanceTopUp } from './advance';
 import { askNetwork } from './follow-up';
+import { AT_ONCE } from './schedule';
 
 /** MTN allows a callback two seconds. */
 const ANSWER_WITHIN_MS = 1500;
@@ -21,9 +22,13 @@ async function followCallback(
     .where('provider_ref', '=', providerRef)
     .where('network', '=', network)
     .executeTakeFirst();
-  if (!known) return;
-  const { row } = await advanceTopUp(context, known.id, { type: 'callback', claim });
-  if (row.status !== 'success') await askNetwork(context, row, ANSWER_WITHIN_MS);
+  if (!known) {
+    // After a restore, these lines lead the operator to payments that the backup does not have.
+    return context.log.warn({ network, provider_ref: providerRef, claim }, 'callback for an unknown top-up');
+  }
+  const { before, row } = await advanceTopUp(context, known.id, { type: 'callback', claim });
+  // If a query is waiting for its turn already, it serves this callback too.
+  if (row.next_poll_at === AT_ONCE && before.next_poll_at !== AT_ONCE) await askNetwork(context, row);
 }
 
 /**

@@ -1,16 +1,15 @@
-import { fields, normalisePhone, SECOND_MS, type ParsedInputOf } from '@school-wallet/contract';
+import { fields, normalisePhone, type ParsedInputOf } from '@school-wallet/contract';
 import type { StaffTopUp, staffTopUpApi, TopUpStory } from '@school-wallet/contract/staff';
 import { sql, type InferResult } from 'kysely';
 import type { StaffCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
+import type { PaymentStatus } from '../../platform/momo/provider';
 import { mapPage, pageBySeq } from '../../platform/paging';
 import { within, type Scope } from '../school/scope';
 import { advanceTopUp } from './advance';
 import { askNetwork } from './follow-up';
 import { TOPUP_COLUMNS, toTopUp } from './records';
-
-const ASK_PATIENCE_MS = 5 * SECOND_MS;
 
 /** A top-up belongs to the school of the wallet that it is for. */
 export function topUpsWithin({ db }: Context, scope: Scope) {
@@ -79,10 +78,29 @@ export async function topUpStory(context: Context, staff: StaffCaller, id: strin
 }
 
 /** Only the network's answer can credit the wallet. Call it outside a transaction, as it waits for that answer. */
-export async function askAgain(context: Context, staff: StaffCaller, id: string): Promise<void> {
+export async function askAgain(context: Context, staff: StaffCaller, id: string): Promise<PaymentStatus> {
   const row = await managedTopUp(context, staff, id);
   await advanceTopUp(context, id, { type: 'staff_asked', by: staff.username });
-  await askNetwork(context, row, ASK_PATIENCE_MS);
+  return askNetwork(context, row);
+}
+
+/** Credits another amount than was asked for. `answer` comes from `askAgain`, and must confirm that amount. */
+export async function creditAsPaid(
+  context: Context,
+  staff: StaffCaller,
+  id: string,
+  { amount_minor, reason }: ParsedInputOf<typeof staffTopUpApi.credit>['body'],
+  answer: PaymentStatus,
+) {
+  await advanceTopUp(context, id, {
+    type: 'staff_credit',
+    by: staff.username,
+    isSupport: staff.role === 'support',
+    amountMinor: amount_minor,
+    reason,
+    answer,
+  });
+  return topUpStory(context, staff, id);
 }
 
 /** Takes it off the unresolved list, and moves no money. */

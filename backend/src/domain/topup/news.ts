@@ -1,14 +1,15 @@
 import {
   firstName,
   formatMoney,
+  NETWORK_NAMES,
   TOPUP_APPROVAL_MS,
   TOPUP_FAILURES,
-  type TopUpFailure,
 } from '@school-wallet/contract';
 import type { Context } from '../../platform/context';
 import { notify } from '../notification/notify';
-import { queueSmsAlert } from '../notification/sms-outbox';
+import { queueSmsAlert } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
+import type { News } from './network-word';
 import { ageMs } from './schedule';
 import type { TopUpRow } from './tables';
 
@@ -21,32 +22,48 @@ export function ownerOf({ db }: Context, row: TopUpRow) {
     .executeTakeFirstOrThrow();
 }
 
-type Owner = Awaited<ReturnType<typeof ownerOf>>;
+const TITLES: Record<News, string> = {
+  credited: 'Top-up successful',
+  failed: 'Top-up failed',
+  other_payment: 'The school is checking your top-up',
+  no_outcome: 'Top-up not confirmed',
+  looked_into: 'The school has checked your top-up',
+};
 
-/** Notifies the payer. A result that comes after expiry also goes by SMS, since they will have closed the app. */
-export async function tellPayer(
-  context: Context,
-  row: TopUpRow,
-  owner: Owner,
-  result: { transactionId: string } | { failure: TopUpFailure },
-) {
+/** Each is short enough for one SMS. */
+function describe(row: TopUpRow, news: News, wallet: string): string {
+  const [network, asked] = [NETWORK_NAMES[row.network], formatMoney(row.amount_minor)];
+  const paid = row.paid_minor === null ? undefined : formatMoney(row.paid_minor);
+  switch (news) {
+    case 'credited':
+      return `${paid ?? asked} was added to ${wallet}. Reference ${row.reference}.`;
+    case 'failed':
+      return `${asked} was not added to ${wallet}. ${TOPUP_FAILURES[row.failure ?? 'other']}`;
+    case 'other_payment':
+      return paid
+        ? `${network} says you paid ${paid}, not ${asked}. The school has been asked to add it. Reference ${row.reference}.`
+        : `${network}'s record does not match your ${asked} top-up. The school has been asked to check. Reference ${row.reference}.`;
+    case 'no_outcome':
+      return `${network} never confirmed your ${asked} top-up. If you were charged, give the school reference ${row.reference}.`;
+    case 'looked_into':
+      return `The school checked your ${asked} top-up and added nothing. If you were charged, give it reference ${row.reference}.`;
+  }
+}
+
+/** Notifies the payer. News that comes after expiry also goes by SMS, since they will have closed the app. */
+export async function tellPayer(context: Context, row: TopUpRow, news: News): Promise<void> {
+  const owner = await ownerOf(context, row);
   const own = owner.id === row.payer_id;
-  const amount = formatMoney(row.amount_minor);
-  const sentence = (name: string) => {
-    const wallet = own ? 'your wallet' : `${name}'s wallet`;
-    return 'failure' in result
-      ? `${amount} was not added to ${wallet}. ${TOPUP_FAILURES[result.failure]}`
-      : `${amount} was added to ${wallet}. Reference ${row.reference}.`;
-  };
+  const sentence = (name: string) => describe(row, news, own ? 'your wallet' : `${name}'s wallet`);
   await notify(context, {
     to: { user: row.payer_id },
     kind: 'topup_result',
-    title: 'failure' in result ? 'Top-up failed' : 'Top-up successful',
+    title: TITLES[news],
     body: sentence(firstName(owner.full_name)),
     subject: {
       topup_id: row.id,
       ward_id: own ? undefined : owner.id,
-      transaction_id: 'failure' in result ? undefined : result.transactionId,
+      transaction_id: row.transaction_id ?? undefined,
     },
   });
   if (ageMs(row, context.clock.now()) >= TOPUP_APPROVAL_MS) {

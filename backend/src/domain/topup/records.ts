@@ -1,10 +1,13 @@
 import {
+  DAY_MS,
   plus,
   secondsUntil,
   TOPUP_APPROVAL_MS,
   TOPUP_FAILURES,
   type Instant,
+  type ParsedInputOf,
   type TopUp,
+  type topUpApi,
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -24,18 +27,21 @@ export const TOPUP_COLUMNS = [
   'topups.provider_ref',
   'topups.reference',
   'topups.failure',
+  'topups.network_request_id',
   'topups.network_transaction_id',
   'topups.transaction_id',
   'topups.requests_sent',
   'topups.requests_refused',
   'topups.request_accepted',
+  'topups.called_paid',
+  'topups.paid_minor',
+  'topups.left_to_staff',
+  'topups.dismissed',
   'topups.next_poll_at',
   'topups.attention',
   'topups.created_at',
   'topups.updated_at',
 ] as const;
-
-export const UNANSWERED = sql<boolean>`topups.status in ('awaiting_approval', 'expired')`;
 
 export function toTopUp(row: TopUpRow, now: Instant): TopUp {
   const status = statusAt(row, now);
@@ -49,6 +55,8 @@ export function toTopUp(row: TopUpRow, now: Instant): TopUp {
     status,
     provider_ref: row.provider_ref,
     reference: row.reference,
+    paid_minor: row.paid_minor,
+    left_to_staff: row.left_to_staff,
     failure_message: row.failure && TOPUP_FAILURES[row.failure],
     transaction_id: row.transaction_id,
     expires_in_s:
@@ -68,47 +76,32 @@ export async function getTopUp(context: Context, payerId: string, id: string): P
   );
 }
 
+/** A failure that nobody has dismissed stops being news after this long. */
+const FAILURE_SHOWN_MS = 7 * DAY_MS;
+
 export async function listTopUps(
   context: Context,
   payerId: string,
-  openOnly: boolean,
-  cursor: string | undefined,
+  { open, undismissed, cursor }: ParsedInputOf<typeof topUpApi.list>['query'],
 ) {
   const now = context.clock.now();
-  const all = topUpsOf(context, payerId);
-  const wanted = openOnly ? all.where(UNANSWERED).where('created_at', '>', plus(now, -FOLLOW_UP_MS)) : all;
+  let wanted = topUpsOf(context, payerId);
+  if (open || undismissed) {
+    wanted = wanted.where(sql<boolean>`status <> 'success' and not dismissed
+      and (status <> 'failed' or left_to_staff or updated_at > ${plus(now, -FAILURE_SHOWN_MS)})`);
+  }
+  if (open)
+    wanted = wanted.where('status', '<>', 'failed').where('created_at', '>', plus(now, -FOLLOW_UP_MS));
   return mapPage(await pageBySeq(wanted, 'topups', cursor), (row) => toTopUp(row, now));
 }
 
-export async function addToTimeline(
-  { db, clock }: Context,
-  topUpId: string,
-  description: string,
-): Promise<void> {
-  const now = clock.now();
-  await db
-    .insertInto('topup_events')
-    .values({
-      topup_id: topUpId,
-      description: description.replaceAll('\0', '').slice(0, 300),
-      first_at: now,
-      last_at: now,
-    })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['topup_id', 'description'])
-        .doUpdateSet({ times: sql`topup_events.times + 1`, last_at: now }),
-    )
-    .execute();
-}
-
-/** One that is still being polled or is with staff, so the wallet could yet be credited. */
+/** One that is in its first day of polling or on the staff's list, so the wallet could yet be credited. */
 export function topUpThatMayArrive({ db }: Context, walletId: string) {
   return db
     .selectFrom('topups')
     .select('reference')
     .where('target_wallet_id', '=', walletId)
     .where('status', '<>', 'success')
-    .where(sql<boolean>`(next_poll_at is not null or attention is not null)`)
+    .where(sql<boolean>`(next_poll_at is not null and not left_to_staff or attention is not null)`)
     .executeTakeFirst();
 }

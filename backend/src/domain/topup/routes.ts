@@ -6,18 +6,21 @@ import type { Router } from '../../platform/http/router';
 import { callbackPath } from '../../platform/momo/provider';
 import { wholeList } from '../../platform/paging';
 import { scopeOf } from '../school/scope';
+import { advanceTopUp } from './advance';
 import { receiveCallback } from './callbacks';
-import { askAgain, findTopUps, markLookedInto, topUpStory } from './desk';
-import { getTopUp, listTopUps } from './records';
+import { askAgain, creditAsPaid, findTopUps, markLookedInto, topUpStory } from './desk';
+import { getTopUp, listTopUps, toTopUp } from './records';
 import { deleteNumber, listSavedNumbers, saveNumber } from './saved-numbers';
 import { startTopUp } from './start';
 
 function payerRoutes(router: Router): void {
   router.mutate(topUpApi.start, (context, { caller, body }) => startTopUp(context, caller, body));
-  router.handle(topUpApi.list, (context, { caller, query }) =>
-    listTopUps(context, caller.id, query.open === 'true', query.cursor),
-  );
+  router.handle(topUpApi.list, (context, { caller, query }) => listTopUps(context, caller.id, query));
   router.handle(topUpApi.get, (context, { caller, params }) => getTopUp(context, caller.id, params.id));
+  router.mutate(topUpApi.dismiss, async (context, { caller, params }) => {
+    const { id } = await getTopUp(context, caller.id, params.id);
+    return toTopUp((await advanceTopUp(context, id, { type: 'dismissed' })).row, context.clock.now());
+  });
   router.handle(topUpApi.networks, async ({ momo }) => ({
     available: NETWORKS.filter((network) => momo[network]),
   }));
@@ -39,7 +42,15 @@ function staffRoutes(router: Router): void {
   router.prepareAndMutate(
     staffTopUpApi.askAgain,
     (context, { caller, params }) => askAgain(context, caller, params.id),
-    (context, { caller, params }) => topUpStory(context, caller, params.id),
+    async (context, { caller, params }, answer) => ({
+      ...(await topUpStory(context, caller, params.id)),
+      network_answered: answer.state !== 'unknown',
+    }),
+  );
+  router.prepareAndMutate(
+    staffTopUpApi.credit,
+    (context, { caller, params }) => askAgain(context, caller, params.id),
+    (context, { caller, params, body }, answer) => creditAsPaid(context, caller, params.id, body, answer),
   );
   router.mutate(staffTopUpApi.markLookedInto, (context, { caller, params, body }) =>
     markLookedInto(context, caller, params.id, body.reason),

@@ -10,8 +10,12 @@ import {
 } from '@school-wallet/contract';
 import type { TopUpRow } from './tables';
 
-/** How long the backend keeps asking the network before it leaves a top-up to staff. */
+/** A top-up whose outcome is still unknown after this long is left to staff. */
 export const FOLLOW_UP_MS = DAY_MS;
+const WEEK_MS = 7 * DAY_MS;
+
+/** Top-ups are polled in order of their due time, so one with this time is asked about next. */
+export const AT_ONCE: Instant = new Date(0).toISOString();
 
 export const ageMs = (row: Pick<TopUpRow, 'created_at'>, now: Instant) =>
   Date.parse(now) - Date.parse(row.created_at);
@@ -30,10 +34,31 @@ const POLL_SCHEDULE = [
   { untilMs: 15 * MINUTE_MS, gapMs: 30 * SECOND_MS },
   { untilMs: HOUR_MS, gapMs: 2 * MINUTE_MS },
   { untilMs: FOLLOW_UP_MS, gapMs: 15 * MINUTE_MS },
+  { untilMs: FOLLOW_UP_MS + WEEK_MS, gapMs: DAY_MS },
 ];
 
 export function nextPollAt(row: Pick<TopUpRow, 'created_at'>, now: Instant): Instant | null {
   const age = ageMs(row, now);
   const stage = POLL_SCHEDULE.find(({ untilMs }) => age < untilMs);
   return stage ? plus(now, Math.min(stage.gapMs, stage.untilMs - age)) : null;
+}
+
+/**
+ * A network can reverse a payment, so a credited top-up is asked about once more, a day later. If that gets no answer
+ * it is tried daily for a week. `updated_at` is the time of the credit, since success is final.
+ */
+export function nextRecheckAt(
+  row: TopUpRow,
+  now: Instant,
+  { answered }: { answered: boolean },
+): Instant | null {
+  const dueAt = plus(row.updated_at, DAY_MS);
+  if (now < dueAt) return dueAt;
+  return answered || now >= plus(dueAt, WEEK_MS) ? null : plus(now, DAY_MS);
+}
+
+/** When to ask again if the query that starts now is never finished, because its process has died. */
+export function retryAt(row: TopUpRow, now: Instant): Instant {
+  const [usual, latest] = [nextPollAt(row, now), plus(now, MINUTE_MS)];
+  return usual !== null && usual < latest ? usual : latest;
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DAY_MS,
+  describeWait,
   formatMoney,
   plus,
-  TOPUP_APPROVAL_MS,
+  secondsUntil,
+  type Instant,
   type ParsedInputOf,
   type topUpApi,
 } from '@school-wallet/contract';
+import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -14,10 +18,37 @@ import { visibleWallet } from '../account/access';
 import { lockWallets } from '../ledger/wallet-locks';
 import { policyOfOwner } from '../school/policy';
 import { sendRequest } from './follow-up';
-import { addToTimeline, TOPUP_COLUMNS, topUpsOf, toTopUp, UNANSWERED } from './records';
-import { nextPollAt } from './schedule';
+import { TOPUP_COLUMNS, topUpsOf, toTopUp } from './records';
+import { nextPollAt, statusAt } from './schedule';
+import { addToTimeline } from './timeline';
 
 const MAX_AWAITING_APPROVAL = 5;
+const MAX_UNPAID_IN_A_DAY = 15;
+
+/** Each top-up puts a prompt on someone's phone, so a payer cannot go on starting ones that are never paid. */
+async function requireRoomForAnother(
+  context: TransactionContext,
+  payerId: string,
+  now: Instant,
+): Promise<void> {
+  const uncredited = await topUpsOf(context, payerId)
+    .where(sql<boolean>`status <> 'success'`)
+    .where('created_at', '>', plus(now, -DAY_MS))
+    .orderBy('created_at')
+    .execute();
+  if (uncredited.filter((row) => statusAt(row, now) === 'awaiting_approval').length >= MAX_AWAITING_APPROVAL)
+    throw new ApiError('too_many_open');
+
+  // A fault on our side or the network's is not held against the payer.
+  const unpaid = uncredited.filter((row) => row.paid_minor === null && row.failure !== 'service_problem');
+  const nextToLapse = unpaid.at(-MAX_UNPAID_IN_A_DAY);
+  if (!nextToLapse) return;
+  const wait = describeWait(secondsUntil(plus(nextToLapse.created_at, DAY_MS), now));
+  throw new ApiError(
+    'too_many_open',
+    `${MAX_UNPAID_IN_A_DAY} of your top-ups in the last 24 hours were not paid. Try again in ${wait}.`,
+  );
+}
 
 type TopUpDraft = ParsedInputOf<typeof topUpApi.start>['body'];
 
@@ -44,10 +75,7 @@ export async function startTopUp(
   }
   if (!context.momo[draft.network])
     throw new ApiError('network_unavailable', undefined, { field: 'network' });
-  const awaiting = topUpsOf(context, payer.id)
-    .where(UNANSWERED)
-    .where('created_at', '>', plus(now, -TOPUP_APPROVAL_MS));
-  if ((await awaiting.execute()).length >= MAX_AWAITING_APPROVAL) throw new ApiError('too_many_open');
+  await requireRoomForAnother(context, payer.id, now);
 
   const row = await context.db
     .insertInto('topups')

@@ -1,4 +1,5 @@
 import type { Instant, Network, TopUp, TopUpFailure } from '@school-wallet/contract';
+import type { StaffTopUp } from '@school-wallet/contract/staff';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/tables';
 
@@ -16,14 +17,21 @@ declare module '../../platform/database/tables' {
       provider_ref: string;
       reference: string;
       failure: TopUpFailure | null;
+      network_request_id: string | null;
       network_transaction_id: string | null;
       transaction_id: string | null;
       requests_sent: Generated<number>;
       requests_refused: Generated<number>;
+      /** The network has shown that it holds the request. */
       request_accepted: Generated<boolean>;
+      /** A callback said that it was paid, and the network has not said otherwise since. */
+      called_paid: Generated<boolean>;
+      paid_minor: number | null;
+      left_to_staff: Generated<boolean>;
+      dismissed: Generated<boolean>;
       next_poll_at: Instant | null;
-      /** Why staff should look: no answer in 24 hours, answers that disagree, or another amount than was asked. */
-      attention: 'unknown' | 'conflict' | 'mismatch' | null;
+      /** Why it is on the staff's list. */
+      attention: StaffTopUp['attention'];
       created_at: Instant;
       updated_at: Instant;
     };

@@ -1,118 +1,114 @@
-import { MINUTE_MS, plus, type Instant, type TopUpFailure } from '@school-wallet/contract';
+import { formatMoney, MINUTE_MS, type Instant } from '@school-wallet/contract';
 import { ApiError } from '../../platform/errors';
 import type { CallbackReading, PaymentStatus, RequestOutcome } from '../../platform/momo/provider';
-import { ageMs, FOLLOW_UP_MS, nextPollAt, statusAt } from './schedule';
+import { afterAnswer, crediting, type Checked, type Step } from './network-word';
+import { ageMs, AT_ONCE, nextRecheckAt, retryAt, statusAt } from './schedule';
 import type { TopUpRow } from './tables';
 
-const NOT_FOUND_GRACE_MS = 15 * MINUTE_MS;
 const MAX_REQUESTS = 3;
 /** A prompt sent later than this would reach a payer who has stopped waiting for it. */
 const RESEND_WITHIN_MS = 2 * MINUTE_MS;
 
+interface StaffCredit {
+  type: 'staff_credit';
+  by: string;
+  reason: string;
+  amountMinor: number;
+  isSupport: boolean;
+  /** What the network said when it was asked just now. */
+  answer: Checked<PaymentStatus>;
+}
+
 export type TopUpEvent =
-  | { type: 'request_answered'; answer: RequestOutcome }
-  | { type: 'status_answered'; answer: PaymentStatus }
+  | { type: 'request_answered'; answer: Checked<RequestOutcome> }
+  | { type: 'status_answered'; answer: Checked<PaymentStatus> }
   | { type: 'callback'; claim: CallbackReading['claim'] }
-  | { type: 'poll_started' }
-  | { type: 'query_postponed' }
+  | { type: 'query_started' }
+  | { type: 'dismissed' }
   | { type: 'staff_asked'; by: string }
-  | { type: 'looked_into'; by: string; reason: string };
-
-export interface Step {
-  changes: Partial<TopUpRow>;
-  /** A line for the timeline that staff read. */
-  note?: string;
-  /** The payment request is to be sent again, under the same reference. */
-  resend?: true;
-}
-
-function describe(answer: PaymentStatus): string {
-  switch (answer.state) {
-    case 'success':
-      return answer.mismatch
-        ? `The network reports another payment: ${answer.mismatch}`
-        : 'The network says paid';
-    case 'failed':
-      return `The network says failed: ${answer.detail}`;
-    case 'unknown':
-      return `No usable answer from the network: ${answer.detail}`;
-    case 'not_found':
-      return 'The network has no such request';
-    case 'pending':
-      return 'The network says pending';
-  }
-}
-
-function failing(failure: TopUpFailure): Step['changes'] {
-  // A request that the network cannot find may still turn up, so it goes on being polled.
-  return {
-    status: 'failed',
-    failure,
-    attention: null,
-    ...(failure !== 'not_received' && { next_poll_at: null }),
-  };
-}
-
-function decide(row: TopUpRow, answer: PaymentStatus, now: Instant): Step['changes'] {
-  const undecided = row.failure === null || row.failure === 'not_received';
-  if (row.status === 'success') return answer.state === 'failed' ? { attention: 'conflict' } : {};
-  if (answer.state === 'success') {
-    if (answer.mismatch) return { attention: 'mismatch', next_poll_at: null };
-    const network_transaction_id = answer.networkTransactionId ?? null;
-    return {
-      status: 'success',
-      failure: null,
-      network_transaction_id,
-      attention: undecided ? null : 'conflict',
-    };
-  }
-  if (answer.state === 'failed') return failing(answer.reason);
-  if (row.attention === 'mismatch') return {};
-  if (answer.state === 'not_found') {
-    const overdue = row.status !== 'failed' && ageMs(row, now) >= NOT_FOUND_GRACE_MS;
-    return overdue ? failing('not_received') : { status: statusAt(row, now) };
-  }
-  return {
-    status: statusAt(row, now),
-    ...(undecided && ageMs(row, now) >= FOLLOW_UP_MS && { attention: 'unknown' }),
-  };
-}
+  | { type: 'looked_into'; by: string; reason: string }
+  | StaffCredit;
 
 /** True for a request that was lost on its way, or whose process died before sending it. */
 const deservesResend = (row: TopUpRow, now: Instant) =>
   row.status === 'awaiting_approval' &&
   !row.request_accepted &&
+  !row.called_paid &&
   row.requests_sent < MAX_REQUESTS &&
   ageMs(row, now) < RESEND_WITHIN_MS;
 
-function afterStatus(row: TopUpRow, answer: PaymentStatus, now: Instant): Step {
-  const changes = decide(row, answer, now);
-  if (ageMs(row, now) >= FOLLOW_UP_MS || (changes.status ?? row.status) === 'success')
-    changes.next_poll_at = null;
+function afterStatus(row: TopUpRow, answer: Checked<PaymentStatus>, now: Instant): Step {
+  // A query that works shows that whatever stopped the earlier ones is mended. It shows nothing about a refused request.
+  const mended = row.attention === 'set_up' && answer.state !== 'unknown' && row.status !== 'failed';
+  const step = afterAnswer(mended ? { ...row, attention: null } : row, answer, now);
   return answer.state === 'not_found' && deservesResend(row, now)
-    ? { changes: { ...changes, requests_sent: row.requests_sent + 1 }, note: describe(answer), resend: true }
-    : { changes, note: describe(answer) };
+    ? { ...step, changes: { ...step.changes, requests_sent: row.requests_sent + 1 }, resend: true }
+    : step;
 }
 
-function afterRequest(row: TopUpRow, answer: RequestOutcome, now: Instant): Step {
-  if (answer.state === 'accepted')
-    return { changes: { request_accepted: true }, note: 'Accepted by the network' };
-  const requests_refused = row.requests_refused + (answer.state === 'failed' ? 1 : 0);
+function afterRequest(row: TopUpRow, answer: Checked<RequestOutcome>, now: Instant): Step {
+  if (answer.state === 'accepted') {
+    const network_request_id = answer.networkRequestId ?? row.network_request_id;
+    return { changes: { request_accepted: true, network_request_id }, note: 'Accepted by the network' };
+  }
+  if (answer.state !== 'failed') return afterAnswer(row, answer, now);
+  const counted = { ...row, requests_refused: row.requests_refused + 1 };
   // If the request was sent more than once, it has failed only when every copy was refused.
-  const { changes, note } =
-    answer.state === 'failed' && requests_refused === row.requests_sent
-      ? afterStatus(row, answer, now)
-      : { changes: {}, note: `Not known to be accepted: ${answer.detail}` };
-  return { changes: { ...changes, requests_refused }, note };
+  return afterAnswer(
+    counted,
+    counted.requests_refused === row.requests_sent ? answer : { ...answer, state: 'unknown' },
+    now,
+  );
 }
 
-function afterCallback(row: TopUpRow, claim: CallbackReading['claim'], now: Instant): Step {
+function afterCallback(row: TopUpRow, claim: CallbackReading['claim']): Step {
   const note = claim ? `A callback reported ${claim}` : 'A callback arrived';
-  if (row.status === 'success' && claim === 'failure') return { changes: { attention: 'conflict' }, note };
-  // Polling had stopped. It starts again, in case the query that this callback prompts gets no answer.
-  if (row.status === 'failed' && claim === 'success')
-    return { changes: { attention: 'unknown', next_poll_at: now }, note };
-  return { changes: {}, note };
+  if (row.status === 'success' && claim !== 'failure') return { changes: {}, note };
+  if (claim !== 'success') return { changes: { next_poll_at: AT_ONCE }, note };
+  // If the payer has been given another ending, staff see the top-up until the network says which is true.
+  const hadEnding = row.status === 'failed' || row.left_to_staff;
+  const attention = hadEnding && [null, 'set_up'].includes(row.attention) ? 'unknown' : row.attention;
+  return { changes: { next_poll_at: AT_ONCE, called_paid: true, attention }, note };
+}
+
+const notPossible = (message: string) => new ApiError('not_possible', message);
+
+function afterStaffCredit(
+  row: TopUpRow,
+  { answer, amountMinor, isSupport, by, reason }: StaffCredit,
+  now: Instant,
+): Step | ApiError {
+  if (row.status === 'success') return notPossible('This top-up has already been credited.');
+  if (answer.state === 'unknown')
+    return notPossible('The network gave no answer, so nothing was credited. Try again later.');
+  if (answer.state !== 'success') return notPossible('The network does not say that this top-up was paid.');
+  if (answer.creditedAs) return notPossible(`This payment has already credited top-up ${answer.creditedAs}.`);
+  if (answer.uncreditable)
+    return notPossible(`The network reports ${answer.uncreditable}, which cannot be credited.`);
+  const paidMinor = answer.amountMinor ?? row.amount_minor;
+  if (amountMinor !== paidMinor) {
+    const message = `The network says that ${formatMoney(paidMinor)} was paid. Only that can be credited.`;
+    return new ApiError('not_possible', message, { field: 'amount_minor' });
+  }
+  if (amountMinor > row.amount_minor && !isSupport)
+    return new ApiError('forbidden', 'Only support can credit more than the payer asked for.');
+  const { changes, news } = crediting(row, answer);
+  const next_poll_at = nextRecheckAt({ ...row, updated_at: now }, now, { answered: true });
+  return {
+    changes: { ...changes, updated_at: now, next_poll_at },
+    news,
+    note: `${formatMoney(amountMinor)} accepted by ${by}: ${reason}`,
+  };
+}
+
+function afterLookingInto(row: TopUpRow, note: string): Step | ApiError {
+  if (row.attention === null) return notPossible('This top-up is not among the unresolved ones.');
+  if (row.attention === 'mismatch' && row.paid_minor !== null) {
+    return notPossible(
+      `The network collected ${formatMoney(row.paid_minor)}, so credit that. If it is to be handed back, record a payout afterwards.`,
+    );
+  }
+  return { changes: { attention: null }, note, news: row.left_to_staff ? 'looked_into' : undefined };
 }
 
 /** Decides what an event does to a top-up. It is pure: `advanceTopUp` carries the step out. */
@@ -123,17 +119,18 @@ export function nextStep(row: TopUpRow, event: TopUpEvent, now: Instant): Step |
     case 'status_answered':
       return afterStatus(row, event.answer, now);
     case 'callback':
-      return afterCallback(row, event.claim, now);
-    case 'poll_started':
-      // The next poll is set before the query is made, so a process that dies meanwhile costs one interval.
-      return { changes: { next_poll_at: nextPollAt(row, now) ?? plus(now, MINUTE_MS) } };
-    case 'query_postponed':
-      return { changes: { next_poll_at: now } };
+      return afterCallback(row, event.claim);
+    case 'query_started':
+      return { changes: { next_poll_at: retryAt(row, now) } };
+    case 'dismissed':
+      return statusAt(row, now) === 'awaiting_approval'
+        ? notPossible('This top-up is still waiting for your approval.')
+        : { changes: { dismissed: true } };
     case 'staff_asked':
-      return { changes: {}, note: `Asked again by ${event.by}` };
+      return { changes: { next_poll_at: AT_ONCE }, note: `Asked again by ${event.by}` };
+    case 'staff_credit':
+      return afterStaffCredit(row, event, now);
     case 'looked_into':
-      return row.attention === null
-        ? new ApiError('not_possible', 'This top-up is not among the unresolved ones.')
-        : { changes: { attention: null }, note: `Looked into by ${event.by}: ${event.reason}` };
+      return afterLookingInto(row, `Looked into by ${event.by}: ${event.reason}`);
   }
 }

@@ -20,9 +20,12 @@ export interface BandActor {
 /** The band in use, or else the one lost most recently. */
 const IN_USE_FIRST = sql`status = 'lost', activated_at desc`;
 
+const BAND = sql<Wristband>`json_strip_nulls(json_build_object(
+  'serial', serial, 'status', status, 'needs_pin', nullif(pin_hash is null and status <> 'lost', false)))`;
+
 export function currentBandOf(studentId: Expression<string>) {
   return sql<Wristband | null>`(
-    select json_build_object('serial', serial, 'status', status) from wristbands
+    select ${BAND} from wristbands
     where student_id = ${studentId} order by ${IN_USE_FIRST} limit 1)`;
 }
 
@@ -50,17 +53,18 @@ export async function requireBandInUse(context: TransactionContext, student: Ban
   return band;
 }
 
-function updateBand(
+async function updateBand(
   { db }: Context,
   band: Wristband,
   change: { status?: Wristband['status']; pin_hash?: string },
 ) {
-  return db
+  const updated = await db
     .updateTable('wristbands')
     .set({ ...change, wrong_pins: 0 })
     .where('serial', '=', band.serial)
-    .returning(['serial', 'status'])
+    .returning(BAND.as('band'))
     .executeTakeFirstOrThrow();
+  return updated.band;
 }
 
 function announce(context: Context, actor: BandActor, student: BandOwner, happened: string) {

@@ -4,15 +4,16 @@ import type { Context, TransactionContext } from '../../platform/context';
 import { defineRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
 import { notify } from '../notification/notify';
-import { queueSmsAlert } from '../notification/sms-outbox';
+import { queueSmsAlert } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
 import { hashPin } from './bands';
 
 const WRONG_PINS_BEFORE_SUSPENSION = 5;
+const NEEDS_PIN = 'This band needs a new PIN. A guardian can set one in the app.';
 
 interface Band extends Wristband {
   student_id: string;
-  pin_hash: string;
+  pin_hash: string | null;
   wrong_pins: number;
 }
 
@@ -39,10 +40,15 @@ export class PinChecks {
     return this.bands.get(serial)?.student_id;
   }
 
-  /** Why the band or its PIN is refused, if it is. The caller must have locked the student's wallet. */
-  check(serial: string, pin: string): Refusal | undefined {
+  /**
+   * Why the band or its PIN is refused, if it is. The caller must have locked the student's wallet. A till that the
+   * student's school has not approved may neither learn whether a PIN is right nor suspend the band with wrong ones.
+   */
+  check(serial: string, pin: string, till: { approved: boolean }): Refusal | undefined {
     const band = this.bands.get(serial);
     if (band?.status !== 'active') return plainRefusal('band_not_active');
+    if (!till.approved) return undefined;
+    if (band.pin_hash === null) return { ...plainRefusal('band_not_active'), message: NEEDS_PIN };
     const wrongPins = hashPin(this.context, serial, pin) === band.pin_hash ? 0 : band.wrong_pins + 1;
     if (wrongPins !== band.wrong_pins) this.changed.add(band);
     band.wrong_pins = wrongPins;

@@ -9,6 +9,7 @@ declare module '../../platform/database/tables' {
       school_id: string;
       student_id: string | null;
       status: Generated<Wristband['status']>;
+      /** Null until the band is activated, and after a new secret until a guardian sets a PIN. */
       pin_hash: string | null;
       wrong_pins: Generated<number>;
       activated_at: Instant | null;

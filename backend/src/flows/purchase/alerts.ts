@@ -10,7 +10,7 @@ import { recordRefusals, type RefusalRecord } from '../../domain/limits/refusals
 import type { Standing } from '../../domain/limits/standing';
 import type { Notice } from '../../domain/notification/notify';
 import { notifyOfRefusals, type RefusalNotice } from '../../domain/notification/refusal-notices';
-import { queueSmsAlert } from '../../domain/notification/sms-outbox';
+import { queueSmsAlert } from '../../domain/notification/sms-alerts';
 import { smsName } from '../../domain/notification/sms-text';
 import type { Context } from '../../platform/context';
 import type { RefusedOrder } from './order';

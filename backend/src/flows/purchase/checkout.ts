@@ -79,7 +79,7 @@ class Checkout {
     if (studentId !== undefined && !student) return undefined;
     const outcome = student ? this.decide(order, student) : new ApiError('band_not_active');
     const answer = claim.present(outcome);
-    this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, answer });
+    this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, outline: claim.outline, answer });
     this.answered.push({ claim, answer });
     return outcome;
   }
@@ -87,17 +87,15 @@ class Checkout {
   private decide(order: Order, student: Standing): PaidPurchase | ApiError {
     const { payer, merchant, amountMinor } = order;
     const spending = spendingOf(student, this.wallets.now);
+    const approved = merchant.approved && merchant.school_id === student.schoolId;
     const refusal =
-      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin)) ||
+      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin, { approved })) ||
       judgePurchase({
         amountMinor,
         spending,
         balanceMinor: student.wallet.balance_minor,
         blockedCategories: student.blockedCategories,
-        merchant: {
-          category: merchant.category,
-          approved: merchant.approved && merchant.school_id === student.schoolId,
-        },
+        merchant: { category: merchant.category, approved },
       });
     if (refusal) return this.refuse(order, student, refusal);
 

@@ -1,10 +1,10 @@
 import type { School } from '@school-wallet/contract';
 import { rosterApi, type RosterResult } from '@school-wallet/contract/staff';
-import { sql } from 'kysely';
 import { audit, staffActor } from '../../domain/audit/events';
 import { issuePassword, type IssuedPassword } from '../../domain/auth/passwords';
 import type { StaffCaller } from '../../platform/callers';
 import { forLongWork, type Context, type TransactionContext } from '../../platform/context';
+import { lockName } from '../../platform/database/sql';
 import { runOnce, type Claim } from '../../platform/idempotency/keys';
 import { issuePlan } from './issue';
 import { dropRecordUnlessDone, recordProgress, recordSlips, startRecord } from './records';
@@ -43,7 +43,7 @@ async function commit(
 ): Promise<RosterResult> {
   const { school, staff, roster, wishes } = upload;
   // A school's imports take turns. Each reviews its roster again here, in case another import has just finished.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`roster ${school.id}`}, 0))`.execute(context.db);
+  await lockName(context.db, `roster ${school.id}`);
   const { plan, result } = await reviewRoster(context, school.id, roster, wishes);
   if (result.problems.length > 0) return result;
   if (plan.links.length === 0) return { ...result, imported: true };

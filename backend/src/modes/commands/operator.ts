@@ -1,44 +1,17 @@
 import { fields, TEXT_LIMITS } from '@school-wallet/contract';
 import { username } from '@school-wallet/contract/staff';
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { sql } from 'kysely';
-import type { z } from 'zod';
 import { listStaff } from '../../domain/account/staff';
 import { audit } from '../../domain/audit/events';
 import { createSchool } from '../../domain/school/schools';
-import { createContext, inTransaction, type Context } from '../../platform/context';
-import { databaseSettings, readSettings } from '../../platform/settings/settings';
+import { adoptSecret } from '../../flows/new-secret/adopt';
+import { forLongWork, inTransaction } from '../../platform/context';
 import { StartupError } from '../../platform/startup-error';
 import { reconcile } from '../../reports/reconciliation';
-import { openLive } from '../live/database';
+import { addLostTopUpCommand } from './lost-topup';
+import { onDatabase, parsedBy } from './run';
 import { addStaff, disableStaff, OPERATOR, resetStaff } from './staff';
-
-const parsedBy =
-  <T>(schema: z.ZodType<T>) =>
-  (typed: string) => {
-    const result = schema.safeParse(typed);
-    if (!result.success) throw new InvalidArgumentError(result.error.issues[0]?.message ?? '');
-    return result.data;
-  };
-
-/** Runs `work` on the live database, and prints the lines it answers. */
-async function onDatabase(work: (context: Context) => Promise<string[]>, options?: { adoptSecret: boolean }) {
-  const { database, ...parts } = await openLive(readSettings(databaseSettings, process.env), options);
-  const context = createContext({
-    ...parts,
-    db: database.db,
-    longWorkDb: database.longWorkDb,
-    // A command sends nothing itself. The running servers pick up whatever it queues.
-    momo: {},
-    sms: { send: async () => ({ state: 'retry', detail: 'no gateway in a command' }) },
-    wakeJob: () => undefined,
-  });
-  try {
-    for (const line of await work(context)) console.log(line);
-  } finally {
-    await database.close();
-  }
-}
 
 const signIn = (name: string, password: string) => [
   `Username: ${name}`,
@@ -117,7 +90,7 @@ function addStaffCommands(staff: Command): void {
     );
 }
 
-/** The commands that act on a live database. They need only DATABASE_URL and SECRET_KEY. */
+/** The commands that act on a live database. They need DATABASE_URL and SECRET_KEY. */
 export function addOperatorCommands(program: Command): void {
   program
     .command('migrate')
@@ -138,6 +111,7 @@ export function addOperatorCommands(program: Command): void {
         ];
       }),
     );
+  addLostTopUpCommand(program);
   program
     .command('adopt-secret')
     .summary('replace a lost or leaked SECRET_KEY')
@@ -147,11 +121,17 @@ export function addOperatorCommands(program: Command): void {
     .requiredOption('--every-band-needs-a-new-pin', 'confirm it')
     .action(() =>
       onDatabase(
-        async (context) => {
-          await audit(context, { actor: OPERATOR, action: 'replaced the secret' });
-          return ['The database now accepts this SECRET_KEY and no other.'];
-        },
-        { adoptSecret: true },
+        (outer) =>
+          inTransaction(forLongWork(outer), async (context) => {
+            const adopted = await adoptSecret(context);
+            if (!adopted) return ['The database accepts this SECRET_KEY already, so nothing was changed.'];
+            await audit(context, { actor: OPERATOR, action: 'replaced the secret' });
+            return [
+              'The database now accepts this SECRET_KEY and no other.',
+              `Bands that need a new PIN: ${adopted.bandsNeedingPin}. Their guardians are texted once a server is running.`,
+            ];
+          }),
+        { anySecret: true },
       ),
     );
 }

@@ -18,7 +18,7 @@ async function requireConnection({ pool }: Database): Promise<void> {
 }
 
 /** Opens and migrates a live database. */
-export async function openLive(settings: DatabaseSettings, { adoptSecret = false } = {}) {
+export async function openLive(settings: DatabaseSettings, { anySecret = false } = {}) {
   const log = createLog(settings.LOG_LEVEL);
   const secrets = createSecrets(settings.SECRET_KEY);
   const database = openPostgres(settings.DATABASE_URL, log);
@@ -26,7 +26,7 @@ export async function openLive(settings: DatabaseSettings, { adoptSecret = false
   try {
     await requireConnection(database);
     await prepareDatabase(database, log, 'live');
-    if (!(await isOwnSecret(db, secrets, adoptSecret))) {
+    if (!(await isOwnSecret(db, secrets)) && !anySecret) {
       throw new StartupError(
         'SECRET_KEY is not the one this database has been used with. Put that one back, or, if it is lost, see "school-wallet adopt-secret --help".',
       );

@@ -12,12 +12,17 @@ export async function stampOnce(db: Db, name: string, value: string): Promise<st
   return stamp.value;
 }
 
-/**
- * Whether this is the secret that the database was first used with. Under any other, every band PIN would be
- * wrong. With `adopt`, the database takes this one in place of the old.
- */
-export async function isOwnSecret(db: Db, secrets: Secrets, adopt = false): Promise<boolean> {
-  const fingerprint = secrets.digest('stamp', 'secret');
-  if (adopt) await db.deleteFrom('stamps').where('name', '=', 'secret').execute();
-  return (await stampOnce(db, 'secret', fingerprint)) === fingerprint;
+const stampOf = (secrets: Secrets) => secrets.digest('stamp', 'secret');
+
+/** Whether this is the secret that the database is used with. Under any other, every band PIN would be wrong. */
+export async function isOwnSecret(db: Db, secrets: Secrets): Promise<boolean> {
+  return (await stampOnce(db, 'secret', stampOf(secrets))) === stampOf(secrets);
+}
+
+export async function stampNewSecret(db: Db, secrets: Secrets): Promise<void> {
+  await db
+    .updateTable('stamps')
+    .set({ value: stampOf(secrets) })
+    .where('name', '=', 'secret')
+    .execute();
 }

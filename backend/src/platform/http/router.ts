@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   errorBody,
   idempotencyKey,
@@ -48,6 +49,9 @@ function withoutConfirmation(body: unknown): unknown {
   const { password, device_key, current_password, ...rest } = Object(body) as Record<string, unknown>;
   return (password ?? device_key ?? current_password) === undefined ? body : rest;
 }
+
+/** Kept short, because every sale stores one for good. */
+const outlineOf = (asked: unknown) => hash('sha256', JSON.stringify(asked), 'base64url').slice(0, 16);
 
 /** Turns the contract's endpoints into routes, with their access check, validation and idempotency. */
 export class Router {
@@ -156,19 +160,16 @@ export class Router {
   requiredClaimOf({ request, endpoint, present }: Received, caller: string): Claim {
     const key = idempotencyKey.safeParse(request.headers['idempotency-key']);
     if (!key.success) throw new ApiError('invalid_request', key.error.issues[0]?.message);
-    const asked = JSON.stringify([
-      request.method,
-      endpoint.path,
-      request.params,
-      request.query,
-      withoutConfirmation(request.body),
-    ]);
+    const { movesMoney = false } = endpoint;
+    const asked = [request.method, endpoint.path, request.params, request.query];
+    const body = withoutConfirmation(request.body);
     return {
       caller,
       key: key.data,
-      fingerprint: this.context.secrets.digest('request', asked),
-      movesMoney: endpoint.movesMoney ?? false,
-      sealed: request.caller?.kind === 'staff',
+      fingerprint: this.context.secrets.digest('request', JSON.stringify([...asked, body])),
+      outline: movesMoney ? outlineOf([...asked, { ...Object(body), pin: undefined }]) : null,
+      movesMoney,
+      sealed: request.caller?.kind === 'staff' && !movesMoney,
       present,
     };
   }

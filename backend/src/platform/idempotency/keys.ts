@@ -1,18 +1,24 @@
 import { DAY_MS, ERRORS, plus } from '@school-wallet/contract';
-import { sql } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import { inTransaction, type Context, type TransactionContext } from '../context';
 import { defineRead, readTogether, type Read } from '../database/reads';
 import { asJson } from '../database/sql';
+import type { Tables } from '../database/tables';
 import { ApiError } from '../errors';
 import { Answer, errorAnswer, type Presenter } from '../http/answer';
 
 const KEEP_MS = 7 * DAY_MS;
 
-/** A request's claim on an Idempotency-Key. The fingerprint stands for what was asked. */
+type KeyRow = Tables['idempotency_keys'];
+
+/** A request's claim on an Idempotency-Key. */
 export interface Claim {
   caller: string;
   key: string;
+  /** A keyed hash of what was asked. */
   fingerprint: string;
+  /** For a payment, a plain hash of what was asked without its PIN. It outlives a new secret. */
+  outline: string | null;
   movesMoney: boolean;
   /** The answer may hold a password or key, so it is stored encrypted. */
   sealed: boolean;
@@ -25,6 +31,7 @@ export type Repeat = Answer;
 
 export interface StoredAnswer {
   fingerprint: string | null;
+  outline: string | null;
   answer: Answer;
 }
 
@@ -32,21 +39,22 @@ export const claimId = (claim: Pick<Claim, 'caller' | 'key'>) => `${claim.caller
 
 /** The first answer, or `key_reused` if this request asks for something else. */
 export function replay(stored: StoredAnswer, claim: Claim): Repeat {
-  const same = stored.fingerprint === null || stored.fingerprint === claim.fingerprint;
+  const same =
+    (stored.fingerprint === null || stored.fingerprint === claim.fingerprint) &&
+    (stored.outline === null || stored.outline === claim.outline);
   return same ? stored.answer : errorAnswer(new ApiError('key_reused'));
 }
 
 /** The answers already stored under these keys, by `claimId`. */
 export function storedAnswers(
   { secrets }: Context,
-  claims: readonly Pick<Claim, 'caller' | 'key' | 'sealed'>[],
+  claims: readonly Pick<Claim, 'caller' | 'key'>[],
 ): Read<Map<string, StoredAnswer>> {
-  const query = sql<Omit<Claim, 'movesMoney' | 'present'> & { status: number; body: string | null }>`
-    select caller, key, sealed, fingerprint, status, body
-    from json_to_recordset(${asJson(claims.map(({ caller, key, sealed }) => ({ caller, key, sealed })))})
-      as wanted(caller text, key text, sealed boolean),
+  const query = sql<Omit<Selectable<KeyRow>, 'prune_at'>>`
+    select caller, key, fingerprint, outline, sealed, status, body
+    from json_to_recordset(${asJson(claims.map(({ caller, key }) => ({ caller, key })))}) as wanted(caller text, key text),
     lateral (
-      select fingerprint, status, body from idempotency_keys
+      select fingerprint, outline, sealed, status, body from idempotency_keys
       where caller = wanted.caller and key = wanted.key limit 1) as stored`;
   return defineRead(
     query,
@@ -54,13 +62,13 @@ export function storedAnswers(
       new Map(
         rows.map((row) => {
           const text = row.sealed && row.body !== null ? secrets.unseal(row.body) : row.body;
-          return [claimId(row), { fingerprint: row.fingerprint, answer: new Answer(row.status, text) }];
+          return [claimId(row), { ...row, answer: new Answer(row.status, text) }];
         }),
       ),
   );
 }
 
-async function findAnswer(context: Context, claim: Pick<Claim, 'caller' | 'key' | 'sealed'>) {
+async function findAnswer(context: Context, claim: Pick<Claim, 'caller' | 'key'>) {
   const [stored] = await readTogether(context.db, storedAnswers(context, [claim]));
   return stored.get(claimId(claim));
 }
@@ -75,6 +83,8 @@ function toRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answ
     caller: claim.caller,
     key: claim.key,
     fingerprint: claim.fingerprint,
+    outline: claim.outline,
+    sealed: claim.sealed,
     status,
     body: claim.sealed && text !== null ? secrets.seal(text) : text,
     prune_at: claim.movesMoney && status < 300 ? null : plus(clock.now(), KEEP_MS),
@@ -88,8 +98,8 @@ function toRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answ
 export function storingAnswers(context: Context, answered: readonly { claim: Claim; answer: Answer }[]) {
   const rows = answered.map(({ claim, answer }) => toRow(context, claim, answer));
   return sql`
-    insert into idempotency_keys (caller, key, fingerprint, status, body, prune_at)
-    select caller, key, fingerprint, status, body, prune_at
+    insert into idempotency_keys (caller, key, fingerprint, outline, status, body, prune_at)
+    select caller, key, fingerprint, outline, status, body, prune_at
     from json_populate_recordset(null::idempotency_keys, ${asJson(rows)})`;
 }
 
@@ -97,10 +107,7 @@ export function storingAnswers(context: Context, answered: readonly { claim: Cla
  * Answers false if the key is taken. If another transaction is taking it just now, this waits for that one to
  * end.
  */
-async function takeKey(
-  { db }: Context,
-  row: Omit<ReturnType<typeof toRow>, 'fingerprint'>,
-): Promise<boolean> {
+async function takeKey({ db }: Context, row: Insertable<KeyRow>): Promise<boolean> {
   const taken = await db
     .insertInto('idempotency_keys')
     .values(row)
@@ -152,9 +159,18 @@ export function runOnce<Result>(
 export async function settleKey(context: Context, caller: string, key: string): Promise<Answer> {
   const { status, text } = errorAnswer(new ApiError('payment_cancelled'));
   await takeKey(context, { caller, key, status, body: text, prune_at: plus(context.clock.now(), KEEP_MS) });
-  const stored = await findAnswer(context, { caller, key, sealed: false });
+  const stored = await findAnswer(context, { caller, key });
   if (!stored) throw new ApiError('unavailable');
   return stored.answer;
+}
+
+/** Under a new secret no fingerprint would match, and every repeat would be refused. */
+export async function forgetFingerprints({ db }: TransactionContext): Promise<void> {
+  await db
+    .updateTable('idempotency_keys')
+    .set({ fingerprint: null })
+    .where('fingerprint', 'is not', null)
+    .execute();
 }
 
 export async function pruneKeys({ db, clock }: Context): Promise<void> {

@@ -110,25 +110,22 @@ export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvid
     return found === undefined ? notKnown(describe(answer, codeOf(answer))) : judge(found);
   }
 
-  const readTransaction = (path: string, amountMinor: number) =>
+  const readTransaction = (path: string) =>
     read(path, transaction, ({ transactionStatus, transactionReference, ...paid }) => {
       if (transactionStatus === 'completed') {
-        return succeeded(
-          { ...paid, networkTransactionId: transactionReference },
-          { amountMinor, currency: CURRENCY },
-        );
+        return succeeded({ ...paid, networkTransactionId: transactionReference }, CURRENCY);
       }
       const reason = reasonOfStatus(transactionStatus);
       return reason ? failed(reason, transactionStatus) : { state: 'pending' };
     });
 
-  const readRequestState = (path: string, amountMinor: number) =>
+  const readRequestState = (path: string) =>
     read(path, requestState, ({ status, objectReference, error }) => {
       if (status === 'failed') return failed(reasonOf(error) ?? 'other', error ?? status);
       if (status !== 'completed') return { state: 'pending' };
       // A completed request is not yet proof of payment: the transaction holds its status and amount.
       return objectReference
-        ? readTransaction(`transactions/${encodeURIComponent(objectReference)}`, amountMinor)
+        ? readTransaction(`transactions/${encodeURIComponent(objectReference)}`)
         : notKnown('completed, but no transaction is named');
     });
 
@@ -166,11 +163,11 @@ export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvid
       return isRefusal ? failed(reasonOf(code) ?? 'other', detail) : notKnown(detail);
     },
 
-    queryStatus: ({ providerRef, amountMinor }) =>
+    queryStatus: ({ providerRef }) =>
       read(
         `responses/${providerRef}`,
         linkedPath,
-        (path) => (/^transactions/i.test(path) ? readTransaction : readRequestState)(path, amountMinor),
+        (path) => (/^transactions/i.test(path) ? readTransaction : readRequestState)(path),
         { state: 'not_found' },
       ),
 

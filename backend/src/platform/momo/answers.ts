@@ -1,7 +1,7 @@
-import { toDecimal, type TopUpFailure } from '@school-wallet/contract';
+import { parseAmount, type TopUpFailure } from '@school-wallet/contract';
 import { z } from 'zod';
 import type { HttpAnswer } from '../http-client';
-import type { DefiniteFailure, PaymentStatus } from './provider';
+import type { DefiniteFailure, Paid } from './provider';
 
 /** A code, id or amount from a network, sent as text or as a number, and safe to store and show. */
 export const word = z
@@ -42,26 +42,24 @@ interface ReportedPayment {
   currency?: unknown;
 }
 
-/** A payment that the network calls complete, held against what we asked for. */
+/** Digits alone, with nothing but zeros after the pesewas. */
+const DECIMAL = /^\d+(\.\d{1,2}0*)?$/;
+
+/** A payment that the network calls complete. */
 export function succeeded(
   { networkTransactionId, amount, currency }: ReportedPayment,
-  asked: { amountMinor: number; currency: string },
-): PaymentStatus {
-  const askedAmount = toDecimal(asked.amountMinor);
-  const read = (value: unknown, absent: string) =>
-    value === undefined ? absent : (optionalWord.parse(value) ?? '(unreadable)');
-  const paidAmount = read(amount, askedAmount);
-  const paidCurrency = read(currency, asked.currency).toUpperCase();
+  ourCurrency: string,
+): Paid {
+  const paid = { state: 'success', networkTransactionId } as const;
+  const read = (value: unknown) => optionalWord.parse(value) ?? '(unreadable)';
+  const paidCurrency = currency === undefined ? ourCurrency : read(currency).toUpperCase();
+  if (amount === undefined && paidCurrency === ourCurrency) return paid;
 
-  const agrees =
-    withoutTrailingZeros(paidAmount) === withoutTrailingZeros(askedAmount) && paidCurrency === asked.currency;
-  return {
-    state: 'success',
-    networkTransactionId,
-    ...(!agrees && {
-      mismatch: `Asked for ${asked.currency} ${askedAmount}; the network reports ${paidCurrency} ${paidAmount}`,
-    }),
-  };
+  const decimal = read(amount);
+  const parsed = parseAmount(withoutTrailingZeros(decimal));
+  return paidCurrency === ourCurrency && DECIMAL.test(decimal) && parsed.ok && parsed.minor > 0
+    ? { ...paid, amountMinor: parsed.minor }
+    : { ...paid, uncreditable: `${paidCurrency} ${decimal}` };
 }
 
 /** What a statement line says. It is fixed, since networks refuse punctuation and have no need of a child's name. */

@@ -116,7 +116,7 @@ export function createMtnProvider(options: MtnOptions): MomoProvider {
       return isRefusal ? failed(reasonOf(code) ?? 'service_problem', detail) : notKnown(detail);
     },
 
-    async queryStatus({ providerRef, amountMinor }) {
+    async queryStatus({ providerRef }) {
       const answer = await session.call(`${REQUESTS}/${providerRef}`, { headers });
       if (!answer.answered) return notKnown(answer.detail);
       if (answer.status === 404) return { state: 'not_found' };
@@ -126,10 +126,7 @@ export function createMtnProvider(options: MtnOptions): MomoProvider {
       if (found.status === 'FAILED')
         return failed(reasonOf(found.reason) ?? 'other', found.reason ?? 'FAILED');
       if (found.status !== 'SUCCESSFUL') return { state: 'pending' };
-      return succeeded(
-        { ...found, networkTransactionId: found.financialTransactionId },
-        { amountMinor, currency },
-      );
+      return succeeded({ ...found, networkTransactionId: found.financialTransactionId }, currency);
     },
 
     readCallback({ body }) {

@@ -71,9 +71,14 @@ export const liveSettings = (environment: Environment) => ({
 });
 export type LiveSettings = ReturnType<typeof liveSettings>;
 
-/** All that the operator's commands need. */
+/** All that most of the operator's commands need. */
 export const databaseSettings = (environment: Environment) => environment.finish(liveDatabase);
 export type DatabaseSettings = ReturnType<typeof databaseSettings>;
+
+export const networkCommandSettings = (environment: Environment) => ({
+  networks: readNetworkSettings(environment, 'live'),
+  ...databaseSettings(environment),
+});
 
 export const readSettings = <T>(read: (environment: Environment) => T, variables: NodeJS.ProcessEnv): T =>
   read(new Environment(variables));

@@ -9,15 +9,18 @@ export interface OutgoingSms {
   validMinutes: number;
 }
 
-/** `detail` is for staff and logs, so it never holds the text or a credential. */
-export type SmsOutcome = { state: 'sent' } | { state: 'retry' | 'refused'; detail: string };
+/**
+ * After `retry` the gateway surely does not have the message, and after `unknown` it may. `detail` is for staff and
+ * logs, so it never holds the text or a credential.
+ */
+export type SmsOutcome = { state: 'sent' } | { state: 'retry' | 'unknown' | 'refused'; detail: string };
 
 export interface SmsGateway {
-  /** Never throws: a gateway that is down or slow is `retry`. */
+  /** Never throws. */
   send(message: OutgoingSms): Promise<SmsOutcome>;
 }
 
-/** Where the gateway reports on a message, by GET with `?event=` 1 delivered, 2 not delivered or 16 rejected. */
+/** Where the gateway reports on a message, by GET with `?event=` and Kannel's number for it. */
 export function deliveryReportPath(messageId: string): string {
   return `/callbacks/sms/${messageId}`;
 }

@@ -1,6 +1,6 @@
 import { plus, RESET_CODE_LIFE_MS } from '@school-wallet/contract';
-import { sql } from 'kysely';
 import type { Context, TransactionContext } from '../../../platform/context';
+import { lockName } from '../../../platform/database/sql';
 import { notify } from '../../notification/notify';
 import { cancelWaitingSms, queueSms } from '../../notification/sms-outbox';
 import { smsName } from '../../notification/sms-text';
@@ -23,7 +23,7 @@ function whosePassword(fullName = ''): string {
  */
 export async function reasonToWithhold({ db }: TransactionContext, { subject, user, now }: Recovery) {
   const phone = user?.phone ?? subject;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`codes to ${phone}`}, 0))`.execute(db);
+  await lockName(db, `codes to ${phone}`);
   const { sent } = await db
     .selectFrom('sms_messages')
     .select(({ fn }) => fn.countAll<number>().as('sent'))

@@ -1,19 +1,10 @@
-import { ERRORS, type Instant } from '@school-wallet/contract';
+import { describeWait, ERRORS, type Instant } from '@school-wallet/contract';
 import { ApiError } from '../../../platform/errors';
 import type { RecoveryState } from '../tables';
 import { triesLeft, waitsOf } from './caps';
 
-const count = (amount: number, unit: string) => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
-
-/** Rounded up, so that coming back at the stated time works. */
-function inWords(seconds: number): string {
-  const [minutes, hours] = [Math.ceil(seconds / 60), Math.ceil(seconds / 3600)];
-  if (minutes < 60) return count(minutes, 'minute');
-  return hours <= 48 ? count(hours, 'hour') : count(Math.ceil(hours / 24), 'day');
-}
-
 const comeBackIn = (seconds: number) =>
-  `Try again in ${inWords(seconds)}, or ask your school for a temporary password.`;
+  `Try again in ${describeWait(seconds)}, or ask your school for a temporary password.`;
 
 /** What to advise once the tries are gone: a new code, unless a daily or yearly cap would refuse one. */
 function afterLastTry(state: RecoveryState, now: Instant) {

@@ -6,6 +6,7 @@ import { recovery } from './0005-recovery';
 import { staff } from './0006-staff';
 import { roster } from './0007-roster';
 import { payouts } from './0008-payouts';
+import { settling } from './0009-settling';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-staff': staff,
   '0007-roster': roster,
   '0008-payouts': payouts,
+  '0009-settling': settling,
 };
