@@ -1,4 +1,5 @@
-import { formatInAccra, MINUTE_MS, periodsAt, plus, walletApi } from '@school-wallet/contract';
+import { formatInAccra, limitApi, MINUTE_MS, periodsAt, plus, walletApi } from '@school-wallet/contract';
+import { query } from '../../backend/test/support/postgres';
 import { WAITING_NUMBER } from '../../backend/test/support/school';
 import {
   button,
@@ -125,6 +126,91 @@ test('an open top-up shows on Home after a restart, and another asks first', asy
   await expect(heading(page, 'Top-up failed')).toBeVisible();
 });
 
+test('top-ups that ended while the app was closed each get their ending', async ({
+  page,
+  school,
+  backend,
+}) => {
+  const { guardian, ward } = school;
+  const { body: expired } = await school.startTopUp(ward, 2000);
+  const { body: failed } = await school.startTopUp(ward, 3000);
+  await school.answerPrompt(failed, 'decline');
+  const short = await school.payAnotherAmount(ward, 5000, 4950);
+  await backend.clock.advance(4 * MINUTE_MS);
+  const row = ({ reference }) => button(page, new RegExp(reference));
+  await logIn(page, guardian);
+  await expect(row(failed)).toContainText('Failed');
+  await expectAccessible(page);
+
+  await Promise.all([page.waitForResponse('**/dismiss'), row(failed).click()]);
+  await button(page, 'Done').click();
+  await row(short).click();
+  await expect(text(page, 'says you paid GHS 49.50, not GHS 50.00')).toContainText(short.reference);
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await expect(row(expired)).toBeVisible();
+  await expect(row(failed)).toBeHidden();
+
+  await row(expired).click();
+  await expect(heading(page, 'Top-up expired')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Try again').click();
+  await expect(field(page, 'Amount')).toHaveValue('20.00');
+  await page.goto('/app/home');
+  await button(page, /^Dismiss GHS 20.00 top-up/).click();
+  await expect(row(expired)).toBeHidden();
+  await page.reload();
+  await expect(row(short)).toBeVisible();
+  await expect(row(expired)).toBeHidden();
+});
+
+test('an extra whose reply is lost is granted once, though a retry gets 429', async ({ page, school }) => {
+  const { guardian, ward } = school;
+  await school.equip(ward, 5000, { daily_minor: 1000 });
+  await logIn(page, guardian);
+  await wardCard(page, ward).click();
+  await button(page, 'Allow extra').click();
+  await field(page, 'Extra amount').fill('5');
+  const tooMany = {
+    status: 429,
+    json: { error: { code: 'rate_limited', message: 'Too many requests.', details: {} } },
+  };
+
+  for (const [answer, words] of [
+    [(route) => route.fetch().then(() => route.abort()), "Can't connect, try again"],
+    [(route) => route.fulfill(tooMany), 'Too many requests.'],
+    [(route) => route.continue(), /has GHS 5.00 extra today/],
+  ]) {
+    await page.route(/extras|settle/, (route) =>
+      route.request().method() === 'POST' ? answer(route) : route.continue(),
+    );
+    await button(page, 'Allow GHS 5.00 extra').click();
+    await expect(text(page, words)).toBeVisible();
+  }
+  expect((await guardian.ok(limitApi.extras, { params: { id: ward.id } })).items).toHaveLength(1);
+});
+
+test('a band whose PIN went with the old secret pays again once a guardian sets one', async ({
+  page,
+  school,
+  backend,
+}) => {
+  const { guardian, ward } = school;
+  await school.equip(ward, 5000);
+  await query(backend.databaseUrl, 'update wristbands set pin_hash = null where student_id = $1', [ward.id]);
+
+  await logIn(page, guardian);
+  await expect(wardCard(page, ward)).toContainText('Band needs a new PIN');
+  await expectAccessible(page);
+  await button(page, /^Set .+ band PIN$/).click();
+  await expectAccessible(page);
+  await button(page, 'Set a new PIN').click();
+  await page.getByLabel('New band PIN', { exact: true }).fill('7305');
+  await button(page, 'Save PIN').click();
+  await expect(text(page, 'Band active')).toBeVisible();
+  expect((await school.buy(ward, 100, { pin: '7305' })).status).toBe(200);
+});
+
 test('offline, Send is disabled and History and receipts still open; online, Send is back', async ({
   page,
   context,
@@ -163,7 +249,9 @@ test.describe('when the connection breaks during Send', () => {
     });
     await startSending(page, school.ward.full_name, '15');
     await confirmPayment(page, school.guardian);
-    await expect(text(page, "Can't connect, try again")).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText(
+      `GHS 15.00 to ${school.ward.full_name} may have been sent`,
+    );
     await page.unrouteAll();
   }
 
@@ -192,6 +280,22 @@ test.describe('when the connection breaks during Send', () => {
     await button(page, 'View it').click();
     await expect(text(page, '−GHS 15.00')).toBeVisible();
     expect(await transfers(school)).toHaveLength(1);
+  });
+
+  test('the form is left empty when it went through after all', async ({ page, school }) => {
+    await sendAndLose(page, school, { arrives: true });
+    await button(page, 'Close').click();
+    await expectAccessible(page);
+    await button(page, 'Check again').click();
+
+    await expect(text(page, /GHS 15.00 to .+ went through$/)).toBeVisible();
+    await expect(field(page, 'Amount')).toHaveValue('');
+  });
+
+  test('Home names a payment that did not go through', async ({ page, school }) => {
+    await sendAndLose(page, school, { arrives: false });
+    await page.goto('/app/home');
+    await expect(text(page, `GHS 15.00 to ${school.ward.full_name} did not go through`)).toBeVisible();
   });
 
   test('Home tells the outcome after a restart', async ({ page, school }) => {

@@ -128,7 +128,7 @@ test('a change that arrives while typing is never overwritten unseen', async () 
 
 test('the draft outlives a failed save, going offline and a slip of the back button', async () => {
   await openEditor();
-  server.on(SAVE, noAnswer);
+  for (const route of [SAVE, 'POST /payments/settle']) server.on(route, noAnswer);
   await type('Daily limit', '15');
   await press('Save limits');
   await screen.findByText("Can't connect, try again");

@@ -32,7 +32,7 @@ describe('an error code added later', () => {
     server.on('POST /transfers', noAnswer);
     server.on('POST /payments/settle', noAnswer);
     await send();
-    await screen.findByText(/We don't know yet/);
+    await screen.findAllByText(/We don't know yet/);
     answerWith('POST /payments/settle', { status: 422, body: { error } });
     await restartApp();
 

@@ -41,12 +41,30 @@ test('a code sent a moment ago is awaited with its own deadlines', async () => {
   expect(button('Resend in 0:20')).toBeDisabled();
 });
 
-test('a retry after no answer asks afresh, so that its countdown is true', async () => {
-  server.on(FORGOT, noAnswer);
-  await press('Send code');
-  await screen.findByText("Can't connect, try again");
-  await press('Send code');
-  expect(new Set(server.requests(FORGOT).map(({ key }) => key)).size).toBe(2);
+describe('asking again after no answer', () => {
+  const keys = () => server.requests(FORGOT).map(({ key }) => key);
+  async function askAgainAfter(seconds) {
+    server.on(FORGOT, noAnswer);
+    await press('Send code');
+    await screen.findByText("Can't connect, try again");
+    jest.setSystemTime(Date.now() + seconds * 1000);
+    server.on(FORGOT, { expires_in_s: 600, resend_in_s: 60 });
+    await press('Send code');
+    await screen.findByLabelText(CODE);
+  }
+
+  test('keeps the key, and shows no countdown for a code whose age is not known', async () => {
+    await askAgainAfter(120);
+    expect(keys()).toEqual([keys()[0], keys()[0]]);
+    expect(screen.queryByText(/^Expires in/)).toBeNull();
+    expect(button('Resend')).toBeEnabled();
+  });
+
+  test("goes on to a new code when the first try's would have expired", async () => {
+    await askAgainAfter(660);
+    expect(new Set(keys()).size).toBe(2);
+    expect(screen.getByText('Expires in 10:00')).toBeOnTheScreen();
+  });
 });
 
 test('"I already have a code" sends nothing, and works offline', async () => {

@@ -13,7 +13,10 @@ const TRANSFER = 'POST /transfers';
 const SETTLE = 'POST /payments/settle';
 const sent = transaction({ type: 'transfer_out', amount_minor: 1250, counterparty: ward.full_name });
 const WENT_THROUGH = 'Your earlier payment of GHS 12.50 to Kofi Mensah went through';
-const savedKey = () => AsyncStorage.getItem(`payment:${guardian.id}`);
+const MAY_HAVE_BEEN_SENT = 'Your payment of GHS 12.50 to Kofi Mensah may have been sent';
+const NOTE = { kind: 'transfer', amountMinor: 1250, recipient: ward.full_name };
+const savedPayment = async () => JSON.parse(await AsyncStorage.getItem(`payment:${guardian.id}`));
+const savedKey = async () => (await savedPayment())?.key ?? null;
 
 async function openConfirmation() {
   await openApp();
@@ -135,7 +138,35 @@ describe('a lost reply', () => {
     server.on(SETTLE, noAnswer);
     await openConfirmation();
     await confirmWithPassword();
-    await screen.findByText(/We don't know yet if this went through/);
+    await screen.findAllByText(MAY_HAVE_BEEN_SENT);
+  });
+
+  test('is named on Home and the form while unknown, even offline, and when it did not go through', async () => {
+    expect(await savedPayment()).toEqual({ key: keyWhenSent, note: NOTE });
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await act(async () => phone.setOnline(false));
+    await restartApp();
+    await screen.findByText(MAY_HAVE_BEEN_SENT);
+    await press('Send');
+    await screen.findByLabelText('Amount');
+    expect(screen.getByText(MAY_HAVE_BEEN_SENT)).toBeOnTheScreen();
+
+    server.on(SETTLE, { ...refusal('payment_cancelled') });
+    await act(async () => phone.setOnline(true));
+    await screen.findByText('Your payment of GHS 12.50 to Kofi Mensah did not go through');
+    expect(screen.queryByText(MAY_HAVE_BEEN_SENT)).toBeNull();
+  });
+
+  test('leaves an empty form when it went through after all, and stays known offline', async () => {
+    await press('Close');
+    server.on(SETTLE, { status: 200, body: sent });
+    await press('Check again');
+    await screen.findByText(WENT_THROUGH);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+
+    server.on(SETTLE, noAnswer);
+    await act(async () => phone.setOnline(false));
+    expect(screen.getByText(WENT_THROUGH)).toBeOnTheScreen();
   });
 
   test('trying again finds the first payment and sends no second', async () => {
@@ -209,7 +240,7 @@ describe('a payment still on its way', () => {
     await logIn(guardian.account_id, 'secret123');
     await new Promise((arrived) => {
       server.on(TRANSFER, () => new Promise((resolve) => arrived((reply = resolve))));
-      paying = pay((key) =>
+      paying = pay(NOTE, (key) =>
         walletCalls.transfer({ ward_id: ward.id, amount_minor: 1250, password: 'secret123' }, key),
       );
     });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { goTo, openApp, press, restartApp, type } from './support/app';
 import { phone } from './support/phone';
 import { guardian, page, topUp, uuid, ward } from './support/samples';
@@ -110,16 +110,53 @@ describe('the form', () => {
     expect(server.requests(START)[0].body).toMatchObject({ network: 'telecel', msisdn: '0559998888' });
   });
 
-  test('after a lost reply, Home tells of one that has since failed', async () => {
-    await openForm(() => [START, SETTLE].forEach((route) => server.on(route, noAnswer)));
-    await type('Amount', '50');
-    await press('Top up GHS 50.00');
-    await screen.findByText(/We don't know yet/);
-    server.on(SETTLE, { status: 200, body: topUp });
-    server.on(POLL, { ...topUp, status: 'failed', failure_message: 'The prompt was declined.' });
-    await restartApp();
-    await screen.findByText('Your last payment did not go through');
-    expect(screen.getByText('The prompt was declined.')).toBeOnTheScreen();
+  test.each([
+    ['for another wallet', { target_wallet_id: guardian.wallet.id }],
+    ['that failed', { status: 'failed' }],
+    ['left to the school', { status: 'expired', left_to_staff: true }],
+  ])('does not ask about one %s', async (_, changes) => {
+    await openForm(() => server.on('GET /topups', page([{ ...topUp, id: uuid(301), ...changes }])));
+    await type('Amount', '5');
+    await press('Top up GHS 5.00');
+    expect(server.requests(START)).toHaveLength(1);
+  });
+
+  describe('after a lost reply', () => {
+    const failed = { ...topUp, status: 'failed', failure_message: 'The prompt was declined.' };
+
+    beforeEach(async () => {
+      await openForm(() => [START, SETTLE].forEach((route) => server.on(route, noAnswer)));
+      await type('Amount', '50');
+      server.on('GET /topups', page([topUp]));
+      await press('Top up GHS 50.00');
+      await screen.findByText('Your top-up of GHS 50.00 for Kofi may have been sent');
+      server.on(SETTLE, { status: 200, body: topUp });
+    });
+
+    test('trying again opens the first, and does not ask about starting another', async () => {
+      await press('Top up GHS 50.00');
+      await screen.findByText('Approve the prompt on your phone');
+      expect(server.requests(START)).toHaveLength(1);
+    });
+
+    test.each([
+      [topUp, /^Awaiting approval/],
+      [failed, /^Failed/],
+    ])('its row on Home is the only message (%#)', async (now, row) => {
+      server.on(POLL, now);
+      server.on('GET /topups', page([now]));
+      await restartApp();
+      await screen.findByText(row);
+      await waitFor(() => expect(screen.queryByText(/^Your .*top-up/)).toBeNull());
+    });
+
+    test('Home names one that failed and has no row', async () => {
+      server.on(POLL, failed);
+      server.on('GET /topups', page([]));
+      await restartApp();
+      await screen.findByText('Your top-up of GHS 50.00 for Kofi did not go through');
+      expect(screen.getByText('The prompt was declined.')).toBeOnTheScreen();
+    });
   });
 
   test('is disabled offline', async () => {
@@ -145,7 +182,7 @@ describe('waiting for approval', () => {
   test.each([
     [{ status: 'success' }, 'Top-up successful'],
     [{ status: 'failed', failure_message: 'The prompt was declined.' }, 'The prompt was declined.'],
-    [{ status: 'expired' }, "If you were charged, it will still arrive. Don't pay again."],
+    [{ status: 'expired' }, 'If you were charged, the money will still arrive. If you were not, try again.'],
   ])('polls every five seconds until %j', async (outcome, words) => {
     await wait(16);
     expect(polls()).toBe(4);
@@ -168,4 +205,83 @@ describe('waiting for approval', () => {
     await wait(20);
     expect(polls()).toBe(asked);
   });
+});
+
+describe('the ending', () => {
+  const DISMISS = `POST /topups/${topUp.id}/dismiss`;
+  const ROW = new RegExp(`· ${topUp.reference}`);
+
+  const openHome = (changes) =>
+    openApp(guardian, () => {
+      const ended = { ...topUp, ...changes };
+      server.on('GET /topups', () => page(server.requests(DISMISS).length > 0 ? [] : [ended]));
+      for (const route of [POLL, DISMISS]) server.on(route, ended);
+    });
+
+  test('an expired one is tried again from a filled form, with no second warning', async () => {
+    await openHome({ status: 'expired', msisdn: '0559998888' });
+    server.on(START, topUp);
+    await press(ROW);
+    await press('Try again');
+    await press('Top up GHS 50.00');
+    expect(server.requests(START)).toMatchObject([{ body: { msisdn: '0559998888' } }]);
+    expect(server.requests(DISMISS)).toEqual([]);
+  });
+
+  test('an expired row can be dismissed', async () => {
+    await openHome({ status: 'expired' });
+    await press('Dismiss GHS 50.00 top-up for Kofi');
+    await waitFor(() => expect(screen.queryByText(ROW)).toBeNull());
+  });
+
+  test('a failure stays on Home until its result has been seen', async () => {
+    await openHome({ status: 'failed', failure_message: 'The prompt was declined.' });
+    await screen.findByText(`Failed · ${topUp.reference}`);
+    expect(server.requests('GET /topups')[0].query).toEqual({ undismissed: 'true' });
+    await press(ROW);
+    await screen.findByText('The prompt was declined.');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await press('Done');
+    expect(screen.queryByText(ROW)).toBeNull();
+    expect(server.requests(DISMISS)).toHaveLength(1);
+  });
+
+  test.each([
+    [{ status: 'expired', left_to_staff: true }, 'GHS 50.00', /give the school reference SW4T8N2PQ6/, true],
+    [
+      { status: 'expired', left_to_staff: true, paid_minor: 4950 },
+      'GHS 49.50',
+      /not GHS 50.00.*reference SW4T8N2PQ6/,
+      false,
+    ],
+    [{ status: 'success', paid_minor: 4950 }, 'GHS 49.50', /paid GHS 49.50.*in the wallet/, false],
+  ])('%j shows %s and its last word', async (changes, amount, words, canTryAgain) => {
+    await openHome(changes);
+    await goTo('TopUpStatus', { topUpId: topUp.id });
+    await screen.findByText(words);
+    expect(screen.getByText(amount)).toBeOnTheScreen();
+    expect(screen.queryByText('Try again') !== null).toBe(canTryAgain);
+  });
+
+  test.each([
+    ['success', 'Top-up successful', 0],
+    ['failed', 'Top-up failed', 1],
+  ])(
+    'after %s it is not shown as open, though the list cannot be read again',
+    async (status, title, rows) => {
+      await openHome({});
+      await screen.findByText(ROW);
+      for (const route of ['GET /topups', DISMISS]) server.on(route, noAnswer);
+      server.on(POLL, { ...topUp, status });
+      await press(ROW);
+      await screen.findByText(title);
+      await act(() => jest.advanceTimersByTimeAsync(2000));
+      await act(async () => phone.setOnline(false));
+      await restartApp();
+
+      await screen.findByText('Kofi Mensah');
+      expect(screen.queryAllByText(ROW)).toHaveLength(rows);
+      expect(screen.queryAllByText(/^Failed/)).toHaveLength(rows);
+    },
+  );
 });

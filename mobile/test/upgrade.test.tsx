@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@school-wallet/contract';
 import { screen } from '@testing-library/react-native';
+import { upgradeRead } from '@/services/saved/upgrade-read';
 import { goTo, press, startApp, type } from './support/app';
 import { phone } from './support/phone';
 import { queryClient } from './support/process';
@@ -29,6 +30,22 @@ async function logInAs(saved) {
   await press('Log in');
 }
 
+const withTopUpFields = (topUp) => ({ ...topUp, paid_minor: null, left_to_staff: false });
+function upToDate([name], data) {
+  if (name !== 'topups') return data;
+  return Array.isArray(data) ? data.map(withTopUpFields) : withTopUpFields(data);
+}
+
+test('a saved read gains the fields that it lacks, and keeps those that it has', () => {
+  const current = { id: 'b', paid_minor: 4950, left_to_staff: true };
+  expect(upgradeRead(['topups', 'open'], [{ id: 'a' }, current, null])).toEqual([
+    withTopUpFields({ id: 'a' }),
+    current,
+    null,
+  ]);
+  expect(upgradeRead(['topups', 'open'], 'damaged')).toBe('damaged');
+});
+
 describe('offline after an upgrade', () => {
   test.each(['guardian', 'student'])("each of a %s's saved reads is there, with its time", async (who) => {
     await upgrade(recorded[who], offline);
@@ -37,7 +54,11 @@ describe('offline after an upgrade', () => {
     expect(readsOf(recorded[who])).toHaveLength({ guardian: 21, student: 7 }[who]);
     for (const { queryKey, state } of readsOf(recorded[who])) {
       const { data, dataUpdatedAt } = queryClient().getQueryState(queryKey) ?? {};
-      expect([queryKey, data, dataUpdatedAt]).toEqual([queryKey, state.data, state.dataUpdatedAt]);
+      expect([queryKey, data, dataUpdatedAt]).toEqual([
+        queryKey,
+        upToDate(queryKey, state.data),
+        state.dataUpdatedAt,
+      ]);
     }
   });
 
@@ -78,7 +99,7 @@ describe('a payment whose outcome the old app never learned', () => {
     await type('Amount', '12.50');
     await press('Send GHS 12.50');
     await press('Confirm with phone lock');
-    await screen.findByText(/We don't know yet if this went through/);
+    await screen.findAllByText('Your last payment may have been sent');
 
     serveAsRecorded(guardian);
     await press('Confirm with phone lock');

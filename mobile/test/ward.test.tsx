@@ -5,7 +5,7 @@ import { goTo, press, type } from './support/app';
 import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { phone } from './support/phone';
 import { page, uuid } from './support/samples';
-import { refusal, server } from './support/server';
+import { noAnswer, refusal, server } from './support/server';
 
 const DECLINE = `${WARD}/declines/${decline().id}`;
 const open_request = { decline_id: decline().id, amount_minor: 500, merchant: 'Canteen' };
@@ -82,6 +82,34 @@ test('an extra that another limit would cancel out is pointed out before it is g
   expect(screen.getByText('Kofi could then spend GHS 3.00')).toBeTruthy();
   await press('Allow GHS 5.00 extra');
   expect(server.requests(`POST ${WARD}/extras`)[0].body).toEqual({ period: 'daily', amount_minor: 500 });
+});
+
+test('an extra whose reply is lost is granted once, though a retry gets 429', async () => {
+  server.on(`POST ${WARD}/extras`, noAnswer);
+  await openWard('WardDetail');
+  await press('Allow extra');
+  await type('Extra amount', '5');
+  for (const [reply, words] of [
+    [noAnswer, "Can't connect, try again"],
+    [refusal('rate_limited'), /^Too many requests/],
+    [{ status: 200, body: { spending } }, 'Kofi has GHS 5.00 extra today.'],
+  ]) {
+    server.on('POST /payments/settle', reply);
+    await press('Allow GHS 5.00 extra');
+    await screen.findByText(words);
+  }
+  expect(server.requests(`POST ${WARD}/extras`)).toHaveLength(1);
+});
+
+test('a band that needs a PIN says so, and leads a guardian to set one', async () => {
+  const wristband = { serial: 'BAND234567', status: 'active', needs_pin: true };
+  await openWard(null, { ...wardWith(), wristband });
+  await screen.findByText('Band needs a new PIN');
+  await press("Set Kofi's band PIN");
+  await screen.findByText(/cannot pay until you set a new one/);
+  await press('Set a new PIN');
+  expect(screen.getByLabelText('New band PIN')).toBeOnTheScreen();
+  expect(screen.queryByText('Band active', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a ward who is no longer linked is not shown', async () => {

@@ -7,24 +7,24 @@ import { NoWards } from '@/components/home/NoWards';
 import { QuickActions } from '@/components/home/QuickActions';
 import { Bell } from '@/components/notification/Bell';
 import { EarlierPaymentNotice } from '@/components/payments/EarlierPaymentNotice';
-import { OpenTopUps } from '@/components/topup/OpenTopUps';
+import { TopUpRows } from '@/components/topup/TopUpRows';
 import { WardCard } from '@/components/ward/WardCard';
 import { useMe, useWards } from '@/hooks/account/account';
-import { useOpenTopUps } from '@/hooks/topup/topups';
+import { useUndismissedTopUps } from '@/hooks/topup/topups';
 
 export function GuardianHomeScreen() {
   const { navigate } = useNavigation();
   const me = useMe();
   const wards = useWards();
-  const openTopUps = useOpenTopUps();
+  const topUps = useUndismissedTopUps();
 
   return (
     <Screen
       title={me.data ? `Hello, ${firstName(me.data.full_name)}` : 'Hello'}
       action={<Bell />}
-      queries={[me, wards, openTopUps]}
+      queries={[me, wards, topUps]}
     >
-      <EarlierPaymentNotice />
+      <EarlierPaymentNotice listed={topUps.data} />
       <QueryView query={me}>
         {({ wallet, invitations }) => (
           <>
@@ -41,7 +41,7 @@ export function GuardianHomeScreen() {
                 },
               ]}
             />
-            <OpenTopUps query={openTopUps} />
+            <TopUpRows query={topUps} />
             <Section title="Your wards">
               {invitations?.map((invitation) => (
                 <InvitationCard key={invitation.ward_id} invitation={invitation} />

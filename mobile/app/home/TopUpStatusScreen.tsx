@@ -10,10 +10,11 @@ export function TopUpStatusScreen({ navigation, route }: ScreenProps<'TopUpStatu
   const { query, stage, secondsLeft } = useTopUpProgress(route.params.topUpId);
   const { target_wallet_id: walletId, transaction_id: transactionId } = query.data ?? {};
   const target = useKnownWallets().find(walletId ?? '');
+  const canTryAgain = stage === 'failed' || stage === 'expired' || stage === 'unconfirmed';
 
   const footer = (
     <>
-      {stage === 'failed' && (
+      {canTryAgain && (
         <Button
           label="Try again"
           onPress={() => navigation.replace('TopUp', { walletId, retryOf: route.params.topUpId })}
@@ -21,7 +22,7 @@ export function TopUpStatusScreen({ navigation, route }: ScreenProps<'TopUpStatu
       )}
       <Button
         label={stage === 'waiting' ? 'Check later' : 'Done'}
-        variant={stage === 'waiting' || stage === 'failed' ? 'neutral' : 'primary'}
+        variant={stage === 'waiting' || canTryAgain ? 'neutral' : 'primary'}
         onPress={navigation.goBack}
       />
       {transactionId && (

@@ -39,6 +39,10 @@ export function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 
+/** A refusal that the server stores as its key's answer. "Locked" and "too many" say nothing of an earlier try. */
+export const isFinalRefusal = (error: unknown) =>
+  error instanceof ApiError && isRefusal(error) && error.status <= 422;
+
 /** The fault lies with the connection or the server, so the same call may work in a moment. */
 export function isTemporary(error: unknown): boolean {
   return error instanceof ApiError && (error.code === 'unreachable' || error.status >= 500);

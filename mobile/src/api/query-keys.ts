@@ -11,7 +11,7 @@ export const queryKeys = {
   recentTransactions: (filter: TransactionFilter) => ['transactions', 'recent', filter],
   receipt: (id: string) => ['receipt', id],
 
-  openTopUps: ['topups', 'open'],
+  undismissedTopUps: ['topups', 'open'],
   topUp: (id: string) => ['topups', id],
   networks: ['networks'],
   savedNumbers: ['saved-numbers'],

@@ -19,7 +19,7 @@ const pagesOf = ({ response }: { response: z.ZodType }) =>
   z.object({ pages: z.array(response), pageParams: z.array(z.string().nullable()) });
 
 /** `transactions` is only a prefix of other keys, and the permission is asked of the phone each time. */
-type SavedRead = Exclude<keyof typeof keys, 'transactions' | 'notificationPermission'>;
+export type SavedRead = Exclude<keyof typeof keys, 'transactions' | 'notificationPermission'>;
 
 /** What the cache holds under each key. The first key that matches counts. */
 const SHAPES: Record<SavedRead, [pattern: QueryKey, shape: z.ZodType]> = {
@@ -32,7 +32,7 @@ const SHAPES: Record<SavedRead, [pattern: QueryKey, shape: z.ZodType]> = {
   recentTransactions: [keys.recentTransactions({}), walletApi.transactions.response],
   receipt: [keys.receipt(ID), walletApi.transaction.response],
 
-  openTopUps: [keys.openTopUps, itemsOf(topUpApi.list)],
+  undismissedTopUps: [keys.undismissedTopUps, itemsOf(topUpApi.list)],
   topUp: [keys.topUp(ID), topUpApi.get.response],
   networks: [keys.networks, topUpApi.networks.response.shape.available],
   savedNumbers: [keys.savedNumbers, itemsOf(topUpApi.savedNumbers)],
@@ -55,8 +55,11 @@ const SHAPES: Record<SavedRead, [pattern: QueryKey, shape: z.ZodType]> = {
 const matches = (pattern: QueryKey, key: QueryKey) =>
   pattern.every((part, index) => part === ID || typeof part === 'object' || part === key[index]);
 
+export const nameOfRead = (key: QueryKey) =>
+  (Object.keys(SHAPES) as SavedRead[]).find((name) => matches(SHAPES[name][0], key));
+
 /** Whether `data` is what the screens expect to find in the cache under `key`. */
 export function isAnswerTo(key: QueryKey, data: unknown): boolean {
-  const [, shape] = Object.values(SHAPES).find(([pattern]) => matches(pattern, key)) ?? [];
-  return shape !== undefined && fits(shape, data);
+  const name = nameOfRead(key);
+  return name !== undefined && fits(SHAPES[name][1], data);
 }

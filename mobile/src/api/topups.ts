@@ -1,10 +1,11 @@
 import { topUpApi } from '@school-wallet/contract';
-import { call, type BodyOf } from './client';
+import { call, inBackground, type BodyOf } from './client';
 
 export const topUpCalls = {
   start: (body: BodyOf<typeof topUpApi.start>, key: string) => call(topUpApi.start, { body }, { key }),
-  open: async () => (await call(topUpApi.list, { query: { open: 'true' } })).items,
+  undismissed: async () => (await call(topUpApi.list, { query: { undismissed: 'true' } })).items,
   get: (id: string) => call(topUpApi.get, { params: { id } }),
+  dismiss: (id: string) => call(topUpApi.dismiss, { params: { id } }, inBackground()),
   networks: async () => (await call(topUpApi.networks)).available,
   savedNumbers: async () => (await call(topUpApi.savedNumbers)).items,
   saveNumber: (body: BodyOf<typeof topUpApi.saveNumber>) => call(topUpApi.saveNumber, { body }),

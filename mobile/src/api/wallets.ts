@@ -1,5 +1,5 @@
 import { walletApi, type InputOf } from '@school-wallet/contract';
-import { call, inBackground, type BodyOf } from './client';
+import { call, type BodyOf } from './client';
 
 export type TransactionFilter = Omit<InputOf<typeof walletApi.transactions>['query'], 'cursor'>;
 
@@ -13,5 +13,4 @@ export const walletCalls = {
     call(walletApi.transfer, { body }, { key }),
   purchase: (body: BodyOf<typeof walletApi.purchase>, key: string) =>
     call(walletApi.purchase, { body }, { key }),
-  settle: (key: string) => call(walletApi.settlePayment, { body: { key } }, inBackground()),
 };

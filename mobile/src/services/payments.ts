@@ -1,19 +1,30 @@
-// Makes sure that a payment is made at most once. Its idempotency key is saved before it is sent. If no answer
-// comes, the key is "settled": the server repeats its first answer, or cancels the key if it never saw it.
-import { TOPUP_FAILURES, type TopUp } from '@school-wallet/contract';
-import { randomUUID } from 'expo-crypto';
+// Runs payments through `PayOnce`, and keeps the store that the notices read in step with the saved payment.
+import { formatMoney, type AttemptOutcome, type PayOnce, type TopUp } from '@school-wallet/contract';
 import { Credentials } from '@/api/credentials';
-import { ApiError, errorFromAnswer, hasCode, isRefusal, messageOf, signedOut } from '@/api/errors';
+import { ApiError, hasCode, messageOf, signedOut } from '@/api/errors';
 import { topUpCalls } from '@/api/topups';
-import { walletCalls } from '@/api/wallets';
-import { useEarlierPaymentStore, type EarlierPayment, type Payment } from '@/store/earlier-payment';
+import { payOnceFor } from '@/api/write-once';
+import {
+  useEarlierPaymentStore,
+  type EarlierPayment,
+  type Payment,
+  type PaymentNote,
+} from '@/store/earlier-payment';
 import { useSession } from '@/store/session';
 import { saved } from './saved/saved';
 
 export type SendPayment = (key: string) => Promise<Payment>;
-type Outcome = { payment: Payment } | { refusal: ApiError };
 
 export const isTopUp = (payment: Payment): payment is TopUp => 'target_wallet_id' in payment;
+export const isFailedTopUp = (payment: Payment): payment is TopUp & { status: 'failed' } =>
+  isTopUp(payment) && payment.status === 'failed';
+
+/** As in "payment of GHS 9.00 to Ama Owusu". */
+export function describePayment(note: PaymentNote | null): string {
+  if (!note) return 'last payment';
+  const [noun, link] = note.kind === 'topup' ? ['top-up', 'for'] : ['payment', 'to'];
+  return `${noun} of ${formatMoney(note.amountMinor)}${note.recipient ? ` ${link} ${note.recipient}` : ''}`;
+}
 
 /** A payment got no answer, and settling it failed too. It may or may not have gone through. */
 export class UnknownOutcome extends ApiError {
@@ -22,65 +33,58 @@ export class UnknownOutcome extends ApiError {
   }
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const routines = new WeakMap<Credentials, PayOnce<PaymentNote | null>>();
 
-/**
- * Runs a job for the signed-in user once every earlier job has ended. Jobs must not overlap, because settling a
- * payment that is still on its way would cancel it.
- */
-function inTurn<Result>(job: (userId: string) => Promise<Result>): Promise<Result> {
+function currentPayer() {
+  const session = Credentials.current;
   const userId = useSession.getState().account?.userId;
-  const result = queue.then(() => {
-    if (!userId || userId !== useSession.getState().account?.userId) throw signedOut();
-    return job(userId);
-  });
-  queue = result.catch(() => {});
-  return result;
+  if (!session || !userId) throw signedOut();
+  const payOnce = routines.get(session) ?? payOnceFor(session, saved.payment(userId));
+  routines.set(session, payOnce);
+  return { session, userId, payOnce };
 }
 
-/** Safe to repeat: a key's answer never changes. */
-async function settle(key: string): Promise<Outcome> {
-  const { status, body } = await walletCalls.settle(key);
-  return status < 300 ? { payment: body as Payment } : { refusal: errorFromAnswer(status, body) };
+const told = () => useEarlierPaymentStore.getState().earlier;
+
+function tell(earlier: EarlierPayment | null): void {
+  // An outcome that has been learned stays known when the connection drops again.
+  if (earlier?.state === 'unknown' && told()?.key === earlier.key) return;
+  useEarlierPaymentStore.setState({ earlier });
 }
 
-async function settleSaved(userId: string): Promise<EarlierPayment | null> {
-  const key = await saved.paymentKey(userId).read();
-  if (!key) return null;
-  const failed = (failure: string) => ({ userId, key, failure });
-  const outcome = await settle(key);
-  if ('refusal' in outcome) {
-    const { refusal } = outcome;
-    return failed(hasCode(refusal, 'payment_cancelled') ? 'No money moved.' : outcome.refusal.message);
+/** A top-up's first answer says only that it started, so the server is asked how it stands now. */
+async function upToDate(
+  userId: string,
+  outcome: AttemptOutcome<PaymentNote | null>,
+): Promise<EarlierPayment> {
+  const attempt = { userId, key: outcome.key, note: outcome.note };
+  if (outcome.state !== 'done') return { ...attempt, state: outcome.state, error: outcome.error };
+  const first = outcome.answer as Payment;
+  try {
+    return { ...attempt, state: 'done', payment: isTopUp(first) ? await topUpCalls.get(first.id) : first };
+  } catch (error) {
+    return { ...attempt, state: 'unknown', error };
   }
-  // A top-up's first answer says only that it started.
-  const payment = isTopUp(outcome.payment) ? await topUpCalls.get(outcome.payment.id) : outcome.payment;
-  return isTopUp(payment) && payment.status === 'failed'
-    ? failed(payment.failure_message ?? TOPUP_FAILURES.other)
-    : { userId, key, payment };
 }
 
-const tell = (earlier: EarlierPayment | null) => useEarlierPaymentStore.setState({ earlier });
-
-async function forget(userId: string): Promise<void> {
-  await saved.paymentKey(userId).remove();
-  tell(null);
+/** Learns what became of a payment whose answer never came. It stays saved until the user has been told. */
+export async function settleEarlierPayment(): Promise<EarlierPayment | null> {
+  const { session, userId, payOnce } = currentPayer();
+  // Told before the server is asked, which is slow on a weak signal.
+  const attempt = await saved.payment(userId).read();
+  if (attempt) tell({ ...attempt, userId, state: 'unknown', error: null });
+  const outcome = await payOnce.learn();
+  const earlier = outcome && (await upToDate(userId, outcome));
+  session.assertCurrent();
+  tell(earlier);
+  return earlier;
 }
-
-/** Learns what became of a payment whose answer never came. Its key stays until the user has been told. */
-export const settleEarlierPayment = () =>
-  inTurn(async (userId) => {
-    const earlier = await settleSaved(userId);
-    tell(earlier);
-    return earlier;
-  });
 
 /** The user has seen the outcome, so the next payment is meant as a new one. */
-export function acknowledgeEarlierPayment(key: string): Promise<void> {
+export async function acknowledgeEarlierPayment(key: string): Promise<void> {
   tell(null);
-  return inTurn(async (userId) => {
-    if ((await saved.paymentKey(userId).read()) === key) await forget(userId);
-  });
+  await currentPayer().payOnce.acknowledge(key);
+  if (told()?.key === key) tell(null);
 }
 
 /**
@@ -88,34 +92,36 @@ export function acknowledgeEarlierPayment(key: string): Promise<void> {
  * is the key of the last try. If a different payment went through and the user has not yet seen that, this sends
  * nothing and resolves with null.
  */
-export function pay(send: SendPayment, retriedKey?: string): Promise<Payment | null> {
-  return inTurn(async (userId) => {
-    const session = Credentials.current;
-    const unknown = (cause: unknown) => Promise.reject(new UnknownOutcome(cause));
-    const earlier = await settleSaved(userId).catch(unknown);
-    if (earlier && 'payment' in earlier) {
-      if (earlier.key !== retriedKey) {
-        tell(earlier);
-        return null;
-      }
-      await forget(userId);
-      return earlier.payment;
-    }
-
-    const key = randomUUID();
-    await saved.paymentKey(userId).write(key);
+export async function pay(
+  note: PaymentNote,
+  send: SendPayment,
+  retriedKey?: string,
+): Promise<Payment | null> {
+  const { session, userId, payOnce } = currentPayer();
+  const outcome = await payOnce.pay(note, async (key) => {
+    session.assertCurrent();
     tell(null);
-    const outcome = await send(key).then(
-      (payment): Outcome => ({ payment }),
-      (error: ApiError) => {
-        if (isRefusal(error)) return { refusal: error };
-        // Keys belong to an account. Under another one, the server would say that this was never sent.
-        session?.assertCurrent();
-        return settle(key).catch(unknown);
-      },
-    );
-    await forget(userId);
-    if ('refusal' in outcome) throw outcome.refusal;
-    return outcome.payment;
+    return send(key);
   });
+  if (outcome.state === 'done' && !outcome.isEarlier) return outcome.answer as Payment;
+  if (outcome.state === 'refused') throw naming(note, outcome.error);
+
+  const earlier = await upToDate(userId, outcome);
+  session.assertCurrent();
+  if (earlier.state === 'done' && (earlier.key === retriedKey || isFailedTopUp(earlier.payment))) {
+    await acknowledgeEarlierPayment(earlier.key);
+    session.assertCurrent();
+    return isFailedTopUp(earlier.payment) ? pay(note, send) : earlier.payment;
+  }
+  tell(earlier);
+  if (earlier.state === 'done') return null;
+  // If the earlier outcome had already been learned, it is only the connection that failed.
+  throw told()?.state === 'unknown' ? new UnknownOutcome(earlier.error) : earlier.error;
+}
+
+/** The server cannot name a payment that never reached it. */
+function naming(note: PaymentNote, refusal: unknown): unknown {
+  if (!hasCode(refusal, 'payment_cancelled')) return refusal;
+  const message = `Your ${describePayment(note)} did not go through. No money moved.`;
+  return new ApiError(refusal.code, message, refusal.status);
 }

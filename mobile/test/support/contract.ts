@@ -73,14 +73,16 @@ function misfitsOfError(part, status, body) {
   return misfits(`${part} status`, z.literal(ERRORS[body.error.code].status), status);
 }
 
-export function breachesInAnswer(request, status, body) {
+/** `settled` is the earlier request that a settle call asks about, if this test sent it. */
+export function breachesInAnswer(request, status, body, settled = undefined) {
   const part = `${request.route} answer`;
   if (status >= 300) return misfitsOfError(part, status, body);
   const endpoint = routeOf(request)?.endpoint;
   const wrong = misfits(part, endpoint?.response ?? z.undefined(), body);
   if (wrong.length > 0 || endpoint !== walletApi.settlePayment) return wrong;
-  // Settling repeats a payment's first answer inside its own.
+  // Settling repeats a write's first answer inside its own.
+  const first = settled ? (routeOf(settled).endpoint.response ?? z.null()) : PAYMENT;
   return body.status < 300
-    ? misfits(`${part}.body`, PAYMENT, body.body)
+    ? misfits(`${part}.body`, first, body.body)
     : misfitsOfError(`${part}.body`, body.status, body.body);
 }

@@ -83,6 +83,8 @@ export const topUp = {
   status: 'awaiting_approval',
   reference: 'SW4T8N2PQ6',
   provider_ref: 'provider-1',
+  paid_minor: null,
+  left_to_staff: false,
   failure_message: null,
   transaction_id: null,
   expires_in_s: 180,

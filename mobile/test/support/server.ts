@@ -51,7 +51,9 @@ export const server = {
     const handler = handlers.has(request.route) ? handlers.get(request.route) : refusal('not_found');
     const reply = typeof handler === 'function' ? await handler(request) : handler;
     const { status, body } = reply instanceof Answer ? reply : answer(reply === undefined ? 204 : 200, reply);
-    if (!(reply instanceof UncheckedAnswer)) breaches.push(...breachesInAnswer(request, status, body));
+    const settled = requests.find(({ key }) => key && key === request.body?.key);
+    if (!(reply instanceof UncheckedAnswer))
+      breaches.push(...breachesInAnswer(request, status, body, settled));
     return { status, data: JSON.stringify(body), headers: {}, config };
   },
 };

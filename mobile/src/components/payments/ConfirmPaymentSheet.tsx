@@ -24,7 +24,7 @@ const schema = z.object({ password: fields.password });
 /** Confirms a payment with the phone's lock or the password, sends it and opens the receipt. Open while rendered. */
 export function ConfirmPaymentSheet({ order, recipient, onClose, onRefused }: Props) {
   const form = useZodForm(schema, { password: '' });
-  const payment = useOrderPayment(order);
+  const payment = useOrderPayment(order, recipient);
   const [method, setMethod] = useState(useAccount()?.hasDeviceKey ? 'device' : 'password');
   const [deviceProblem, setDeviceProblem] = useState<string>();
   const amount = formatMoney(order.amount_minor);

@@ -15,8 +15,9 @@ import { AmountField, ErrorNotice, Notice, PickerField, WriteButton } from '@/co
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useIsToday, type Student } from '@/hooks/limits/ward';
+import { useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
-import { HeldBackNotice } from './EarlierPaymentNotice';
+import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { withAmount } from './wording';
 
 const schema = z.object({ merchant_id: z.string().min(1, 'Choose who to pay.'), amount_minor: typedPayment });
@@ -44,6 +45,10 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
     refused?.merchant_id === merchant?.id && refused?.amount_minor === amount ? refused?.error : undefined;
   const decline = declines?.find(({ id }) => id === refusal?.details.decline_id);
   useLeaveGuard(Boolean(typed.amount_minor) && !refusal);
+  useEmptyWhenPaid({ kind: 'purchase', amountMinor: amount, recipient: merchant?.name }, () => {
+    setPurchase(null);
+    form.reset();
+  });
 
   // Only a warning: the figures may be old, and the server has the last word.
   const foreseen =
@@ -97,7 +102,7 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
       ) : (
         <ErrorNotice error={refusal} />
       )}
-      <HeldBackNotice />
+      <EarlierPaymentNotice holdsForm />
       <WriteButton
         label={withAmount('Pay', amount)}
         onPress={form.handleSubmit((values) => setPurchase(values))}

@@ -7,8 +7,9 @@ import type { ApiError } from '@/api/errors';
 import { AmountField, Button, Column, ErrorNotice, TextField, WriteButton } from '@/components/common';
 import { wardWallets } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
-import { HeldBackNotice } from './EarlierPaymentNotice';
+import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { QuickAmounts } from './QuickAmounts';
 import { WalletField } from './WalletField';
 import { AS_TYPED, withAmount } from './wording';
@@ -34,6 +35,12 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
   const [refusal, setRefusal] = useState<ApiError | null>(null);
 
   const amount = typedPayment.safeParse(useWatch({ control, name: 'amount_minor' })).data;
+  const chosenId = useWatch({ control, name: 'ward_id' });
+  const recipient = wards.find(({ id }) => id === chosenId)?.full_name ?? 'your ward';
+  useEmptyWhenPaid({ kind: 'transfer', amountMinor: amount, recipient }, () => {
+    setTransfer(null);
+    form.reset();
+  });
   const balance = formatMoney(me.wallet.balance_minor);
   const short = amount !== undefined && amount > me.wallet.balance_minor;
   const review = form.handleSubmit((values) => {
@@ -73,7 +80,7 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
         returnKeyType="done"
       />
       <ErrorNotice error={refusal} />
-      <HeldBackNotice />
+      <EarlierPaymentNotice holdsForm />
       <Column gap="sm">
         <WriteButton label={withAmount('Send', amount)} onPress={review} />
         {short && (
@@ -87,7 +94,7 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
       {transfer && (
         <ConfirmPaymentSheet
           order={transfer}
-          recipient={wards.find(({ id }) => id === transfer.ward_id)?.full_name ?? 'your ward'}
+          recipient={recipient}
           onClose={() => setTransfer(null)}
           onRefused={(error) => {
             setTransfer(null);

@@ -6,16 +6,14 @@ import {
   type Me,
   type Ward,
 } from '@school-wallet/contract';
-import { AmountField, Chips, Column, PickerField, WriteButton } from '@/components/common';
-import { HeldBackNotice } from '@/components/payments/EarlierPaymentNotice';
-import { PaymentError } from '@/components/payments/PaymentError';
+import { AmountField, Chips, Column, ErrorNotice, PickerField, WriteButton } from '@/components/common';
+import { EarlierPaymentNotice } from '@/components/payments/EarlierPaymentNotice';
 import { QuickAmounts } from '@/components/payments/QuickAmounts';
 import { WalletField } from '@/components/payments/WalletField';
 import { AS_TYPED, withAmount } from '@/components/payments/wording';
 import { ownWallet, wardWallets } from '@/hooks/account/wallets';
-import { typedPayment } from '@/hooks/common/forms';
 import { useTopUpForm } from '@/hooks/topup/topup-form';
-import { useNetworks, useOpenTopUps, usePolicy, useSavedNumbers } from '@/hooks/topup/topups';
+import { useNetworks, usePolicy, useSavedNumbers } from '@/hooks/topup/topups';
 import { MomoNumberField } from './MomoNumberField';
 
 const QUICK_AMOUNTS = [1000, 2000, 5000, 10_000];
@@ -24,7 +22,7 @@ interface Props {
   me: Me;
   wards: Ward[];
   walletId?: string;
-  /** The id of a failed top-up whose details fill the form. */
+  /** The id of an unpaid top-up whose details fill the form. */
   retryOf?: string;
 }
 
@@ -35,19 +33,16 @@ export function TopUpForm({ me, wards, walletId, retryOf }: Props) {
     wallets.find(({ wallet }) => wallet.id === walletId) ?? (wards.length < 2 ? wallets[0] : undefined);
   const saved = useSavedNumbers().data;
   const available = useNetworks().data ?? NETWORKS;
-  const open = useOpenTopUps().data;
-  const { form, typed, number, submit, isPending, error } = useTopUpForm({
+  const { form, typed, target, amount, number, submit, isPending, error } = useTopUpForm({
     walletId: preset?.wallet.id ?? '',
     me,
     saved,
-    open,
+    wallets,
     retryOf,
   });
   const { control, setValue } = form;
 
-  const target = wallets.find(({ wallet }) => wallet.id === typed.target_wallet_id);
   const policy = usePolicy(target?.wardId).data;
-  const amount = typedPayment.safeParse(typed.amount_minor).data;
   const networkUp = available.some((network) => network === typed.network);
 
   return (
@@ -102,8 +97,8 @@ export function TopUpForm({ me, wards, walletId, retryOf }: Props) {
           />
         )}
       </Column>
-      <PaymentError error={error} />
-      <HeldBackNotice />
+      <ErrorNotice error={error} />
+      <EarlierPaymentNotice holdsForm />
       <WriteButton
         label={withAmount('Top up', amount)}
         disabled={!networkUp}

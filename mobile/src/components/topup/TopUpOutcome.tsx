@@ -1,44 +1,8 @@
-import { formatMoney, formatPhone, TOPUP_FAILURES, type TopUp } from '@school-wallet/contract';
-import { Column, IconDisc, Text, type IconName } from '@/components/common';
-import type { Tone } from '@/constants/theme';
+import { formatMoney, type TopUp } from '@school-wallet/contract';
+import { Column, IconDisc, Text } from '@/components/common';
 import { formatCountdown } from '@/hooks/common/time';
 import type { TopUpStage } from '@/hooks/topup/topups';
-
-const STAGES: Record<
-  TopUpStage,
-  { icon: IconName; tone: Tone; title: string; explain: (topUp: TopUp) => string }
-> = {
-  waiting: {
-    icon: 'smartphone',
-    tone: 'info',
-    title: 'Approve the prompt on your phone',
-    explain: ({ msisdn }) => `Enter your MoMo PIN on ${formatPhone(msisdn)}.`,
-  },
-  success: {
-    icon: 'check',
-    tone: 'success',
-    title: 'Top-up successful',
-    explain: () => 'The money is in the wallet.',
-  },
-  failed: {
-    icon: 'x',
-    tone: 'danger',
-    title: 'Top-up failed',
-    explain: ({ failure_message }) => failure_message ?? TOPUP_FAILURES.other,
-  },
-  expired: {
-    icon: 'clock',
-    tone: 'warning',
-    title: 'Top-up expired',
-    explain: () => "If you were charged, it will still arrive. Don't pay again.",
-  },
-  pending: {
-    icon: 'help-circle',
-    tone: 'warning',
-    title: 'Top-up pending',
-    explain: () => "We couldn't learn the outcome. If you approved it, it will arrive. Don't pay again.",
-  },
-};
+import { STAGES } from './stages';
 
 export function TopUpOutcome({
   topUp,
@@ -57,7 +21,7 @@ export function TopUpOutcome({
         {title}
       </Text>
       <Text variant="display" center>
-        {formatMoney(topUp.amount_minor)}
+        {formatMoney(topUp.paid_minor ?? topUp.amount_minor)}
       </Text>
       <Text color="muted" center>
         {explain(topUp)}

@@ -62,6 +62,15 @@ export function WardCard({ ward }: { ward: Ward }) {
           <Answer key={request.decline_id} ward={ward} refusal={request} asked />
         </Column>
       )}
+      {ward.wristband?.needs_pin && (
+        <Button
+          compact
+          variant="link"
+          icon="key"
+          label={`Set ${name}'s band PIN`}
+          onPress={() => navigate('Wristband', { wardId })}
+        />
+      )}
       <Inline wrap gap="xs" style={styles.actions}>
         <Button
           compact

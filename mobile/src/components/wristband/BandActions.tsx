@@ -14,6 +14,7 @@ export function BandActions({ ward }: { ward: Ward }) {
   const action = useBandAction(ward.id);
   const disabled = !useOnline() || action.isPending;
   const [settingPin, setSettingPin] = useState(false);
+  const setPin = () => setSettingPin(true);
   const activate = () => navigate('ActivateBand', { wardId: ward.id });
 
   async function reportLost() {
@@ -31,15 +32,16 @@ export function BandActions({ ward }: { ward: Ward }) {
   return (
     <>
       <ErrorNotice error={action.error} />
+      {band.needs_pin && <WriteButton label="Set a new PIN" icon="key" onPress={setPin} />}
       <WriteButton
         label={active ? 'Suspend' : 'Resume'}
         icon={active ? 'pause' : 'play'}
-        variant={active ? 'secondary' : 'primary'}
+        variant={active || band.needs_pin ? 'secondary' : 'primary'}
         loading={action.isPending}
         onPress={() => action.mutate(active ? 'suspend' : 'resume')}
       />
       <Group>
-        <Row icon="key" title="Set a new PIN" disabled={disabled} onPress={() => setSettingPin(true)} />
+        {!band.needs_pin && <Row icon="key" title="Set a new PIN" disabled={disabled} onPress={setPin} />}
         <Row icon="refresh-cw" title="Activate a new band" disabled={disabled} onPress={activate} />
         <Row icon="x" tone="danger" title="Report lost" disabled={disabled} onPress={reportLost} />
       </Group>

@@ -13,6 +13,10 @@ const LOOKS: Record<Wristband['status'], Look> = {
 
 export function lookOf(band: Wristband | null): Look {
   const status = band?.status ?? 'unassigned';
+  if (band?.needs_pin) {
+    const label = status === 'suspended' ? 'Band suspended, needs a PIN' : 'Band needs a new PIN';
+    return { label, tone: 'warning', icon: 'key' };
+  }
   return LOOKS[status] ?? { label: inPlainWords(`band ${status}`), tone: 'neutral', icon: 'watch' };
 }
 
@@ -26,6 +30,7 @@ export function BandBadge({ band }: { band: Wristband | null }) {
 
 export function BandRow({ band, onPress }: { band: Wristband | null; onPress?: () => void }) {
   const { label, ...look } = lookOf(band);
-  const subtitle = band ? `Serial ${band.serial}` : 'A guardian can activate one from the school.';
+  const about = band ? `Serial ${band.serial}` : 'A guardian can activate one from the school.';
+  const subtitle = band?.needs_pin ? 'It cannot pay until a guardian sets one.' : about;
   return <Row {...look} title={label} subtitle={subtitle} onPress={onPress} />;
 }

@@ -13,6 +13,9 @@ const MEANINGS: Record<Wristband['status'], (name: string) => string> = {
   lost: () => 'It can never pay again. The money is safe in the wallet.',
 };
 
+const needsPin = ({ status }: Wristband) =>
+  `Its old PIN no longer works. It cannot pay until you set a new one${status === 'suspended' ? ' and resume it' : ''}.`;
+
 export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward }) {
   const colors = useColors();
   const { ground, ink } = colors.tones[lookOf(band).tone];
@@ -42,7 +45,7 @@ export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward 
         <BandBadge band={band} />
       </View>
       <Text variant="small" color="muted" center>
-        {MEANINGS[band?.status ?? 'unassigned']?.(firstName(full_name))}
+        {band?.needs_pin ? needsPin(band) : MEANINGS[band?.status ?? 'unassigned']?.(firstName(full_name))}
       </Text>
     </Card>
   );

@@ -28,7 +28,7 @@ export function OwnBand({ student: { id, wristband } }: { student: Student }) {
           tone="success"
           title="Your guardians and the school have been told"
           message={
-            wristband?.status === 'active'
+            wristband?.status === 'active' && !wristband.needs_pin
               ? 'The band works until one of them stops it, so keep your PIN secret.'
               : undefined
           }

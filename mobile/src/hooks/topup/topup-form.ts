@@ -17,9 +17,13 @@ import { z } from 'zod';
 import { hasCode } from '@/api/errors';
 import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
+import type { NamedWallet } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { useEarlierPayment, useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
 import { usePayment } from '@/hooks/payments/payment';
+import { isFailedTopUp, UnknownOutcome } from '@/services/payments';
 import { confirm } from '@/store/dialog';
+import { isOpen, useUndismissedTopUps } from './topups';
 
 const schema = topUpApi.start.body.extend({
   target_wallet_id: z.string().min(1, 'Choose a wallet.'),
@@ -30,17 +34,17 @@ interface Start {
   walletId: string;
   me: Me;
   saved: SavedMomo[] | undefined;
-  open: TopUp[] | undefined;
+  wallets: NamedWallet[];
   retryOf: string | undefined;
 }
 
-export function useTopUpForm({ walletId, me, saved, open, retryOf }: Start) {
+export function useTopUpForm({ walletId, me, saved, wallets, retryOf }: Start) {
   const queryClient = useQueryClient();
-  const [failed] = useState(() =>
+  const [retried] = useState(() =>
     retryOf ? queryClient.getQueryData<TopUp>(queryKeys.topUp(retryOf)) : undefined,
   );
-  const amount_minor = failed ? toDecimal(failed.amount_minor) : '';
-  const first = failed ?? saved?.[0];
+  const amount_minor = retried ? toDecimal(retried.amount_minor) : '';
+  const first = retried ?? saved?.[0];
   const msisdn = formatPhone(first?.msisdn ?? me.phone ?? '');
   const network: Network = first?.network ?? networkOfPrefix(me.phone ?? '') ?? 'mtn';
   const form = useZodForm(schema, { target_wallet_id: walletId, amount_minor, network, msisdn });
@@ -62,10 +66,27 @@ export function useTopUpForm({ walletId, me, saved, open, retryOf }: Start) {
 
   const typed = useWatch({ control });
   const number = normalisePhone(typed.msisdn ?? '');
+  const amount = typedPayment.safeParse(typed.amount_minor).data;
+  const target = wallets.find(({ wallet }) => wallet.id === typed.target_wallet_id);
+  const note = { kind: 'topup', recipient: target?.wardId ? target.shortName : null } as const;
+  useEmptyWhenPaid({ ...note, amountMinor: amount }, () =>
+    form.reset({ ...form.getValues(), amount_minor: '' }),
+  );
+
+  const listed = useUndismissedTopUps().data;
+  const earlier = useEarlierPayment();
+  // "Try again" was pressed under the same warning, so that top-up is not asked about again.
+  const open = listed?.find(
+    (topUp) => isOpen(topUp) && topUp.target_wallet_id === typed.target_wallet_id && topUp.id !== retryOf,
+  );
 
   const submit = form.handleSubmit(async (body) => {
-    if (payment.isPending || (open?.[0] && !(await askToStartAnother(open[0])))) return;
-    payment.start(body, (key) => topUpCalls.start(body, key), {
+    if (payment.isPending) return;
+    // Neither of these starts another: the open top-up may be the very one whose answer was lost.
+    const isRetry = earlier !== null && earlier.key === payment.keyOfTry(body);
+    const isHeldBack = earlier?.state === 'done' && !isFailedTopUp(earlier.payment);
+    if (open && !isRetry && !isHeldBack && !(await askToStartAnother(open))) return;
+    payment.start(body, { ...note, amountMinor: body.amount_minor }, (key) => topUpCalls.start(body, key), {
       onError: (error) => {
         if (hasCode(error, 'amount_out_of_range'))
           form.setError('amount_minor', { message: error.message }, { shouldFocus: true });
@@ -73,19 +94,23 @@ export function useTopUpForm({ walletId, me, saved, open, retryOf }: Start) {
     });
   });
 
+  // The amount's field and the earlier payment's notice tell these.
+  const isTold = hasCode(payment.error, 'amount_out_of_range') || payment.error instanceof UnknownOutcome;
   return {
     form,
     typed,
+    target,
+    amount,
     number,
     submit,
     isPending: payment.isPending,
-    error: hasCode(payment.error, 'amount_out_of_range') ? null : payment.error,
+    error: isTold ? null : payment.error,
   };
 }
 
-const askToStartAnother = ({ amount_minor, reference }: TopUp) =>
+const askToStartAnother = ({ amount_minor, reference, status }: TopUp) =>
   confirm({
     title: 'Start another top-up?',
-    message: `Your top-up of ${formatMoney(amount_minor)} (${reference}) is still open. If you approve both, you pay for both.`,
+    message: `Your top-up of ${formatMoney(amount_minor)} (${reference}) ${status === 'expired' ? 'has expired. If you were charged, it will still arrive.' : 'is still open. If you approve both, you pay for both.'}`,
     confirmLabel: 'Start another',
   });

@@ -5,9 +5,11 @@ import { z } from 'zod';
 import { isAnswerTo } from '@/api/query-shapes';
 import { plainStorage } from '@/device/plain-storage';
 import { secureStorage } from '@/device/secure-storage';
+import type { SavedPayment } from '@/store/earlier-payment';
 import type { AwaitedCode } from '@/store/recovery';
 import type { Account } from '@/store/session';
 import { cacheEntry, entry, essentialEntry, json, text } from './entry';
+import { upgradeRead } from './upgrade-read';
 
 // Bounded, because a Date that is out of range throws when it is formatted.
 const MILLENNIUM_MS = 1000 * 365 * DAY_MS;
@@ -28,6 +30,24 @@ const awaitedCode: z.ZodType<AwaitedCode> = z.object({
   resumeUntil: milliseconds,
 });
 
+const paymentNote = z.object({
+  kind: z.enum(['topup', 'transfer', 'purchase']),
+  amountMinor: z.int(),
+  recipient: z.string().nullable(),
+});
+
+// A damaged note must not take the key with it.
+const payment: z.ZodType<SavedPayment> = z.object({
+  key: idempotencyKey,
+  note: paymentNote.nullable().catch(null),
+});
+
+/** Version 0.1.0 saved the key alone. */
+const bareKey = z.codec(z.uuid(), z.custom<SavedPayment>(), {
+  decode: (key) => ({ key, note: null }),
+  encode: ({ key }) => key,
+});
+
 const clock = z.object({ state: z.object({ offsetMs: milliseconds }) });
 
 const read = z
@@ -35,6 +55,10 @@ const read = z
     queryKey: z.array(z.unknown()),
     state: z.object({ data: z.unknown(), dataUpdatedAt: milliseconds }),
   })
+  .overwrite(({ queryKey, state }) => ({
+    queryKey,
+    state: { ...state, data: upgradeRead(queryKey, state.data) },
+  }))
   .refine(({ queryKey, state }) => isAnswerTo(queryKey, state.data));
 
 const reads = z.object({
@@ -54,6 +78,7 @@ export const saved = {
   awaitedCode: entry(plainStorage, 'awaited_code', json(awaitedCode)),
   reads: cacheEntry(plainStorage, 'reads', json(reads)),
 
-  /** The idempotency key of this user's payment whose outcome they have not seen. Missing it could pay twice. */
-  paymentKey: (userId: string) => essentialEntry(plainStorage, `payment:${userId}`, idempotencyKey),
+  /** This user's payment whose outcome they have not seen. Missing it could pay twice. */
+  payment: (userId: string) =>
+    essentialEntry(plainStorage, `payment:${userId}`, z.union([json(payment), bareKey])),
 };
