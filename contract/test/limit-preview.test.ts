@@ -6,6 +6,7 @@ import {
   countRefusedUnder,
   cumulativeSpending,
   DAY_MS,
+  daysMoneyLasts,
   forEachPeriod,
   HOUR_MS,
   overshadowedLimits,
@@ -27,6 +28,8 @@ const buy = (created_at, amount_minor) => ({
   id: created_at,
   type: 'purchase',
   amount_minor,
+  category: 'meals',
+  outside_limits: null,
   original_id: null,
   created_at,
 });
@@ -36,10 +39,19 @@ const refund = (created_at, { id, amount_minor }) => ({
   original_id: id,
 });
 const newestFirst = (...events) => events.reverse();
-const replay = (limits, ...events) => countRefusedUnder({ ...NONE, ...limits }, newestFirst(...events), NOW);
+const replay = (limits, ...events) =>
+  countRefusedUnder({ ...NONE, ...limits }, ['fees'], newestFirst(...events), NOW);
 
 function spendingWith(facts) {
-  const plain = { allowed: true, limitMinor: null, extraMinor: 0, purchasesMinor: 800, refundsMinor: 0 };
+  const plain = {
+    allowed: true,
+    limitMinor: null,
+    defaultMinor: null,
+    outsideMinor: 0,
+    extraMinor: 0,
+    purchasesMinor: 800,
+    refundsMinor: 0,
+  };
   const periods = forEachPeriod((period) => ({ ...plain, ...facts[period] }));
   return computeSpending({ balanceMinor: 5000, frozen: false, periods }, NOW);
 }
@@ -58,6 +70,14 @@ describe("today's figures under other limits", () => {
     const now = spendingWith({ daily: { allowed: false } });
     expect(spendingUnder({ ...NONE, daily: 0 }, now, wallet, NOW).can_spend_now_minor).toBe(5000);
     expect(spendingUnder(NONE, now, { ...wallet, status: 'frozen' }, NOW).can_spend_now_minor).toBe(0);
+  });
+
+  test("fall back on the school's default when the guardians' own limit is cleared", () => {
+    const now = spendingWith({ daily: { limitMinor: 2000, defaultMinor: 900 } });
+    expect(spendingUnder(NONE, now, wallet, NOW).daily).toMatchObject({
+      set_by: 'school',
+      remaining_minor: 100,
+    });
   });
 
   test('an extra first fills what was spent beyond a lowered limit, and cannot pass another limit', () => {
@@ -98,6 +118,23 @@ describe('replaying the last 30 days', () => {
       );
     expect(play(buy(at('03-30', '09:00:00'), 800)).refused).toBe(1);
     expect(play(buy(at('03-30', '09:00:00'), 1200)).refused).toBe(2);
+  });
+
+  test("a later day's refund gives that day no room", () => {
+    const earlier = buy(at('03-29'), 800);
+    expect(
+      replay({ daily: 1000 }, earlier, refund(at('03-30', '09:00:00'), earlier), buy(at('03-30'), 1001))
+        .refused,
+    ).toBe(1);
+  });
+
+  test('approved and exempt purchases pass, and use none of the limit', () => {
+    const approved = { ...buy(at('03-30', '09:00:00'), 3000), outside_limits: 'approved' };
+    const fees = { ...buy(at('03-30', '10:00:00'), 3000), category: 'fees' };
+    expect(replay({ daily: 1000 }, approved, fees, buy(at('03-30'), 1000))).toEqual({
+      refused: 0,
+      purchases: 3,
+    });
   });
 
   test('Sunday ends the week', () => {
@@ -169,6 +206,14 @@ describe('usual spending', () => {
 });
 
 test.each([
+  [2999, [900, 1000, 6000], 2],
+  [999, [900, 1000, 6000], 0],
+  [2999, [900, 0, 1000], null],
+])('%i, after days of %j, lasts %s days', (balance, days, expected) => {
+  expect(daysMoneyLasts(balance, days)).toBe(expected);
+});
+
+test.each([
   [{ daily: 1000, weekly: 1000 }, []],
   [{ daily: 1001, weekly: 1000 }, [{ period: 'daily', tighter: 'weekly' }]],
   [{ daily: 1000, monthly: 0 }, [{ period: 'daily', tighter: 'monthly' }]],
@@ -177,13 +222,13 @@ test.each([
   expect(overshadowedLimits({ ...NONE, ...limits })).toEqual(expected);
 });
 
-test('the running total is floored as spending is, keeps to its period and stops at today', () => {
+test('the running total is net of refunds, keeps to its period and stops at today', () => {
   const days = [
     { day: '2027-03-31', purchases_minor: 1000, refunds_minor: 0 },
-    { day: '2027-03-29', purchases_minor: 0, refunds_minor: 800 },
+    { day: '2027-03-29', purchases_minor: 900, refunds_minor: 800 },
     { day: '2027-03-28', purchases_minor: 800, refunds_minor: 0 },
   ];
   const totals = (period) => cumulativeSpending(days, period, NOW).map((point) => point.spentMinor);
-  expect(totals('weekly')).toEqual([0, 0, 200, null, null, null, null]);
-  expect(totals('monthly')).toEqual([...Array(27).fill(0), 800, 0, 0, 1000]);
+  expect(totals('weekly')).toEqual([100, 100, 1100, null, null, null, null]);
+  expect(totals('monthly')).toEqual([...Array(27).fill(0), 800, 900, 900, 1900]);
 });

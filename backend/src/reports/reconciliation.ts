@@ -13,6 +13,7 @@ const DESCRIPTIONS = {
   topups: 'The successful top-ups and their credits',
   spend_purchases: 'The spend row and the purchases',
   spend_refunds: 'The spend row and the refunds',
+  spend_outside: 'The spend row and the purchases outside the limits',
   returns: 'The price and what was given back',
   movement: 'Zero and the sum of the entries',
 };
@@ -28,19 +29,22 @@ interface Mismatch {
 const mismatches = (schoolId: string | null) => sql<Mismatch>`
   with scope as (${walletsOf(schoolId)}),
   moves as (
-    select transactions.id, wallet_id, type, status, amount_minor, reference, original_id, created_at
+    select transactions.id, wallet_id, type, status, amount_minor, reference, original_id, outside_limits, created_at
     from transactions join scope on scope.id = wallet_id),
   entries as (
     select scope.id, reference, amount_minor from ledger_entries
     join scope on account_type = 'wallet' and account_id = scope.id::text),
+  given_back as (
+    select original_id as id, sum(amount_minor) as returned from moves where original_id is not null group by 1),
   spend as (
     select wallet_id, (created_at at time zone 'Africa/Accra')::date as day,
-      sum(amount_minor) filter (where type = 'purchase' and status = 'success') as purchases,
-      sum(amount_minor) filter (where type = 'refund') as refunds
-    from moves group by 1, 2),
+      sum(amount_minor) filter (where outside_limits is null) as purchases,
+      sum(returned) filter (where outside_limits is null) as refunds,
+      sum(amount_minor - coalesce(returned, 0)) filter (where outside_limits is not null) as outside
+    from moves left join given_back using (id) where type = 'purchase' and status = 'success' group by 1, 2),
   spend_rows as (
-    select wallet_id, day, purchases_minor, refunds_minor, purchases, refunds
-    from (select wallet_id, day, purchases_minor, refunds_minor from daily_spend join scope on scope.id = wallet_id) kept
+    select wallet_id, day, purchases_minor, refunds_minor, outside_minor, purchases, refunds, outside
+    from (select daily_spend.* from daily_spend join scope on scope.id = wallet_id) kept
     full join spend using (wallet_id, day)),
   pairs (kind, wallet_id, about, first, second) as (
     select 'entries', id, null, balance_minor, total from scope
@@ -55,9 +59,9 @@ const mismatches = (schoolId: string | null) => sql<Mismatch>`
       left join (select wallet_id as id, sum(amount_minor) as credited from moves where type = 'topup' group by 1) c using (id)
     union all select 'spend_purchases', wallet_id, day::text, purchases_minor, purchases from spend_rows
     union all select 'spend_refunds', wallet_id, day::text, refunds_minor, refunds from spend_rows
+    union all select 'spend_outside', wallet_id, day::text, outside_minor, outside from spend_rows
     union all
-    select 'returns', moves.wallet_id, reference, amount_minor, returned from moves
-      join (select original_id as id, sum(amount_minor) as returned from moves where original_id is not null group by 1) r using (id)
+    select 'returns', moves.wallet_id, reference, amount_minor, returned from moves join given_back using (id)
       where returned > amount_minor
     union all
     select 'movement', null, reference, 0, total from (

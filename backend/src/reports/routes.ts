@@ -1,10 +1,11 @@
-import { accountApi, tillApi } from '@school-wallet/contract';
+import { accountApi, limitApi, tillApi } from '@school-wallet/contract';
 import {
   staffAccountApi,
   staffReportApi,
   staffSchoolApi,
   staffSignInApi,
 } from '@school-wallet/contract/staff';
+import { visibleStudent } from '../domain/account/access';
 import { managedAccount } from '../domain/account/managed';
 import { managedSchool } from '../domain/school/schools';
 import { scopeOf } from '../domain/school/scope';
@@ -13,6 +14,7 @@ import { Answer } from '../platform/http/answer';
 import type { Router } from '../platform/http/router';
 import { wholeList } from '../platform/paging';
 import { auditTrail } from './audit-trail';
+import { categorySplit } from './category-split';
 import { describeAccount, describePhone, findAccounts } from './directory';
 import { describeMe, listWards } from './home';
 import { reconcile } from './reconciliation';
@@ -23,6 +25,9 @@ import { todaysSales } from './till-sales';
 export function reportRoutes(router: Router): void {
   router.handle(accountApi.me, (context, { caller }) => describeMe(context, caller));
   router.handle(accountApi.wards, async (context, { caller }) => wholeList(await listWards(context, caller)));
+  router.handle(limitApi.categorySplit, async (context, { caller, params, query }) =>
+    categorySplit(context, (await visibleStudent(context, caller, params.id)).wallet_id, query),
+  );
   router.handle(tillApi.sales, (context, { caller, query }) => todaysSales(context, caller, query.cursor));
 
   router.handle(staffAccountApi.find, async (context, { caller, query }) =>

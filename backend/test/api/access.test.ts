@@ -47,7 +47,8 @@ const TABLE = [
     `
     GET /wallets/:id, GET /policy, GET /transactions, GET /transactions/:id
     GET /wards/:id/limits, GET /wards/:id/limits/history, GET /wards/:id/spend-days, GET /wards/:id/spend-events
-    GET /wards/:id/blocked-categories, GET /wards/:id/extras, GET /wards/:id/declines`,
+    GET /wards/:id/blocked-categories, GET /wards/:id/extras, GET /wards/:id/declines
+    GET /wards/:id/low-balance, GET /wards/:id/spending-by-category`,
   ),
   ...routes(
     THE_GUARDIAN,
@@ -57,7 +58,8 @@ const TABLE = [
     POST /wards/:id/extras, DELETE /wards/:id/extras/:extra_id
     POST /wards/:id/declines/:decline_id/allow, POST /wards/:id/declines/:decline_id/refuse
     POST /wards/:id/wristband/activate, POST /wards/:id/wristband/suspend, POST /wards/:id/wristband/resume
-    POST /wards/:id/wristband/lost, POST /wards/:id/wristband/pin`,
+    POST /wards/:id/wristband/lost, POST /wards/:id/wristband/pin, POST /wards/:id/wristband/found
+    PUT /wards/:id/low-balance, PUT /wards/:id/categories/:category, DELETE /wards/:id/declines/:decline_id/allow`,
   ),
   ...routes(ITS_AUTHOR, 'GET /tickets/:id, POST /tickets/:id/messages'),
   ...routes(ANY_STUDENT, 'GET /merchants, POST /purchases'),

@@ -87,6 +87,104 @@ test('a period that the school turns off is kept, but not shown, enforced or set
   ]);
 });
 
+describe("a school's default", () => {
+  const limitOf = async (student) => (await guardian.ok(limitApi.get, { params: student })).spending.daily;
+
+  test('holds a student whose guardians have set none, and only their guardians are told', async () => {
+    const [, other] = school.wards;
+    await school.equip(other, 5000);
+    await school.setPolicy({ default_daily_minor: 600 });
+    expect(await guardian.ok(limitApi.get, { params: other })).toMatchObject({
+      daily_minor: null,
+      spending: { daily: { limit_minor: 600, set_by: 'school' } },
+    });
+    expect([(await school.buy(other, 601)).code, (await school.buy(ward, 1000)).code]).toEqual([
+      'limit_exceeded',
+      undefined,
+    ]);
+    expect(await noticesOf(guardian, 'policy_changed')).toMatchObject([
+      { subject: { ward_id: other.id }, body: expect.stringContaining('set a daily limit of GHS 6.00') },
+    ]);
+    await save(guardian, { daily_minor: null });
+    expect(await limitOf(ward)).toMatchObject({ limit_minor: 600, set_by: 'school' });
+  });
+
+  test('is at least GHS 1, and takes its extras with it when it is cleared', async () => {
+    await expect(school.setPolicy({ default_daily_minor: 99 })).rejects.toThrow('at least GHS 1.00');
+    await save(guardian, { daily_minor: null });
+    await school.setPolicy({ default_daily_minor: 600 });
+    expect((await grant('daily', 300)).body.spending.daily.remaining_minor).toBe(900);
+    await school.setPolicy({ default_daily_minor: null });
+    await school.setPolicy({ default_daily_minor: 600 });
+    expect((await limitOf(ward)).remaining_minor).toBe(600);
+  });
+});
+
+describe('an exempt category', () => {
+  const choose = (category, setting) =>
+    guardian.call(limitApi.setCategory, { params: { id: ward.id, category }, body: { setting } });
+  const buyBook = (amount) => school.buy(ward, amount, { till: school.bookshop });
+
+  test('uses none of any limit, as decided when it is paid', async () => {
+    expect((await choose('supplies', 'exempt')).body).toMatchObject({
+      exempt_categories: ['supplies'],
+      version: 2,
+    });
+    const { reference } = (await buyBook(3000)).body;
+    await choose('supplies', 'counts');
+    await school.refund(reference, 500, { till: school.bookshop });
+    expect((await school.spendingOf(ward)).daily).toMatchObject({
+      spent_minor: 0,
+      outside_minor: 2500,
+      remaining_minor: 1000,
+    });
+    expect((await school.historyOf(ward))[1]).toMatchObject({
+      category: 'supplies',
+      outside_limits: 'exempt',
+    });
+    expect((await buyBook(1001)).code).toBe('limit_exceeded');
+  });
+
+  test('stays blocked if it is blocked, and can only be fees or supplies', async () => {
+    await choose('supplies', 'blocked');
+    await save(guardian, { exempt_categories: ['supplies'] });
+    expect((await buyBook(100)).code).toBe('category_blocked');
+    await choose('supplies', 'exempt');
+    expect((await buyBook(2000)).status).toBe(200);
+    expect([
+      (await choose('meals', 'exempt')).status,
+      (await save(guardian, { exempt_categories: ['meals'] })).status,
+    ]).toEqual([400, 400]);
+  });
+
+  test('shows in where the money went, which steps back as far as the first purchase', async () => {
+    await choose('supplies', 'exempt');
+    await buyBook(3000);
+    const { reference } = (await school.buy(ward, 800)).body;
+    backend.advance(7 * DAY_MS);
+    await school.refund(reference, 300);
+    const split = (day) =>
+      ward.ok(limitApi.categorySplit, { params: ward, query: { period: 'weekly', day } });
+    expect(await split()).toMatchObject({
+      total_minor: 0,
+      categories: [],
+      earlier_day: '2027-03-07',
+      later_day: null,
+    });
+    expect(await split('2027-03-07')).toEqual({
+      first_day: '2027-03-01',
+      last_day: '2027-03-07',
+      earlier_day: null,
+      later_day: '2027-03-08',
+      total_minor: 3500,
+      categories: [
+        { category: 'supplies', purchases: 1, amount_minor: 3000, outside_minor: 3000 },
+        { category: 'meals', purchases: 1, amount_minor: 500, outside_minor: 0 },
+      ],
+    });
+  });
+});
+
 describe('extras', () => {
   test('raise one period without touching its limit, can be withdrawn, and lapse with it', async () => {
     expect((await grant('monthly', 100)).code).toBe('no_limit_set');
@@ -115,27 +213,24 @@ describe('extras', () => {
     });
   });
 
-  test('allowing a refusal grants each shortfall once, even if both guardians tap', async () => {
-    await school.buy(ward, 800);
-    const decline = await refused(500);
-    const answers = await times(6, (index) =>
-      [guardian, otherGuardian][index % 2].ok(limitApi.allowDecline, decline),
-    );
-    expect(answers.flatMap(({ granted }) => granted)).toEqual([
-      { period: 'daily', amount_minor: 300 },
-      { period: 'weekly', amount_minor: 100 },
-    ]);
-    expect((await school.buy(ward, 500)).status).toBe(200);
-    expect((await guardian.ok(limitApi.allowDecline, decline)).spending.can_spend_now_minor).toBe(0);
-  });
-
-  test('the shortfall covers spending already past a lowered limit, and a short balance is reported', async () => {
-    await school.buy(ward, 800);
-    await school.setLimits(ward, { daily_minor: 500, weekly_minor: null });
-    expect(await guardian.ok(limitApi.allowDecline, await refused(4500))).toMatchObject({
-      granted: [{ period: 'daily', amount_minor: 4800 }],
-      balance_short_minor: 300,
+  test('go when their limit is cleared, and all go when a limit is set to zero', async () => {
+    await Promise.all([grant('daily', 300), grant('weekly', 2000)]);
+    await save(guardian, { daily_minor: null });
+    expect((await save(guardian, { daily_minor: 1000 })).body.spending).toMatchObject({
+      daily: { extra_minor: 0 },
+      weekly: { extra_minor: 2000 },
     });
+
+    await guardian.ok(limitApi.allowDecline, await refused(1100));
+    await save(guardian, { weekly_minor: 0 });
+    for (const amount of [500, 1100]) expect((await school.buy(ward, amount)).code).toBe('limit_exceeded');
+    expect((await summaries()).slice(0, 2)).toEqual([
+      'withdrew the approval of GHS 11.00 at Canteen',
+      'withdrew an extra GHS 20.00 for this week',
+    ]);
+    await grant('weekly', 500);
+    await save(guardian, { weekly_minor: 0, daily_minor: 900 });
+    expect((await school.buy(ward, 500)).status).toBe(200);
   });
 
   test("only today's refusal by a limit can be allowed, and only through its own ward", async () => {
@@ -186,21 +281,26 @@ describe('alerts', () => {
   test('refusals within ten minutes fold into one notification, and only the first of the day is texted', async () => {
     await times(3, () => refused(1100));
     backend.advance(10 * MINUTE_MS - 1);
+    await save(guardian, { monthly_minor: 9000 });
     await refused(1150);
+    expect((await otherGuardian.ok(notificationApi.list)).items[0]).toMatchObject({
+      kind: 'purchase_declined',
+      created_at: backend.now(),
+    });
     expect(await noticesOf(otherGuardian, 'purchase_declined')).toMatchObject([
       {
         title: "4 of Ama's payments were refused",
         body: expect.stringContaining('GHS 11.50 at Canteen. Over the daily limit'),
       },
     ]);
-    backend.advance(1);
+    backend.advance(10 * MINUTE_MS);
     await refused(1100);
     expect(await noticesOf(guardian, 'purchase_declined')).toHaveLength(2);
     const texts = () => backend.sql`select from sms_messages where user_id = ${guardian.id}`;
     expect(await texts()).toHaveLength(1);
     await eventually(async () =>
       expect((await school.smsTo(guardian))[0].body).toContain(
-        'GHS 11.00 at Canteen was refused: over the daily limit',
+        'GHS 11.00 at Canteen was refused: over the daily limit. GHS 10.00 of it was left. It resets at midnight.',
       ),
     );
 

@@ -58,7 +58,7 @@ test('00:30 UTC on 1 February counts in February', async () => {
   backend.setTime('2027-02-20T12:00:00Z');
   expect((await spending()).monthly.spent_minor).toBe(300);
   expect((await school.ward.ok(limitApi.spendDays, { params: school.ward })).items).toEqual([
-    { day: '2027-02-01', purchases_minor: 300, refunds_minor: 0 },
+    { day: '2027-02-01', purchases_minor: 300, refunds_minor: 0, outside_minor: 0 },
   ]);
 });
 
@@ -72,15 +72,37 @@ test('a refund on the same day gives the room back', async () => {
   });
 });
 
-test("yesterday's purchase refunded today never makes the day's spend negative", async () => {
+test("yesterday's purchase refunded today leaves today's limit as it was", async () => {
   const { school, buy, spending } = await startAt('2027-03-01T10:00:00Z', { daily_minor: 1000 });
   const { reference } = (await school.buy(school.ward, 800)).body;
   backend.setTime('2027-03-02T10:00:00Z');
   await school.refund(reference, 800);
   expect((await spending()).daily).toMatchObject({ spent_minor: 0, remaining_minor: 1000 });
   expect([await buy(1001), await buy(800)]).toEqual(['limit_exceeded', 'passes']);
-  expect((await spending()).daily.remaining_minor).toBe(1000);
+  expect((await spending()).daily.remaining_minor).toBe(200);
 });
+
+test("refunding last week's book returns the money and lifts no limit", async () => {
+  const { school, buy, spending } = await startAt('2027-03-03T10:00:00Z');
+  const { reference } = (await school.buy(school.ward, 6000)).body;
+  backend.setTime('2027-03-10T10:00:00Z');
+  await school.setLimits(school.ward, { daily_minor: 1000 });
+  await school.refund(reference, 6000);
+  expect([await buy(1000), await buy(1000)]).toEqual(['passes', 'limit_exceeded']);
+  const spent = { spent_minor: 1000 };
+  expect(await spending()).toMatchObject({ daily: spent, weekly: spent, monthly: spent });
+  expect((await school.reconcile()).problems).toEqual([]);
+});
+
+test.each(['weekly', 'monthly'])(
+  'a %s limit counts what a backend whose clock is ahead booked to tomorrow',
+  async (period) => {
+    const { buy } = await startAt('2027-03-10T00:00:01Z', { [`${period}_minor`]: 1000 });
+    await buy(800);
+    backend.setTime('2027-03-09T23:59:59Z');
+    expect([await buy(201), await buy(200)]).toEqual(['limit_exceeded', 'passes']);
+  },
+);
 
 test('zero stops all spending, empty is no limit, and a blank form makes none', async () => {
   const { school, buy } = await startAt('2027-03-01T10:00:00Z', { daily_minor: 0 });

@@ -19,10 +19,13 @@ const ticketDraft = {
 };
 const momoNumber = { network: 'mtn', msisdn: WAITING_NUMBER, label: 'Mine' };
 
-/** A purchase just over today's limit, so that allowing it raises the limit only a little. */
+let refusals = 0;
+
+/** A purchase over today's limit. Each has another amount, and so is a matter of its own. */
 async function refusal(school) {
   const { daily } = await school.spendingOf(school.ward);
-  const { body } = await school.buy(school.ward, daily.remaining_minor + 1);
+  refusals += 1;
+  const { body } = await school.buy(school.ward, daily.limit_minor + daily.extra_minor + refusals);
   return { id: school.ward.id, decline_id: body.error.details.decline_id };
 }
 
@@ -165,6 +168,14 @@ export const EXAMPLES = {
   'GET /wards/:id/limits/history': ofWard(),
   'GET /wards/:id/spend-days': ofWard(),
   'GET /wards/:id/spend-events': ofWard(),
+  'GET /wards/:id/spending-by-category': ofWard({ query: { period: 'monthly' } }),
+  'GET /wards/:id/low-balance': ofWard(),
+  'PUT /wards/:id/low-balance': ofWard({ body: { threshold_minor: 1500 } }),
+  'PUT /wards/:id/categories/:category': ({ guardian, ward }) => ({
+    as: guardian,
+    params: { id: ward.id, category: 'fees' },
+    body: { setting: 'exempt' },
+  }),
   'GET /wards/:id/blocked-categories': ofWard(),
   'PUT /wards/:id/blocked-categories': ofWard({ body: { categories: ['other'] } }),
   'PUT /wards/:id/blocked-categories/:category': ({ guardian, ward }) => ({
@@ -185,7 +196,13 @@ export const EXAMPLES = {
   'POST /wards/:id/declines/:decline_id/allow': async (school) => ({
     as: school.guardian,
     params: await refusal(school),
+    body: { despite_no: false },
   }),
+  async 'DELETE /wards/:id/declines/:decline_id/allow'(school) {
+    const params = await refusal(school);
+    await school.guardian.ok(limitApi.allowDecline, { params });
+    return { as: school.guardian, params };
+  },
   async 'POST /wards/:id/declines/:decline_id/ask'(school) {
     await closeOpenRequest(school);
     return { as: school.ward, params: await refusal(school) };
@@ -205,6 +222,7 @@ export const EXAMPLES = {
   'POST /wards/:id/wristband/suspend': (school) => withFreshBand(school),
   'POST /wards/:id/wristband/resume': ofWard(),
   'POST /wards/:id/wristband/lost': (school) => withFreshBand(school),
+  'POST /wards/:id/wristband/found': ofWard(),
   'POST /wards/:id/wristband/pin': ofWard({ body: { pin: PIN } }),
   'POST /wards/:id/wristband/missing': ({ ward }) => ({ as: ward, params: { id: ward.id } }),
 

@@ -40,6 +40,16 @@ test('of twenty purchases of 3 at once under a daily 10, three pass', async () =
   expect(await school.balanceOf(school.ward)).toBe(9100);
 });
 
+test('an approval passes one of twenty purchases at once, and leaves the limit whole', async () => {
+  const school = await createSchool(urlOf(0));
+  const { ward } = school;
+  await school.equip(ward, 50_000, { daily_minor: 1000 });
+  const { decline_id } = (await school.buy(ward, 1500)).body.error.details;
+  await school.guardian.ok(limitApi.allowDecline, { params: { id: ward.id, decline_id } });
+  expect(passed(await rush(school, ward, Array(20).fill(1500)))).toHaveLength(1);
+  expect((await school.spendingOf(ward)).daily).toMatchObject({ remaining_minor: 1000, outside_minor: 1500 });
+});
+
 test('200 purchases at once never pass a limit by a pesewa, round after round', async () => {
   const school = await createSchool(urlOf(0), { wards: 6 });
   for (const [round, ward] of school.wards.entries()) {

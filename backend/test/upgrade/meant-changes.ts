@@ -8,6 +8,29 @@ const AMENDMENTS = {
     const seenByKwame = answerTo('kwame', 'GET /transactions').items;
     seenByKwame.find(({ type, wallet_id }) => type === 'transfer_in' && wallet_id === ama.wallet_id).note =
       null;
+
+    // A refund now counts on its purchase's day. The story has each of Ama's.
+    const refundsOf = { daily: 0, weekly: 250, monthly: 50 };
+    const amasSpending = [
+      answerTo('ama', 'GET /me').spending,
+      answerTo('efua', `GET /wards/${ama.id}/limits`).spending,
+      answerTo('efua', 'GET /wards').items.find(({ id }) => id === ama.id).spending,
+    ];
+    for (const spending of amasSpending) {
+      for (const [period, refunds_minor] of Object.entries(refundsOf)) {
+        const { limit_minor, extra_minor, purchases_minor } = spending[period];
+        const spent_minor = purchases_minor - refunds_minor;
+        Object.assign(spending[period], {
+          refunds_minor,
+          spent_minor,
+          remaining_minor: limit_minor + extra_minor - spent_minor,
+        });
+      }
+      spending.can_spend_now_minor = spending.daily.remaining_minor;
+    }
+    const refundsByDay = { '2026-03-30': 200, '2026-04-01': 50, '2026-04-02': 0 };
+    for (const row of answerTo('efua', `GET /wards/${ama.id}/spend-days`).items)
+      row.refunds_minor = refundsByDay[row.day];
   },
 };
 

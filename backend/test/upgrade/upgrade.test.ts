@@ -30,6 +30,8 @@ describe.each(RELEASES)('the data of release %s', (version) => {
   const { backend, as, people, topUps } = release;
   const { efua, kwame, esi, ama, kofi, yaa, yaw } = people;
 
+  const answers = expectedAnswers(version, release);
+
   const logIn = ({ account_id, password }) =>
     backend.client().call(authApi.login, { body: { account_id, password } });
   const balanceOf = async ({ wallet_id }) =>
@@ -41,13 +43,10 @@ describe.each(RELEASES)('the data of release %s', (version) => {
   // These come first, while nothing has been written and the clock has not moved.
   describe('is all there', () => {
     // A field added since is ignored. A value or row that is lost, changed or added is not.
-    test.each(expectedAnswers(version, release))(
-      '$as: $route',
-      async ({ as: caller, route, query, body }) => {
-        const today = await as(caller).ok(endpointOf(route), { query });
-        expect(comparable(today)).toMatchObject(comparable(body));
-      },
-    );
+    test.each(answers)('$as: $route', async ({ as: caller, route, query, body }) => {
+      const today = await as(caller).ok(endpointOf(route), { query });
+      expect(comparable(today)).toMatchObject(comparable(body));
+    });
 
     test('with a top-up in every state', async () => {
       const states = {};
@@ -77,6 +76,20 @@ describe.each(RELEASES)('the data of release %s', (version) => {
         [topUps.unknown.id, true],
         [topUps.mismatched.id, true],
       ]);
+    });
+
+    test('with each refusal in its matter, and no earlier Allow turned into an approval as well', async () => {
+      const states = async (ward) =>
+        (await as('efua').ok(limitApi.declines, { params: ward })).items.map(({ amount_minor, state }) => [
+          amount_minor,
+          state,
+        ]);
+      expect(await states(ama)).toEqual([
+        [1200, 'asked'],
+        [2300, 'paid'],
+      ]);
+      expect(await states(kofi)).toContainEqual([1500, 'denied']);
+      expect(await backend.sql`select from matters where answer = 'allowed'`).toEqual([]);
     });
 
     test('with each transfer marked as a payout or as money sent to a ward', async () => {
@@ -178,7 +191,7 @@ describe.each(RELEASES)('the data of release %s', (version) => {
   test("a limit counts the day's spending and extras, and the open request can be allowed", async () => {
     const { items } = await as('efua').ok(limitApi.declines, { params: ama });
     const request = items.find(({ request_status }) => request_status === 'open');
-    const recorded = release.answers.find(({ route }) => route === `GET /wards/${ama.id}/limits`);
+    const recorded = answers.find(({ route }) => route === `GET /wards/${ama.id}/limits`);
     const left = recorded.body.spending.daily.remaining_minor;
     expect([await outcomeOf(buy(ama, left + 1)), await outcomeOf(buy(ama, left))]).toEqual([
       'limit_exceeded',

@@ -74,7 +74,11 @@ export const accountApi = defineEndpoints({
     path: '/me',
     summary: 'Change how the user is alerted',
     access: 'user',
-    body: z.object({ sms_alerts: z.boolean().optional(), push_token: text('A push token', 200).nullish() }),
+    body: z.object({
+      sms_alerts: z.boolean().optional(),
+      sms_over_half: z.boolean().optional(),
+      push_token: text('A push token', 200).nullish(),
+    }),
   },
   wards: {
     method: 'GET',

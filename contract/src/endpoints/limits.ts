@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { amountMinor, byId, id, limitMinor, listOf, paged } from '../schemas/fields';
+import { CATEGORY_SETTINGS, EXEMPTABLE_CATEGORIES } from '../rules/vocabulary';
+import { amountMinor, byId, day, flag, id, limitMinor, listOf, paged } from '../schemas/fields';
 import {
   category,
+  categorySplit,
   decline,
   extra,
   limitChange,
   limits,
   period,
-  shortfall,
+  refusalReason,
   spendDay,
   spendEvent,
   spending,
@@ -18,6 +20,7 @@ import {
 const read = { method: 'GET', access: 'user', params: byId } as const;
 const change = { access: 'guardian', params: byId } as const;
 const blocked = z.object({ categories: z.array(category).max(20) });
+const lowBalance = z.object({ threshold_minor: limitMinor.nullable() });
 const byDecline = byId.extend({ decline_id: id });
 
 export const limitApi = defineEndpoints({
@@ -31,6 +34,10 @@ export const limitApi = defineEndpoints({
       daily_minor: limitMinor.nullish(),
       weekly_minor: limitMinor.nullish(),
       monthly_minor: limitMinor.nullish(),
+      exempt_categories: z
+        .array(z.enum(EXEMPTABLE_CATEGORIES, 'Only fees and supplies can be exempt.'))
+        .max(20)
+        .nullish(),
       version: z.int32().min(0).optional(),
     }),
     response: limits,
@@ -53,6 +60,39 @@ export const limitApi = defineEndpoints({
     path: '/wards/:id/spend-events',
     summary: 'The recent purchases and refunds that a preview of other limits replays',
     response: listOf(spendEvent),
+  },
+  categorySplit: {
+    ...read,
+    path: '/wards/:id/spending-by-category',
+    summary: 'Where the money went in the week or month that holds `day`, or today',
+    query: z.object({
+      period: period.exclude(['daily'], 'The period is weekly or monthly.'),
+      day: day.optional(),
+    }),
+    response: categorySplit,
+  },
+  lowBalance: {
+    ...read,
+    path: '/wards/:id/low-balance',
+    summary: 'The balance below which guardians are warned',
+    response: lowBalance,
+  },
+  saveLowBalance: {
+    ...change,
+    method: 'PUT',
+    path: '/wards/:id/low-balance',
+    summary: 'Change that threshold; null turns the warning off',
+    body: lowBalance,
+    response: lowBalance,
+  },
+  setCategory: {
+    ...change,
+    method: 'PUT',
+    path: '/wards/:id/categories/:category',
+    summary: 'Choose whether one category counts toward the limits, is exempt or is blocked',
+    params: byId.extend({ category }),
+    body: z.object({ setting: z.enum(CATEGORY_SETTINGS, 'The setting is counts, exempt or blocked.') }),
+    response: limits,
   },
   blockedCategories: {
     ...read,
@@ -97,23 +137,32 @@ export const limitApi = defineEndpoints({
   declines: {
     ...read,
     path: '/wards/:id/declines',
-    summary: 'Declined attempts',
-    query: paged,
+    summary: 'Declined attempts; with folded=true, only the latest of each matter',
+    query: paged.extend({ folded: flag }),
     response: listOf(decline),
   },
   allowDecline: {
     ...change,
     method: 'POST',
     path: '/wards/:id/declines/:decline_id/allow',
-    summary: 'Grant exactly what a refused purchase lacks, once',
+    summary: 'Approve that merchant and amount once, outside the limits, until midnight',
     params: byDecline,
+    body: z.object({ despite_no: z.boolean().optional() }),
     response: z.object({
       spending,
-      /** Empty on a repeat, or when no limit blocks the purchase any more. */
-      granted: z.array(shortfall),
+      decline,
       /** How much the wallet itself lacks for the purchase. */
       balance_short_minor: z.int(),
+      still_refused_by: refusalReason.nullable(),
     }),
+  },
+  withdrawApproval: {
+    ...change,
+    method: 'DELETE',
+    path: '/wards/:id/declines/:decline_id/allow',
+    summary: 'Withdraw an approval that has not been used',
+    params: byDecline,
+    response: decline,
   },
   askToAllow: {
     method: 'POST',

@@ -16,6 +16,7 @@ export const wristbandApi = defineEndpoints({
   suspend: { ...action, path: '/wards/:id/wristband/suspend', summary: 'Suspend the band' },
   resume: { ...action, path: '/wards/:id/wristband/resume', summary: 'Resume a suspended band' },
   lost: { ...action, path: '/wards/:id/wristband/lost', summary: 'Report the band lost, for good' },
+  found: { ...action, path: '/wards/:id/wristband/found', summary: 'Say that a missing band has been found' },
   setPin: {
     ...action,
     path: '/wards/:id/wristband/pin',

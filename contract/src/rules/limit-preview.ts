@@ -1,12 +1,14 @@
-import type { PeriodSpending, SpendDay, SpendEvent, Spending } from '../schemas/limits';
+import type { Extra, PeriodSpending, SpendDay, SpendEvent, Spending } from '../schemas/limits';
 import type { Wallet } from '../schemas/wallets';
 import { addDays, dayOf, periodsAt, startOfDay } from './calendar';
-import { computeSpending, shortfallsFor, spentOf, type Shortfall } from './spending';
+import { computeSpending } from './spending';
 import type { Day, Instant } from './time';
-import { forEachPeriod, PERIODS, type Period } from './vocabulary';
+import { judgePurchase, outsideLimits, type PurchaseAttempt } from './verdict';
+import { forEachPeriod, PERIODS, type Category, type Period } from './vocabulary';
 
 export const PREVIEW_DAYS = 30;
 
+/** The guardians' own limits. Where one is null, the school's default applies. */
 export type DraftLimits = Record<Period, number | null>;
 
 export function previewFirstDay(now: Instant): Day {
@@ -29,9 +31,11 @@ export function spendingUnder(
   const periods = forEachPeriod((period) => ({
     allowed: spending[period].allowed,
     limitMinor: limits[period],
+    defaultMinor: spending[period].default_minor,
     extraMinor: spending[period].extra_minor,
     purchasesMinor: spending[period].purchases_minor,
     refundsMinor: spending[period].refunds_minor,
+    outsideMinor: spending[period].outside_minor,
   }));
   return computeSpending(
     { balanceMinor: wallet.balance_minor, frozen: wallet.status === 'frozen', periods },
@@ -41,14 +45,16 @@ export function spendingUnder(
 
 /** Today's figures as they would be with one more extra. */
 export function spendingWithExtra(
-  extra: Shortfall,
+  extra: Pick<Extra, 'period' | 'amount_minor'>,
   spending: Spending,
   wallet: Wallet,
   now: Instant,
 ): Spending {
   const figures = spending[extra.period];
   const raised = { ...figures, extra_minor: figures.extra_minor + extra.amount_minor };
-  const limits = forEachPeriod((period) => spending[period].limit_minor);
+  const limits = forEachPeriod((period) =>
+    spending[period].set_by === 'guardian' ? spending[period].limit_minor : null,
+  );
   return spendingUnder(limits, { ...spending, [extra.period]: raised }, wallet, now);
 }
 
@@ -65,48 +71,73 @@ export function shareUsed(figures: PeriodSpending): number | null {
 }
 
 class PeriodTotals {
-  private readonly totals = new Map<string, { purchasesMinor: number; refundsMinor: number }>();
+  private readonly totals = new Map<string, { spentMinor: number }>();
+  private readonly purchasedAt = new Map<string, Instant>();
 
   at(period: Period, instant: Instant) {
     const key = `${period} ${periodsAt(instant)[period].firstDay}`;
-    const total = this.totals.get(key) ?? { purchasesMinor: 0, refundsMinor: 0 };
+    const total = this.totals.get(key) ?? { spentMinor: 0 };
     this.totals.set(key, total);
     return total;
   }
 
-  add(event: SpendEvent) {
-    const field = event.type === 'purchase' ? 'purchasesMinor' : 'refundsMinor';
-    for (const period of PERIODS) this.at(period, event.created_at)[field] += event.amount_minor;
+  /** A refund counts in its purchase's periods, and only if that purchase was added. */
+  add({ id, type, original_id, amount_minor, created_at }: SpendEvent) {
+    if (type === 'purchase') this.purchasedAt.set(id, created_at);
+    const countsAt = this.purchasedAt.get(original_id ?? id);
+    if (!countsAt) return;
+    for (const period of PERIODS)
+      this.at(period, countsAt).spentMinor += type === 'purchase' ? amount_minor : -amount_minor;
   }
 }
 
 const oldestFirst = (events: readonly SpendEvent[]) => [...events].reverse();
 
-/** Replays recent purchases (newest first, as the API lists them) under other limits, with no extras. */
-export function countRefusedUnder(limits: DraftLimits, events: readonly SpendEvent[], now: Instant) {
+/**
+ * Replays recent purchases (newest first, as the API lists them) with these limits in force and no extras. A
+ * purchase that a guardian approved stays approved.
+ */
+export function countRefusedUnder(
+  limits: Record<Period, number | null>,
+  exemptCategories: readonly Category[],
+  events: readonly SpendEvent[],
+  now: Instant,
+) {
   const countFrom = startOfDay(previewFirstDay(now));
   const totals = new PeriodTotals();
-  const refusedIds = new Set<string>();
-  let purchases = 0;
+  const attemptOf = ({ amount_minor, category, outside_limits, created_at }: SpendEvent): PurchaseAttempt => {
+    const periods = forEachPeriod((period) => ({
+      allowed: true,
+      limitMinor: limits[period],
+      defaultMinor: null,
+      extraMinor: 0,
+      purchasesMinor: totals.at(period, created_at).spentMinor,
+      refundsMinor: 0,
+      outsideMinor: 0,
+    }));
+    return {
+      amountMinor: amount_minor,
+      balanceMinor: Infinity,
+      spending: computeSpending({ balanceMinor: Infinity, frozen: false, periods }, created_at),
+      blockedCategories: [],
+      exemptCategories,
+      hasApproval: outside_limits === 'approved',
+      merchant: { approved: true, category },
+    };
+  };
+  const counts = { refused: 0, purchases: 0 };
   for (const event of oldestFirst(events)) {
-    if (event.original_id !== null && refusedIds.has(event.original_id)) continue;
-    if (event.type === 'purchase' && event.created_at >= countFrom) {
-      purchases += 1;
-      const periods = forEachPeriod((period) => ({
-        allowed: true,
-        limitMinor: limits[period],
-        extraMinor: 0,
-        ...totals.at(period, event.created_at),
-      }));
-      const spending = computeSpending({ balanceMinor: Infinity, frozen: false, periods }, event.created_at);
-      if (shortfallsFor(spending, event.amount_minor).length > 0) {
-        refusedIds.add(event.id);
-        continue;
-      }
+    if (event.type === 'purchase') {
+      const attempt = attemptOf(event);
+      const isJudged = event.created_at >= countFrom;
+      const isRefused = isJudged && judgePurchase(attempt) !== undefined;
+      counts.purchases += Number(isJudged);
+      counts.refused += Number(isRefused);
+      if (isRefused || outsideLimits(attempt)) continue;
     }
     totals.add(event);
   }
-  return { refused: refusedIds.size, purchases };
+  return counts;
 }
 
 function median(values: number[]): number | null {
@@ -121,26 +152,35 @@ function median(values: number[]): number | null {
  */
 export function usualSpending(events: readonly SpendEvent[], now: Instant): Record<Period, number | null> {
   const totals = new PeriodTotals();
-  events.forEach((event) => totals.add(event));
+  for (const event of oldestFirst(events)) if (!event.outside_limits) totals.add(event);
   const days = Array.from({ length: PREVIEW_DAYS }, (_, index) =>
     startOfDay(addDays(previewFirstDay(now), index)),
   );
-  const spentIn = (period: Period, instant: Instant) => {
-    const { purchasesMinor, refundsMinor } = totals.at(period, instant);
-    return spentOf(purchasesMinor, refundsMinor);
-  };
   const usual = (period: Period) => {
     const starts = new Set(days.map((day) => periodsAt(day)[period].startsAt));
     starts.delete(periodsAt(now)[period].startsAt);
-    return median([...starts].map((start) => spentIn(period, start)));
+    return median([...starts].map((start) => totals.at(period, start).spentMinor));
   };
-  const sum = (field: 'purchasesMinor' | 'refundsMinor') =>
-    days.reduce((total, day) => total + totals.at('daily', day)[field], 0);
   return {
     daily: usual('daily'),
     weekly: usual('weekly'),
-    monthly: spentOf(sum('purchasesMinor'), sum('refundsMinor')) || null,
+    monthly: days.reduce((sum, day) => sum + totals.at('daily', day).spentMinor, 0) || null,
   };
+}
+
+const FEWEST_DAYS_TO_GO_BY = 3;
+
+/** How many usual days a balance pays for, given what was spent on recent finished days. Null with too few of those. */
+export function daysMoneyLasts(balanceMinor: number, spentByDay: number[]): number | null {
+  const usual = median(spentByDay);
+  const enough = spentByDay.filter((spent) => spent > 0).length >= FEWEST_DAYS_TO_GO_BY;
+  return usual !== null && enough ? Math.floor(balanceMinor / usual) : null;
+}
+
+/** Completes "The money lasts …". */
+export function describeDaysLeft(days: number): string {
+  if (days === 0) return 'less than a school day';
+  return days > 60 ? 'over 60 school days' : `about ${days} school ${days === 1 ? 'day' : 'days'}`;
 }
 
 /** Each limit that is set above a longer period's, and so can never be reached. */
@@ -159,12 +199,11 @@ export function cumulativeSpending(days: readonly SpendDay[], period: Period, no
   const { firstDay, lastDay } = periodsAt(now)[period];
   const today = dayOf(now);
   const points: { day: Day; spentMinor: number | null }[] = [];
-  let [purchases, refunds] = [0, 0];
+  let spent = 0;
   for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
     const row = days.find((candidate) => candidate.day === day);
-    purchases += row?.purchases_minor ?? 0;
-    refunds += row?.refunds_minor ?? 0;
-    points.push({ day, spentMinor: day <= today ? spentOf(purchases, refunds) : null });
+    if (row) spent += row.purchases_minor - row.refunds_minor;
+    points.push({ day, spentMinor: day <= today ? spent : null });
   }
   return points;
 }

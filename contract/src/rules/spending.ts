@@ -3,13 +3,22 @@ import { periodsAt } from './calendar';
 import type { Instant } from './time';
 import { forEachPeriod, PERIODS, type Period } from './vocabulary';
 
-export interface PeriodFacts {
-  /** Whether the school lets guardians limit this period. */
+export interface LimitFacts {
+  /** Whether the school lets this period be limited. */
   allowed: boolean;
+  /** The guardians' own limit. */
   limitMinor: number | null;
+  /** The school's, for students whose guardians have set none. */
+  defaultMinor: number | null;
+}
+
+export interface PeriodFacts extends LimitFacts {
   extraMinor: number;
+  /** The period's purchases that count toward the limits, and what has been refunded of those. */
   purchasesMinor: number;
   refundsMinor: number;
+  /** The period's purchases outside the limits, less their refunds. */
+  outsideMinor: number;
 }
 
 /** All that decides how much a student can spend. */
@@ -19,28 +28,29 @@ export interface SpendingFacts {
   periods: Record<Period, PeriodFacts>;
 }
 
-export interface Shortfall {
-  period: Period;
-  amount_minor: number;
-}
+export const DEFAULT_LOW_BALANCE_MINOR = 2000;
 
-export function spentOf(purchasesMinor: number, refundsMinor: number): number {
-  return Math.max(0, purchasesMinor - refundsMinor);
+export function limitInForce({ allowed, limitMinor, defaultMinor }: LimitFacts): number | null {
+  return allowed ? (limitMinor ?? defaultMinor) : null;
 }
 
 export function computeSpending(facts: SpendingFacts, now: Instant): Spending {
   const bounds = periodsAt(now);
   const periods = forEachPeriod((period): PeriodSpending => {
-    const { allowed, limitMinor, extraMinor, purchasesMinor, refundsMinor } = facts.periods[period];
-    const limit = allowed ? limitMinor : null;
-    const spent = spentOf(purchasesMinor, refundsMinor);
+    const { allowed, limitMinor, defaultMinor, extraMinor, purchasesMinor, refundsMinor, outsideMinor } =
+      facts.periods[period];
+    const limit = limitInForce(facts.periods[period]);
+    const spent = purchasesMinor - refundsMinor;
     return {
       allowed,
       limit_minor: limit,
+      set_by: limit === null ? null : limitMinor === null ? 'school' : 'guardian',
+      default_minor: allowed ? defaultMinor : null,
       extra_minor: limit === null ? 0 : extraMinor,
       purchases_minor: purchasesMinor,
       refunds_minor: refundsMinor,
       spent_minor: spent,
+      outside_minor: outsideMinor,
       remaining_minor: limit === null ? null : Math.max(0, limit + extraMinor - spent),
       resets_at: bounds[period].resetsAt,
     };
@@ -55,15 +65,6 @@ export function computeSpending(facts: SpendingFacts, now: Instant): Spending {
     if (remaining !== null && remaining <= canSpend) [canSpend, heldBy] = [remaining, period];
   }
   return { can_spend_now_minor: canSpend, held_by: heldBy, ...periods };
-}
-
-/** The limits that refuse this amount, each with the extra that would let it through. */
-export function shortfallsFor(spending: Spending, amountMinor: number): Shortfall[] {
-  return PERIODS.flatMap((period) => {
-    const { limit_minor, extra_minor, spent_minor } = spending[period];
-    const shortfall = limit_minor === null ? 0 : spent_minor + amountMinor - limit_minor - extra_minor;
-    return shortfall > 0 ? [{ period, amount_minor: shortfall }] : [];
-  });
 }
 
 export function isOverHalfDailyLimit(spending: Spending, amountMinor: number): boolean {

@@ -2,11 +2,12 @@ import { ERRORS } from '../errors';
 import type { Spending } from '../schemas/limits';
 import { formatMoney } from './amounts';
 import { describeReset } from './calendar';
-import { shortfallsFor } from './spending';
 import {
   CATEGORY_NAMES,
   CURRENT_PERIOD_NAMES,
+  PERIODS,
   type Category,
+  type OutsideReason,
   type Period,
   type RefusalReason,
 } from './vocabulary';
@@ -16,6 +17,9 @@ export interface PurchaseAttempt {
   balanceMinor: number;
   spending: Spending;
   blockedCategories: readonly Category[];
+  exemptCategories: readonly Category[];
+  /** A guardian has approved this merchant and amount, and that approval is unused. */
+  hasApproval: boolean;
   /** `approved` means approved by the student's own school. */
   merchant: { approved: boolean; category: Category };
 }
@@ -37,6 +41,16 @@ function describeLimit(spending: Spending, period: Period): string {
   return `Over the ${period} limit: ${left}. It resets ${describeReset(period, resets_at)}.`;
 }
 
+/** Why no limit applies to a purchase, or null when they do. */
+export function outsideLimits({
+  hasApproval,
+  exemptCategories,
+  merchant,
+}: PurchaseAttempt): OutsideReason | null {
+  if (hasApproval) return 'approved';
+  return exemptCategories.includes(merchant.category) ? 'exempt' : null;
+}
+
 /** Why a purchase is refused, or undefined when it passes. A band and its PIN are checked before this. */
 export function judgePurchase(attempt: PurchaseAttempt): Refusal | undefined {
   const { amountMinor, spending, merchant } = attempt;
@@ -46,8 +60,8 @@ export function judgePurchase(attempt: PurchaseAttempt): Refusal | undefined {
     const message = `A guardian has blocked the category ${CATEGORY_NAMES[merchant.category]}.`;
     return { reason: 'category_blocked', message, periods: [] };
   }
-  const periods = shortfallsFor(spending, amountMinor).map((shortfall) => shortfall.period);
-  if (periods.length > 0) {
+  const periods = PERIODS.filter((period) => amountMinor > (spending[period].remaining_minor ?? Infinity));
+  if (periods.length > 0 && !outsideLimits(attempt)) {
     const message = periods.map((period) => describeLimit(spending, period)).join(' ');
     return { reason: 'limit_exceeded', message, periods };
   }

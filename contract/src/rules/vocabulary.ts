@@ -28,6 +28,17 @@ export const CATEGORY_NAMES: Record<Category, string> = {
   other: 'Other',
 };
 
+/** The categories that guardians may put outside the limits. */
+export const EXEMPTABLE_CATEGORIES = ['fees', 'supplies'] as const satisfies Category[];
+export const canBeExempt = (category: Category) => EXEMPTABLE_CATEGORIES.some((each) => each === category);
+
+export const CATEGORY_SETTINGS = ['counts', 'exempt', 'blocked'] as const;
+export type CategorySetting = (typeof CATEGORY_SETTINGS)[number];
+
+/** Why a purchase used none of the limits: a guardian approved it, or its category is exempt. */
+export const OUTSIDE_REASONS = ['approved', 'exempt'] as const;
+export type OutsideReason = (typeof OUTSIDE_REASONS)[number];
+
 export const TRANSACTION_TYPES = [
   'topup',
   'transfer_in',

@@ -7,6 +7,7 @@ export const notificationKind = z.enum([
   'purchase_over_half_daily',
   'band_suspended',
   'purchase_declined',
+  'low_balance',
   'limits_changed',
   'policy_changed',
   'extra_requested',

@@ -9,6 +9,9 @@ export const schoolPolicy = z.object({
   allow_daily: z.boolean(),
   allow_weekly: z.boolean(),
   allow_monthly: z.boolean(),
+  default_daily_minor: z.int().nullable(),
+  default_weekly_minor: z.int().nullable(),
+  default_monthly_minor: z.int().nullable(),
   min_topup_minor: z.int(),
   max_topup_minor: z.int(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES, TRANSACTION_TYPES } from '../rules/vocabulary';
+import { CATEGORIES, OUTSIDE_REASONS, TRANSACTION_TYPES } from '../rules/vocabulary';
 import { id, instant } from './fields';
 
 export const wallet = z.object({
@@ -21,6 +21,9 @@ export const transaction = z.object({
   status: z.enum(['pending', 'success', 'failed', 'reversed']),
   counterparty: z.string(),
   merchant_id: id.nullable(),
+  /** The merchant's. */
+  category: z.enum(CATEGORIES).nullish(),
+  outside_limits: z.enum(OUTSIDE_REASONS).nullish(),
   channel: z.enum(['app', 'wristband', 'momo']),
   reference: z.string(),
   note: z.string().nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { amountMinor, byId, phone } from '../schemas/fields';
+import { amountMinor, byId, limitMinor, phone } from '../schemas/fields';
 import { school, schoolPolicy } from '../schemas/schools';
 import { name } from './scope';
 
@@ -10,6 +10,9 @@ const reconciliation = z.object({
   problems: z.array(z.object({ kind: z.string(), wallet_id: z.string().nullable(), message: z.string() })),
 });
 export type Reconciliation = z.infer<typeof reconciliation>;
+
+/** Not zero, so that a slip of the keyboard cannot stop a whole school's lunches. */
+const defaultLimit = limitMinor.min(100, 'A default limit is at least GHS 1.00.').nullable();
 
 export const staffSchoolApi = defineEndpoints({
   saveDetails: {
@@ -37,7 +40,13 @@ export const staffSchoolApi = defineEndpoints({
     params: byId,
     body: schoolPolicy
       .omit({ school_id: true })
-      .extend({ min_topup_minor: amountMinor, max_topup_minor: amountMinor })
+      .extend({
+        min_topup_minor: amountMinor,
+        max_topup_minor: amountMinor,
+        default_daily_minor: defaultLimit,
+        default_weekly_minor: defaultLimit,
+        default_monthly_minor: defaultLimit,
+      })
       .partial(),
     response: schoolPolicy,
   },

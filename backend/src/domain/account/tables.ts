@@ -18,6 +18,7 @@ declare module '../../platform/database/tables' {
       temporary_password_lapses_at: Instant | null;
       push_token: string | null;
       sms_alerts: Generated<boolean>;
+      sms_over_half: Generated<boolean>;
       first_login_at: Instant | null;
       closed_at: Instant | null;
       created_at: Instant;

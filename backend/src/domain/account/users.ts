@@ -1,4 +1,4 @@
-import type { ParsedInputOf, Role } from '@school-wallet/contract';
+import type { accountApi, ParsedInputOf, Role } from '@school-wallet/contract';
 import type { Account, staffAccountApi } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
@@ -53,7 +53,7 @@ export async function correctIdentity({ db }: Context, account: Account, identit
 export async function setAlerts(
   { db }: Context,
   user: UserCaller,
-  alerts: { sms_alerts?: boolean; push_token?: string | null },
+  alerts: ParsedInputOf<typeof accountApi.updateMe>['body'],
 ) {
   if (Object.keys(alerts).length > 0)
     await db.updateTable('users').set(alerts).where('id', '=', user.id).execute();

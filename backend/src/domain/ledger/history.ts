@@ -2,6 +2,7 @@ import {
   addDays,
   PAGE_SIZE,
   startOfDay,
+  type Category,
   type ParsedInputOf,
   type Transaction,
   type walletApi,
@@ -23,17 +24,24 @@ export const TRANSACTION_COLUMNS = [
   'status',
   'counterparty',
   'merchant_id',
+  'outside_limits',
   'channel',
   'reference',
   'note',
   'created_at',
 ] as const satisfies (keyof Transaction)[];
 
+const CATEGORY = sql<Category | null>`(select category from merchants where merchants.id = merchant_id)`;
+
 /** The columns as this user may see them. The note on money sent to a ward is between its sender and that ward. */
 function columnsFor({ walletId }: UserCaller) {
   const note = sql<string | null>`case when type <> 'transfer_in' or exists (
     select from transactions own where own.reference = transactions.reference and own.wallet_id = ${walletId}) then note end`;
-  return [...TRANSACTION_COLUMNS.filter((column) => column !== 'note'), note.as('note')];
+  return [
+    ...TRANSACTION_COLUMNS.filter((column) => column !== 'note'),
+    note.as('note'),
+    CATEGORY.as('category'),
+  ];
 }
 
 /** History is sorted by time and then by `seq`, so a cursor holds both. A date filter then uses the same index. */
@@ -71,7 +79,9 @@ export async function listTransactions(context: Context, user: UserCaller, filte
 
   const rows = await wallets
     .crossJoinLateral(newest.as('newest'))
-    .select([...TRANSACTION_COLUMNS, 'seq' as const].map((column) => `newest.${column}` as const))
+    .select(
+      ([...TRANSACTION_COLUMNS, 'category', 'seq'] as const).map((column) => `newest.${column}` as const),
+    )
     .orderBy('newest.created_at', 'desc')
     .orderBy('newest.seq', 'desc')
     .limit(limit + 1)

@@ -24,6 +24,7 @@ export interface Movement {
   /** The purchase or payout that a refund or reversal returns. */
   originalId?: string;
   isPayout?: boolean;
+  outsideLimits?: Transaction['outside_limits'];
 }
 
 type TransactionRow = Omit<Tables['transactions'], 'seq'>;
@@ -51,6 +52,7 @@ export class Ledger {
     note,
     originalId,
     isPayout = false,
+    outsideLimits = null,
   }: Movement): Transaction[] {
     const enter = (type: Entry['account_type'], id: string, amount: number) =>
       this.entries.push({
@@ -66,7 +68,7 @@ export class Ledger {
       wallet.balance_minor += change;
       enter('wallet', wallet.id, change);
       if (outside) enter(outside.type, outside.id, -change);
-      const transaction: Transaction = {
+      const transaction = {
         id: timeOrderedId(this.wallets.now),
         wallet_id: wallet.id,
         type,
@@ -76,11 +78,12 @@ export class Ledger {
         status: 'success',
         counterparty,
         merchant_id: outside?.type === 'merchant' ? outside.id : null,
+        outside_limits: outsideLimits,
         channel,
         reference,
         note: note || null,
         created_at: this.wallets.now,
-      };
+      } satisfies Transaction;
       this.transactions.push({
         ...transaction,
         original_id: originalId ?? null,
@@ -99,9 +102,9 @@ export class Ledger {
     await sql`
       with ${sql.join(others, sql``)} written as (
         insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, is_payout, created_at)
+          counterparty, merchant_id, channel, reference, note, original_id, is_payout, outside_limits, created_at)
         select id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, is_payout, created_at
+          counterparty, merchant_id, channel, reference, note, original_id, is_payout, outside_limits, created_at
         from json_populate_recordset(null::transactions, ${asJson(this.transactions.splice(0))})
       ), entered as (
         insert into ledger_entries (reference, account_type, account_id, amount_minor, created_at)
@@ -111,7 +114,7 @@ export class Ledger {
       ), changes as materialized (
         select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id
       )
-      update wallets set balance_minor = balance_minor + changes.amount
+      update wallets set balance_minor = balance_minor + changes.amount, credits = credits + (changes.amount > 0)::integer
       from changes where wallets.id = changes.id`.execute(this.context.db);
   }
 }

@@ -1,4 +1,4 @@
-import type { Instant, Transaction, Wallet } from '@school-wallet/contract';
+import type { Instant, OutsideReason, Transaction, Wallet } from '@school-wallet/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../platform/database/tables' {
@@ -8,10 +8,13 @@ declare module '../../platform/database/tables' {
       owner_id: string;
       /** Typed as read-only, so that only `Ledger.post` can change it. */
       balance_minor: GeneratedAlways<number>;
+      /** How many times money has come in. */
+      credits: GeneratedAlways<number>;
       currency: GeneratedAlways<'GHS'>;
       status: Generated<Wallet['status']>;
     };
-    transactions: Transaction & {
+    transactions: Omit<Transaction, 'category' | 'outside_limits'> & {
+      outside_limits: OutsideReason | null;
       seq: GeneratedAlways<number>;
       /** The purchase or payout that a refund or reversal returns. */
       original_id: string | null;

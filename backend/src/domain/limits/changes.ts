@@ -11,21 +11,25 @@ import { mapPage, pageBySeq } from '../../platform/paging';
 import { notify } from '../notification/notify';
 import type { Standing } from './standing';
 
+const DETAILS = ['period', 'category', 'from_minor', 'to_minor', 'blocked', 'exempt', 'merchant'] as const;
+
 export type Guardian = Pick<UserCaller, 'id' | 'fullName'>;
 export type Change = Pick<LimitChange, 'kind'> &
-  Partial<Pick<LimitChange, 'period' | 'category' | 'from_minor' | 'to_minor' | 'blocked'>> & {
-    version?: number;
-  };
+  Partial<Pick<LimitChange, (typeof DETAILS)[number]>> & { version?: number };
 
-function summarise({
-  kind,
-  period,
-  category,
-  from_minor: from = null,
-  to_minor: to = null,
-  blocked,
-}: Change) {
+function summarise({ kind, period, category, blocked, exempt, merchant, ...amounts }: Change) {
+  const { from_minor: from = null, to_minor: to = null } = amounts;
+  if (kind === 'exemption' && category)
+    return exempt
+      ? `put ${CATEGORY_NAMES[category]} outside the limits`
+      : `made ${CATEGORY_NAMES[category]} count toward the limits`;
   if (category) return `${blocked ? 'blocked' : 'unblocked'} ${CATEGORY_NAMES[category]}`;
+  if (kind === 'approval')
+    return `${to === null ? 'withdrew the approval of' : 'allowed'} ${formatMoney(to ?? from ?? 0)} at ${merchant}`;
+  if (kind === 'low_balance')
+    return to === null
+      ? 'turned the low-balance warning off'
+      : `set the low-balance warning to ${formatMoney(to)}`;
   if (kind === 'extra' && period) {
     const difference = (to ?? 0) - (from ?? 0);
     const verb = difference > 0 ? 'allowed' : 'withdrew';
@@ -34,7 +38,7 @@ function summarise({
   if (kind === 'policy') {
     return to === null
       ? `turned ${period} limits off, so the limit of ${formatMoney(from ?? 0)} no longer applies`
-      : `turned ${period} limits on, so the limit of ${formatMoney(to)} applies again`;
+      : `turned ${period} limits on, so the limit of ${formatMoney(to)} applies`;
   }
   if (to === null) return `removed the ${period} limit of ${formatMoney(from ?? 0)}`;
   if (from === null) return `set a ${period} limit of ${formatMoney(to)}`;
@@ -45,14 +49,18 @@ export function describeChanges(actorName: string, changes: readonly Change[]): 
   return `${actorName} ${new Intl.ListFormat('en-GB').format(changes.map(summarise))}.`;
 }
 
-/** Adds to the ward's history, and tells the student and the other guardians. */
-export async function recordChanges(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
-  if (changes.length === 0) return;
+export async function addToHistory(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
   const common = { student_id: ward.id, actor_name: guardian.fullName, created_at: context.clock.now() };
   await context.db
     .insertInto('limit_changes')
     .values(changes.map((change) => ({ ...change, ...common })))
     .execute();
+}
+
+/** Adds to the ward's history, and tells the student and the other guardians. */
+export async function recordChanges(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
+  if (changes.length === 0) return;
+  await addToHistory(context, guardian, ward, changes);
   const notice = {
     kind: 'limits_changed' as const,
     body: describeChanges(guardian.fullName, changes),
@@ -71,17 +79,7 @@ export async function recordChanges(context: Context, guardian: Guardian, ward: 
 const changesOf = ({ db }: Context, studentId: string) =>
   db
     .selectFrom('limit_changes')
-    .select([
-      'id',
-      'kind',
-      'period',
-      'category',
-      'from_minor',
-      'to_minor',
-      'blocked',
-      'actor_name',
-      'created_at',
-    ])
+    .select(['id', 'kind', ...DETAILS, 'actor_name', 'created_at'])
     .where('student_id', '=', studentId);
 
 const withSummary = (row: Omit<LimitChange, 'summary'>): LimitChange => ({ ...row, summary: summarise(row) });

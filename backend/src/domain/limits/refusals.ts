@@ -1,80 +1,101 @@
-import { periodsAt, type Decline, type Instant, type Refusal } from '@school-wallet/contract';
-import { sql } from 'kysely';
+// Refusals as every screen reads them: each with the one state of its matter.
+import {
+  dayOf,
+  judgePurchase,
+  type Decline,
+  type Instant,
+  type RefusalReason,
+} from '@school-wallet/contract';
+import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../platform/context';
-import { asJson } from '../../platform/database/sql';
 import { found } from '../../platform/errors';
 import { mapPage, pageBySeq } from '../../platform/paging';
+import { attemptBy, type StandingNow } from './standing';
 
-/** The condition on `declines` for a request that still waits for its answer. */
-export function isOpenRequest(now: Instant) {
-  return sql<boolean>`asked_at >= ${periodsAt(now).daily.startsAt} and allowed_by is null and refused_at is null`;
-}
+const MOST_ON_HOME = 10;
 
-const declinesOf = ({ db }: Context, studentId: string) =>
+const BAND_WORKS = sql<boolean>`exists (
+  select from wristbands where wristbands.student_id = matters.student_id and status = 'active' and pin_hash is not null)`;
+
+const declinesOf = ({ db }: Context, { standing }: StandingNow) =>
   db
     .selectFrom('declines')
-    .innerJoin('merchants', 'merchants.id', 'merchant_id')
-    .leftJoin('users', 'users.id', 'allowed_by')
-    .select(['declines.id', 'reason', 'message', 'periods', 'amount_minor', 'channel', 'declines.created_at'])
-    .select(['merchants.name as merchant', 'users.full_name as allowed_by_name', 'asked_at', 'refused_at'])
-    .where('student_id', '=', studentId);
+    .innerJoin('matters', 'matters.id', 'matter_id')
+    .innerJoin('merchants', 'merchants.id', 'matters.merchant_id')
+    .leftJoin('users', 'users.id', 'answered_by')
+    .select(['declines.id', 'reason', 'message', 'periods', 'channel', 'declines.created_at', 'matter_id'])
+    .select(['matters.amount_minor', 'matters.merchant_id', 'day', 'over_limit', 'times', 'paid', 'asked_at'])
+    .select(['answer', 'answered_by', 'users.full_name as answered_by_name', BAND_WORKS.as('band_works')])
+    .select(['merchants.name as merchant', 'category', 'approved', 'merchants.school_id'])
+    .where('declines.student_id', '=', standing.id)
+    .where('matters.student_id', '=', standing.id);
 
-type DeclineRow = Awaited<ReturnType<ReturnType<typeof declinesOf>['execute']>>[number];
+type DeclineRow = InferResult<ReturnType<typeof declinesOf>>[number];
 
-export function refusedTodayByLimit(decline: Pick<Decline, 'reason' | 'created_at'>, now: Instant): boolean {
-  return decline.reason === 'limit_exceeded' && decline.created_at >= periodsAt(now).daily.startsAt;
+/** The verdict if the student tried again now. */
+function verdictNow(row: DeclineRow, { standing, now }: StandingNow): RefusalReason | null {
+  if (row.channel === 'wristband' && !row.band_works) return 'band_not_active';
+  const merchant = { category: row.category, approved: row.approved && row.school_id === standing.schoolId };
+  const purchase = { amountMinor: row.amount_minor, merchant, hasApproval: row.answer === 'allowed' };
+  return judgePurchase(attemptBy(standing, purchase, now))?.reason ?? null;
 }
 
-function toDecline({ asked_at, refused_at, ...row }: DeclineRow, now: Instant): Decline {
-  const canAllow = refusedTodayByLimit(row, now) && row.allowed_by_name === null;
-  const requestStatus = () => {
-    if (row.allowed_by_name !== null) return 'approved';
-    if (refused_at !== null) return 'refused';
-    return canAllow ? 'open' : 'lapsed';
+const AFTER_ITS_DAY: Partial<Record<Decline['state'], Decline['state']>> = {
+  asked: 'unanswered',
+  allowed: 'unused',
+};
+
+function describe(row: DeclineRow, current: StandingNow): Decline & DeclineRow {
+  const isOpen = !row.paid && row.day >= dayOf(current.now);
+  const still_refused_by = isOpen ? verdictNow(row, current) : null;
+  const byExtra = still_refused_by === 'limit_exceeded' ? null : 'allowed';
+  const answer = row.answer === 'extra' ? byExtra : row.answer;
+  const latest = row.paid ? 'paid' : (answer ?? (row.asked_at ? 'asked' : 'refused'));
+  const state = isOpen ? latest : (AFTER_ITS_DAY[latest] ?? latest);
+  const can_allow = isOpen && row.over_limit && answer !== 'allowed';
+  const requestStatus = answer === 'allowed' ? 'approved' : answer ? 'refused' : isOpen ? 'open' : 'lapsed';
+  return {
+    ...row,
+    state,
+    still_refused_by,
+    can_allow,
+    can_ask: can_allow && row.asked_at === null,
+    allowed_by_name: answer === 'allowed' ? row.answered_by_name : null,
+    request_status: row.asked_at === null ? null : requestStatus,
   };
-  return { ...row, can_allow: canAllow, request_status: asked_at === null ? null : requestStatus() };
 }
 
-export async function listDeclines(context: Context, studentId: string, cursor: string | undefined) {
-  const page = await pageBySeq(declinesOf(context, studentId), 'declines', cursor);
-  const now = context.clock.now();
-  return mapPage(page, (row) => toDecline(row, now));
-}
+const IS_LATEST = sql<boolean>`declines.id = latest_decline_id`;
 
-export async function getDecline(
+export async function listDeclines(
   context: Context,
-  studentId: string,
-  id: string,
-  now: Instant,
-): Promise<Decline> {
-  return toDecline(
-    found(await declinesOf(context, studentId).where('declines.id', '=', id).executeTakeFirst()),
-    now,
+  current: StandingNow,
+  { folded, cursor }: { folded?: boolean; cursor?: string },
+) {
+  const all = declinesOf(context, current);
+  return mapPage(await pageBySeq(folded ? all.where(IS_LATEST) : all, 'declines', cursor), (row) =>
+    describe(row, current),
   );
 }
 
-export interface RefusalRecord extends Refusal {
-  id: string;
-  student_id: string;
-  merchant_id: string;
-  channel: 'app' | 'wristband';
-  amount_minor: number;
+export async function getDecline(context: Context, current: StandingNow, id: string) {
+  return describe(
+    found(await declinesOf(context, current).where('declines.id', '=', id).executeTakeFirst()),
+    current,
+  );
 }
 
-/** Stores refused purchases. Answers the students for whom this is the day's first refusal. */
-export async function recordRefusals(
-  { db }: Context,
-  rows: readonly RefusalRecord[],
-  now: Instant,
-): Promise<Set<string>> {
-  // A statement cannot see the rows that it adds, so the subquery finds each student's previous refusal.
-  const first = await sql<{ student_id: string }>`
-    with added as (
-      insert into declines (id, student_id, merchant_id, channel, amount_minor, reason, message, periods, created_at)
-      select id, student_id, merchant_id, channel, amount_minor, reason, message, periods, ${now}
-      from json_populate_recordset(null::declines, ${asJson(rows)}) returning student_id)
-    select student_id from added where coalesce(
-      (select created_at from declines where student_id = added.student_id order by seq desc limit 1), '-infinity'
-    ) < ${periodsAt(now).daily.startsAt}`.execute(db);
-  return new Set(first.rows.map((row) => row.student_id));
+/** The condition on `matters` for one of today's that is not paid. */
+export const isOpenMatter = (now: Instant) => sql<boolean>`(day = ${dayOf(now)} and not paid)`;
+
+/** Newest first. If there are too many, those that were asked about or answered are kept. */
+export async function refusalsToday(context: Context, current: StandingNow): Promise<Decline[]> {
+  const rows = await declinesOf(context, current)
+    .select('declines.seq')
+    .where(IS_LATEST)
+    .where(isOpenMatter(current.now))
+    .orderBy(sql`coalesce(answered_at, asked_at) desc nulls last, declines.seq desc`)
+    .limit(MOST_ON_HOME)
+    .execute();
+  return rows.sort((first, second) => second.seq - first.seq).map((row) => describe(row, current));
 }

@@ -2,12 +2,13 @@ import { limitApi } from '@school-wallet/contract';
 import type { Router } from '../../platform/http/router';
 import { wholeList } from '../../platform/paging';
 import { visibleStudent } from '../account/access';
-import { setBlocks } from './blocks';
+import { allowDecline, askToAllow, refuseRequest, withdrawApproval } from './approvals';
+import { setBlocks, setCategory } from './categories';
 import { listChanges } from './changes';
 import { grantExtra, listExtras, withdrawExtra } from './extras';
 import { limitsOf, saveLimits } from './limits';
+import { saveThreshold } from './low-balance';
 import { listDeclines } from './refusals';
-import { allowDecline, askToAllow, refuseRequest } from './requests';
 import { listSpendDays, listSpendEvents } from './spend-rows';
 import { readStanding } from './standing';
 
@@ -28,6 +29,16 @@ export function limitRoutes(router: Router): void {
     wholeList(await listSpendEvents(context, (await visibleStudent(context, caller, params.id)).wallet_id)),
   );
 
+  router.handle(limitApi.lowBalance, async (context, { caller, params }) => ({
+    threshold_minor: (await readStanding(context, caller, params.id)).standing.lowBalance.thresholdMinor,
+  }));
+  router.mutate(limitApi.saveLowBalance, (context, { caller, params, body }) =>
+    saveThreshold(context, caller, params.id, body.threshold_minor),
+  );
+
+  router.mutate(limitApi.setCategory, (context, { caller, params, body }) =>
+    setCategory(context, caller, params, body.setting),
+  );
   router.handle(limitApi.blockedCategories, async (context, { caller, params }) => ({
     categories: (await readStanding(context, caller, params.id)).standing.blockedCategories,
   }));
@@ -51,10 +62,13 @@ export function limitRoutes(router: Router): void {
   );
 
   router.handle(limitApi.declines, async (context, { caller, params, query }) =>
-    listDeclines(context, (await visibleStudent(context, caller, params.id)).id, query.cursor),
+    listDeclines(context, await readStanding(context, caller, params.id), query),
   );
-  router.mutate(limitApi.allowDecline, (context, { caller, params }) =>
-    allowDecline(context, caller, params),
+  router.mutate(limitApi.allowDecline, (context, { caller, params, body }) =>
+    allowDecline(context, caller, params, body),
+  );
+  router.mutate(limitApi.withdrawApproval, (context, { caller, params }) =>
+    withdrawApproval(context, caller, params),
   );
   router.mutate(limitApi.askToAllow, (context, { caller, params }) => askToAllow(context, caller, params));
   router.mutate(limitApi.refuseRequest, (context, { caller, params }) =>

@@ -1,31 +1,57 @@
-import { periodsAt, replayStart, type Day, type SpendDay, type SpendEvent } from '@school-wallet/contract';
+import {
+  dayOf,
+  periodsAt,
+  previewFirstDay,
+  replayStart,
+  type Instant,
+  type SpendDay,
+  type SpendEvent,
+  type Transaction,
+} from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/sql';
 
-export interface SpendChange {
-  wallet_id: string;
-  day: Day;
-  purchases_minor?: number;
-  refunds_minor?: number;
+export type SpendChange = Partial<SpendDay> & { wallet_id: string };
+
+type Purchase = Pick<Transaction, 'wallet_id' | 'outside_limits' | 'created_at'>;
+
+/** What a purchase, or money given back for it, does to the per-day totals. It is always on the purchase's own day. */
+export function spendChange(
+  purchase: Purchase,
+  type: 'purchase' | 'refund' | 'reversal',
+  amountMinor: number,
+): SpendChange {
+  const change: SpendChange = { wallet_id: purchase.wallet_id, day: dayOf(purchase.created_at) };
+  const signed = type === 'purchase' ? amountMinor : -amountMinor;
+  if (purchase.outside_limits) change.outside_minor = signed;
+  else if (type === 'refund') change.refunds_minor = amountMinor;
+  else change.purchases_minor = signed;
+  return change;
 }
 
 /** A statement for `Ledger.post`, which keeps the per-day totals in step with the money. */
 export function addingToSpend(changes: readonly SpendChange[]) {
   return sql`
-    insert into daily_spend (wallet_id, day, purchases_minor, refunds_minor)
-    select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0)
+    insert into daily_spend (wallet_id, day, purchases_minor, refunds_minor, outside_minor)
+    select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0), coalesce(sum(outside_minor), 0)
     from json_populate_recordset(null::daily_spend, ${asJson(changes)}) group by wallet_id, day
     on conflict (wallet_id, day) do update set
       purchases_minor = daily_spend.purchases_minor + excluded.purchases_minor,
-      refunds_minor = daily_spend.refunds_minor + excluded.refunds_minor`;
+      refunds_minor = daily_spend.refunds_minor + excluded.refunds_minor,
+      outside_minor = daily_spend.outside_minor + excluded.outside_minor`;
 }
+
+/** A column for a query on `wallets`: what counted toward the limits on each recent, finished day. */
+export const spentByDay = (now: Instant) => sql<number[]>`to_json(array(
+  select purchases_minor - refunds_minor from daily_spend
+  where wallet_id = wallets.id and day >= ${previewFirstDay(now)} and day < ${dayOf(now)}))`;
 
 export function listSpendDays({ db, clock }: Context, walletId: string): Promise<SpendDay[]> {
   const { weekly, monthly } = periodsAt(clock.now());
   return db
     .selectFrom('daily_spend')
-    .select(['day', 'purchases_minor', 'refunds_minor'])
+    .select(['day', 'purchases_minor', 'refunds_minor', 'outside_minor'])
     .where('wallet_id', '=', walletId)
     .where('day', '>=', weekly.firstDay < monthly.firstDay ? weekly.firstDay : monthly.firstDay)
     .orderBy('day', 'desc')
@@ -35,7 +61,16 @@ export function listSpendDays({ db, clock }: Context, walletId: string): Promise
 export function listSpendEvents({ db, clock }: Context, walletId: string): Promise<SpendEvent[]> {
   return db
     .selectFrom('transactions')
-    .select(['id', 'type', 'amount_minor', 'original_id', 'created_at'])
+    .innerJoin('merchants', 'merchants.id', 'merchant_id')
+    .select([
+      'transactions.id',
+      'type',
+      'amount_minor',
+      'category',
+      'outside_limits',
+      'original_id',
+      'created_at',
+    ])
     .where('wallet_id', '=', walletId)
     .where('created_at', '>=', replayStart(clock.now()))
     .where('type', 'in', ['purchase', 'refund'])

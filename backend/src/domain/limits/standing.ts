@@ -1,5 +1,6 @@
 import {
   computeSpending,
+  DEFAULT_LOW_BALANCE_MINOR,
   forEachPeriod,
   PERIODS,
   periodsAt,
@@ -7,6 +8,7 @@ import {
   type Instant,
   type Period,
   type PeriodFacts,
+  type PurchaseAttempt,
   type Spending,
   type Wallet,
 } from '@school-wallet/contract';
@@ -26,7 +28,9 @@ export interface Standing {
   wallet: Wallet;
   version: number;
   blockedCategories: Category[];
+  exemptCategories: Category[];
   periods: Record<Period, PeriodFacts>;
+  lowBalance: { thresholdMinor: number | null; warned: boolean };
 }
 
 export function spendingOf({ wallet, periods }: Standing, now: Instant): Spending {
@@ -36,24 +40,57 @@ export function spendingOf({ wallet, periods }: Standing, now: Instant): Spendin
   );
 }
 
+/** A purchase with all that the verdict on it depends on. */
+export function attemptBy(
+  standing: Standing,
+  { amountMinor, merchant, hasApproval }: Pick<PurchaseAttempt, 'amountMinor' | 'merchant' | 'hasApproval'>,
+  now: Instant,
+): PurchaseAttempt {
+  const { wallet, blockedCategories, exemptCategories } = standing;
+  const spending = spendingOf(standing, now);
+  return {
+    amountMinor,
+    merchant,
+    hasApproval,
+    spending,
+    blockedCategories,
+    exemptCategories,
+    balanceMinor: wallet.balance_minor,
+  };
+}
+
 type StandingRow = Omit<Wallet, 'id'> & {
   wallet_id: string;
   full_name: string;
   school_id: string;
   version: number | null;
   blocked: Category[];
+  exempt_categories: Category[] | null;
+  threshold_minor: number | null;
+  warned: boolean | null;
 } & Record<`allow_${Period}`, boolean> &
-  Record<`${Period}_${'minor' | 'purchases' | 'refunds' | 'extra'}`, number | null>;
+  Record<
+    `${Period}_${'minor' | 'purchases' | 'refunds' | 'outside' | 'extra'}` | `default_${Period}_minor`,
+    number | null
+  >;
 
-const sums = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
-const SPEND_SUMS = sums(
-  (period) => `sum(purchases_minor) filter (where day >= bounds.${period}) as ${period}_purchases,
-    sum(refunds_minor) filter (where day >= bounds.${period}) as ${period}_refunds`,
+const perPeriod = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
+// The whole period is summed, even its days still to come: just after midnight by another backend's clock, that one
+// books to tomorrow.
+const SPEND_SUMS = perPeriod((period) =>
+  ['purchases', 'refunds', 'outside']
+    .map((figure) => `sum(${figure}_minor) filter (where day <@ ${period}_days) as ${period}_${figure}`)
+    .join(', '),
 );
-const EXTRA_SUMS = sums(
-  (period) => `sum(amount_minor) filter (where period = '${period}') as ${period}_extra`,
+const EXTRA_SUMS = perPeriod(
+  (period) =>
+    `sum(amount_minor) filter (where period = '${period}' and lapses_at = ${period}_end) as ${period}_extra`,
 );
-const SUM_NAMES = sums((period) => `${period}_purchases, ${period}_refunds, ${period}_extra`);
+const BOUND_NAMES = perPeriod((period) => `${period}_days, ${period}_end`);
+const PERIOD_COLUMNS = perPeriod(
+  (period) => `allow_${period}, ${period}_minor, default_${period}_minor,
+    ${period}_purchases, ${period}_refunds, ${period}_outside, ${period}_extra`,
+);
 
 function toStanding(row: StandingRow): Standing {
   return {
@@ -69,32 +106,40 @@ function toStanding(row: StandingRow): Standing {
     },
     version: row.version ?? 0,
     blockedCategories: row.blocked,
+    exemptCategories: row.exempt_categories ?? [],
+    lowBalance: { thresholdMinor: row.threshold_minor, warned: row.warned ?? false },
     periods: forEachPeriod((period) => ({
       allowed: row[`allow_${period}`],
       limitMinor: row[`${period}_minor`],
+      defaultMinor: row[`default_${period}_minor`],
       extraMinor: row[`${period}_extra`] ?? 0,
       purchasesMinor: row[`${period}_purchases`] ?? 0,
       refundsMinor: row[`${period}_refunds`] ?? 0,
+      outsideMinor: row[`${period}_outside`] ?? 0,
     })),
   };
 }
 
 /** Reads these students' standings. It adds up per-day totals, so a long history costs no more than a short one. */
 export function standingsOf(ids: readonly string[] | Expression<string[]>, now: Instant) {
-  const { daily, weekly, monthly } = periodsAt(now);
+  const bounds = PERIODS.map((period) => {
+    const { firstDay, lastDay, resetsAt } = periodsAt(now)[period];
+    return sql`${`[${firstDay},${lastDay}]`}::daterange, ${resetsAt}::timestamptz`;
+  });
   const query = sql<StandingRow>`
     select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
-      allow_daily, allow_weekly, allow_monthly, daily_minor, weekly_minor, monthly_minor, version, ${SUM_NAMES},
+      version, exempt_categories, ${PERIOD_COLUMNS}, warned_at_credit = credits as warned,
+      case when low.student_id is null then ${sql.lit(DEFAULT_LOW_BALANCE_MINOR)} else threshold_minor end as threshold_minor,
       array(select category from blocked_categories where student_id = users.id order by category) as blocked
     from users
     join wallets on owner_id = users.id
     join school_policies on school_policies.school_id = users.school_id
-    left join spending_limits on student_id = users.id
-    cross join (values (${daily.firstDay}::date, ${weekly.firstDay}::date, ${monthly.firstDay}::date))
-      as bounds(daily, weekly, monthly)
+    left join spending_limits on spending_limits.student_id = users.id
+    left join low_balance_alerts low on low.student_id = users.id
+    cross join (values (${sql.join(bounds)})) as bounds(${BOUND_NAMES})
     cross join lateral (
       select ${SPEND_SUMS} from daily_spend
-      where wallet_id = wallets.id and day between least(bounds.weekly, bounds.monthly) and bounds.daily) spend
+      where wallet_id = wallets.id and day >= least(lower(weekly_days), lower(monthly_days))) spend
     cross join lateral (
       select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
     where users.id = any(${ids}) and role = 'student'`;

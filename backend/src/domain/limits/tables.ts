@@ -1,4 +1,12 @@
-import type { Category, Day, Instant, LimitChange, Period, RefusalReason } from '@school-wallet/contract';
+import type {
+  Category,
+  Day,
+  Instant,
+  LimitChange,
+  Period,
+  RefusalReason,
+  SpendDay,
+} from '@school-wallet/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../platform/database/tables' {
@@ -8,12 +16,20 @@ declare module '../../platform/database/tables' {
       daily_minor: number | null;
       weekly_minor: number | null;
       monthly_minor: number | null;
+      exempt_categories: Category[];
       version: number;
       set_by: string;
       updated_at: Instant;
     };
     blocked_categories: { student_id: string; category: Category };
-    daily_spend: { wallet_id: string; day: Day; purchases_minor: number; refunds_minor: number };
+    daily_spend: SpendDay & { wallet_id: string };
+    /** A student with no row has the default threshold, and has not been warned about. */
+    low_balance_alerts: {
+      student_id: string;
+      threshold_minor: number | null;
+      /** The wallet's `credits` at the last warning. The next one is due only once that has moved on. */
+      warned_at_credit: number | null;
+    };
     extras: {
       id: Generated<string>;
       seq: GeneratedAlways<number>;
@@ -44,9 +60,25 @@ declare module '../../platform/database/tables' {
       periods: Period[];
       amount_minor: number;
       created_at: Instant;
+      matter_id: string;
+    };
+    /** One day's refusals with the same merchant and amount, up to the purchase that pays it. */
+    matters: {
+      id: string;
+      student_id: string;
+      merchant_id: string;
+      amount_minor: number;
+      day: Day;
+      /** Whether a limit was the reason for any of them. */
+      over_limit: boolean;
+      times: number;
+      latest_decline_id: string;
+      paid: boolean;
       asked_at: Instant | null;
-      refused_at: Instant | null;
-      allowed_by: string | null;
+      /** `extra` is an Allow stored by 0.1.0, which gave an extra and so is not an approval as well. */
+      answer: 'allowed' | 'denied' | 'withdrawn' | 'extra' | null;
+      answered_by: string | null;
+      answered_at: Instant | null;
     };
   }
 }

@@ -14,7 +14,7 @@ export interface RefusalNotice extends Pick<Notification, 'body' | 'subject'> {
 
 /**
  * Tells each ward's guardians. A child may try the till many times, so refusals within ten minutes of a
- * notification rewrite that one instead of adding another.
+ * notification rewrite that one, and bring it back to the top, instead of adding another.
  */
 export async function notifyOfRefusals(
   { db }: Context,
@@ -36,6 +36,7 @@ export async function notifyOfRefusals(
       case when total = 1 then name || '''s payment was refused' else total || ' of ' || name || '''s payments were refused' end,
       body, subject, total, ${now} from wanted
     on conflict (id) do update set
-      title = excluded.title, body = excluded.body, subject = excluded.subject, times = excluded.times, read = false
+      title = excluded.title, body = excluded.body, subject = excluded.subject, times = excluded.times, read = false,
+      created_at = excluded.created_at, seq = default
   `.execute(db);
 }

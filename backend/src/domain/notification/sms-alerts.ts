@@ -1,33 +1,53 @@
-import { dayOf } from '@school-wallet/contract';
+import { dayOf, periodsAt, plus, type Instant, type NotificationKind } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../platform/context';
-import { lockName } from '../../platform/database/sql';
-import { queueSms, type SmsDraft } from './sms-outbox';
+import { asJson, lockName } from '../../platform/database/sql';
+import { NO_PHONE, SMS_JOB, SMS_LIFE_MS } from './sms-outbox';
+import { fitSms } from './sms-text';
 
 export const MAX_ALERTS_A_DAY = 10;
 
-/** Texts one guardian, or all of a student's, unless they have turned alerts off. */
-export async function queueSmsAlert(
-  context: Context,
-  to: { user: string } | { guardiansOf: string },
-  alert: Pick<SmsDraft, 'kind' | 'text'>,
-): Promise<void> {
-  const { db } = context;
-  const willing = db
-    .selectFrom('users')
-    .select(['id', 'phone'])
-    .where('sms_alerts', '=', true)
-    .where('closed_at', 'is', null);
-  const guardiansOf = (studentId: string) =>
-    db
-      .selectFrom('guardian_links')
-      .select('guardian_id')
-      .where('student_id', '=', studentId)
-      .where('active', '=', true);
-  const readers =
-    'user' in to ? willing.where('id', '=', to.user) : willing.where('id', 'in', guardiansOf(to.guardiansOf));
-  for (const { id, phone } of await readers.execute())
-    await queueSms(context, { ...alert, userId: id, phone, isAlert: true });
+export interface SmsAlert {
+  to: { user?: string; guardiansOf?: string };
+  kind: NotificationKind | 'band_needs_pin';
+  /** The first must make sense alone, to someone who will not open the app. Any others that do not fit are left out. */
+  sentences: string[];
+  /** At most one of this kind for a ward in a day. The caller must have locked the ward's wallet. */
+  onceADay?: boolean;
+  expiresAt?: Instant;
+}
+
+/** Texts guardians who have alerts turned on, in the caller's transaction. */
+export async function queueSmsAlerts(context: Context, ...alerts: SmsAlert[]): Promise<void> {
+  if (alerts.length === 0) return;
+  const now = context.clock.now();
+  const rows = alerts.map(
+    ({ to, kind, sentences: [first, ...more], onceADay = false, expiresAt }, position) => ({
+      position,
+      kind,
+      user_id: to.user,
+      ward_id: to.guardiansOf,
+      once: onceADay,
+      sealed_text: context.secrets.seal(fitSms(`School Wallet: ${first}`, more)),
+      expires_at: expiresAt ?? plus(now, SMS_LIFE_MS),
+    }),
+  );
+  await sql`
+    insert into sms_messages (id, user_id, phone, kind, ward_id, urgent, is_alert, sealed_text, status, detail,
+      next_attempt_at, expires_at, created_at)
+    select distinct on (users.id, kind, ward_id) gen_random_uuid(), users.id, phone, kind, ward_id, false, true,
+      case when phone is not null then sealed_text end, case when phone is null then 'withheld' else 'waiting' end,
+      case when phone is null then ${NO_PHONE} end, ${now}::timestamptz, expires_at, ${now}::timestamptz
+    from json_to_recordset(${asJson(rows)}) as alert(
+      position integer, kind text, user_id uuid, ward_id uuid, once boolean, sealed_text text, expires_at timestamptz)
+    join users on users.id = any(
+      alert.user_id || array(select guardian_id from guardian_links where student_id = alert.ward_id and active))
+    where sms_alerts and closed_at is null and (kind <> 'purchase_over_half_daily' or sms_over_half)
+      and not (once and exists (
+        select from sms_messages sent where sent.ward_id = alert.ward_id and sent.user_id = users.id
+          and sent.kind = alert.kind and sent.created_at >= ${periodsAt(now).daily.startsAt}))
+    order by users.id, kind, ward_id, position`.execute(context.db);
+  context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
 }
 
 /**

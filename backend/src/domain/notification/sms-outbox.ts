@@ -4,7 +4,8 @@ import type { Context } from '../../platform/context';
 import { toSmsText } from './sms-text';
 
 export const SMS_JOB = 'send-sms';
-const DEFAULT_LIFE_MS = 12 * HOUR_MS;
+export const SMS_LIFE_MS = 12 * HOUR_MS;
+export const NO_PHONE = 'The account has no phone number.';
 
 export interface SmsDraft {
   userId: string | null;
@@ -14,8 +15,6 @@ export interface SmsDraft {
   text: string;
   /** Goes ahead of other messages. */
   urgent?: boolean;
-  /** Counts toward its reader's daily cap on alerts. */
-  isAlert?: boolean;
   expiresAt?: Instant;
   /** Why it is recorded but not sent. */
   withheld?: string;
@@ -24,7 +23,7 @@ export interface SmsDraft {
 /** Stores a message, encrypted, in the caller's transaction. A job sends it. */
 export async function queueSms(context: Context, draft: SmsDraft): Promise<string> {
   const [id, now] = [randomUUID(), context.clock.now()];
-  const withheld = draft.phone === null ? 'The account has no phone number.' : draft.withheld;
+  const withheld = draft.phone === null ? NO_PHONE : draft.withheld;
   const sealed = context.secrets.seal(toSmsText(draft.text));
   await context.db
     .insertInto('sms_messages')
@@ -34,12 +33,11 @@ export async function queueSms(context: Context, draft: SmsDraft): Promise<strin
       phone: draft.phone,
       kind: draft.kind,
       urgent: draft.urgent ?? false,
-      is_alert: draft.isAlert ?? false,
       sealed_text: withheld ? null : sealed,
       status: withheld ? 'withheld' : 'waiting',
       detail: withheld ?? null,
       next_attempt_at: now,
-      expires_at: draft.expiresAt ?? plus(now, DEFAULT_LIFE_MS),
+      expires_at: draft.expiresAt ?? plus(now, SMS_LIFE_MS),
       created_at: now,
     })
     .execute();

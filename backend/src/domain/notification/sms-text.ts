@@ -28,15 +28,23 @@ const STAND_INS: Record<string, string> = {
 /** Everything but the plain ASCII characters of GSM-7, the alphabet of a 160-character SMS. */
 const BEYOND_GSM_7 = /[^ -Z_a-z]/gu;
 
-/** One GSM-7 message. A gateway would turn anything else into question marks, or split it at 70 characters. */
-export function toSmsText(text: string): string {
+/** A gateway would turn anything but GSM-7 into question marks, or split the message at 70 characters. */
+function toGsm7(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/\s/g, ' ')
     .replace(BEYOND_GSM_7, (character) => STAND_INS[character] ?? '')
     .replace(/ +/g, ' ')
-    .trim()
-    .slice(0, MAX_LENGTH);
+    .trim();
+}
+
+export const toSmsText = (text: string) => toGsm7(text).slice(0, MAX_LENGTH);
+
+/** One message, with each further sentence that fits whole. */
+export function fitSms(first: string, more: string[]): string {
+  const add = (text: string, sentence: string) =>
+    text.length + 1 + sentence.length > MAX_LENGTH ? text : `${text} ${sentence}`;
+  return more.map(toGsm7).reduce(add, toSmsText(first));
 }
 
 /** A name cut short enough to leave the rest of its message whole. */

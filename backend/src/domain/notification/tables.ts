@@ -28,7 +28,9 @@ declare module '../../platform/database/tables' {
       attempts: Generated<number>;
       /** The attempts in which the gateway may have taken it. */
       hand_overs: Generated<number>;
-      is_alert: boolean;
+      /** An alert counts toward its reader's daily cap. */
+      is_alert: Generated<boolean>;
+      ward_id: string | null;
       /** The day toward whose cap this alert was counted. */
       counted_on: Day | null;
       next_attempt_at: Instant;

@@ -6,6 +6,9 @@ export const DEFAULT_POLICY = {
   allow_daily: true,
   allow_weekly: true,
   allow_monthly: true,
+  default_daily_minor: null,
+  default_weekly_minor: null,
+  default_monthly_minor: null,
   min_topup_minor: 100,
   max_topup_minor: 200_000,
 };
@@ -18,6 +21,9 @@ const selectPolicy = ({ db }: Context, schoolId: string) =>
       'allow_daily',
       'allow_weekly',
       'allow_monthly',
+      'default_daily_minor',
+      'default_weekly_minor',
+      'default_monthly_minor',
       'min_topup_minor',
       'max_topup_minor',
     ])

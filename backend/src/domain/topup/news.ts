@@ -7,7 +7,7 @@ import {
 } from '@school-wallet/contract';
 import type { Context } from '../../platform/context';
 import { notify } from '../notification/notify';
-import { queueSmsAlert } from '../notification/sms-alerts';
+import { queueSmsAlerts } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
 import type { News } from './network-word';
 import { ageMs } from './schedule';
@@ -41,8 +41,8 @@ function describe(row: TopUpRow, news: News, wallet: string): string {
       return `${asked} was not added to ${wallet}. ${TOPUP_FAILURES[row.failure ?? 'other']}`;
     case 'other_payment':
       return paid
-        ? `${network} says you paid ${paid}, not ${asked}. The school has been asked to add it. Reference ${row.reference}.`
-        : `${network}'s record does not match your ${asked} top-up. The school has been asked to check. Reference ${row.reference}.`;
+        ? `${network} says you paid ${paid}, not ${asked}. The school is asked to add it. Reference ${row.reference}.`
+        : `${network}'s record differs from your ${asked} top-up. The school is asked to check. Reference ${row.reference}.`;
     case 'no_outcome':
       return `${network} never confirmed your ${asked} top-up. If you were charged, give the school reference ${row.reference}.`;
     case 'looked_into':
@@ -67,7 +67,7 @@ export async function tellPayer(context: Context, row: TopUpRow, news: News): Pr
     },
   });
   if (ageMs(row, context.clock.now()) >= TOPUP_APPROVAL_MS) {
-    const text = `School Wallet: ${sentence(smsName(firstName(owner.full_name)))}`;
-    await queueSmsAlert(context, { user: row.payer_id }, { kind: 'topup_result', text });
+    const sentences = [sentence(smsName(firstName(owner.full_name)))];
+    await queueSmsAlerts(context, { to: { user: row.payer_id }, kind: 'topup_result', sentences });
   }
 }

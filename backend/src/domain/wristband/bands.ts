@@ -21,7 +21,8 @@ export interface BandActor {
 const IN_USE_FIRST = sql`status = 'lost', activated_at desc`;
 
 const BAND = sql<Wristband>`json_strip_nulls(json_build_object(
-  'serial', serial, 'status', status, 'needs_pin', nullif(pin_hash is null and status <> 'lost', false)))`;
+  'serial', serial, 'status', status, 'needs_pin', nullif(pin_hash is null and status <> 'lost', false),
+  'reported_missing', nullif(reported_missing, false)))`;
 
 export function currentBandOf(studentId: Expression<string>) {
   return sql<Wristband | null>`(
@@ -39,7 +40,7 @@ async function lockBand(context: TransactionContext, student: BandOwner) {
   await lockWallets(context, [student.id]);
   return context.db
     .selectFrom('wristbands')
-    .select(['serial', 'status'])
+    .select(['serial', 'status', 'reported_missing'])
     .where('student_id', '=', student.id)
     .orderBy(IN_USE_FIRST)
     .limit(1)
@@ -56,11 +57,11 @@ export async function requireBandInUse(context: TransactionContext, student: Ban
 async function updateBand(
   { db }: Context,
   band: Wristband,
-  change: { status?: Wristband['status']; pin_hash?: string },
+  change: { status?: Wristband['status']; pin_hash?: string; reported_missing?: boolean },
 ) {
   const updated = await db
     .updateTable('wristbands')
-    .set({ ...change, wrong_pins: 0 })
+    .set({ wrong_pins: 0, reported_missing: false, ...change })
     .where('serial', '=', band.serial)
     .returning(BAND.as('band'))
     .executeTakeFirstOrThrow();
@@ -70,7 +71,7 @@ async function updateBand(
 function announce(context: Context, actor: BandActor, student: BandOwner, happened: string) {
   const notice = {
     kind: happened === 'suspended' ? 'band_suspended' : 'band_changed',
-    body: `By ${actor.fullName}.`,
+    body: happened === 'found' ? `${actor.fullName} says so.` : `By ${actor.fullName}.`,
     subject: { ward_id: student.id },
   } as const;
   return notify(context, [
@@ -115,7 +116,11 @@ export async function suspendBand(context: TransactionContext, actor: BandActor,
   const band = await requireBandInUse(context, student);
   if (band.status !== 'active') throw new ApiError('band_not_active', 'This band is already suspended.');
   await announce(context, actor, student, 'suspended');
-  return updateBand(context, band, { status: 'suspended' });
+  // When the school suspends a missing band, the guardians still have to decide what becomes of it.
+  return updateBand(context, band, {
+    status: 'suspended',
+    reported_missing: !actor.id && band.reported_missing,
+  });
 }
 
 export async function resumeBand(context: TransactionContext, actor: BandActor, student: BandOwner) {
@@ -139,6 +144,17 @@ export async function setBandPin(
   const band = await requireBandInUse(context, student);
   await announce(context, actor, student, 'given a new PIN');
   return updateBand(context, band, { pin_hash: hashPin(context, band.serial, pin) });
+}
+
+export async function markBandFound(context: TransactionContext, actor: BandActor, student: BandOwner) {
+  const band = await requireBandInUse(context, student);
+  if (band.reported_missing) await announce(context, actor, student, 'found');
+  return updateBand(context, band, {});
+}
+
+/** It goes on working, and keeps its count of wrong PINs. */
+export async function markBandMissing({ db }: TransactionContext, { serial }: Wristband): Promise<void> {
+  await db.updateTable('wristbands').set({ reported_missing: true }).where('serial', '=', serial).execute();
 }
 
 /** For an account that is closing: no band of theirs works again. */

@@ -1,7 +1,7 @@
 import { firstName } from '@school-wallet/contract';
 import type { TransactionContext } from '../../platform/context';
 import { notify } from '../notification/notify';
-import { queueSmsAlert } from '../notification/sms-alerts';
+import { queueSmsAlerts } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
 
 /** No PIN can be checked under a new secret. This tells every family with a band in use, and answers how many. */
@@ -22,8 +22,8 @@ export async function forgetPins(context: TransactionContext): Promise<number> {
       { ...notice, to: { user: id }, title: 'Your band needs a new PIN' },
       { ...notice, to: { guardiansOf: id }, title: `${name}'s band needs a new PIN` },
     ]);
-    const text = `School Wallet: ${smsName(name)}'s band needs a new PIN. ${body}`;
-    await queueSmsAlert(context, { guardiansOf: id }, { kind: 'band_needs_pin', text });
+    const sentences = [`${smsName(name)}'s band needs a new PIN.`, body];
+    await queueSmsAlerts(context, { to: { guardiansOf: id }, kind: 'band_needs_pin', sentences });
   }
   return wearers.length;
 }

@@ -4,7 +4,7 @@ import type { Context, TransactionContext } from '../../platform/context';
 import { defineRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
 import { notify } from '../notification/notify';
-import { queueSmsAlert } from '../notification/sms-alerts';
+import { queueSmsAlerts } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
 import { hashPin } from './bands';
 
@@ -87,6 +87,13 @@ async function announceSuspension(context: Context, studentId: string, name: str
     { ...notice, to: { user: studentId }, title: 'Your band was suspended' },
     { ...notice, to: { guardiansOf: studentId }, title: `${name}'s band was suspended` },
   ]);
-  const text = `School Wallet: ${smsName(name)}'s band was suspended after five wrong PINs. Open the app to resume it or report it lost.`;
-  await queueSmsAlert(context, { guardiansOf: studentId }, { kind: 'band_suspended', text });
+  await queueSmsAlerts(context, {
+    to: { guardiansOf: studentId },
+    kind: 'band_suspended',
+    sentences: [
+      `${smsName(name)}'s band was suspended after five wrong PINs.`,
+      'It cannot pay until you resume it in the app.',
+      'The money is safe.',
+    ],
+  });
 }

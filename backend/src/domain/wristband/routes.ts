@@ -4,7 +4,7 @@ import type { Router } from '../../platform/http/router';
 import { visibleStudent } from '../account/access';
 import { managedAccount } from '../account/managed';
 import { managedSchool } from '../school/schools';
-import { activateBand, reportBandLost, resumeBand, setBandPin, suspendBand } from './bands';
+import { activateBand, markBandFound, reportBandLost, resumeBand, setBandPin, suspendBand } from './bands';
 import { addSerials, listBands } from './stock';
 
 export function wristbandRoutes(router: Router): void {
@@ -18,6 +18,7 @@ export function wristbandRoutes(router: Router): void {
     [wristbandApi.suspend, suspendBand],
     [wristbandApi.resume, resumeBand],
     [wristbandApi.lost, reportBandLost],
+    [wristbandApi.found, markBandFound],
   ] as const;
   for (const [endpoint, act] of actions) {
     router.mutate(endpoint, async (context, { caller, params }) =>

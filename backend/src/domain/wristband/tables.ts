@@ -12,6 +12,7 @@ declare module '../../platform/database/tables' {
       /** Null until the band is activated, and after a new secret until a guardian sets a PIN. */
       pin_hash: string | null;
       wrong_pins: Generated<number>;
+      reported_missing: Generated<boolean>;
       activated_at: Instant | null;
     };
   }

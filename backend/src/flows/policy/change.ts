@@ -1,18 +1,15 @@
 import { PERIODS, type School, type SchoolPolicy } from '@school-wallet/contract';
-import { announcePolicySwitch } from '../../domain/limits/policy-switch';
+import { applyPolicyChange } from '../../domain/limits/policy-change';
 import { savePolicy } from '../../domain/school/policy';
 import type { TransactionContext } from '../../platform/context';
 
-/** Saves the policy, and tells the families whose limits it turns on or off. */
+/** Saves the policy, and tells the families whose limits it changes. */
 export async function changePolicy(
   context: TransactionContext,
   school: School,
   changes: Partial<SchoolPolicy>,
 ) {
-  const { before, after } = await savePolicy(context, school, changes);
-  for (const period of PERIODS) {
-    const allowed = after[`allow_${period}`];
-    if (allowed !== before[`allow_${period}`]) await announcePolicySwitch(context, school, period, allowed);
-  }
-  return after;
+  const policies = await savePolicy(context, school, changes);
+  for (const period of PERIODS) await applyPolicyChange(context, school, period, policies);
+  return policies.after;
 }

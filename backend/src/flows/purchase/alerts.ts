@@ -1,29 +1,22 @@
 import {
+  describeReset,
   firstName,
   formatMoney,
+  isOverHalfDailyLimit,
   type Instant,
+  type PurchaseAttempt,
+  type Refusal,
   type RefusalReason,
-  type Spending,
   type Transaction,
 } from '@school-wallet/contract';
-import { recordRefusals, type RefusalRecord } from '../../domain/limits/refusals';
+import { lowBalanceWarnings, needsWarning } from '../../domain/limits/low-balance';
 import type { Standing } from '../../domain/limits/standing';
-import type { Notice } from '../../domain/notification/notify';
+import { notify, type Notice } from '../../domain/notification/notify';
 import { notifyOfRefusals, type RefusalNotice } from '../../domain/notification/refusal-notices';
-import { queueSmsAlert } from '../../domain/notification/sms-alerts';
+import { queueSmsAlerts, type SmsAlert } from '../../domain/notification/sms-alerts';
 import { smsName } from '../../domain/notification/sms-text';
-import type { Context } from '../../platform/context';
-import type { RefusedOrder } from './order';
-
-export function overHalfNotice(student: Standing, purchase: Transaction, after: Spending): Notice {
-  return {
-    to: { guardiansOf: student.id },
-    kind: 'purchase_over_half_daily',
-    title: `${firstName(student.fullName)} spent ${formatMoney(purchase.amount_minor)}`,
-    body: `At ${purchase.counterparty}: over half the daily limit. ${formatMoney(after.daily.remaining_minor ?? 0)} left today.`,
-    subject: { ward_id: student.id, transaction_id: purchase.id },
-  };
-}
+import type { TransactionContext } from '../../platform/context';
+import type { Order } from './order';
 
 const SHORT_REASONS: Record<RefusalReason, string> = {
   band_not_active: 'the band is not active',
@@ -35,47 +28,93 @@ const SHORT_REASONS: Record<RefusalReason, string> = {
   insufficient_balance: 'not enough money',
 };
 
-function smsFor({ student, order, refusal }: RefusedOrder): string {
-  const reason = refusal.periods[0] ? `over the ${refusal.periods[0]} limit` : SHORT_REASONS[refusal.reason];
+function refusalSentences(
+  student: Standing,
+  order: Order,
+  refusal: Refusal,
+  { spending, balanceMinor }: PurchaseAttempt,
+): string[] {
+  // Of several limits, the longest is named: it is the last to reset.
+  const period = refusal.periods.at(-1);
+  const reason = period ? `over the ${period} limit` : SHORT_REASONS[refusal.reason];
   const purchase = `${formatMoney(order.amountMinor)} at ${smsName(order.merchant.name)}`;
-  return `School Wallet: ${smsName(firstName(student.fullName))}'s payment of ${purchase} was refused: ${reason}. Open the app for more.`;
+  const refused = `${smsName(firstName(student.fullName))}'s ${purchase} was refused: ${reason}.`;
+  if (!period) return [refused, `The wallet holds ${formatMoney(balanceMinor)}.`];
+  const { remaining_minor, resets_at } = spending[period];
+  return [
+    refused,
+    `${formatMoney(remaining_minor ?? 0)} of it was left.`,
+    `It resets ${describeReset(period, resets_at)}.`,
+  ];
 }
 
-function refusalNotices(refused: readonly RefusedOrder[]): RefusalNotice[] {
-  const latest = new Map(refused.map((each) => [each.student.id, each]));
-  return [...latest.values()].map(({ id, order, student, refusal }) => ({
-    student_id: student.id,
-    name: firstName(student.fullName),
-    times: refused.filter((each) => each.student.id === student.id).length,
-    body: `${formatMoney(order.amountMinor)} at ${order.merchant.name}. ${refusal.message}`,
-    subject: { ward_id: student.id, decline_id: id },
-  }));
-}
+/** What guardians are told about a batch of purchases. */
+export class Alerts {
+  private readonly notices: Notice[] = [];
+  private readonly texts: SmsAlert[] = [];
+  private readonly refusals = new Map<string, RefusalNotice>();
+  private readonly runningLow = new Set<string>();
 
-const toRecord = ({ id, order, student, refusal }: RefusedOrder): RefusalRecord => ({
-  id,
-  student_id: student.id,
-  merchant_id: order.merchant.id,
-  channel: order.payer.channel,
-  amount_minor: order.amountMinor,
-  ...refusal,
-});
+  /** `student` already shows the balance after the purchase, and `attempt` the figures before it. */
+  notePaid(student: Standing, purchase: Transaction, { spending }: PurchaseAttempt): void {
+    if (needsWarning(student)) this.runningLow.add(student.id);
+    if (!isOverHalfDailyLimit(spending, purchase.amount_minor)) return;
 
-/** Stores the refusals and tells the guardians. A ward's first refusal of the day also goes by SMS. */
-export async function reportRefusals(
-  context: Context,
-  refused: readonly RefusedOrder[],
-  now: Instant,
-): Promise<void> {
-  if (refused.length === 0) return;
-  const refusedFirstTime = await recordRefusals(context, refused.map(toRecord), now);
-  await notifyOfRefusals(context, refusalNotices(refused), now);
-  for (const each of refused) {
-    if (!refusedFirstTime.delete(each.student.id)) continue;
-    await queueSmsAlert(
-      context,
-      { guardiansOf: each.student.id },
-      { kind: 'purchase_declined', text: smsFor(each) },
-    );
+    const [to, kind, name] = [
+      { guardiansOf: student.id },
+      'purchase_over_half_daily',
+      firstName(student.fullName),
+    ] as const;
+    const spent = `spent ${formatMoney(purchase.amount_minor)}`;
+    const leftMinor =
+      (spending.daily.remaining_minor ?? 0) - (purchase.outside_limits ? 0 : purchase.amount_minor);
+    const size = purchase.outside_limits ? 'outside the limits' : 'over half the daily limit';
+    const left = `${formatMoney(leftMinor)} left today.`;
+    const subject = { ward_id: student.id, transaction_id: purchase.id };
+    this.notices.push({
+      to,
+      kind,
+      subject,
+      title: `${name} ${spent}`,
+      body: `At ${purchase.counterparty}: ${size}. ${left}`,
+    });
+    this.texts.push({
+      to,
+      kind,
+      onceADay: true,
+      sentences: [`${smsName(name)} ${spent} at ${smsName(purchase.counterparty)}, ${size}.`, left],
+    });
+  }
+
+  noteRefusal(
+    student: Standing,
+    order: Order,
+    refusal: Refusal & { id: string },
+    attempt: PurchaseAttempt,
+  ): void {
+    const earlier = this.refusals.get(student.id)?.times ?? 0;
+    this.refusals.set(student.id, {
+      student_id: student.id,
+      name: firstName(student.fullName),
+      times: earlier + 1,
+      body: `${formatMoney(order.amountMinor)} at ${order.merchant.name}. ${refusal.message}`,
+      subject: { ward_id: student.id, decline_id: refusal.id },
+    });
+    if (earlier > 0) return;
+    const sentences = refusalSentences(student, order, refusal, attempt);
+    this.texts.push({
+      to: { guardiansOf: student.id },
+      kind: 'purchase_declined',
+      onceADay: true,
+      sentences,
+    });
+  }
+
+  /** Call it once the purchases are posted. */
+  async send(context: TransactionContext, now: Instant): Promise<void> {
+    const warnings = await lowBalanceWarnings(context, [...this.runningLow], now);
+    await notify(context, [...this.notices, ...warnings]);
+    if (this.refusals.size > 0) await notifyOfRefusals(context, [...this.refusals.values()], now);
+    await queueSmsAlerts(context, ...this.texts, ...warnings);
   }
 }

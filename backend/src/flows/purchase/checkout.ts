@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf, isOverHalfDailyLimit, judgePurchase, PERIODS, type Refusal } from '@school-wallet/contract';
+import { judgePurchase, outsideLimits, PERIODS, type PurchaseAttempt } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { Ledger } from '../../domain/ledger/ledger';
 import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
-import { addingToSpend, type SpendChange } from '../../domain/limits/spend-rows';
-import { spendingOf, standingsOf, type Standing } from '../../domain/limits/standing';
-import { notify, type Notice } from '../../domain/notification/notify';
+import { OpenMatters, type Wish } from '../../domain/limits/open-matters';
+import { addingToSpend, spendChange, type SpendChange } from '../../domain/limits/spend-rows';
+import { attemptBy, standingsOf, type Standing } from '../../domain/limits/standing';
 import { wearersOf } from '../../domain/wristband/bands';
 import { PinChecks } from '../../domain/wristband/pin-checks';
 import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
@@ -20,16 +20,15 @@ import {
   type Repeat,
   type StoredAnswer,
 } from '../../platform/idempotency/keys';
-import { overHalfNotice, reportRefusals } from './alerts';
-import type { Order, Outcome, PaidPurchase, RefusedOrder } from './order';
+import { Alerts } from './alerts';
+import type { Order, Outcome, PaidPurchase } from './order';
 
 type Locking = Parameters<typeof lockWallets>[2];
 
 /** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
 class Checkout {
   private readonly spend: SpendChange[] = [];
-  private readonly notices: Notice[] = [];
-  private readonly refused: RefusedOrder[] = [];
+  private readonly alerts = new Alerts();
   private readonly answered: { claim: Claim; answer: Repeat }[] = [];
   private readonly ledger: Ledger;
 
@@ -38,6 +37,7 @@ class Checkout {
     private readonly wallets: LockedWallets,
     private readonly pins: PinChecks,
     private readonly standings: ReadonlyMap<string, Standing>,
+    private readonly matters: OpenMatters,
     private readonly stored: Map<string, StoredAnswer>,
   ) {
     this.ledger = new Ledger(context, wallets);
@@ -52,10 +52,11 @@ class Checkout {
     const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
     const payers = sql<string[]>`${studentIds}::uuid[] || ${wearersOf(serials)}`;
     const wallets = await lockWallets(context, payers, locking);
-    const [pins, standings, stored] = await readTogether(
+    const [pins, standings, matters, stored] = await readTogether(
       context.db,
       PinChecks.read(context, serials),
       standingsOf(wallets.ownerIds, wallets.now),
+      OpenMatters.read(wallets.ownerIds, wallets.now),
       // Read after the locks are won, so that a repeat sent while its original was running finds the original's
       // answer.
       storedAnswers(
@@ -65,7 +66,7 @@ class Checkout {
     );
     // Each standing shares the locked wallet, so a later order sees the balance that an earlier one left.
     for (const standing of standings.values()) standing.wallet = wallets.of(standing.id);
-    return new Checkout(context, wallets, pins, standings, stored);
+    return new Checkout(context, wallets, pins, standings, matters, stored);
   }
 
   /** Undefined when the payer's wallet is not among those locked. */
@@ -86,48 +87,53 @@ class Checkout {
 
   private decide(order: Order, student: Standing): PaidPurchase | ApiError {
     const { payer, merchant, amountMinor } = order;
-    const spending = spendingOf(student, this.wallets.now);
-    const approved = merchant.approved && merchant.school_id === student.schoolId;
-    const refusal =
-      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin, { approved })) ||
-      judgePurchase({
-        amountMinor,
-        spending,
-        balanceMinor: student.wallet.balance_minor,
-        blockedCategories: student.blockedCategories,
-        merchant: { category: merchant.category, approved },
-      });
-    if (refusal) return this.refuse(order, student, refusal);
+    const wish: Wish = { student_id: student.id, merchant_id: merchant.id, amount_minor: amountMinor };
+    const seller = {
+      category: merchant.category,
+      approved: merchant.approved && merchant.school_id === student.schoolId,
+    };
+    const purchase = { amountMinor, merchant: seller, hasApproval: this.matters.hasApproval(wish) };
+    const attempt = attemptBy(student, purchase, this.wallets.now);
+    const verdict =
+      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin, seller)) ||
+      judgePurchase(attempt);
+    if (!verdict) {
+      this.matters.notePaid(wish);
+      return this.charge(order, student, attempt);
+    }
+    const refusal = { ...wish, ...verdict, id: randomUUID(), channel: payer.channel };
+    this.matters.noteRefusal(refusal);
+    this.alerts.noteRefusal(student, order, refusal, attempt);
+    const periods = refusal.periods.length > 0 ? refusal.periods : undefined;
+    return new ApiError(refusal.reason, refusal.message, { periods, decline_id: refusal.id });
+  }
 
+  private charge(
+    { payer, merchant, amountMinor }: Order,
+    student: Standing,
+    attempt: PurchaseAttempt,
+  ): PaidPurchase {
     const [transaction] = this.ledger.add({
       amountMinor,
       channel: payer.channel,
+      outsideLimits: outsideLimits(attempt),
       sides: [{ ownerId: student.id, type: 'purchase', counterparty: merchant.name }],
       outside: { type: 'merchant', id: merchant.id },
     });
-    for (const period of PERIODS) student.periods[period].purchasesMinor += amountMinor;
-    this.spend.push({
-      wallet_id: student.wallet.id,
-      day: dayOf(this.wallets.now),
-      purchases_minor: amountMinor,
-    });
-    if (isOverHalfDailyLimit(spending, amountMinor)) {
-      this.notices.push(overHalfNotice(student, transaction, spendingOf(student, this.wallets.now)));
-    }
-    return { ...transaction, student_name: student.fullName };
-  }
-
-  private refuse(order: Order, student: Standing, refusal: Refusal): ApiError {
-    const id = randomUUID();
-    this.refused.push({ id, order, student, refusal });
-    const periods = refusal.periods.length > 0 ? refusal.periods : undefined;
-    return new ApiError(refusal.reason, refusal.message, { periods, decline_id: id });
+    const figure = transaction.outside_limits ? 'outsideMinor' : 'purchasesMinor';
+    for (const period of PERIODS) student.periods[period][figure] += amountMinor;
+    this.spend.push(spendChange(transaction, 'purchase', amountMinor));
+    this.alerts.notePaid(student, transaction, attempt);
+    return { ...transaction, category: merchant.category, student_name: student.fullName };
   }
 
   async write(): Promise<void> {
-    await this.ledger.post(addingToSpend(this.spend), storingAnswers(this.context, this.answered));
-    await notify(this.context, this.notices);
-    await reportRefusals(this.context, this.refused, this.wallets.now);
+    await this.ledger.post(
+      addingToSpend(this.spend),
+      storingAnswers(this.context, this.answered),
+      ...this.matters.saving(),
+    );
+    await this.alerts.send(this.context, this.wallets.now);
     await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
   }
 }

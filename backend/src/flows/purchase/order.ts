@@ -1,5 +1,4 @@
-import type { Refusal, Transaction } from '@school-wallet/contract';
-import type { Standing } from '../../domain/limits/standing';
+import type { Transaction } from '@school-wallet/contract';
 import type { SchoolMerchant } from '../../platform/callers';
 import type { ApiError } from '../../platform/errors';
 import type { Claim, Repeat } from '../../platform/idempotency/keys';
@@ -10,13 +9,6 @@ export interface Order {
   merchant: SchoolMerchant;
   amountMinor: number;
   payer: { channel: 'wristband'; serial: string; pin: string } | { channel: 'app'; studentId: string };
-}
-
-export interface RefusedOrder {
-  id: string;
-  order: Order;
-  student: Standing;
-  refusal: Refusal;
 }
 
 /** The contract decides how much of this each caller is shown: a till never learns the balance. */

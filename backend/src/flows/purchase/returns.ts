@@ -1,8 +1,8 @@
-import { dayOf, firstName, formatMoney, type Transaction } from '@school-wallet/contract';
+import { firstName, formatMoney, type Transaction } from '@school-wallet/contract';
 import { Ledger } from '../../domain/ledger/ledger';
 import { findPurchase, markReversed, type Purchase } from '../../domain/ledger/purchases';
 import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
-import { addingToSpend } from '../../domain/limits/spend-rows';
+import { addingToSpend, spendChange } from '../../domain/limits/spend-rows';
 import { notify } from '../../domain/notification/notify';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError, found } from '../../platform/errors';
@@ -33,12 +33,7 @@ async function giveBack(
     sides: [{ ownerId: purchase.owner_id, type, counterparty: purchase.counterparty }],
     outside: { type: 'merchant', id: purchase.merchant_id },
   });
-  // A refund counts on its own day. A reversed purchase stops counting on the day it was made.
-  const change =
-    type === 'refund'
-      ? { day: dayOf(wallets.now), refunds_minor: amountMinor }
-      : { day: dayOf(purchase.created_at), purchases_minor: -amountMinor };
-  await ledger.post(addingToSpend([{ wallet_id: purchase.wallet_id, ...change }]));
+  await ledger.post(addingToSpend([spendChange(purchase, type, amountMinor)]));
   return transaction;
 }
 

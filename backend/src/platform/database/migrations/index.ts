@@ -7,6 +7,7 @@ import { staff } from './0006-staff';
 import { roster } from './0007-roster';
 import { payouts } from './0008-payouts';
 import { settling } from './0009-settling';
+import { approvals } from './0010-approvals';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0007-roster': roster,
   '0008-payouts': payouts,
   '0009-settling': settling,
+  '0010-approvals': approvals,
 };

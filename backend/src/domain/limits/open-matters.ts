@@ -1,0 +1,72 @@
+import { dayOf, type Instant, type Refusal } from '@school-wallet/contract';
+import { sql } from 'kysely';
+import { defineRead } from '../../platform/database/reads';
+import { asJson } from '../../platform/database/sql';
+import type { Tables } from '../../platform/database/tables';
+import { isOpenMatter } from './refusals';
+
+/** What makes refusals and a purchase on the same day one matter. */
+export type Wish = Pick<Tables['matters'], 'student_id' | 'merchant_id' | 'amount_minor'>;
+type Matter = Omit<Tables['matters'], 'day' | 'asked_at' | 'answered_by' | 'answered_at'>;
+type RefusalRecord = Wish & Refusal & Pick<Tables['declines'], 'id' | 'channel'>;
+
+const keyOf = (wish: Wish) => `${wish.student_id} ${wish.merchant_id} ${wish.amount_minor}`;
+
+/** Today's unpaid matters of the students whose wallets are locked, as their purchases open and close them. */
+export class OpenMatters {
+  private readonly changed = new Set<Matter>();
+  private readonly refusals: (RefusalRecord & { matter_id: string })[] = [];
+
+  private constructor(
+    private readonly open: Map<string, Matter>,
+    private readonly now: Instant,
+  ) {}
+
+  static read(studentIds: readonly string[], now: Instant) {
+    const query = sql<Matter>`
+      select id, student_id, merchant_id, amount_minor, over_limit, times, latest_decline_id, paid, answer
+      from matters where student_id = any(${studentIds}) and ${isOpenMatter(now)}`;
+    return defineRead(query, (rows) => new OpenMatters(new Map(rows.map((row) => [keyOf(row), row])), now));
+  }
+
+  hasApproval(wish: Wish): boolean {
+    return this.open.get(keyOf(wish))?.answer === 'allowed';
+  }
+
+  /** Paying closes the matter, however the purchase came to pass, and uses up its approval. */
+  notePaid(wish: Wish): void {
+    const matter = this.open.get(keyOf(wish));
+    if (!matter) return;
+    matter.paid = true;
+    this.changed.add(matter);
+    this.open.delete(keyOf(wish));
+  }
+
+  noteRefusal(refusal: RefusalRecord): void {
+    const fresh = { over_limit: false, times: 0, latest_decline_id: refusal.id, paid: false, answer: null };
+    const matter = this.open.get(keyOf(refusal)) ?? { ...refusal, ...fresh };
+    matter.over_limit ||= refusal.reason === 'limit_exceeded';
+    matter.times += 1;
+    matter.latest_decline_id = refusal.id;
+    this.open.set(keyOf(refusal), matter);
+    this.changed.add(matter);
+    this.refusals.push({ ...refusal, matter_id: matter.id });
+  }
+
+  /** Statements for `Ledger.post`. */
+  saving() {
+    if (this.changed.size === 0) return [];
+    return [
+      sql`
+        insert into matters (id, student_id, merchant_id, amount_minor, day, over_limit, times, latest_decline_id, paid)
+        select id, student_id, merchant_id, amount_minor, ${dayOf(this.now)}, over_limit, times, latest_decline_id, paid
+        from json_populate_recordset(null::matters, ${asJson([...this.changed])})
+        on conflict (id) do update set over_limit = excluded.over_limit, times = excluded.times,
+          latest_decline_id = excluded.latest_decline_id, paid = excluded.paid`,
+      sql`
+        insert into declines (id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, created_at)
+        select id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, ${this.now}
+        from json_populate_recordset(null::declines, ${asJson(this.refusals)})`,
+    ];
+  }
+}
