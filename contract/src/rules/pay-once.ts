@@ -54,7 +54,8 @@ export class PayOnce<Note> {
         (error: unknown): Eventually<AttemptOutcome<Note>> =>
           this.payer.isRefusal(error) ? { ...attempt, state: 'refused', error } : this.settle(attempt),
       );
-      if (outcome.state !== 'unknown') await this.forget(attempt.key);
+      // If the storage fails now, the outcome is still true. The key stays, and the outcome is told once more.
+      if (outcome.state !== 'unknown') await this.forget(attempt.key).catch(() => undefined);
       return { ...outcome, isEarlier: false };
     });
   }
