@@ -18,6 +18,8 @@ export interface HttpAnswer {
 export interface NoAnswer {
   answered: false;
   detail: string;
+  /** No connection was made, so the other side surely does not have the call. */
+  neverConnected?: boolean;
 }
 
 function parseJson(text: string): unknown {
@@ -29,9 +31,15 @@ function parseJson(text: string): unknown {
 }
 
 /** Only the code is kept, because an error's message can quote a header that holds a credential. */
-function errorCode(error: unknown): string {
+function noAnswerFrom(error: unknown): NoAnswer {
   const cause = error instanceof Error ? error.cause : undefined;
-  return cause instanceof Error && 'code' in cause ? String(cause.code) : 'call failed';
+  const { code = 'call failed', syscall = '' } = (cause ?? {}) as Partial<NodeJS.ErrnoException>;
+  const neverConnected =
+    ['connect', 'getaddrinfo'].includes(syscall) ||
+    // Node tried each of the host's addresses.
+    cause instanceof AggregateError ||
+    /CONNECT_TIMEOUT|CERT|UNABLE_TO_VERIFY/.test(code);
+  return { answered: false, detail: `no answer: ${code}`, neverConnected };
 }
 
 /** Calls one outside service. It never throws, and never follows a redirect with our credentials. */
@@ -57,8 +65,8 @@ export class HttpClient {
       const text = await response.text();
       return { answered: true, status: response.status, text, json: parseJson(text) };
     } catch (error) {
-      const why = call.signal.aborted ? String(call.signal.reason) : errorCode(error);
-      return { answered: false, detail: `no answer: ${why}` };
+      if (!call.signal.aborted) return noAnswerFrom(error);
+      return { answered: false, detail: `no answer: ${String(call.signal.reason)}` };
     } finally {
       clearTimeout(timer);
       this.inFlight.delete(call);

@@ -35,13 +35,13 @@ export const newRequest = (amountMinor = 5000) => ({
 /** The same, with the request already waiting for its payer. */
 export async function prompted(network, options?) {
   const connection = await connect(network, options);
-  await connection.provider.requestPayment(connection.request);
+  const { networkRequestId } = await connection.provider.requestPayment(connection.request);
   return {
     ...connection,
     /** What the client makes of the payment once the payer has answered so. */
     statusAfter(outcome, changes?) {
       connection.simulator.settle(connection.request.providerRef, outcome, changes);
-      return connection.provider.queryStatus(connection.request);
+      return connection.provider.queryStatus({ ...connection.request, networkRequestId });
     },
   };
 }

@@ -1,7 +1,7 @@
 import { NETWORKS } from '@school-wallet/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { connect, holdTime, newRequest, prompted } from './connect';
-import { HANG_UP, HTML_PAGE, NEVER, startServer } from './simulators/server';
+import { arrivesBut, HANG_UP, HTML_PAGE, NEVER, page, startServer } from './simulators/server';
 
 const MINUTE = 60_000;
 const WRONG_KEYS = { MTN: 'MTN_API_KEY', TELECEL: 'TELECEL_API_KEY', AIRTELTIGO: 'AIRTELTIGO_CLIENT_SECRET' };
@@ -14,11 +14,28 @@ const UNCLEAR_ANSWERS = [
   ['a dropped connection', HANG_UP],
 ];
 
+/** What firewalls, proxies and API gateways say, at every status that means something to some network. */
+const IN_FRONT = [200, 201, 202, 400, 401, 403, 404, 408, 409, 422, 500, 503]
+  .flatMap((status) => [
+    page(status),
+    { status, body: { code: status, status: 'FAILED', message: 'Blocked' } },
+    { status, body: { code: 'NOT_FOUND', errorCode: 'NoRoute', error: 'Forbidden', status: 'SUCCESSFUL' } },
+  ])
+  .concat(
+    { status: 403 },
+    { status: 404 },
+    { status: 409 },
+    { status: 404, body: { statusCode: 404, message: 'Resource not found' } },
+  );
+
 describe.each(NETWORKS)('%s', (network) => {
   test('prompts the payer, and reports success only once they have paid', async () => {
     const { simulator, provider, request } = await connect(network);
     expect(await provider.queryStatus(request)).toEqual({ state: 'not_found' });
-    expect(await provider.requestPayment(request)).toEqual({ state: 'accepted' });
+    expect(await provider.requestPayment(request)).toEqual({
+      state: 'accepted',
+      networkRequestId: simulator.prompts()[0].serverId,
+    });
     expect(simulator.prompts()).toMatchObject([{ msisdn: '233241234567' }]);
     expect(await provider.queryStatus(request)).toEqual({ state: 'pending' });
 
@@ -26,6 +43,7 @@ describe.each(NETWORKS)('%s', (network) => {
     expect(await provider.queryStatus(request)).toEqual({
       state: 'success',
       networkTransactionId: simulator.prompts()[0].id,
+      amountMinor: network === 'telecel' ? undefined : 5000,
     });
   });
 
@@ -47,7 +65,7 @@ describe.each(NETWORKS)('%s', (network) => {
 
   test('a repeat after a lost answer prompts nobody twice', async () => {
     const { simulator, provider, request } = await connect(network);
-    simulator.inject('request', async (proceed) => (await proceed()) && HANG_UP);
+    simulator.inject('request', arrivesBut(HANG_UP));
     expect(await provider.requestPayment(request)).toMatchObject({ state: 'unknown' });
     expect(await provider.requestPayment(request)).toEqual({ state: 'accepted' });
     expect(simulator.prompts()).toHaveLength(1);
@@ -59,7 +77,34 @@ describe.each(NETWORKS)('%s', (network) => {
     expect(await provider.requestPayment(request)).toMatchObject({ state: 'unknown' });
     expect(await provider.requestPayment(request)).toMatchObject({ state: 'unknown' });
     expect(await provider.queryStatus(request)).toMatchObject({ state: 'unknown' });
-    expect(await provider.requestPayment(request)).toEqual({ state: 'accepted' });
+    expect(await provider.requestPayment(request)).toEqual({
+      state: 'accepted',
+      networkRequestId: simulator.prompts()[0].serverId,
+    });
+  });
+
+  test.each(['token', 'request', 'status'])(
+    'nothing that stands in front of its %s call decides anything',
+    async (kind) => {
+      const { simulator, provider, request } = await connect(network);
+      const call = kind === 'status' ? provider.queryStatus : provider.requestPayment;
+      for (const answer of IN_FRONT) {
+        simulator.inject(kind, answer);
+        expect(await call(request), JSON.stringify(answer)).toEqual({
+          state: 'unknown',
+          detail: expect.stringContaining(`HTTP ${answer.status}`),
+        });
+      }
+      expect(simulator.callsOf(kind)).toHaveLength(IN_FRONT.length);
+    },
+  );
+
+  test('a token that only a page refuses is replaced for the next call', async () => {
+    const { simulator, provider, request } = await prompted(network);
+    simulator.inject('status', page(401));
+    await provider.queryStatus(request);
+    expect(await provider.queryStatus(request)).toEqual({ state: 'pending' });
+    expect(simulator.callsOf('token')).toHaveLength(2);
   });
 
   test.each(['token', 'request'])('a %s call that times out is not a failure', async (kind) => {
@@ -130,6 +175,7 @@ describe.each(NETWORKS)('%s', (network) => {
     expect(await provider.requestPayment(request)).toMatchObject({
       state: 'failed',
       reason: 'service_problem',
+      setUpFault: true,
     });
     expect(simulator.callsOf('request')).toHaveLength(2);
   });
@@ -138,10 +184,14 @@ describe.each(NETWORKS)('%s', (network) => {
     const env = { [WRONG_KEYS[network.toUpperCase()]]: 'a-wrong-secret' };
     const { simulator, provider, request } = await connect(network, { env });
     const outcome = await provider.requestPayment(request);
-    expect(outcome).toMatchObject({ state: 'failed', reason: 'service_problem' });
+    expect(outcome).toMatchObject({ state: 'failed', reason: 'service_problem', setUpFault: true });
     expect(outcome.detail).toMatch(/^credentials refused: HTTP \d{3}( login_failed| INS-989)?$/);
     expect(simulator.calls).toHaveLength(1);
-    expect(await provider.queryStatus(request)).toMatchObject({ state: 'unknown' });
+    expect(await provider.queryStatus(request)).toMatchObject({
+      state: 'unknown',
+      setUpFault: true,
+      settings: expect.arrayContaining(Object.keys(env)),
+    });
   });
 
   test.each([
@@ -173,21 +223,29 @@ describe.each(['mtn', 'airteltigo'])('%s, which reports what was paid', (network
     expect(await statusAfter('paid', { amount })).toEqual({
       state: 'success',
       networkTransactionId: expect.any(String),
+      amountMinor: 5000,
     });
   });
 
   test.each([
-    [{ amount: '5' }, 'GHS 5'],
-    [{ amount: '500' }, 'GHS 500'],
-    [{ amount: '49.99' }, 'GHS 49.99'],
-    [{ amount: '50.001' }, 'GHS 50.001'],
-    [{ amount: { value: 50 } }, 'GHS (unreadable)'],
-    [{ amount: '50', currency: 'EUR' }, 'EUR 50'],
-  ])('flags %j', async (changes, reported) => {
+    [{ amount: '5' }, { amountMinor: 500 }],
+    [{ amount: '500' }, { amountMinor: 50_000 }],
+    [{ amount: '49.99' }, { amountMinor: 4999 }],
+    [{ amount: '50.001' }, { uncreditable: 'GHS 50.001' }],
+    [{ amount: { value: 50 } }, { uncreditable: 'GHS (unreadable)' }],
+    [{ amount: '50', currency: 'EUR' }, { uncreditable: 'EUR 50' }],
+  ])('reports %j as %j', async (changes, reported) => {
     const { statusAfter } = await prompted(network);
-    expect((await statusAfter('paid', changes)).mismatch).toBe(
-      `Asked for GHS 50.00; the network reports ${reported}`,
-    );
+    expect(await statusAfter('paid', changes)).toEqual({
+      state: 'success',
+      networkTransactionId: expect.any(String),
+      ...reported,
+    });
+  });
+
+  test('takes no answer about another request for its own', async () => {
+    const { statusAfter } = await prompted(network);
+    expect(await statusAfter('paid', { echoed: crypto.randomUUID() })).toMatchObject({ state: 'unknown' });
   });
 
   test('asks for callbacks only when this server has an address', async () => {

@@ -24,6 +24,21 @@ test('a network without credentials is absent', () => {
   expect(Object.keys(providersFrom(sandbox.env, 'demo'))).toEqual(['mtn', 'telecel', 'airteltigo']);
 });
 
+test('each network has its own query rate', () => {
+  const ratesWith = (variables) =>
+    Object.values(providersFrom({ ...production.env, ...variables }, 'live')).map(
+      (provider) => provider.queriesPerSecond,
+    );
+  expect(ratesWith({})).toEqual([10, 5, 3]);
+  expect(
+    ratesWith({
+      MTN_QUERIES_PER_SECOND: '150',
+      TELECEL_QUERIES_PER_SECOND: '1',
+      AIRTELTIGO_QUERIES_PER_SECOND: '8',
+    }),
+  ).toEqual([150, 1, 8]);
+});
+
 test('half-given credentials name everything that is missing', () => {
   const variables = { ...production.env, MTN_API_KEY: '', MTN_URL: undefined, AIRTELTIGO_CLIENT_ID: '' };
   expect(problemsOf(variables, 'live')).toEqual([
@@ -65,6 +80,7 @@ test.each([
   ['MTN_URL', 'https://user:hidden@network.example', 'user name'],
   ['MTN_API_KEY', 'hidden\nkey', 'ASCII'],
   ['TELECEL_PUBLIC_KEY', 'hidden', 'RSA public key'],
+  ['MTN_QUERIES_PER_SECOND', '-5', 'whole number'],
   ['TELECEL_SESSION_MINUTES', '1e3', 'whole number'],
 ])('%s=%j is explained without being quoted', (name, value, cause) => {
   const problems = problemsOf({ ...production.env, [name]: value }, 'live');

@@ -1,57 +1,28 @@
-import { MINUTE_MS, NETWORKS, notificationApi, topUpApi, TOPUP_FAILURES } from '@school-wallet/contract';
-import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { MINUTE_MS, NETWORKS, notificationApi, TOPUP_FAILURES } from '@school-wallet/contract';
+import { describe, expect, test } from 'vitest';
 import { callbackPath } from '../../src/platform/momo/provider';
-import { eventually, useBackend } from '../support/backend';
-import { providersFrom, PUBLIC_URL } from './connect';
-import { deliver, startSimulators } from './simulators';
+import { eventually } from '../support/backend';
+import { useNetworks } from './scene';
+import { deliver } from './simulators';
 import { HANG_UP, HTML_PAGE, NEVER } from './simulators/server';
 
-const simulators = await startSimulators();
+const {
+  simulators,
+  backend,
+  school,
+  start,
+  read,
+  reaches,
+  attentionOf,
+  noted,
+  prompted,
+  callBack,
+  expectCreditedOnce,
+} = await useNetworks();
 const { mtn } = simulators;
-const momo = providersFrom(simulators.env, 'live', { publicUrl: PUBLIC_URL, warmUpMs: 0 });
-// Pacing runs in real time and has its own test, across processes.
-for (const provider of Object.values(momo)) provider.queriesPerSecond = Infinity;
-const backend = useBackend({}, { momo });
-
-let school;
-beforeEach(async () => {
-  school = await backend.school({ wards: 1 });
-});
-afterEach(async () => {
-  await backend.sql`update topups set next_poll_at = null`;
-  for (const network of NETWORKS) simulators[network].heal();
-});
-afterAll(simulators.close);
-
-const start = async (network = 'mtn') => (await school.startTopUp(school.ward, 1999, { network })).body;
-const read = ({ id }) => school.guardian.ok(topUpApi.get, { params: { id } });
-const reaches = (topUp, expected) =>
-  eventually(async () => expect(await read(topUp)).toMatchObject(expected));
-const attentionOf = async ({ id }) =>
-  (await backend.sql`select attention from topups where id = ${id}`)[0].attention;
-
-const noted = (topUp, pattern, times = 1) =>
-  eventually(async () => {
-    const events =
-      await backend.sql`select description, times from topup_events where topup_id = ${topUp.id}`;
-    expect(events.find(({ description }) => pattern.test(description))?.times).toBe(times);
-  });
-
-async function prompted(network = 'mtn') {
-  const topUp = await start(network);
-  await noted(topUp, /^Accepted/);
-  return topUp;
-}
-
-async function expectCreditedOnce(topUp) {
-  await reaches(topUp, { status: 'success' });
-  expect(await school.historyOf(school.ward)).toMatchObject([{ type: 'topup', balance_after_minor: 1999 }]);
-}
 
 describe.each(NETWORKS)('%s', (network) => {
   const simulator = simulators[network];
-  const callBack = (topUp, outcome?) =>
-    deliver(simulator.callbackFor(topUp.provider_ref, outcome), backend.url, network);
 
   test('only the network’s own answer credits, once, and no name reaches it', async () => {
     await backend.sql`update users set full_name = 'Ama & N''Dour' where id = ${school.ward.id}`;
@@ -66,12 +37,17 @@ describe.each(NETWORKS)('%s', (network) => {
     expect(simulator.callsOf('request').at(-1).raw).not.toMatch(/Ama|Dour|[&']/);
   });
 
-  test('a late failure notice leaves the balance, and staff see the conflict', async () => {
+  test('a late failure notice is checked with the network, and only its word reaches staff', async () => {
     const topUp = await prompted(network);
     simulator.settle(topUp.provider_ref, 'paid');
     await callBack(topUp);
     await expectCreditedOnce(topUp);
     await callBack(topUp, 'declined');
+    await noted(topUp, /callback reported failure/);
+    expect(await attentionOf(topUp)).toBeUndefined();
+
+    simulator.settle(topUp.provider_ref, 'declined');
+    await callBack(topUp);
     await eventually(async () => expect(await attentionOf(topUp)).toBe('conflict'));
     await expectCreditedOnce(topUp);
   });
@@ -91,7 +67,7 @@ describe.each(NETWORKS)('%s', (network) => {
     const [prompts, tokens] = [simulator.prompts().length, () => simulator.callsOf('token').length];
     simulator.inject('request', HANG_UP);
     const topUp = await start(network);
-    await noted(topUp, /^Not known to be accepted/);
+    await noted(topUp, /^No usable answer/);
     backend.advance(5000);
     await noted(topUp, /^Accepted/);
 
@@ -128,7 +104,7 @@ test.each([
 test('an HTML page is not acceptance: the top-up is unknown, then failed after 15 minutes', async () => {
   mtn.inject('request', HTML_PAGE, Infinity);
   const topUp = await start();
-  await noted(topUp, /^Not known to be accepted: HTTP 200/);
+  await noted(topUp, /^No usable answer.*HTTP 200/);
   backend.advance(15 * MINUTE_MS - 1000);
   await noted(topUp, /no such request/);
   expect((await read(topUp)).status).toBe('expired');
@@ -161,8 +137,11 @@ test('every form of MTN’s callback leads to a status query', async () => {
     },
     { method, url: callbackPath('mtn'), body: { externalId, status: 'FAILED', reason: { code: 'EXPIRED' } } },
   ]);
-  for (const form of forms) expect((await deliver(form, backend.url, 'mtn')).status).toBe(200);
-  await noted(topUp, /says pending/, forms.length);
+  for (const form of forms) {
+    const asked = mtn.callsOf('status').length;
+    expect((await deliver(form, backend.url, 'mtn')).status).toBe(200);
+    await eventually(() => expect(mtn.callsOf('status').length).toBeGreaterThan(asked));
+  }
 });
 
 test('wrong credentials fail the top-up clearly, and nothing is retried', async () => {
@@ -171,6 +150,7 @@ test('wrong credentials fail the top-up clearly, and nothing is retried', async 
   const topUp = await start();
   await reaches(topUp, { status: 'failed', failure_message: TOPUP_FAILURES.service_problem });
   await noted(topUp, /credentials refused: HTTP 500 login_failed/);
+  expect(await attentionOf(topUp)).toBe('set_up');
   expect((await school.guardian.ok(notificationApi.list)).items).toMatchObject([{ title: 'Top-up failed' }]);
   expect(await backend.sql`select next_poll_at from topups where id = ${topUp.id}`).toEqual([
     { next_poll_at: null },

@@ -21,9 +21,10 @@ async function end(child: ChildProcess | undefined) {
 
 /**
  * Runs Debian's Kannel on loopback by the deployment's own script and configuration, with `fakesmsc` as the
- * network. With `smpp`, the deployment's SMPP link is used instead, pointed at a port where nothing listens.
+ * network. With `smpp`, the deployment's SMPP link is used instead, pointed at `smppPort` or else at a port
+ * where nothing listens.
  */
-export async function startKannel({ smpp = false } = {}) {
+export async function startKannel({ smpp = false, smppPort = undefined } = {}) {
   if (!existsSync(FAKESMSC)) throw new Error('These tests need the packages kannel and kannel-extras.');
   const folder = mkdtempSync(join(tmpdir(), 'kannel-'));
   const [port, boxPort, adminPort, linkPort] = await freePorts(4);
@@ -49,7 +50,7 @@ export async function startKannel({ smpp = false } = {}) {
       ...(smpp
         ? {
             SMPP_HOST: '127.0.0.1',
-            SMPP_PORT: `${linkPort}`,
+            SMPP_PORT: `${smppPort ?? linkPort}`,
             SMPP_USERNAME: 'school',
             SMPP_PASSWORD: 'invented',
           }

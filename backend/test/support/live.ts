@@ -1,8 +1,15 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { createDemoSchool } from '../../src/modes/demo/schools';
+import { openLive } from '../../src/modes/live/database';
+import { createContext } from '../../src/platform/context';
 import { freePorts } from './ports';
-import { createDatabase } from './postgres';
+import { createDatabase, postgresProgram } from './postgres';
+import { scratchFolder } from './process';
 
 const CLI = fileURLToPath(new URL('../../src/modes/cli.ts', import.meta.url));
 
@@ -19,6 +26,28 @@ export async function liveEnvironment(overrides = {}) {
     SMS_SENDER: 'SchoolWlt',
     ...overrides,
   };
+}
+
+/** Puts an invented school in a live database, and describes it as `POST /demo/schools` would. */
+export async function addInventedSchool(env, wards) {
+  const { database, ...parts } = await openLive({ ...env, LOG_LEVEL: 'error' });
+  return createDemoSchool(createContext({ ...parts, db: database.db }), wards).finally(database.close);
+}
+
+export const runPostgresProgram = (name, ...args) =>
+  promisify(execFile)(postgresProgram(name), args, { maxBuffer: 1e8 });
+
+/** Dumps a database and restores it into an empty one, as docs/operating.md says. Answers the new one's URL. */
+export async function restoredCopyOf(databaseUrl) {
+  const [folder, copy] = [scratchFolder(), await createDatabase()];
+  const dump = join(folder, 'wallet.dump');
+  try {
+    await runPostgresProgram('pg_dump', '--format=custom', `--file=${dump}`, databaseUrl);
+    await runPostgresProgram('pg_restore', '--no-owner', '--single-transaction', `--dbname=${copy}`, dump);
+    return copy;
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
 }
 
 /** Runs `school-wallet` to its end with only these settings. `field('Password')` reads a printed value. */

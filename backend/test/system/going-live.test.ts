@@ -1,7 +1,3 @@
-import { execFile } from 'node:child_process';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import {
   accountApi,
   authApi,
@@ -19,9 +15,9 @@ import { about } from '../staff/office';
 import { eventually } from '../support/backend';
 import { createClient } from '../support/client';
 import { startKannel } from '../support/kannel';
-import { liveEnvironment, runCommand } from '../support/live';
-import { createDatabase, postgresProgram, query } from '../support/postgres';
-import { scratchFolder, spawnBackend } from '../support/process';
+import { liveEnvironment, restoredCopyOf, runCommand, runPostgresProgram } from '../support/live';
+import { query } from '../support/postgres';
+import { spawnBackend } from '../support/process';
 import { codeIn, NEW_PASSWORD, otherThan, recoveryOf } from '../support/recovery';
 import { PASSWORD, PIN, staffAt, userAt } from '../support/school';
 
@@ -34,8 +30,7 @@ A1,Abena Invented,Esi Invented,${PHONE},mother
 
 let simulators, kannel, env, server, school, staff, slip, guardian, ward, tillKey;
 
-const postgres = (name, ...args) => promisify(execFile)(postgresProgram(name), args, { maxBuffer: 1e8 });
-const everyTable = async () => (await postgres('pg_dump', '--data-only', env.DATABASE_URL)).stdout;
+const everyTable = async () => (await runPostgresProgram('pg_dump', '--data-only', env.DATABASE_URL)).stdout;
 const buy = (amount_minor, url = server.url) =>
   createClient(url, tillKey).call(tillApi.purchase, { body: { serial: SERIAL, pin: PIN, amount_minor } });
 const wardNow = async () => (await guardian.ok(accountApi.wards)).items[0];
@@ -170,18 +165,7 @@ test('the books balance, also in a backup restored into an empty database', asyn
     problems: [],
   });
 
-  const folder = scratchFolder();
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const dump = join(folder, 'wallet.dump');
-  const restored = { ...env, DATABASE_URL: await createDatabase(), PORT: '0' };
-  await postgres('pg_dump', '--format=custom', `--file=${dump}`, env.DATABASE_URL);
-  await postgres(
-    'pg_restore',
-    '--no-owner',
-    '--single-transaction',
-    `--dbname=${restored.DATABASE_URL}`,
-    dump,
-  );
+  const restored = { ...env, DATABASE_URL: await restoredCopyOf(env.DATABASE_URL), PORT: '0' };
   expect(await runCommand(restored, 'reconcile')).toMatchObject({
     code: 0,
     stdout: 'Balanced. Wallets checked: 2.\n',

@@ -23,7 +23,7 @@ export function createMetrics({ db, pool }: Database) {
   const count = sql<number>`count(*)`.as('count');
 
   gauge('database_waiting', 'Queries waiting for a connection', async () => pool.waitingCount);
-  gauge('topups_needing_staff', 'Top-ups that are unknown, mismatched or in conflict', async () => {
+  gauge('topups_needing_staff', 'Top-ups on the unresolved list', async () => {
     const topUps = db.selectFrom('topups').select(count).where('attention', 'is not', null);
     return (await topUps.executeTakeFirstOrThrow()).count;
   });

@@ -13,7 +13,10 @@ interface Watchers {
 const TROUBLE = new Set(['unknown', 'service_problem', 'retry', 'refused']);
 
 /** Counts and logs a call's results. What was sent is never logged, because it holds phone numbers and codes. */
-function watched<Input, Outcome extends { state: string; reason?: string; detail?: string }>(
+function watched<
+  Input,
+  Outcome extends { state: string; reason?: string; detail?: string; settings?: readonly string[] },
+>(
   { log, metrics }: Watchers,
   labels: { service: string; call: string },
   call: (input: Input) => Promise<Outcome>,
@@ -23,7 +26,10 @@ function watched<Input, Outcome extends { state: string; reason?: string; detail
     const noted = { ...labels, result: outcome.reason ?? outcome.state };
     metrics.outsideCalls.inc(noted);
     if (TROUBLE.has(noted.result))
-      log.warn({ ...noted, detail: outcome.detail }, 'an outside call did not succeed');
+      log.warn(
+        { ...noted, detail: outcome.detail, settings: outcome.settings },
+        'an outside call did not succeed',
+      );
     return outcome;
   };
 }

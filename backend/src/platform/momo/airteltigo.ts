@@ -1,19 +1,29 @@
 import { toDecimal, toInternationalDigits } from '@school-wallet/contract';
 import { z } from 'zod';
-import { HttpClient, type HttpAnswer } from '../http-client';
+import { HttpClient } from '../http-client';
+import { notKnown, PAYMENT_DESCRIPTION, withoutTrailingZeros } from './answers';
 import {
-  describe,
-  failed,
-  notKnown,
-  optionalWord,
-  PAYMENT_DESCRIPTION,
-  reasonsByCode,
-  succeeded,
-  withoutTrailingZeros,
-  word,
-} from './answers';
+  claimOf,
+  CURRENCY,
+  isAbsent,
+  linkedPath,
+  readOutcome,
+  refusal,
+  refusedIn,
+  requestState,
+  statusOfTransaction,
+  transaction,
+  undecided,
+} from './gsma';
 import { callbackPath, type MomoProvider, type PaymentStatus } from './provider';
-import { basicAuthorization, outcomeOfUnsent, readOAuthGrant, Session } from './session';
+import {
+  basicAuthorization,
+  credentialsRefused,
+  outcomeOfUnsent,
+  readOAuthGrant,
+  Session,
+  statusOfUnsent,
+} from './session';
 
 interface AirtelTigoOptions {
   /** Up to and including the version and `/mm`. */
@@ -25,57 +35,11 @@ interface AirtelTigoOptions {
   merchantAccount: string;
   /** Where the network reaches this server. Without it no callback is asked for. */
   publicUrl?: string;
+  queriesPerSecond: number;
   timeoutMs?: number;
 }
 
-const CURRENCY = 'GHS';
-
-const reasonOf = reasonsByCode({
-  declined: ['requestDeclined'],
-  insufficient_funds: ['insufficientFunds'],
-  payer_not_found: ['identifierError', 'incorrectState'],
-  payer_limit: [
-    'greaterThanTransactionMaxValue',
-    ...['daily', 'weekly', 'monthly'].flatMap((period) => [
-      `${period}ValueLimitExceeded`,
-      `${period}VolumeLimitExceeded`,
-    ]),
-  ],
-  service_problem: [
-    'formatError',
-    'lengthError',
-    'negativeValue',
-    'currencyNotSupported',
-    'mandatoryValueNotSupplied',
-  ],
-});
-const reasonOfStatus = reasonsByCode({
-  declined: ['declined', 'rejected', 'cancelled'],
-  not_approved_in_time: ['expired'],
-  other: ['failed'],
-});
-
-// The standard's two documents differ in their capitals.
-const lowerWord = word.transform((text) => text.toLowerCase());
-const errorCode = z.object({ errorCode: word }).transform((error) => error.errorCode);
-const codeOf = (answer: HttpAnswer) => errorCode.safeParse(answer.json).data;
-const hasCode = (answer: HttpAnswer, code: string) => codeOf(answer)?.toLowerCase() === code.toLowerCase();
-
-const transaction = z.object({
-  transactionReference: optionalWord,
-  transactionStatus: lowerWord,
-  amount: z.unknown().optional(),
-  currency: z.unknown().optional(),
-});
-const requestState = z.object({
-  status: lowerWord,
-  objectReference: optionalWord,
-  error: errorCode.optional().catch(undefined),
-});
-/** Only the link's last two parts are used, under our own base URL, so our token goes to no other host. */
-const linkedPath = z
-  .object({ link: z.string() })
-  .transform(({ link }) => /(?:^|\/)((?:transactions|requeststates)\/\w[\w.%-]*)$/i.exec(link)?.[1]);
+const CLIENT = ['AIRTELTIGO_CLIENT_ID', 'AIRTELTIGO_CLIENT_SECRET'];
 
 /** AirtelTigo publishes no API, so this speaks the GSMA Mobile Money API 1.2. */
 export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvider {
@@ -83,18 +47,22 @@ export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvid
   const tokenHttp = new HttpClient(options.tokenUrl, options.timeoutMs);
   const headers: Record<string, string> = options.apiKey ? { 'X-API-Key': options.apiKey } : {};
   const session = new Session(http, {
-    signIn: () =>
-      tokenHttp
-        .call('', {
-          method: 'POST',
-          headers: {
-            Authorization: basicAuthorization(options.clientId, options.clientSecret),
-            'Content-Type': 'application/x-www-form-urlencoded',
-          },
-          body: 'grant_type=client_credentials',
-        })
-        .then(readOAuthGrant),
-    isBearerRefused: (answer) => answer.status === 401 && !hasCode(answer, 'requestDeclined'),
+    async signIn() {
+      const answer = await tokenHttp.call('', {
+        method: 'POST',
+        headers: {
+          Authorization: basicAuthorization(options.clientId, options.clientSecret),
+          'Content-Type': 'application/x-www-form-urlencoded',
+        },
+        body: 'grant_type=client_credentials',
+      });
+      if (!answer.answered) return answer;
+      return refusedIn(answer) === 'bearer'
+        ? credentialsRefused(answer, CLIENT)
+        : readOAuthGrant(answer, CLIENT);
+    },
+    refusedIn,
+    sentWithBearer: ['AIRTELTIGO_API_KEY'],
   });
 
   async function read<T>(
@@ -104,34 +72,35 @@ export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvid
     whenAbsent?: PaymentStatus,
   ): Promise<PaymentStatus> {
     const answer = await session.call(`/${path}`, { headers });
-    if (!answer.answered) return notKnown(answer.detail);
-    if (answer.status === 404 && whenAbsent) return whenAbsent;
+    if (!answer.answered) return statusOfUnsent(answer);
+    if (whenAbsent && isAbsent(answer)) return whenAbsent;
     const found = answer.status === 200 ? schema.safeParse(answer.json).data : undefined;
-    return found === undefined ? notKnown(describe(answer, codeOf(answer))) : judge(found);
+    return found === undefined ? undecided(answer) : judge(found);
   }
 
-  const readTransaction = (path: string) =>
-    read(path, transaction, ({ transactionStatus, transactionReference, ...paid }) => {
-      if (transactionStatus === 'completed') {
-        return succeeded({ ...paid, networkTransactionId: transactionReference }, CURRENCY);
-      }
-      const reason = reasonOfStatus(transactionStatus);
-      return reason ? failed(reason, transactionStatus) : { state: 'pending' };
-    });
+  const readTransaction = (path: string, providerRef: string) =>
+    read(path, transaction, (found) => statusOfTransaction(found, providerRef));
 
-  const readRequestState = (path: string) =>
+  const readRequestState = (path: string, providerRef: string) =>
     read(path, requestState, ({ status, objectReference, error }) => {
-      if (status === 'failed') return failed(reasonOf(error) ?? 'other', error ?? status);
+      if (status === 'failed') return refusal(error?.errorCode, error?.errorCode ?? status);
       if (status !== 'completed') return { state: 'pending' };
       // A completed request is not yet proof of payment: the transaction holds its status and amount.
       return objectReference
-        ? readTransaction(`transactions/${encodeURIComponent(objectReference)}`)
+        ? readTransaction(`transactions/${encodeURIComponent(objectReference)}`, providerRef)
         : notKnown('completed, but no transaction is named');
     });
 
+  const readResponse = (providerRef: string) =>
+    read(
+      `responses/${providerRef}`,
+      linkedPath,
+      (path) => (/^transactions/i.test(path) ? readTransaction : readRequestState)(path, providerRef),
+      { state: 'not_found' },
+    );
+
   return {
-    // No rate is published, and one query takes up to three calls.
-    queriesPerSecond: 3,
+    queriesPerSecond: options.queriesPerSecond,
 
     async requestPayment({ providerRef, msisdn, amountMinor }) {
       const answer = await session.call('/transactions/type/merchantpay', {
@@ -153,33 +122,27 @@ export function createAirtelTigoProvider(options: AirtelTigoOptions): MomoProvid
           descriptionText: PAYMENT_DESCRIPTION,
         }),
       });
-      if (!answer.answered) return outcomeOfUnsent(answer);
-      if ([201, 202].includes(answer.status) || hasCode(answer, 'duplicateRequest'))
-        return { state: 'accepted' };
-
-      const code = codeOf(answer);
-      const isRefusal = code && [400, 401, 404].includes(answer.status) && !hasCode(answer, 'rateLimitError');
-      const detail = describe(answer, code);
-      return isRefusal ? failed(reasonOf(code) ?? 'other', detail) : notKnown(detail);
+      return answer.answered ? readOutcome(answer, providerRef) : outcomeOfUnsent(answer);
     },
 
-    queryStatus: ({ providerRef }) =>
-      read(
-        `responses/${providerRef}`,
-        linkedPath,
-        (path) => (/^transactions/i.test(path) ? readTransaction : readRequestState)(path),
-        { state: 'not_found' },
-      ),
-
-    readCallback({ headers: received, body }) {
-      const status = transaction.safeParse(body).data?.transactionStatus;
-      const isFailure = errorCode.safeParse(body).success || reasonOfStatus(status) !== undefined;
-      return {
-        providerRef: z.uuid().safeParse(received['x-correlationid']).data,
-        claim: status === 'completed' ? 'success' : isFailure ? 'failure' : undefined,
-        reply: { status: 204 },
-      };
+    async queryStatus({ providerRef, networkRequestId }) {
+      if (!networkRequestId) return readResponse(providerRef);
+      // A declined payment may create no transaction, and then only its request state tells of it.
+      const status = await readRequestState(
+        `requeststates/${encodeURIComponent(networkRequestId)}`,
+        providerRef,
+      );
+      if (status.state !== 'unknown' || status.setUpFault) return status;
+      // A request state can lapse or reach its poll limit while its transaction lives on.
+      const linked = await readResponse(providerRef);
+      return linked.state === 'not_found' ? status : linked;
     },
+
+    readCallback: ({ headers: received, body }) => ({
+      providerRef: z.uuid().safeParse(received['x-correlationid']).data,
+      claim: claimOf(body),
+      reply: { status: 204 },
+    }),
 
     close() {
       http.close();

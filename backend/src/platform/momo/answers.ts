@@ -1,7 +1,7 @@
 import { parseAmount, type TopUpFailure } from '@school-wallet/contract';
 import { z } from 'zod';
 import type { HttpAnswer } from '../http-client';
-import type { DefiniteFailure, Paid } from './provider';
+import { providerRef, type DefiniteFailure, type Paid, type Trouble } from './provider';
 
 /** A code, id or amount from a network, sent as text or as a number, and safe to store and show. */
 export const word = z
@@ -19,6 +19,23 @@ export const failed = (reason: TopUpFailure, detail: string): DefiniteFailure =>
 });
 
 export const notKnown = (detail: string) => ({ state: 'unknown', detail }) as const;
+
+/** Marks an outcome as caused by our own set-up, which brings it to staff at once. */
+export const ourFault = <Outcome extends Trouble>(
+  outcome: Outcome,
+  settings?: readonly string[],
+): Outcome => ({
+  ...outcome,
+  setUpFault: true,
+  settings,
+});
+
+/** Whether the reference that an answer gives back is that of the request which we asked about. */
+export const isOurs = (echoed: unknown, ours: string) => providerRef.safeParse(echoed).data === ours;
+
+/** A cache or a muddled gateway can hand us the answer to another request. */
+export const isAnothers = (echoed: unknown, ours: string) => Boolean(echoed) && !isOurs(echoed, ours);
+export const ABOUT_ANOTHER = notKnown('the answer is about another request');
 
 export const describe = (answer: HttpAnswer, code?: string) =>
   `HTTP ${answer.status}${code ? ` ${code}` : ''}`;

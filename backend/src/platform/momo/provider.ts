@@ -24,11 +24,13 @@ export interface PaymentQuery {
   patient?: boolean;
 }
 
-interface Trouble {
+export interface Trouble {
   /** The network's own code or status, for staff. It never holds a credential. */
   detail: string;
   /** The answer shows that our own set-up is wrong, such as a credential or the merchant account. */
   setUpFault?: boolean;
+  /** The settings that such an answer points to, if any. */
+  settings?: readonly string[];
 }
 
 /** Only the network's own documented refusal. A page or a gateway's error is `unknown`, whatever its status. */

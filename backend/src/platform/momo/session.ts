@@ -1,20 +1,25 @@
 import { z } from 'zod';
 import type { HttpAnswer, HttpCall, HttpClient, NoAnswer } from '../http-client';
-import { describe, failed, notKnown } from './answers';
-import type { RequestOutcome } from './provider';
+import { describe, failed, notKnown, ourFault } from './answers';
+import type { RequestOutcome, Trouble } from './provider';
 
 export interface Grant {
   bearer: string;
   lifetimeMs: number;
 }
 
-/** With `refused`, the network turned our credentials down, so the call itself was never accepted. */
-export type Unsent = NoAnswer & { refused?: boolean };
+/** With `setUpFault`, the network turned our credentials down, so the call itself was never accepted. */
+export type Unsent = NoAnswer & Trouble;
 
 interface SessionRules {
   signIn(): Promise<Grant | Unsent>;
-  /** Networks also answer 401 for a payment that the payer declined, which must not be sent again. */
-  isBearerRefused(answer: HttpAnswer): boolean;
+  /**
+   * What the body of a 401 refuses, or undefined if it is not the network's own. Networks also answer 401 for a
+   * payment that the payer declined, which must not be sent again.
+   */
+  refusedIn(answer: HttpAnswer): 'bearer' | 'payment' | undefined;
+  /** The settings to suspect when even a new bearer is refused. */
+  sentWithBearer: readonly string[];
   /** For how long the network may refuse a bearer that it has just issued. */
   warmUpMs?: number;
 }
@@ -48,18 +53,22 @@ export class Session {
       const warmingUp = Date.now() < token.readyAt;
       const headers = { ...call.headers, Authorization: `Bearer ${token.bearer}` };
       const answer = await this.http.call(path, { ...call, headers });
-      if (!answer.answered || !this.rules.isBearerRefused(answer)) return answer;
+      if (!answer.answered || answer.status !== 401) return answer;
+      // A 401 with no body is HTTP's own way to refuse a bearer.
+      const refused = answer.text === '' ? 'bearer' : this.rules.refusedIn(answer);
+      if (refused === 'payment') return answer;
 
       if (warmingUp) {
         if (!patient) return { answered: false, detail: 'the new session is not ready yet' };
         await this.http.pause((this.rules.warmUpMs ?? 0) / WARM_UP_TRIES);
-      } else if (renewed) {
-        return { answered: false, refused: true, detail: `credentials refused: ${describe(answer)}` };
-      } else {
-        renewed = true;
-        if (this.current === token) this.current = undefined;
-        if (this.next === token) this.next = undefined;
+        continue;
       }
+      if (refused && renewed) return credentialsRefused(answer, this.rules.sentWithBearer);
+      if (this.current === token) this.current = undefined;
+      if (this.next === token) this.next = undefined;
+      // Behind a page the call may have arrived, so only the next one gets a new bearer.
+      if (!refused) return answer;
+      renewed = true;
     }
   }
 
@@ -93,30 +102,40 @@ export class Session {
   }
 }
 
-export function signInFailure(answer: HttpAnswer, refused: boolean, code?: string): Unsent {
-  const what = refused ? 'credentials refused' : 'sign-in failed';
-  return { answered: false, refused, detail: `${what}: ${describe(answer, code)}` };
-}
+export const credentialsRefused = (answer: HttpAnswer, settings: readonly string[], code?: string) =>
+  ourFault<Unsent>({ answered: false, detail: `credentials refused: ${describe(answer, code)}` }, settings);
+
+export const signInFailed = (answer: HttpAnswer, code?: string): Unsent => ({
+  answered: false,
+  detail: `sign-in failed: ${describe(answer, code)}`,
+});
 
 const oauthGrant = z.object({ access_token: z.string().min(1), expires_in: z.coerce.number().positive() });
-const oauthLoginFailed = z.object({ error: z.literal('login_failed') });
+/** OAuth 2's own refusals, and `login_failed`, which MTN sends with a 500. */
+const oauthRefusal = z.object({
+  error: z.enum([
+    'invalid_client',
+    'invalid_grant',
+    'unauthorized_client',
+    'unsupported_grant_type',
+    'login_failed',
+  ]),
+});
 
-/** Reads an OAuth 2 token answer. MTN reports wrong credentials as a 500 with `login_failed`. */
-export function readOAuthGrant(answer: HttpAnswer | NoAnswer): Grant | Unsent {
-  if (!answer.answered) return answer;
+/** Reads an OAuth 2 token answer. `credentials` names the settings that were sent for it. */
+export function readOAuthGrant(answer: HttpAnswer, credentials: readonly string[]): Grant | Unsent {
   const grant = oauthGrant.safeParse(answer.json).data;
   if (grant) return { bearer: grant.access_token, lifetimeMs: grant.expires_in * 1000 };
-  const loginError = oauthLoginFailed.safeParse(answer.json).data?.error;
-  return signInFailure(
-    answer,
-    loginError !== undefined || [400, 401, 403].includes(answer.status),
-    loginError,
-  );
+  const refusal = oauthRefusal.safeParse(answer.json).data;
+  return refusal ? credentialsRefused(answer, credentials, refusal.error) : signInFailed(answer);
 }
 
 export const basicAuthorization = (user: string, password: string) =>
   `Basic ${Buffer.from(`${user}:${password}`).toString('base64')}`;
 
-/** For a payment request only. On a status query, refused credentials say nothing about the payment. */
-export const outcomeOfUnsent = ({ refused, detail }: Unsent): RequestOutcome =>
-  refused ? failed('service_problem', detail) : notKnown(detail);
+export const outcomeOfUnsent = ({ setUpFault, settings, detail }: Unsent): RequestOutcome =>
+  setUpFault ? ourFault(failed('service_problem', detail), settings) : notKnown(detail);
+
+/** On a status query, refused credentials say nothing about the payment. */
+export const statusOfUnsent = ({ setUpFault, settings, detail }: Unsent) =>
+  setUpFault ? ourFault(notKnown(detail), settings) : notKnown(detail);

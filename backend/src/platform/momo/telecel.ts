@@ -2,9 +2,34 @@ import { constants, publicEncrypt, randomUUID, type KeyObject } from 'node:crypt
 import { toDecimal, toInternationalDigits } from '@school-wallet/contract';
 import { z } from 'zod';
 import { HttpClient, type HttpAnswer } from '../http-client';
-import { describe, failed, notKnown, optionalWord, PAYMENT_DESCRIPTION, reasonsByCode } from './answers';
-import type { MomoProvider, PaymentStatus } from './provider';
-import { outcomeOfUnsent, Session, signInFailure, type Grant, type Unsent } from './session';
+import {
+  ABOUT_ANOTHER,
+  describe,
+  failed,
+  isAnothers,
+  isOurs,
+  notKnown,
+  optionalWord,
+  ourFault,
+  PAYMENT_DESCRIPTION,
+  reasonsByCode,
+} from './answers';
+import {
+  providerRef as anyProviderRef,
+  type MomoProvider,
+  type PaymentStatus,
+  type RequestOutcome,
+  type Trouble,
+} from './provider';
+import {
+  credentialsRefused,
+  outcomeOfUnsent,
+  Session,
+  signInFailed,
+  statusOfUnsent,
+  type Grant,
+  type Unsent,
+} from './session';
 
 interface TelecelOptions {
   /** Up to and including the market, `…/ipg/v2/vodafoneGHA`. */
@@ -16,6 +41,7 @@ interface TelecelOptions {
   origin: string;
   /** As set in the portal; the network does not report it. */
   sessionMinutes: number;
+  queriesPerSecond: number;
   warmUpMs?: number;
   timeoutMs?: number;
 }
@@ -26,6 +52,11 @@ const PROCESSED = 'INS-0';
 const DUPLICATE = 'INS-10';
 const NO_SUCH_PAYMENT = 'INS-23';
 const SIGN_IN_REFUSED = 'INS-989';
+const SIGN_IN_SETTINGS = ['TELECEL_API_KEY', 'TELECEL_PUBLIC_KEY', 'TELECEL_ORIGIN'];
+const SETTINGS_BY_CODE = new Map([
+  ['INS-13', ['TELECEL_SHORT_CODE']],
+  ['INS-998', ['TELECEL_URL']],
+]);
 
 const codes = (...numbers: number[]) => numbers.map((number) => `INS-${number}`);
 const reasonOf = reasonsByCode({
@@ -38,19 +69,28 @@ const reasonOf = reasonsByCode({
 const reasonOfStatus = reasonsByCode({
   declined: ['Cancelled'],
   not_approved_in_time: ['Expired'],
-  other: ['Failed'],
+  other: ['Failed', 'Reversed'],
 });
+
+/** "N/A" stands where there is no transaction. */
+const transactionId = optionalWord
+  .transform((id) => (/^\s*(n\/a)?\s*$/i.test(id ?? '') ? undefined : id))
+  .optional();
 
 const output = z
   .object({
     output_ResponseCode: optionalWord,
     output_SessionID: z.string().min(1).max(200).optional().catch(undefined),
     output_ResponseTransactionStatus: optionalWord,
-    output_OriginalTransactionID: optionalWord,
+    output_ThirdPartyConversationID: optionalWord,
+    output_TransactionID: transactionId,
+    output_OriginalTransactionID: transactionId,
     output_Reversed: z.union([z.boolean(), z.stringbool(), z.literal('')]).nullish(),
   })
   .catch({});
-const codeOf = (answer: HttpAnswer) => output.parse(answer.json).output_ResponseCode;
+
+/** How the platform refuses a key, a session or an origin, before any of its codes applies. */
+const denial = z.object({ output_error: z.string() });
 
 const callback = z
   .object({
@@ -61,18 +101,39 @@ const callback = z
   .catch({});
 
 const withoutHyphens = (uuid: string) => uuid.replaceAll('-', '');
-const withHyphens = (id = '') =>
-  z.uuid().safeParse(id.toLowerCase().replace(/^(.{8})(.{4})(.{4})(.{4})(.{12})$/, '$1-$2-$3-$4-$5')).data;
+
+const blaming = <Outcome extends Trouble>(code: string | undefined, outcome: Outcome) =>
+  reasonOf(code) === 'service_problem' ? ourFault(outcome, SETTINGS_BY_CODE.get(code ?? '')) : outcome;
+
+function refusedIn(answer: HttpAnswer) {
+  const code = output.parse(answer.json).output_ResponseCode;
+  if (reasonOf(code)) return 'payment';
+  return code || denial.safeParse(answer.json).success ? 'bearer' : undefined;
+}
+
+function readOutcome(answer: HttpAnswer, providerRef: string): RequestOutcome {
+  const {
+    output_ResponseCode: code,
+    output_TransactionID: networkTransactionId,
+    output_ThirdPartyConversationID: echoed,
+  } = output.parse(answer.json);
+  if (isAnothers(echoed, providerRef)) return ABOUT_ANOTHER;
+  // Only a synchronous application is given a transaction here. Without one, INS-0 means no more than accepted.
+  if (code === PROCESSED && networkTransactionId && isOurs(echoed, providerRef))
+    return { state: 'success', networkTransactionId };
+  if (code === PROCESSED || code === DUPLICATE) return { state: 'accepted' };
+  const [reason, detail] = [reasonOf(code), describe(answer, code)];
+  return blaming(code, reason ? failed(reason, detail) : notKnown(detail));
+}
 
 function readStatus(answer: HttpAnswer): PaymentStatus {
   const found = output.parse(answer.json);
-  const status = found.output_ResponseTransactionStatus;
-  if (found.output_ResponseCode === NO_SUCH_PAYMENT) return { state: 'not_found' };
+  const { output_ResponseCode: code, output_ResponseTransactionStatus: status } = found;
+  if (code === NO_SUCH_PAYMENT) return { state: 'not_found' };
   // INS-0 says only that the query worked.
-  if (found.output_ResponseCode !== PROCESSED || !status) {
-    return notKnown(describe(answer, found.output_ResponseCode));
-  }
-  if (found.output_Reversed) return failed('other', `${status}, then reversed`);
+  if (code !== PROCESSED) return blaming(code, notKnown(describe(answer, code)));
+  if (found.output_Reversed) return failed('other', 'Reversed');
+  if (!status) return ourFault(notKnown('INS-0 with no status: the status query is set to asynchronous'));
   if (status.toLowerCase() === 'completed') {
     return { state: 'success', networkTransactionId: found.output_OriginalTransactionID };
   }
@@ -99,18 +160,19 @@ export function createTelecelProvider(options: TelecelOptions): MomoProvider {
     if (code === PROCESSED && sessionId) {
       return { bearer: encrypt(sessionId), lifetimeMs: options.sessionMinutes * 60_000 };
     }
-    return signInFailure(answer, code === SIGN_IN_REFUSED || [401, 403].includes(answer.status), code);
+    const isRefused = code === SIGN_IN_REFUSED || (answer.status === 401 && refusedIn(answer));
+    return isRefused ? credentialsRefused(answer, SIGN_IN_SETTINGS, code) : signInFailed(answer, code);
   }
 
   const session = new Session(http, {
     signIn,
-    isBearerRefused: (answer) => answer.status === 401 && !reasonOf(codeOf(answer)),
+    refusedIn,
+    sentWithBearer: ['TELECEL_ORIGIN'],
     warmUpMs: options.warmUpMs ?? 30_000,
   });
 
   return {
-    // No rate is published; this is half of MTN's.
-    queriesPerSecond: 5,
+    queriesPerSecond: options.queriesPerSecond,
 
     async requestPayment({ providerRef, msisdn, amountMinor }) {
       const conversationId = withoutHyphens(providerRef);
@@ -128,30 +190,25 @@ export function createTelecelProvider(options: TelecelOptions): MomoProvider {
         { method: 'POST', headers, body, timeoutMs: options.timeoutMs ?? PAYER_TIMEOUT_MS },
         { patient: true },
       );
-      if (!answer.answered) return outcomeOfUnsent(answer);
-
-      const code = codeOf(answer);
-      if (code === PROCESSED || code === DUPLICATE) return { state: 'accepted' };
-      const reason = reasonOf(code);
-      return reason ? failed(reason, describe(answer, code)) : notKnown(describe(answer, code));
+      return answer.answered ? readOutcome(answer, providerRef) : outcomeOfUnsent(answer);
     },
 
-    async queryStatus({ providerRef }) {
+    async queryStatus({ providerRef, patient }) {
       const query = new URLSearchParams({
         ...merchant,
         input_QueryReference: withoutHyphens(providerRef),
         // A query is a conversation of its own; an id used before could be refused as a duplicate.
         input_ThirdPartyConversationID: withoutHyphens(randomUUID()),
       });
-      const answer = await session.call(`/queryTransactionStatus/?${query}`, { headers });
-      return answer.answered ? readStatus(answer) : notKnown(answer.detail);
+      const answer = await session.call(`/queryTransactionStatus/?${query}`, { headers }, { patient });
+      return answer.answered ? readStatus(answer) : statusOfUnsent(answer);
     },
 
     readCallback({ body }) {
       const result = callback.parse(body);
       const code = result.input_ResultCode;
       return {
-        providerRef: withHyphens(result.input_ThirdPartyConversationID),
+        providerRef: anyProviderRef.safeParse(result.input_ThirdPartyConversationID).data,
         claim: code === PROCESSED || code === '0' ? 'success' : reasonOf(code) && 'failure',
         reply: {
           status: 200,

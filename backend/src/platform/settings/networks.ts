@@ -5,8 +5,7 @@ import { createAirtelTigoProvider } from '../momo/airteltigo';
 import { createMtnProvider } from '../momo/mtn';
 import type { MomoProviders } from '../momo/provider';
 import { createTelecelProvider } from '../momo/telecel';
-import type { SmsGateway } from '../sms/gateway';
-import { createKannelGateway } from '../sms/kannel';
+import { createKannelGateway, type KannelGateway } from '../sms/kannel';
 import { credential, httpUrl, secureUrl, wholeNumber, type Environment } from './environment';
 
 const SANDBOX_URL = /sandbox/i;
@@ -44,6 +43,8 @@ const rsaPublicKey = z.string().transform((base64, context) => {
   return z.NEVER;
 });
 
+const queryRate = wholeNumber(1, 1000);
+
 /** A network with no settings is absent. One with only some of them is a problem, noted in `environment`. */
 export function readNetworkSettings(environment: Environment, mode: Mode) {
   const fields = fieldsFor(mode);
@@ -54,6 +55,7 @@ export function readNetworkSettings(environment: Environment, mode: Mode) {
       MTN_SUBSCRIPTION_KEY: credential,
       MTN_API_USER: credential,
       MTN_API_KEY: credential,
+      MTN_QUERIES_PER_SECOND: queryRate.default(10),
     }),
     telecel: environment.readIfAnySet({
       TELECEL_ENVIRONMENT: fields.environment,
@@ -63,6 +65,7 @@ export function readNetworkSettings(environment: Environment, mode: Mode) {
       TELECEL_SHORT_CODE: fields.shortCode,
       TELECEL_ORIGIN: credential,
       TELECEL_SESSION_MINUTES: wholeNumber(5, 525_600).default(60),
+      TELECEL_QUERIES_PER_SECOND: queryRate.default(5),
     }),
     airteltigo: environment.readIfAnySet({
       AIRTELTIGO_ENVIRONMENT: fields.environment,
@@ -72,6 +75,7 @@ export function readNetworkSettings(environment: Environment, mode: Mode) {
       AIRTELTIGO_CLIENT_SECRET: credential,
       AIRTELTIGO_MERCHANT_ACCOUNT: credential,
       AIRTELTIGO_API_KEY: credential.optional(),
+      AIRTELTIGO_QUERIES_PER_SECOND: queryRate.default(3),
     }),
   };
 }
@@ -95,6 +99,7 @@ export function createProviders(
       subscriptionKey: mtn.MTN_SUBSCRIPTION_KEY,
       apiUser: mtn.MTN_API_USER,
       apiKey: mtn.MTN_API_KEY,
+      queriesPerSecond: mtn.MTN_QUERIES_PER_SECOND,
       ...options,
     });
   }
@@ -102,6 +107,7 @@ export function createProviders(
     providers.telecel = createTelecelProvider({
       baseUrl: telecel.TELECEL_URL,
       apiKey: telecel.TELECEL_API_KEY,
+      queriesPerSecond: telecel.TELECEL_QUERIES_PER_SECOND,
       publicKey: telecel.TELECEL_PUBLIC_KEY,
       shortCode: telecel.TELECEL_SHORT_CODE,
       origin: telecel.TELECEL_ORIGIN,
@@ -117,6 +123,7 @@ export function createProviders(
       clientSecret: airteltigo.AIRTELTIGO_CLIENT_SECRET,
       merchantAccount: airteltigo.AIRTELTIGO_MERCHANT_ACCOUNT,
       apiKey: airteltigo.AIRTELTIGO_API_KEY,
+      queriesPerSecond: airteltigo.AIRTELTIGO_QUERIES_PER_SECOND,
       ...options,
     });
   }
@@ -134,7 +141,7 @@ export const kannelSettings = {
 export function createGateway(
   settings: z.output<z.ZodObject<typeof kannelSettings>>,
   publicUrl: string,
-): SmsGateway {
+): KannelGateway {
   return createKannelGateway({
     url: settings.KANNEL_URL,
     username: settings.KANNEL_USERNAME,

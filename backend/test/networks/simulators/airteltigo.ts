@@ -12,8 +12,9 @@ export const gsmaError = (status, errorCategory, errorCode) => ({
   body: { errorCategory, errorCode },
 });
 
-const transactionOf = ({ id, amount, currency, transactionStatus = 'completed' }) => ({
+const transactionOf = ({ id, ref, echoed = ref, amount, currency, transactionStatus = 'completed' }) => ({
   transactionReference: id,
+  requestingOrganisationTransactionReference: echoed,
   transactionStatus,
   type: 'merchantpay',
   amount,
@@ -27,7 +28,13 @@ const stateOf = ({ serverId, id, outcome }) => ({
   ...(outcome === 'paid' ? { objectReference: id } : { error: ERRORS[outcome] }),
 });
 
-export function startAirtelTigo({ sandbox = false } = {}) {
+/** A payment that is refused creates nothing to link to. */
+function responseOf({ serverId, id, outcome, link }) {
+  link ??= { pending: `/requeststates/${serverId}`, paid: `/transactions/${id}` }[outcome];
+  return link && { link };
+}
+
+export function startAirtelTigo({ sandbox = false, answersAtOnce = false } = {}) {
   const keys = {
     AIRTELTIGO_CLIENT_ID: 'airteltigo-client',
     AIRTELTIGO_CLIENT_SECRET: 'airteltigo-secret',
@@ -44,9 +51,8 @@ export function startAirtelTigo({ sandbox = false } = {}) {
     const lookUp = (field, show) =>
       signedIn(({ path }) => {
         const payment = state.all().find((candidate) => path.endsWith(`/${candidate[field]}`));
-        return payment
-          ? { status: 200, body: show(payment) }
-          : gsmaError(404, 'identification', 'identifierError');
+        const body = payment && show(payment);
+        return body ? { status: 200, body } : gsmaError(404, 'identification', 'identifierError');
       });
 
     return {
@@ -92,10 +98,11 @@ export function startAirtelTigo({ sandbox = false } = {}) {
           serverId: randomUUID(),
           callbackUrl: headers['x-callback-url'],
         });
-        return { status: 202, body: stateOf(payment) };
+        if (!answersAtOnce) return { status: 202, body: stateOf(payment) };
+        return { status: 201, body: transactionOf(Object.assign(payment, { outcome: 'paid' })) };
       }),
 
-      status: lookUp('ref', ({ serverId, link }) => ({ link: link ?? `/requeststates/${serverId}` })),
+      status: lookUp('ref', responseOf),
       requestState: lookUp('serverId', stateOf),
       transaction: lookUp('id', transactionOf),
 

@@ -6,10 +6,11 @@ const UUID_V4 = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}
 const REASONS = { declined: 'APPROVAL_REJECTED', short: 'NOT_ENOUGH_FUNDS' };
 const error = (status, code) => ({ status, body: { code, message: code } });
 
-function statusOf({ outcome, amount, currency, id, sent, reason }) {
+function statusOf({ outcome, amount, currency, id, sent, reason, echoed = sent.externalId }) {
   const status = { pending: 'PENDING', created: 'CREATED', paid: 'SUCCESSFUL' }[outcome] ?? 'FAILED';
   return {
     ...sent,
+    externalId: echoed,
     amount,
     currency,
     status,

@@ -46,6 +46,7 @@ export async function startNetwork(describe) {
     env: network.env(server.url),
     /** One entry for each prompt that reached a phone. */
     prompts: state.all,
+    promptFor: state.find,
     callsOf: (kind) => server.calls.filter((call) => call.kind === kind),
     expireTokens: () => tokens.clear(),
 

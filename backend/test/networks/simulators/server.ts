@@ -6,6 +6,12 @@ export const HTML_PAGE = { status: 200, body: '<html><body>Request Rejected</bod
 export const NEVER = () => new Promise(() => {});
 export const HANG_UP = { hangUp: true };
 
+/** What a firewall or proxy in front of a network shows. */
+export const page = (status) => ({ ...HTML_PAGE, status });
+
+/** The network acts on the call, and the caller gets `answer` in place of its reply. */
+export const arrivesBut = (answer) => (proceed) => (proceed(), answer);
+
 /** A loopback server that records its calls. `handle` returns `{ status, body?, headers? }`. */
 export async function startServer(handle) {
   const calls = [];

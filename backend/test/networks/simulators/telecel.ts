@@ -84,9 +84,9 @@ export function startTelecel({ sandbox = false, synchronous = false, warmUpMs = 
       }),
 
       status: signedIn(({ query }) => {
-        const isWhole = query.input_Country === 'GHA' && query.input_ServiceProviderCode === '171717';
+        if (query.input_ServiceProviderCode !== '171717') return telecelAnswer(400, 'INS-13');
         const ids = [query.input_QueryReference, query.input_ThirdPartyConversationID];
-        if (!isWhole || !ids.every((id) => /^[A-Za-z\d]{1,32}$/.test(id ?? '')))
+        if (query.input_Country !== 'GHA' || !ids.every((id) => /^[A-Za-z\d]{1,32}$/.test(id ?? '')))
           return telecelAnswer(400, 'INS-21');
         const payment = state.find(query.input_QueryReference);
         if (!payment) return telecelAnswer(400, 'INS-23');
