@@ -1,6 +1,7 @@
 import { program } from 'commander';
 import { ApiError } from '../platform/errors';
 import { StartupError } from '../platform/startup-error';
+import { addCheckCommand } from './commands/check';
 import { addOperatorCommands } from './commands/operator';
 
 /**
@@ -29,6 +30,7 @@ program
   .command('serve')
   .description('run in live mode, with real money')
   .action(async () => (await servers()).serve());
+addCheckCommand(program);
 addOperatorCommands(program);
 
 try {

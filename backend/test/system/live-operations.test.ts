@@ -36,6 +36,9 @@ test('live mode refuses a demo database', async () => {
   await (await spawnBackend(demo)).stop();
   const env = await liveEnvironment({ DATABASE_URL: demo.DATABASE_URL });
   expect(await runCommand(env, 'serve')).toMatchObject(refusal('made in demo mode'));
+  expect((await runCommand(env, 'check')).field('Database')).toMatch(
+    /^FAULT.*DATABASE_URL was made in demo mode/,
+  );
 });
 
 describe('a running server', () => {

@@ -1,12 +1,17 @@
+import { sql } from 'kysely';
 import { systemClock } from '../../platform/clock';
-import type { Database } from '../../platform/database/database';
+import type { Database, Db } from '../../platform/database/database';
 import { prepareDatabase } from '../../platform/database/migrate';
+import { MIGRATIONS } from '../../platform/database/migrations';
 import { openPostgres } from '../../platform/database/postgres';
-import { isOwnSecret } from '../../platform/database/stamps';
+import { isOwnSecret, stampOnce } from '../../platform/database/stamps';
 import { createLog } from '../../platform/log';
 import { createSecrets } from '../../platform/secrets';
 import type { DatabaseSettings } from '../../platform/settings/settings';
 import { StartupError } from '../../platform/startup-error';
+
+const WRONG_SECRET =
+  'SECRET_KEY is not the one this database has been used with. Put that one back, or, if it is lost, see "school-wallet adopt-secret --help".';
 
 async function requireConnection({ pool }: Database): Promise<void> {
   try {
@@ -26,14 +31,45 @@ export async function openLive(settings: DatabaseSettings, { anySecret = false }
   try {
     await requireConnection(database);
     await prepareDatabase(database, log, 'live');
-    if (!(await isOwnSecret(db, secrets)) && !anySecret) {
-      throw new StartupError(
-        'SECRET_KEY is not the one this database has been used with. Put that one back, or, if it is lost, see "school-wallet adopt-secret --help".',
-      );
-    }
+    if (!(await isOwnSecret(db, secrets)) && !anySecret) throw new StartupError(WRONG_SECRET);
   } catch (error) {
     await database.close();
     throw error;
   }
   return { database, secrets, log, clock: systemClock };
+}
+
+async function appliedMigrations(db: Db): Promise<string[]> {
+  const table = await sql`select 1 where to_regclass('migrations') is not null`.execute(db);
+  if (table.rows.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from migrations`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Throws if `openLive` would refuse this database, but leaves it exactly as it is. */
+export async function inspectLive(settings: DatabaseSettings): Promise<{ migrationsDue: number }> {
+  const database = openPostgres(settings.DATABASE_URL, createLog(settings.LOG_LEVEL));
+  try {
+    await requireConnection(database);
+    const applied = await appliedMigrations(database.db);
+    if (applied.some((name) => !(name in MIGRATIONS)))
+      throw new StartupError(
+        'The database at DATABASE_URL belongs to a newer version, or to another program.',
+      );
+    if (applied.length > 0) {
+      // Reading a stamp sets it if it is missing, so this is undone.
+      const trial = await database.db.startTransaction().execute();
+      try {
+        if ((await stampOnce(trial, 'mode', 'live')) !== 'live')
+          throw new StartupError('The database at DATABASE_URL was made in demo mode.');
+        if (!(await isOwnSecret(trial, createSecrets(settings.SECRET_KEY))))
+          throw new StartupError(WRONG_SECRET);
+      } finally {
+        await trial.rollback().execute();
+      }
+    }
+    return { migrationsDue: Object.keys(MIGRATIONS).length - applied.length };
+  } finally {
+    await database.close();
+  }
 }
