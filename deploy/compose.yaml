@@ -12,7 +12,12 @@ services:
     ports: ['80:80', '443:443']
     environment:
       DOMAIN: ${DOMAIN:?}
+      TLS_CERTIFICATE:
+      TLS_KEY:
+    # Where those two files are looked for.
+    working_dir: /tls
     volumes:
+      - ./tls:/tls:ro
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - certificates:/data
     networks: [front]
@@ -43,6 +48,7 @@ services:
       MTN_SUBSCRIPTION_KEY:
       MTN_API_USER:
       MTN_API_KEY:
+      MTN_QUERIES_PER_SECOND:
       TELECEL_ENVIRONMENT:
       TELECEL_URL:
       TELECEL_API_KEY:
@@ -50,6 +56,7 @@ services:
       TELECEL_SHORT_CODE:
       TELECEL_ORIGIN:
       TELECEL_SESSION_MINUTES:
+      TELECEL_QUERIES_PER_SECOND:
       AIRTELTIGO_ENVIRONMENT:
       AIRTELTIGO_URL:
       AIRTELTIGO_TOKEN_URL:
@@ -57,6 +64,7 @@ services:
       AIRTELTIGO_CLIENT_SECRET:
       AIRTELTIGO_MERCHANT_ACCOUNT:
       AIRTELTIGO_API_KEY:
+      AIRTELTIGO_QUERIES_PER_SECOND:
     networks: [front, data, sms]
 
   database:
