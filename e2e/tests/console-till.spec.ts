@@ -1,6 +1,7 @@
 import { walletApi } from '@school-wallet/contract';
 import { staffMerchantApi } from '@school-wallet/contract/staff';
 import { PIN } from '../../backend/test/support/school';
+import { act, follow, logIn, loseAnswer, loseNextReply, loseNextRequest, press } from '../support/console';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const PURCHASES = '**/terminal/purchases';
@@ -18,11 +19,17 @@ async function charge(page, amount, ward, pin = PIN) {
   await typeLines(page, amount, ward.serial.toLowerCase(), pin);
 }
 
-/** The server does the work, and its reply never arrives. */
-const loseReply = async (route) => {
-  await route.fetch();
-  await route.abort();
-};
+async function chargeUnanswered(page, ward, fault = loseNextReply) {
+  await loseAnswer(page, PURCHASES, fault);
+  await charge(page, '5', ward);
+  await expect(result(page)).toContainText('No answer for GHS 5.00');
+}
+
+async function changeKey(page, key) {
+  await act(page, 'Change till key');
+  await page.getByLabel('Till key').fill(key);
+  await press(page, 'Open the till');
+}
 
 test.beforeEach(async ({ page, school }) => {
   await school.equip(school.ward, 5000, { daily_minor: 2000 });
@@ -67,9 +74,9 @@ test('the till sells, refuses and refunds by keyboard alone', async ({ page, sch
 });
 
 test('a sale whose reply timed out is charged once', async ({ page, school }) => {
-  await page.route(PURCHASES, (route) => route.fetch(), { times: 1 });
-  await charge(page, '5', school.ward);
-  await expect(result(page)).toContainText('No answer for GHS 5.00');
+  await chargeUnanswered(page, school.ward, () =>
+    page.route(PURCHASES, (route) => route.fetch(), { times: 1 }),
+  );
   await expect(page.getByLabel('Amount (GHS)')).toBeHidden();
   await page.keyboard.press('Enter');
   await expect(result(page)).toContainText('Paid GHS 5.00');
@@ -78,44 +85,106 @@ test('a sale whose reply timed out is charged once', async ({ page, school }) =>
 
 test('after a reload the till says what became of a sale, and has kept no PIN', async ({ page, school }) => {
   for (const [fault, verdict] of [
-    [loseReply, 'Paid GHS 5.00'],
-    [(route) => route.abort(), 'Not paid: GHS 5.00'],
+    [loseNextReply, 'Paid GHS 5.00'],
+    [loseNextRequest, 'Not paid: GHS 5.00'],
   ]) {
-    await page.route(PURCHASES, fault, { times: 1 });
-    await charge(page, '5', school.ward);
-    await expect(result(page)).toContainText('No answer');
-    const saved = await page.evaluate(() => JSON.parse(localStorage['till-unsettled']));
-    expect(Object.keys(saved)).toEqual(['key', 'kind', 'amountMinor']);
+    await chargeUnanswered(page, school.ward, fault);
+    const saved = await page.evaluate(() =>
+      Object.entries(localStorage).filter(([name]) => name !== 'till-key'),
+    );
+    expect(saved.map(([, text]) => JSON.parse(text))).toEqual([
+      {
+        key: expect.any(String),
+        callerId: school.canteen.till_id,
+        note: { kind: 'purchase', amountMinor: 500 },
+      },
+    ]);
     await page.reload();
     await expect(result(page)).toContainText(verdict);
     expect(await school.balanceOf(school.ward)).toBe(4500);
   }
 });
 
-test('a key revoked after a lost reply does not make the sale read as unpaid', async ({ page, school }) => {
-  await page.route(PURCHASES, loseReply, { times: 1 });
-  await charge(page, '5', school.ward);
-  await expect(result(page)).toContainText('No answer');
+test('a revoked till learns of a lost sale once its key is replaced', async ({ page, context, school }) => {
+  await chargeUnanswered(page, school.ward);
   await school.staff.ok(staffMerchantApi.revokeKey, {
     params: { id: school.canteen.id, key_id: school.canteen.till_id },
   });
   await page.keyboard.press('Enter');
-  await expect(result(page)).toContainText(/No answer.*look for this payment in today's sales/);
+  await expect(result(page)).toContainText(/No answer.*ask the school to replace the key/);
+  await page.reload();
+  await expect(page.getByText('A sale of GHS 5.00 got no answer')).toBeVisible();
+  await expectAccessible(page);
+
+  const office = await context.newPage();
+  await logIn(office, school.staff);
+  await follow(office, 'Merchants');
+  const tills = office.getByRole('table', { name: 'Till keys of Canteen' });
+  await expect(tills).toContainText('Revoked');
+  await expectAccessible(office);
+  await act(office, 'Replace key', {}, tills);
+  await changeKey(page, await office.getByLabel('Till key', { exact: true }).inputValue());
+  await expect(result(page)).toContainText('Paid GHS 5.00');
+  expect(await school.balanceOf(school.ward)).toBe(4500);
+});
+
+test("a lost sale is left alone under another till's key", async ({ page, school }) => {
+  await chargeUnanswered(page, school.ward);
+  const posted = [];
+  page.on('request', (request) => request.method() === 'POST' && posted.push(request.url()));
+  await changeKey(page, school.bookshop.terminal_key);
+  await expect(result(page)).toContainText('Ready');
+  await expect(page.getByRole('alert')).toContainText('Only the till that sent it');
+  await expectAccessible(page);
+  expect(posted).toEqual([]);
+
+  await changeKey(page, school.canteen.terminal_key);
+  await expect(result(page)).toContainText('Paid GHS 5.00');
+  expect(await school.balanceOf(school.ward)).toBe(4500);
+});
+
+test("another tab's lost sale does not make this one read as paid", async ({ page, context, school }) => {
+  const other = await context.newPage();
+  await other.goto('/console/till');
+  await expect(result(other)).toContainText('Ready');
+  await chargeUnanswered(page, school.ward);
+  await charge(other, '8', school.ward);
+  await expect(result(other)).toContainText(/Not paid: GHS 8\.00.*earlier sale of GHS 5\.00 went through/);
+  await press(page, 'Try again');
+  await expect(result(page)).toContainText('Paid GHS 5.00');
+  expect(await school.balanceOf(school.ward)).toBe(4500);
+});
+
+test('a sale that 0.1.0 left unsettled is told, and is not called unpaid by another till', async ({
+  page,
+  school,
+}) => {
+  const key = crypto.randomUUID();
+  await school.buy(school.ward, 500, { key });
+  const left = JSON.stringify({ key, kind: 'purchase', amountMinor: 500 });
+  const leave = () => page.evaluate((text) => (localStorage['till-unsettled'] = text), left);
+  await expect(result(page)).toContainText('Ready');
+  await leave();
+  await page.reload();
+  await expect(result(page)).toContainText('Paid GHS 5.00');
+
+  await leave();
+  await changeKey(page, school.bookshop.terminal_key);
+  await expect(result(page)).toContainText(/No answer for GHS 5\.00.*earlier key/);
 });
 
 test("an error code added later shows the server's message", async ({ page, school }) => {
-  const failWith = (status, code, message) =>
-    page.route(
-      PURCHASES,
-      (route) => route.fulfill({ status, json: { error: { code, message, details: {} } } }),
-      { times: 1 },
-    );
+  const failWith = (status, code, message, url = PURCHASES) =>
+    page.route(url, (route) => route.fulfill({ status, json: { error: { code, message, details: {} } } }), {
+      times: 1,
+    });
 
   await failWith(422, 'outside_hours', 'Lunch is sold from noon.');
   await charge(page, '5', school.ward);
   await expect(result(page)).toContainText(/Not paid: GHS 5\.00.*Lunch is sold from noon\./);
 
-  await failWith(503, 'upgrading', 'Back in five minutes.');
+  await loseNextReply(page, PURCHASES);
+  await failWith(503, 'upgrading', 'Back in five minutes.', '**/settle');
   await charge(page, '5', school.ward);
   await expect(result(page)).toContainText('Back in five minutes. It may have gone through.');
   await page.getByRole('button', { name: 'Try again' }).click();

@@ -75,8 +75,11 @@ function AccountView({ account }: { account: ResponseOf<typeof staffAccountApi.g
           }
         >
           <p>
-            {band.serial} <Status of={band.status} />
+            {band.serial} <Status of={band.status} /> {band.needs_pin && <Status of="needs_pin" />}
           </p>
+          {band.needs_pin && (
+            <p className="muted">Tills refuse it until a guardian sets a new PIN in the app.</p>
+          )}
         </Card>
       )}
       {!account.closed_at && <LinksCard account={account} links={account.links} />}

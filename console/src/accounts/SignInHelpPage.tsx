@@ -18,6 +18,7 @@ const SMS_NAMES: Record<string, string> = {
   password_reset: 'Notice of a reset',
   password_reissued: 'Notice of a reissue',
   phone_changed: 'Notice of a new number',
+  band_needs_pin: 'Notice that a band needs a new PIN',
 };
 
 const SMS_COLUMNS: Column<SmsStatus>[] = [

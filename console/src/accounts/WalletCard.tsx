@@ -8,11 +8,12 @@ import {
 } from '@school-wallet/contract';
 import { staffWalletApi, type Account, type WalletEntry } from '@school-wallet/contract/staff';
 import { useState } from 'react';
-import { change, changeAcrossReloads, usePages } from '../api/queries';
+import { change, usePages } from '../api/queries';
 import { Action } from '../parts/Dialog';
 import { AmountField, Field, Form, type Typed } from '../parts/Form';
 import { Badge, Card } from '../parts/Layout';
 import { PagedTable, type Column } from '../parts/Table';
+import { usePay } from '../staff/Paying';
 
 const REASON = <Field name="reason" label="Reason" hint="The family sees it." />;
 
@@ -39,16 +40,20 @@ function Freeze({ account }: { account: Account }) {
 }
 
 function Payout({ account }: { account: Account }) {
-  const payOut = (typed: Typed) =>
-    changeAcrossReloads(staffWalletApi.payOut, {
-      params: { id: account.id },
-      body: { amount_minor: typed.amount('amount_minor'), reason: typed.text('reason') },
-    });
+  const pay = usePay();
+  function payOut(typed: Typed) {
+    const body = { amount_minor: typed.amount('amount_minor'), reason: typed.text('reason') };
+    const note = `payout of ${formatMoney(body.amount_minor)} from ${account.full_name}'s wallet`;
+    return pay(note, staffWalletApi.payOut, { params: { id: account.id }, body });
+  }
   return (
     <Action label="Record a payout" submit="Record the payout" look="row" danger onSubmit={payOut}>
       <p>
-        This takes money out of {account.full_name}&apos;s wallet and cannot be undone. It sends nothing: the
-        school hands the money over itself.
+        This takes money out of {account.full_name}&apos;s wallet. It sends nothing: the school hands the
+        money over itself.{' '}
+        {account.closed_at
+          ? 'It cannot be undone.'
+          : 'A mistake can be cancelled for 7 days, while the account is open.'}
       </p>
       <AmountField
         name="amount_minor"
@@ -60,16 +65,47 @@ function Payout({ account }: { account: Account }) {
   );
 }
 
+function PayoutCancellation({ account, payout }: { account: Account; payout: WalletEntry }) {
+  const pay = usePay();
+  if (payout.status === 'reversed') return <Badge tone="quiet">Cancelled</Badge>;
+  const amount = formatMoney(payout.amount_minor);
+  const cancel = (typed: Typed) =>
+    pay(`cancellation of ${account.full_name}'s ${amount} payout`, staffWalletApi.cancelPayout, {
+      params: { id: account.id },
+      body: { reference: payout.reference, reason: typed.text('reason') },
+    });
+  return (
+    payout.can_cancel && (
+      <Action
+        label="Cancel payout"
+        title="Cancel this payout?"
+        submit={`Put ${amount} back`}
+        dismiss="Keep the payout"
+        look="row"
+        danger
+        onSubmit={cancel}
+      >
+        <p>
+          {amount} goes back into {account.full_name}&apos;s wallet. Do this only if the school still has the
+          money, or has got it back.
+        </p>
+        {REASON}
+      </Action>
+    )
+  );
+}
+
 function Reversal({ account, purchase }: { account: Account; purchase: WalletEntry }) {
+  const pay = usePay();
   if (purchase.status === 'reversed') return <Badge tone="quiet">Reversed</Badge>;
   if (purchase.returned_minor > 0)
     return <Badge tone="quiet">{formatAmount(purchase.returned_minor)} refunded</Badge>;
+  const amount = formatMoney(purchase.amount_minor);
   const reverse = (typed: Typed) =>
-    change(staffWalletApi.reverse, {
+    pay(`reversal of ${account.full_name}'s ${amount} purchase`, staffWalletApi.reverse, {
       params: { id: account.id },
       body: { reference: purchase.reference, reason: typed.text('reason') },
     });
-  const amount = formatMoney(purchase.amount_minor);
   return (
     !account.closed_at && (
       <Action
@@ -129,7 +165,12 @@ export function WalletCard({ account }: { account: Account }) {
           {
             title: 'Change',
             end: true,
-            cell: (entry) => entry.type === 'purchase' && <Reversal account={account} purchase={entry} />,
+            cell: (entry) =>
+              entry.type === 'purchase' ? (
+                <Reversal account={account} purchase={entry} />
+              ) : (
+                entry.type === 'transfer_out' && <PayoutCancellation account={account} payout={entry} />
+              ),
           },
         ]}
         empty={reference ? 'This wallet has no transaction with that reference.' : 'No transactions yet.'}

@@ -32,7 +32,7 @@ export class Failure extends Error {
   }
 }
 
-/** The change may have been made, so only a repeat under the same key is safe. */
+/** The change may have been made, so its key must be settled. */
 export const isUncertain = (error: unknown) =>
   !(error instanceof Failure) || error.status === undefined || error.status > 422;
 

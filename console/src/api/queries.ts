@@ -1,14 +1,9 @@
-import {
-  withRetryKeys,
-  type Endpoint,
-  type InputOf,
-  type Page,
-  type ResponseOf,
-  type UnansweredWrite,
-} from '@school-wallet/contract';
+import type { Endpoint, InputOf, Page, ResponseOf } from '@school-wallet/contract';
+import { staffSessionApi } from '@school-wallet/contract/staff';
 import { QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { call, isUncertain, newKey } from './client';
-import { staffToken, tillKey, unansweredPayout } from './stored';
+import { call, Failure, isUncertain } from './client';
+import { payOnceAs, savedInMemory } from './paying';
+import { staffToken, tillKey } from './stored';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -23,7 +18,6 @@ export const queryClient = new QueryClient({
 
 // What one person or till has read must not be shown to the next.
 for (const credential of [staffToken, tillKey]) credential.subscribe(() => queryClient.clear());
-staffToken.subscribe(() => unansweredPayout.set(null));
 
 interface ReadOptions {
   enabled?: boolean;
@@ -47,32 +41,30 @@ export function usePages<E extends Endpoint>(endpoint: E, input: InputOf<E>, opt
   });
 }
 
-function changeThrough(slot?: { write?: UnansweredWrite }) {
-  const submit = withRetryKeys({
-    newKey,
-    now: () => Date.now(),
-    isRefusal: (error) => !isUncertain(error),
-    slot,
-  });
-  return <E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ResponseOf<E>> =>
-    submit([endpoint.method, endpoint.path, input], staffToken.get(), (key) =>
-      call(endpoint, input, { key }),
-    ).finally(() => void queryClient.invalidateQueries());
+function changesOfThisSession() {
+  const token = staffToken.get() ?? '';
+  return { token, once: payOnceAs(staffSessionApi.settle, { token }, savedInMemory<string>()) };
 }
 
-/**
- * Makes a change, then refreshes what is on screen. Asking again after a lost answer fetches that answer,
- * passwords and keys included, and does nothing twice.
- */
-export const change = changeThrough();
+let changes = changesOfThisSession();
+staffToken.subscribe(() => (changes = changesOfThisSession()));
 
-/** For a payout, which nothing else stops from being recorded twice: its key also outlives a reload. */
-export const changeAcrossReloads = changeThrough({
-  get write() {
-    const saved = unansweredPayout.get();
-    return saved ? (JSON.parse(saved) as UnansweredWrite) : undefined;
-  },
-  set write(write) {
-    unansweredPayout.set(write ? JSON.stringify(write) : null);
-  },
-});
+/**
+ * Makes a staff change that moves no money, then refreshes what is on screen. A lost answer is fetched, passwords
+ * and keys included, and nothing is done twice.
+ */
+export async function change<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
+  const { token, once } = changes;
+  let sent: Promise<ResponseOf<E>> | undefined;
+  try {
+    const asked = JSON.stringify([endpoint.method, endpoint.path, input]);
+    const send = (key: string) => (sent = call(endpoint, input, { key, token }));
+    return (await once.submit(asked, send)) as ResponseOf<E>;
+  } catch (error) {
+    // A cancelled key's answer speaks of a payment. The request's own error says what went wrong.
+    if (sent && error instanceof Failure && error.code === 'payment_cancelled') return await sent;
+    throw error;
+  } finally {
+    void queryClient.invalidateQueries();
+  }
+}

@@ -25,6 +25,8 @@ export const useStored = ({ subscribe, get }: ReturnType<typeof storedText>) =>
 /** Office computers are shared, so a staff session goes with its tab. */
 export const staffToken = storedText(sessionStorage, 'staff-token');
 export const chosenSchoolId = storedText(sessionStorage, 'school');
-export const unansweredPayout = storedText(sessionStorage, 'unanswered-payout');
 export const tillKey = storedText(localStorage, 'till-key');
-export const unsettledPayment = storedText(localStorage, 'till-unsettled');
+
+/** Where 0.1.0 kept a payment that had got no answer. */
+export const firstReleasePayout = storedText(sessionStorage, 'unanswered-payout');
+export const firstReleaseSale = storedText(localStorage, 'till-unsettled');

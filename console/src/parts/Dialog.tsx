@@ -1,14 +1,16 @@
 import { useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Form, type FormProps } from './Form';
+import { Form, type FormProps, type Typed } from './Form';
 
 interface DialogProps {
   title: string;
   /** Without it, Escape does not dismiss the dialog: it holds something that is shown only once. */
   onDismiss?(): void;
+  /** Escape still calls `onDismiss`, but the dialog stays up. */
+  held?: boolean;
   children: ReactNode;
 }
 
-export function Dialog({ title, onDismiss, children }: DialogProps) {
+export function Dialog({ title, onDismiss, held = !onDismiss, children }: DialogProps) {
   const element = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   useLayoutEffect(() => {
@@ -21,7 +23,10 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
     <dialog
       ref={element}
       aria-labelledby={titleId}
-      onClose={onDismiss ?? (() => element.current?.showModal())}
+      onClose={() => {
+        if (held) element.current?.showModal();
+        onDismiss?.();
+      }}
     >
       <article>
         <h2 id={titleId}>{title}</h2>
@@ -35,39 +40,55 @@ interface ActionProps extends Pick<FormProps, 'onSubmit' | 'danger' | 'children'
   label: string;
   title?: string;
   submit?: string;
+  /** The button that leaves things as they are. */
+  dismiss?: string;
   look?: 'main' | 'plain' | 'row';
 }
 
 const LOOKS = { main: undefined, plain: 'outline', row: 'outline small' };
 
-/** A button that opens a form, or a question, in a dialog. */
+/** A button that opens a form, or a question, in a dialog. Once sent, it stays until there is an outcome to show. */
 export function Action({
   label,
   title = label,
   submit = label,
+  dismiss = 'Cancel',
   look = 'plain',
   onSubmit,
   ...form
 }: ActionProps) {
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const [stage, setStage] = useState<'closed' | 'open' | 'sent' | 'too_late'>('closed');
+  const isSent = stage === 'sent' || stage === 'too_late';
+  const leave = () => setStage(isSent ? 'too_late' : 'closed');
+  async function send(typed: Typed) {
+    setStage('sent');
+    try {
+      await onSubmit(typed);
+      setStage('closed');
+    } catch (error) {
+      setStage('open');
+      throw error;
+    }
+  }
   return (
     <>
-      <button type="button" className={LOOKS[look]} onClick={() => setOpen(true)}>
+      <button type="button" className={LOOKS[look]} onClick={() => setStage('open')}>
         {label}
       </button>
-      {open && (
-        <Dialog title={title} onDismiss={close}>
+      {stage !== 'closed' && (
+        <Dialog title={title} onDismiss={leave} held={isSent}>
+          {stage === 'too_late' && (
+            <p role="alert" className="notice warning">
+              This is already sent, and cannot be stopped. Waiting for the outcome…
+            </p>
+          )}
           <Form
             {...form}
             submit={submit}
-            onSubmit={async (typed) => {
-              await onSubmit(typed);
-              close();
-            }}
+            onSubmit={send}
             beside={
-              <button type="button" className="outline" onClick={close}>
-                Cancel
+              <button type="button" className="outline" onClick={leave}>
+                {dismiss}
               </button>
             }
           />

@@ -10,6 +10,7 @@ const STATUSES = {
 
   unassigned: ['Unassigned', 'quiet'],
   suspended: ['Suspended', 'warning'],
+  needs_pin: ['Needs a new PIN', 'warning'],
   lost: ['Lost', 'bad'],
 
   open: ['Open', 'warning'],
@@ -18,11 +19,13 @@ const STATUSES = {
   initiated: ['Initiated', 'quiet'],
   awaiting_approval: ['Awaiting approval', 'quiet'],
   success: ['Credited', 'good'],
+  uncredited: ['Not credited', 'warning'],
   failed: ['Failed', 'bad'],
   expired: ['Expired', 'warning'],
 
   waiting: ['Waiting', 'quiet'],
   sent: ['Sent', 'quiet'],
+  unconfirmed: ['May have been sent', 'warning'],
   delivered: ['Delivered', 'good'],
   undelivered: ['Not delivered', 'bad'],
   refused: ['Refused', 'bad'],

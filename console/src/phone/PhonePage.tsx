@@ -5,14 +5,16 @@ import {
   nameOf,
   NETWORK_NAMES,
   SECOND_MS,
+  type InputOf,
   type ResponseOf,
 } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
 import { useMutation } from '@tanstack/react-query';
 import { useSearchParams } from 'wouter';
-import { Failure } from '../api/client';
-import { change, useRead } from '../api/queries';
-import { Field, Form } from '../parts/Form';
+import { call, Failure } from '../api/client';
+import { queryClient, useRead } from '../api/queries';
+import { Action } from '../parts/Dialog';
+import { AmountField, Field, Form } from '../parts/Form';
 import { Badge, Card, Page } from '../parts/Layout';
 import { Loaded, Problem } from '../parts/Loaded';
 
@@ -21,10 +23,11 @@ const ANSWERED_SHOWN = 3;
 type Prompt = ResponseOf<typeof demoApi.prompts>['items'][number];
 
 function PromptItem({ prompt }: { prompt: Prompt }) {
-  const answer = useMutation({
-    mutationFn: (outcome: 'approve' | 'decline') =>
-      change(demoApi.answerPrompt, { params: { topup_id: prompt.topup_id }, body: { outcome } }),
-  });
+  async function send(body: InputOf<typeof demoApi.answerPrompt>['body']) {
+    await call(demoApi.answerPrompt, { params: { topup_id: prompt.topup_id }, body });
+    await queryClient.invalidateQueries();
+  }
+  const answer = useMutation({ mutationFn: (outcome: 'approve' | 'decline') => send({ outcome }) });
   return (
     <li>
       <small>
@@ -43,6 +46,17 @@ function PromptItem({ prompt }: { prompt: Prompt }) {
           <button className="outline" onClick={() => answer.mutate('decline')}>
             Decline
           </button>
+          <Action
+            label="Pay another amount"
+            submit="Pay"
+            onSubmit={(typed) => send({ outcome: 'approve', paid_minor: typed.amount('paid_minor') })}
+          >
+            <AmountField
+              name="paid_minor"
+              label="Amount"
+              hint="The network reports this, and staff credit it."
+            />
+          </Action>
         </div>
       )}
     </li>

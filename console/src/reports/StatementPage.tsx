@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { download } from '../api/client';
 import { useRead } from '../api/queries';
 import { Field, Form } from '../parts/Form';
-import { Card, Page } from '../parts/Layout';
+import { Badge, Card, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { Table, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
@@ -104,7 +104,15 @@ function Sheets({
               note: (payout) => payout.reference,
               total: 'Total',
             },
-            { title: 'Wallet', cell: (payout) => payout.full_name, note: (payout) => payout.reason },
+            {
+              title: 'Wallet',
+              cell: (payout) => (
+                <>
+                  {payout.full_name} {payout.amount_minor < 0 && <Badge tone="quiet">Cancellation</Badge>}
+                </>
+              ),
+              note: (payout) => payout.reason,
+            },
             ...schoolColumn,
             summed('Amount (GHS)', 'amount_minor', payouts),
           ]}

@@ -59,7 +59,14 @@ export function BandsPage() {
           query={usePages(staffBandApi.list, { params, query })}
           columns={[
             { title: 'Serial', cell: (band) => band.serial },
-            { title: 'Status', cell: (band) => <Status of={band.status} /> },
+            {
+              title: 'Status',
+              cell: (band) => (
+                <>
+                  <Status of={band.status} /> {band.needs_pin && <Status of="needs_pin" />}
+                </>
+              ),
+            },
             {
               title: 'Student',
               cell: (band) =>

@@ -35,30 +35,73 @@ function MerchantFields({ merchant }: { merchant?: MerchantWithKeys }) {
   );
 }
 
+function showKey(merchant: MerchantWithKeys, { key }: { key: string }): void {
+  showOnce(
+    `Till key for ${merchant.name}`,
+    <LongField
+      className="secret"
+      rows={2}
+      name="key"
+      label="Till key"
+      hint={`It is shown only now. Enter it at ${location.origin}/console/till on the till's own device.`}
+      value={key}
+      readOnly
+      onFocus={(event) => event.currentTarget.select()}
+    />,
+  );
+}
+
 function IssueKey({ merchant }: { merchant: MerchantWithKeys }) {
   async function issue(typed: Typed) {
-    const { key } = await change(staffMerchantApi.issueKey, {
-      params: { id: merchant.id },
-      body: { label: typed.text('label') },
-    });
-    showOnce(
-      `Till key for ${merchant.name}`,
-      <LongField
-        className="secret"
-        rows={2}
-        name="key"
-        label="Till key"
-        hint={`It is shown only now. Enter it at ${location.origin}/console/till on the till's own device.`}
-        value={key}
-        readOnly
-        onFocus={(event) => event.currentTarget.select()}
-      />,
-    );
+    const input = { params: { id: merchant.id }, body: { label: typed.text('label') } };
+    showKey(merchant, await change(staffMerchantApi.issueKey, input));
   }
   return (
     <Action label="New till key" submit="Issue the key" look="row" onSubmit={issue}>
+      {merchant.till_keys.length > 0 && (
+        <p>This adds a till. For one that is already listed, use Replace key.</p>
+      )}
       <Field name="label" label="Which till is it for?" placeholder="Front counter" />
     </Action>
+  );
+}
+
+function TillActions({
+  merchant,
+  till,
+}: {
+  merchant: MerchantWithKeys;
+  till: MerchantWithKeys['till_keys'][number];
+}) {
+  const params = { id: merchant.id, key_id: till.id };
+  const replace = async () => showKey(merchant, await change(staffMerchantApi.replaceKey, { params }));
+  return (
+    <div className="actions">
+      <Action
+        label="Replace key"
+        title={`Replace the key of “${till.label}”?`}
+        submit="Replace the key"
+        look="row"
+        onSubmit={replace}
+      >
+        <p>
+          {till.revoked_at
+            ? 'The till can sell again with the new key. The old one stays revoked.'
+            : 'The old key stops working at once.'}{' '}
+          It stays the same till, so it can still learn what became of a sale that got no answer.
+        </p>
+      </Action>
+      {!till.revoked_at && (
+        <Action
+          label="Revoke"
+          look="row"
+          danger
+          onSubmit={() => change(staffMerchantApi.revokeKey, { params })}
+        >
+          <p>The till “{till.label}” stops selling at once, until its key is replaced.</p>
+        </Action>
+      )}
+    </div>
   );
 }
 
@@ -90,27 +133,16 @@ function MerchantCard({ merchant }: { merchant: MerchantWithKeys }) {
         label={`Till keys of ${merchant.name}`}
         rows={merchant.till_keys}
         columns={[
-          { title: 'Till', cell: (key) => key.label },
-          { title: 'Key issued', cell: (key) => formatDate(key.created_at) },
           {
-            title: 'Change',
-            end: true,
-            cell: (key) =>
-              key.revoked_at ? (
-                <Badge tone="quiet">Revoked</Badge>
-              ) : (
-                <Action
-                  label="Revoke"
-                  look="row"
-                  danger
-                  onSubmit={() =>
-                    change(staffMerchantApi.revokeKey, { params: { ...params, key_id: key.id } })
-                  }
-                >
-                  <p>The till “{key.label}” stops selling at once, until it is given a new key.</p>
-                </Action>
-              ),
+            title: 'Till',
+            cell: (till) => (
+              <>
+                {till.label} {till.revoked_at && <Badge tone="quiet">Revoked</Badge>}
+              </>
+            ),
+            note: (till) => `Added ${formatDate(till.created_at)}`,
           },
+          { title: 'Change', end: true, cell: (till) => <TillActions merchant={merchant} till={till} /> },
         ]}
         empty="No till key yet. It needs one to take bands and to see its sales."
       />

@@ -10,6 +10,7 @@ import { Loaded } from '../parts/Loaded';
 import { ShownOnce } from '../parts/ShownOnce';
 import { LoginPage } from './LoginPage';
 import { PAGES } from './pages';
+import { Paying } from './Paying';
 import { ActingIn } from './school';
 
 function logOut(): void {
@@ -42,7 +43,7 @@ function useIdleLogOut(): void {
   }, []);
 }
 
-function Shell({ me }: { me: ResponseOf<typeof staffSessionApi.me> }) {
+function Shell({ me, token }: { me: ResponseOf<typeof staffSessionApi.me>; token: string }) {
   const [location, navigate] = useLocation();
   const chosenId = useStored(chosenSchoolId);
   const school = me.schools.find(({ id }) => id === chosenId) ?? me.schools[0];
@@ -79,30 +80,33 @@ function Shell({ me }: { me: ResponseOf<typeof staffSessionApi.me> }) {
           </button>
         </div>
       </aside>
-      <main key={school?.id}>
-        {school ? (
-          <ActingIn value={{ school, isSupport }}>
-            <Switch>
-              {PAGES.map(({ path, component }) => (
-                <Route key={path} path={path} component={component} />
-              ))}
-              <Redirect to={PAGES[0].path} replace />
-            </Switch>
-          </ActingIn>
-        ) : (
-          <p className="notice warning">There is no school yet. Whoever runs the server can create one.</p>
-        )}
+      <main>
+        <Paying staffId={me.id} token={token}>
+          {school ? (
+            <ActingIn key={school.id} value={{ school, isSupport }}>
+              <Switch>
+                {PAGES.map(({ path, component }) => (
+                  <Route key={path} path={path} component={component} />
+                ))}
+                <Redirect to={PAGES[0].path} replace />
+              </Switch>
+            </ActingIn>
+          ) : (
+            <p className="notice warning">There is no school yet. Whoever runs the server can create one.</p>
+          )}
+        </Paying>
       </main>
       <ShownOnce />
     </div>
   );
 }
 
-function SignedIn() {
+function SignedIn({ token }: { token: string }) {
   useIdleLogOut();
-  return <Loaded query={useRead(staffSessionApi.me, {})}>{(me) => <Shell me={me} />}</Loaded>;
+  return <Loaded query={useRead(staffSessionApi.me, {})}>{(me) => <Shell me={me} token={token} />}</Loaded>;
 }
 
 export function StaffConsole() {
-  return useStored(staffToken) ? <SignedIn /> : <LoginPage />;
+  const token = useStored(staffToken);
+  return token ? <SignedIn key={token} token={token} /> : <LoginPage />;
 }

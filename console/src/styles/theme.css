@@ -159,6 +159,7 @@ time,
   align-items: center;
   justify-content: space-between;
   gap: 1rem;
+  margin-bottom: 1rem;
   padding: 0.75rem 1rem;
   border-radius: 0.75rem;
 }

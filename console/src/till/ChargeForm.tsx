@@ -2,7 +2,7 @@ import { tillApi, toDecimal } from '@school-wallet/contract';
 import { useState, type KeyboardEvent } from 'react';
 import { Failure } from '../api/client';
 import { AmountField, Field, Form, type Typed } from '../parts/Form';
-import type { Purchase } from './usePayments';
+import type { Purchase } from './payments';
 
 /** Enter moves on, as it does when a band reader types the serial; in the last field it charges. */
 function nextOnEnter(event: KeyboardEvent<HTMLInputElement>): void {

@@ -6,9 +6,11 @@ import { Action } from '../parts/Dialog';
 import { Card, Facts, Page } from '../parts/Layout';
 import { PagedTable } from '../parts/Table';
 import { ChargeForm } from './ChargeForm';
+import type { Outcome } from './outcomes';
 import { RefundAction, saleColumns } from './Sales';
+import { StrandedPayments } from './StrandedPayments';
 import { TillSetup } from './TillSetup';
-import { usePayments, type Outcome } from './usePayments';
+import { usePayments } from './usePayments';
 
 /** A student who paid in the app is waiting at the counter for the sale to show. */
 const SALES_REFRESH_MS = 3 * SECOND_MS;
@@ -45,9 +47,9 @@ function SampleBands() {
   );
 }
 
-function Till() {
+function Till({ token }: { token: string }) {
   const sales = usePages(tillApi.sales, { query: {} }, { refetchInterval: SALES_REFRESH_MS });
-  const { outcome, needingPin, charge, refund, clear } = usePayments();
+  const { tillId, isOpening, outcome, needingPin, charge, refund, clear } = usePayments(token);
   const today = sales.data?.pages[0];
   const free = !outcome?.open;
   return (
@@ -55,7 +57,7 @@ function Till() {
       <Page
         title={today?.merchant_name ?? 'Till'}
         actions={
-          free && (
+          (free || outcome.retry) && (
             <Action
               label="Change till key"
               look="row"
@@ -68,6 +70,7 @@ function Till() {
           )
         }
       >
+        {!isOpening && <StrandedPayments tillId={tillId} />}
         <div className="columns">
           {/* The last customer's "Paid" must not stand while the next sale is typed. */}
           <div onInput={clear}>
@@ -103,5 +106,6 @@ function Till() {
 }
 
 export function TillPage() {
-  return useStored(tillKey) ? <Till /> : <TillSetup />;
+  const token = useStored(tillKey);
+  return token ? <Till key={token} token={token} /> : <TillSetup />;
 }

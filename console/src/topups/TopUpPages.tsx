@@ -4,44 +4,26 @@ import {
   formatInAccra,
   formatMoney,
   formatPhone,
-  inPlainWords,
   nameOf,
   NETWORK_NAMES,
 } from '@school-wallet/contract';
 import { staffTopUpApi, type StaffTopUp, type TopUpStory } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
+import { Failure } from '../api/client';
 import { change, usePages, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
-import { Choice, Field, Form } from '../parts/Form';
+import { Choice, Field, Form, type Typed } from '../parts/Form';
 import { Badge, Card, Facts, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { Status } from '../parts/Status';
 import { PagedTable, Table, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
+import { usePay } from '../staff/Paying';
+import { useSchool } from '../staff/school';
+import { adviceOn, ATTENTION_NAMES, creditableMinor } from './attention';
 
-const ATTENTION = {
-  unknown: {
-    name: 'No answer',
-    advice:
-      "The network gave no final answer in 24 hours, and nothing was credited. Ask it again, and look for the payment on the network's statement.",
-  },
-  conflict: {
-    name: 'Conflict',
-    advice:
-      "The wallet was credited, but the payment was also reported as failed. If it is not on the network's statement, record a payout from the wallet.",
-  },
-  mismatch: {
-    name: 'Mismatch',
-    advice:
-      'The network reports another amount or currency than was asked for, so nothing was credited. Take it up with the network.',
-  },
-};
-
-const attentionOf = (word: keyof typeof ATTENTION) =>
-  ATTENTION[word] ?? {
-    name: inPlainWords(word),
-    advice: `${inPlainWords(word)}. Reload this page to see what to do.`,
-  };
+/** One that is left to staff may well have been paid, so it does not read as expired. */
+const statusOf = (topUp: StaffTopUp) => <Status of={topUp.left_to_staff ? 'uncredited' : topUp.status} />;
 
 const COLUMNS: Column<StaffTopUp>[] = [
   {
@@ -52,14 +34,15 @@ const COLUMNS: Column<StaffTopUp>[] = [
   { title: 'Wallet', cell: (topUp) => topUp.owner_name },
   {
     title: 'Paid from',
-    cell: (topUp) => <span className="unbroken">{formatPhone(topUp.msisdn)}</span>,
+    cell: (topUp) => <span className="unbroken">{formatPhone(topUp.msisdn) || 'Not known'}</span>,
     note: (topUp) => nameOf(topUp.network, NETWORK_NAMES),
   },
   {
     title: 'Status',
-    cell: ({ status, attention }) => (
+    cell: (topUp) => (
       <>
-        <Status of={status} /> {attention && <Badge tone="bad">{attentionOf(attention).name}</Badge>}
+        {statusOf(topUp)}{' '}
+        {topUp.attention && <Badge tone="bad">{nameOf(topUp.attention, ATTENTION_NAMES)}</Badge>}
       </>
     ),
   },
@@ -91,7 +74,12 @@ export function TopUpsPage() {
           columns={[
             ...COLUMNS,
             ...schoolColumn,
-            { title: 'Amount (GHS)', end: true, cell: (topUp) => formatAmount(topUp.amount_minor) },
+            {
+              title: 'Amount (GHS)',
+              end: true,
+              cell: (topUp) => formatAmount(topUp.paid_minor ?? topUp.amount_minor),
+              note: (topUp) => topUp.paid_minor !== null && `${formatAmount(topUp.amount_minor)} asked for`,
+            },
           ]}
           empty={search ? 'No top-up matches. Try the whole reference or the number that paid.' : 'None.'}
         />
@@ -109,34 +97,62 @@ const TIMELINE: Column<TopUpStory['timeline'][number]>[] = [
   },
 ];
 
-function Story({ topUp }: { topUp: TopUpStory }) {
-  const params = { id: topUp.id };
+function Credit({ topUp, amountMinor }: { topUp: TopUpStory; amountMinor: number }) {
+  const pay = usePay();
+  const amount = formatMoney(amountMinor);
+  const credit = (typed: Typed) =>
+    pay(`credit of ${amount} to ${topUp.owner_name}'s wallet`, staffTopUpApi.credit, {
+      params: { id: topUp.id },
+      body: { amount_minor: amountMinor, reason: typed.text('reason') },
+    });
   return (
-    <Page
-      title={`Top-up ${topUp.reference}`}
-      actions={
-        topUp.attention && (
-          <Action
-            label="Mark as looked into"
-            onSubmit={(typed) =>
-              change(staffTopUpApi.markLookedInto, { params, body: { reason: typed.text('reason') } })
-            }
-          >
-            <p>It leaves the unresolved list. No money moves.</p>
-            <Field name="reason" label="What you found" />
-          </Action>
-        )
-      }
-    >
-      {topUp.attention && <p className="notice warning">{attentionOf(topUp.attention).advice}</p>}
+    <Action label={`Credit ${amount}`} submit="Credit the wallet" look="main" onSubmit={credit}>
+      <p>
+        The network is asked once more. If it confirms {amount}, that goes into {topUp.owner_name}&apos;s
+        wallet and the payer is told.
+      </p>
+      <Field name="reason" label="Reason" hint="It goes on the timeline." />
+    </Action>
+  );
+}
+
+function Remedy({ topUp }: { topUp: TopUpStory }) {
+  const amountMinor = creditableMinor(topUp, useSchool().isSupport);
+  if (amountMinor) return <Credit topUp={topUp} amountMinor={amountMinor} />;
+  // Money that was collected stays on the list until it is credited.
+  if (!topUp.attention || (topUp.attention === 'mismatch' && topUp.paid_minor !== null)) return null;
+  const mark = (typed: Typed) =>
+    change(staffTopUpApi.markLookedInto, {
+      params: { id: topUp.id },
+      body: { reason: typed.text('reason') },
+    });
+  return (
+    <Action label="Mark as looked into" onSubmit={mark}>
+      <p>It leaves the unresolved list. No money moves.</p>
+      <Field name="reason" label="What you found" />
+    </Action>
+  );
+}
+
+async function askAgain({ id }: TopUpStory): Promise<void> {
+  const { network_answered } = await change(staffTopUpApi.askAgain, { params: { id } });
+  if (!network_answered) throw new Failure('The network gave no usable answer. Try again later.');
+}
+
+function Story({ topUp }: { topUp: TopUpStory }) {
+  const { isSupport } = useSchool();
+  return (
+    <Page title={`Top-up ${topUp.reference}`} actions={<Remedy topUp={topUp} />}>
+      {topUp.attention && <p className="notice warning">{adviceOn(topUp, isSupport)}</p>}
       <Card>
         <Facts
           of={{
-            Amount: formatMoney(topUp.amount_minor),
-            Status: <Status of={topUp.status} />,
+            [topUp.paid_minor === null ? 'Amount' : 'Asked for']: formatMoney(topUp.amount_minor),
+            Collected: topUp.paid_minor !== null && formatMoney(topUp.paid_minor),
+            Status: statusOf(topUp),
             Why: topUp.failure_message,
             Wallet: <Link href={`/accounts/${topUp.owner_id}`}>{topUp.owner_name}</Link>,
-            Payer: topUp.payer_name,
+            Payer: topUp.msisdn ? topUp.payer_name : 'Not known: credited after a restore',
             'Paid from': `${nameOf(topUp.network, NETWORK_NAMES)} ${formatPhone(topUp.msisdn)}`,
             'Request ID': topUp.provider_ref,
             "Network's ID": topUp.network_transaction_id,
@@ -147,8 +163,8 @@ function Story({ topUp }: { topUp: TopUpStory }) {
         <Table label="Timeline" rows={topUp.timeline} columns={TIMELINE} empty="Nothing was recorded." />
         <Form
           submit="Ask the network again"
-          done="Asked. The payer is not prompted or charged again."
-          onSubmit={() => change(staffTopUpApi.askAgain, { params })}
+          done="The network's answer is on the timeline. The payer is not prompted or charged again."
+          onSubmit={() => askAgain(topUp)}
         />
       </Card>
     </Page>

@@ -1,0 +1,49 @@
+import { SECOND_MS, tillApi, type InputOf } from '@school-wallet/contract';
+import { call } from '../api/client';
+import { payOnceAs, savedInBrowser } from '../api/paying';
+import { firstReleaseSale, tillKey } from '../api/stored';
+
+const PATIENCE_MS = 10 * SECOND_MS;
+
+export type Purchase = InputOf<typeof tillApi.purchase>['body'];
+export type Refund = InputOf<typeof tillApi.refund>['body'];
+
+/** What is saved before a payment is sent. The band's PIN is no part of it. */
+export interface Payment {
+  kind: 'purchase' | 'refund';
+  amountMinor: number;
+  /** It may be another till's, so finding no trace of it here does not show that it failed. */
+  tillUnknown?: true;
+}
+
+const leftByFirstRelease = () =>
+  JSON.parse(firstReleaseSale.get() ?? 'null') as (Payment & { key: string }) | null;
+
+// 0.1.0 did not save which till made a payment. That is certain only while the browser keeps the same key.
+tillKey.subscribe(() => {
+  const left = leftByFirstRelease();
+  if (left) firstReleaseSale.set(JSON.stringify({ ...left, tillUnknown: true }));
+});
+
+/** Asks which till a key belongs to, and gives that till's way of paying. */
+export async function openTill(token: string) {
+  const connection = { token, patienceMs: PATIENCE_MS };
+  const { till_id: id } = await call(tillApi.sales, { query: {} }, connection);
+  const saved = savedInBrowser<Payment>('till', id);
+  const left = leftByFirstRelease();
+  if (left) {
+    const { key, ...note } = left;
+    await saved.write({ key, note });
+    firstReleaseSale.set(null);
+  }
+  const once = payOnceAs(tillApi.settle, connection, saved);
+  return {
+    id,
+    learn: () => once.learn(),
+    acknowledge: (key: string) => once.acknowledge(key),
+    pay: (payment: Payment, body: Purchase | Refund) =>
+      once.pay(payment, (key) => call(tillApi[payment.kind], { body }, { ...connection, key })),
+  };
+}
+
+export type OpenTill = Awaited<ReturnType<typeof openTill>>;
