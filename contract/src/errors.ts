@@ -15,7 +15,7 @@ export const ERRORS = {
 
   wrong_password: { status: 422, message: 'That password is not right.' },
   weak_password: { status: 422, message: 'Choose a stronger password.' },
-  code_expired: { status: 422, message: 'That code has expired. Ask for a new one.' },
+  code_expired: { status: 422, message: 'No code works for this account now. Ask for a new one.' },
   code_replaced: { status: 422, message: 'That code was replaced by a newer one. Use the latest SMS.' },
   invalid_code: { status: 422, message: 'That code is not right.' },
 
@@ -54,7 +54,10 @@ export const ERRORS = {
     status: 423,
     message: 'Too many wrong passwords. Try again in 15 minutes, or reset your password.',
   },
-  too_soon: { status: 429, message: 'A code was just sent. Wait a moment before asking for another.' },
+  too_soon: {
+    status: 429,
+    message: 'A code was sent a moment ago. Wait a little before asking for another.',
+  },
   too_many_codes: {
     status: 429,
     message: 'Too many codes were asked for today. Try later, or ask your school.',

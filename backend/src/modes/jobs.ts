@@ -1,4 +1,5 @@
 import { HOUR_MS, NETWORKS, plus } from '@school-wallet/contract';
+import { pruneDevices } from '../domain/auth/devices';
 import { pruneLocks } from '../domain/auth/lock';
 import { pruneRecoveries } from '../domain/auth/recovery/records';
 import { pruneSessions } from '../domain/auth/sessions';
@@ -12,6 +13,7 @@ import type { Job } from '../platform/jobs';
 
 const PRUNINGS = [
   pruneSessions,
+  pruneDevices,
   pruneLocks,
   pruneKeys,
   pruneNotifications,

@@ -5,6 +5,7 @@ export interface UserCaller {
   kind: 'user';
   id: string;
   sessionId: string;
+  deviceId: string | null;
   accountId: string;
   role: Role;
   fullName: string;

@@ -2,6 +2,7 @@ import { fields, normalisePhone, PAGE_SIZE } from '@school-wallet/contract';
 import type { Account, LinkedPerson } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import { accountsWithin, managedAccount } from '../domain/account/managed';
+import { nameMatches } from '../domain/account/name-search';
 import { within, type Scope } from '../domain/school/scope';
 import { currentBandOf } from '../domain/wristband/bands';
 import type { StaffCaller } from '../platform/callers';
@@ -41,9 +42,8 @@ async function linksOf({ db }: Context, staff: StaffCaller, account: Account): P
 
 function matches(search: string) {
   const code = fields.reference.safeParse(search).data ?? null;
-  const words = search.normalize('NFC').split(/[\s,]+/);
   return sql<boolean>`(
-    (select bool_and(strpos(lower(normalize(full_name)), lower(word)) > 0) from unnest(${words}::text[]) word)
+    ${nameMatches('full_name', search)}
     or account_id = ${code} or users.phone = ${normalisePhone(search)} or upper(admission_number) = upper(${search})
     or users.id in (select student_id from wristbands where serial = ${code})
     or wallets.id in (select wallet_id from transactions where reference = ${code}))`;

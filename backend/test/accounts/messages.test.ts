@@ -68,7 +68,7 @@ test('notifications are counted until read, and only by their owner', async () =
 
 describe('SMS', () => {
   const queue = (text, more, context = backend.context) =>
-    queueSms(context, { userId: null, phone: '0240000009', kind: 'test', text, ...more });
+    queueSms(context, { userId: null, phone: '0240000009', kind: 'test', text, ...more }).then(([id]) => id);
   const rowOf = async (id) => (await backend.sql`select * from sms_messages where id = ${id}`)[0];
 
   test('text is one GSM-7 message', () => {

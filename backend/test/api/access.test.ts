@@ -30,6 +30,7 @@ const TABLE = [
     ANYONE,
     `
     GET /health, POST /auth/login, POST /auth/refresh, POST /auth/forgot, POST /auth/reset, POST /admin/login
+    POST /auth/check-code, POST /auth/account-ids
     PUT /callbacks/momo/mtn/:reference, POST /callbacks/momo/mtn/:reference
     PUT /callbacks/momo/telecel/:reference, POST /callbacks/momo/telecel/:reference
     PUT /callbacks/momo/airteltigo/:reference, POST /callbacks/momo/airteltigo/:reference, GET /callbacks/sms/:id

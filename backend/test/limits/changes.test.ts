@@ -82,8 +82,8 @@ test('a period that the school turns off is kept, but not shown, enforced or set
   await school.setPolicy({ allow_daily: true });
   expect((await school.spendingOf(ward)).daily).toMatchObject({ limit_minor: 1000, remaining_minor: 0 });
   expect((await noticesOf(otherGuardian, 'policy_changed')).map(({ title }) => title)).toEqual([
-    "Ama's daily limit is back on",
-    "Ama's daily limit is off",
+    "Ama Sample's daily limit is back on",
+    "Ama Sample's daily limit is off",
   ]);
 });
 
@@ -289,14 +289,14 @@ describe('alerts', () => {
     });
     expect(await noticesOf(otherGuardian, 'purchase_declined')).toMatchObject([
       {
-        title: "4 of Ama's payments were refused",
+        title: "4 of Ama Sample's payments were refused",
         body: expect.stringContaining('GHS 11.50 at Canteen. Over the daily limit'),
       },
     ]);
     backend.advance(10 * MINUTE_MS);
     await refused(1100);
     expect(await noticesOf(guardian, 'purchase_declined')).toHaveLength(2);
-    const texts = () => backend.sql`select from sms_messages where user_id = ${guardian.id}`;
+    const texts = () => backend.sql`select from sms_messages where user_id = ${guardian.id} and is_alert`;
     expect(await texts()).toHaveLength(1);
     await eventually(async () =>
       expect((await school.smsTo(guardian))[0].body).toContain(
@@ -316,7 +316,7 @@ describe('alerts', () => {
     await school.buy(ward, 501);
     for (const user of [guardian, otherGuardian]) {
       expect(await noticesOf(user, 'purchase_over_half_daily')).toMatchObject([
-        { title: 'Ama spent GHS 5.01' },
+        { title: 'Ama Sample spent GHS 5.01' },
       ]);
     }
   });

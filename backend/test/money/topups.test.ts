@@ -7,6 +7,7 @@ const backend = useBackend({ DEMO_MOMO_DELAY_MS: '4000' });
 const statusOf = async ({ guardian }, { id }) => (await guardian.ok(topUpApi.get, { params: { id } })).status;
 const resultsOf = async (user) =>
   (await user.ok(notificationApi.list)).items.filter(({ kind }) => kind === 'topup_result');
+const alertsTo = ({ id }) => backend.sql`select from sms_messages where user_id = ${id} and is_alert`;
 const rowOf = async ({ id }) => (await backend.sql`select * from topups where id = ${id}`)[0];
 
 async function started(amount = 5000, options = {}) {
@@ -123,7 +124,7 @@ describe('the outcome', () => {
     expect(await resultsOf(school.guardian)).toMatchObject([
       { body: expect.stringContaining('GHS 1,500.00') },
     ]);
-    expect(await school.smsTo(school.guardian)).toEqual([]);
+    expect(await alertsTo(school.guardian)).toEqual([]);
   });
 
   test('a success callback while the network says pending credits nothing', async () => {
@@ -155,6 +156,7 @@ describe('the outcome', () => {
       await eventually(async () =>
         expect(await school.smsTo(school.guardian)).toMatchObject([
           { body: expect.stringContaining('GHS 50.00 was added') },
+          { body: expect.stringContaining('was set up') },
         ]),
       );
     },
@@ -167,7 +169,7 @@ describe('the outcome', () => {
     await school.answerPrompt(topUp, 'decline', 3);
     expect(await statusOf(school, topUp)).toBe('failed');
     expect(await resultsOf(school.guardian)).toMatchObject([{ title: 'Top-up failed' }]);
-    expect(await backend.sql`select from sms_messages where user_id = ${school.guardian.id}`).toEqual([]);
+    expect(await alertsTo(school.guardian)).toEqual([]);
   });
 
   test('a request the network cannot find fails after 15 minutes, and can still succeed', async () => {

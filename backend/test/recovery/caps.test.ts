@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { staffSignInApi } from '@school-wallet/contract/staff';
 import { inTransaction } from '../../src/platform/context';
-import { cancelResetCode } from '../../src/domain/auth/recovery/cancel';
+import { cancelResetCodes } from '../../src/domain/auth/recovery/cancel';
 import { pruneRecoveries } from '../../src/domain/auth/recovery/records';
 import { useBackend } from '../support/backend';
 import { inventedAccount, otherThan, recoveryOf } from '../support/recovery';
@@ -123,10 +123,12 @@ test('a reset clears the guesses and keeps the sends', async () => {
 
 test('cancelling a code keeps the counts, and a reissued password drops them', async () => {
   const staffDoes = (action) =>
-    inTransaction(backend.context, (context) => action(context, school.guardian.account_id));
+    inTransaction(backend.context, (context) =>
+      action(context, { id: school.guardian.id, loginName: school.guardian.account_id }),
+    );
   await burn(5);
   const { code } = await burn(4);
-  await staffDoes(cancelResetCode);
+  await staffDoes(cancelResetCodes);
   expect((await recovery.reset(code)).code).toBe('code_expired');
   expect(triesLeftIn((await burn(1)).answers)).toEqual([0]);
 

@@ -98,11 +98,14 @@ describe('a code', () => {
   });
 
   it.each([
-    ['Ɛsi Ɔwusu', "Esi's password"],
-    ['Kofi2 Mensah 3rd', "Kofi's password"],
+    ['Ɛsi Ɔwusu', "Esi Owusu's password"],
+    ['Mrs. Adwoa Sample', "Mrs. Adwoa Sample's password"],
+    ['Kwεku Ad)mako', "Kweku Adomako's password"],
+    ['Nana Kofi Agyemang Opoku-Ware Boateng Sample', "Nana Kofi Agyemang Opoku-Ware Sample's password"],
+    ['Kofi2 Mensah 3rd', "Kofi Mensah rd's password"],
     ['123456 Nana-Yaa²', "Nana-Yaa's password"],
     ['王 654321', 'your password'],
-    ['A'.repeat(120), `${'A'.repeat(24)}'s password`],
+    ['A'.repeat(120), `${'A'.repeat(36)}'s password`],
   ])('comes for %s in one GSM-7 message with one run of digits', async (name, whose) => {
     await update(guardian, 'full_name', name);
     const code = await recovery.getCode();

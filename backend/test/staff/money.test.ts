@@ -31,8 +31,8 @@ describe('wallets', () => {
     expect((await school.buy(school.ward, 100)).status).toBe(200);
     const told = (await inboxOf(school.guardian)).filter(({ kind }) => kind === 'wallet_changed');
     expect(told.map(({ title }) => title)).toEqual([
-      "The school unfroze Ama's wallet",
-      "The school froze Ama's wallet",
+      "The school unfroze Ama Sample's wallet",
+      "The school froze Ama Sample's wallet",
     ]);
   });
 
@@ -52,7 +52,9 @@ describe('wallets', () => {
     });
     expect(await school.balanceOf(ward)).toBe(1500);
     expect((await school.spendingOf(ward)).daily.spent_minor).toBe(0);
-    expect((await inboxOf(school.otherGuardian))[0].title).toBe("GHS 5.00 was paid out of Ama's wallet");
+    expect((await inboxOf(school.otherGuardian))[0].title).toBe(
+      "GHS 5.00 was paid out of Ama Sample's wallet",
+    );
     expect((await school.reconcile()).problems).toEqual([]);
   });
 

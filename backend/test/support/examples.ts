@@ -41,6 +41,19 @@ async function withFreshBand(school, body) {
   return { as: school.guardian, params: { id: ward.id }, body };
 }
 
+const inventedPhone = () => `024${readableCode(7, '0123456789')}`;
+
+async function withLiveCode({ nobody, staff, id }, more) {
+  const student = { role: 'student', full_name: 'Invented Pupil', admission_number: readableCode(8) };
+  const phone = inventedPhone();
+  const { account_id } = await staff.ok(staffAccountApi.issue, {
+    params: { id },
+    body: { ...student, phone },
+  });
+  const code = await recoveryOf(nobody.baseUrl, { account_id, phone }).getCode();
+  return { as: nobody, body: { account_id, code, known_device_token: 'none', ...more } };
+}
+
 const ownTicket = async ({ guardian }) => ({
   as: guardian,
   params: { id: (await guardian.ok(supportApi.open, { body: ticketDraft })).id },
@@ -72,16 +85,9 @@ export const EXAMPLES = {
     return { as: user, body: { current_password: PASSWORD, new_password: `${readableCode(12)}a7` } };
   },
   'POST /auth/forgot': ({ nobody }) => ({ as: nobody, body: { account_id: readableCode(10) } }),
-  async 'POST /auth/reset'({ nobody, staff, id }) {
-    const student = { role: 'student', full_name: 'Invented Pupil', admission_number: readableCode(8) };
-    const phone = `024${readableCode(7, '0123456789')}`;
-    const { account_id } = await staff.ok(staffAccountApi.issue, {
-      params: { id },
-      body: { ...student, phone },
-    });
-    const code = await recoveryOf(nobody.baseUrl, { account_id, phone }).getCode();
-    return { as: nobody, body: { account_id, code, new_password: PASSWORD } };
-  },
+  'POST /auth/reset': (school) => withLiveCode(school, { new_password: PASSWORD }),
+  'POST /auth/check-code': (school) => withLiveCode(school),
+  'POST /auth/account-ids': ({ nobody }) => ({ as: nobody, body: { phone: inventedPhone() } }),
 
   'GET /me': asGuardian(),
   'PATCH /me': asGuardian({ body: { sms_alerts: true, push_token: 'token' } }),

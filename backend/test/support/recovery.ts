@@ -8,20 +8,22 @@ export const NEW_PASSWORD = 'kenkey-and-9-fish';
 
 export const inventedAccount = () => ({ account_id: readableCode(10) });
 
-export const codeIn = (text) => /\d{6}/.exec(text)?.[0];
+export const codeIn = (text) => /^\d{6}/.exec(text)?.[0];
 
 /** Six digits that are not `code`; a different `step` gives different ones. */
 export const otherThan = (code, step = 0) => String((Number(code) + 1 + step) % 1_000_000).padStart(6, '0');
 
-/** The calls of someone recovering `person`'s account on the backend at `url`. */
+/** The calls of someone recovering `person`'s account on the backend at `url`, with its `known_device_token` if it has one. */
 export function recoveryOf(url, person) {
   const { call, ok } = createClient(url);
-  const { account_id } = person;
+  const { account_id, known_device_token } = person;
+  const asking = { account_id, known_device_token };
   const recovery = {
-    forgot: (input = {}) => call(recoveryApi.forgot, { ...input, body: { account_id } }),
+    forgot: (input = {}) => call(recoveryApi.forgot, { ...input, body: asking }),
     reset: (code, new_password = NEW_PASSWORD, input = {}) =>
-      call(recoveryApi.reset, { ...input, body: { account_id, code, new_password } }),
-    logIn: (password) => call(authApi.login, { body: { account_id, password } }),
+      call(recoveryApi.reset, { ...input, body: { ...asking, code, new_password } }),
+    check: (code) => call(recoveryApi.checkCode, { body: { ...asking, code } }),
+    logIn: (password) => call(authApi.login, { body: { ...asking, password } }),
 
     /** The codes on the demo phone, newest first. */
     codes: async () =>
@@ -40,7 +42,7 @@ export function recoveryOf(url, person) {
       }
       throw new Error('No code reached the demo phone.');
     },
-    getCode: () => recovery.codeAfter(() => ok(recoveryApi.forgot, { body: { account_id } })),
+    getCode: () => recovery.codeAfter(() => ok(recoveryApi.forgot, { body: asking })),
 
     /** Sends wrong codes one after another, and answers the replies. */
     async guessWrong(count, code = '000000') {

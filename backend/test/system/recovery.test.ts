@@ -1,5 +1,6 @@
-import { accountApi, authApi, MINUTE_MS, plus } from '@school-wallet/contract';
+import { accountApi, authApi, MINUTE_MS, plus, recoveryApi } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
+import { staffAccountApi, staffSignInApi } from '@school-wallet/contract/staff';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { eventually, times } from '../support/backend';
 import { createClient } from '../support/client';
@@ -46,6 +47,48 @@ test('of fifty wrong codes at once five are compared, and then the right one is 
     ]);
     expect((await on(1, person).reset(code)).code).toBe('too_many_tries');
   }
+});
+
+test('checks at once get five guesses on each code, and strangers use none of a known device', async () => {
+  const owner = { ...guardian, known_device_token: (await guardian.session()).known_device_token };
+  const [strangersCode, code] = [await on(0).getCode(), await on(1, owner).getCode()];
+  const [strangers, owners] = await Promise.all([
+    times(30, (index) => on(index).check(otherThan(strangersCode, index))),
+    times(14, (index) => on(index, owner).check(index < 4 ? otherThan(code, index) : code)),
+    times(10, (index) => on(index).logIn('not-it-1')),
+  ]);
+  expect([tally(strangers), tally(owners)]).toEqual([
+    { invalid_code: 5, too_many_tries: 25 },
+    { invalid_code: 4, ok: 10 },
+  ]);
+  expect((await on(0, owner).logIn(PASSWORD)).status).toBe(200);
+});
+
+test("of twenty requests at once for a phone's IDs, one is answered", async () => {
+  const body = { phone: guardian.phone };
+  const answers = await times(20, (index) =>
+    createClient(urlOf(index)).call(recoveryApi.accountIds, { body }),
+  );
+  expect(tally(answers)).toEqual({ ok: 1, too_soon: 19 });
+});
+
+test("unlinking one guardian while the other's number changes leaves no student on a lost SIM", async () => {
+  const { staff, guardian: leaving, otherGuardian, wards, id } = await createSchool(urlOf(0), { wards: 8 });
+  await sql(`update users set phone = $1 where school_id = $2 and role = 'student'`, [leaving.phone, id]);
+  await staff.session();
+  await Promise.all([
+    ...wards.map((ward) =>
+      staff.ok(staffAccountApi.unlink, { params: { id: ward.id, guardian_id: leaving.id } }),
+    ),
+    staff.ok(staffSignInApi.changePhone, {
+      url: urlOf(1),
+      params: otherGuardian,
+      body: { phone: '0551230002' },
+    }),
+  ]);
+  expect(
+    await sql(`select distinct phone from users where school_id = $1 and role = 'student'`, [id]),
+  ).toEqual([{ phone: '0551230002' }]);
 });
 
 test("guesses at once stop at the day's tenth", async () => {

@@ -1,7 +1,8 @@
 // Where today's answers are meant to differ from a release's recorded ones. Each difference is in the changelog.
+import { expect } from 'vitest';
 
 const AMENDMENTS = {
-  '0.1.0'(answers, { people: { ama } }) {
+  '0.1.0'(answers, { people: { ama, yaa } }) {
     const answerTo = (as, route) => answers.find((each) => each.as === as && each.route === route).body;
 
     // The note on what Efua sent is no longer shown to Ama's other guardian.
@@ -31,6 +32,16 @@ const AMENDMENTS = {
     const refundsByDay = { '2026-03-30': 200, '2026-04-01': 50, '2026-04-02': 0 };
     for (const row of answerTo('efua', `GET /wards/${ama.id}/spend-days`).items)
       row.refunds_minor = refundsByDay[row.day];
+
+    // Yaa was using the number of Esi, who had been unlinked. She now has a guardian's, and they are told.
+    const guardiansPhone = expect.toBeOneOf(['efua', 'kwame'].map((as) => answerTo(as, 'GET /me').phone));
+    answerTo('staff', `GET /admin/accounts/${yaa.id}`).phone = guardiansPhone;
+    answerTo('staff', 'GET /admin/accounts').items.find(({ id }) => id === yaa.id).phone = guardiansPhone;
+    for (const { body } of answers.filter(({ route }) => route.endsWith('/phone'))) delete body.sharing;
+    const notice = { title: "Yaa Sample's phone number was changed" };
+    for (const as of ['efua', 'kwame']) answerTo(as, 'GET /notifications').items.unshift(notice);
+    const unread = answerTo('efua', 'GET /notifications/unread');
+    Object.assign(unread, { count: unread.count + 1, latest: [notice, ...unread.latest.slice(0, -1)] });
   },
 };
 

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
 import { me, role, tokens, ward } from '../schemas/accounts';
-import { accountId, byId, listOf, newPassword, password, resetCode, text } from '../schemas/fields';
+import {
+  accountId,
+  byId,
+  knownDeviceToken,
+  listOf,
+  newPassword,
+  password,
+  phone,
+  resetCode,
+  text,
+} from '../schemas/fields';
+
+const onDevice = z.object({ account_id: accountId, known_device_token: knownDeviceToken });
 
 export const authApi = defineEndpoints({
   login: {
@@ -9,9 +21,10 @@ export const authApi = defineEndpoints({
     path: '/auth/login',
     summary: 'Log in',
     access: 'public',
-    body: z.object({ account_id: accountId, password }),
+    body: onDevice.extend({ password }),
     response: tokens.extend({
       device_key: z.string(),
+      known_device_token: z.string(),
       user_id: z.string(),
       role,
       must_change_password: z.boolean(),
@@ -48,7 +61,7 @@ export const recoveryApi = defineEndpoints({
     path: '/auth/forgot',
     summary: 'Send a reset code by SMS',
     access: 'public',
-    body: z.object({ account_id: accountId }),
+    body: onDevice,
     response: z.object({ expires_in_s: z.int(), resend_in_s: z.int() }),
   },
   reset: {
@@ -56,7 +69,22 @@ export const recoveryApi = defineEndpoints({
     path: '/auth/reset',
     summary: 'Set a new password with a reset code',
     access: 'public',
-    body: z.object({ account_id: accountId, code: resetCode, new_password: newPassword }),
+    body: onDevice.extend({ code: resetCode, new_password: newPassword }),
+  },
+  checkCode: {
+    method: 'POST',
+    path: '/auth/check-code',
+    summary: 'Check a reset code. A wrong one costs a guess, and a right one stays usable',
+    access: 'public',
+    body: onDevice.extend({ code: resetCode }),
+  },
+  accountIds: {
+    method: 'POST',
+    path: '/auth/account-ids',
+    summary: 'Text a phone the IDs of its accounts. Every number gets the same answer',
+    access: 'public',
+    body: z.object({ phone }),
+    response: z.object({ resend_in_s: z.int() }),
   },
 });
 

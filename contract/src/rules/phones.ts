@@ -17,6 +17,9 @@ export function normalisePhone(typed: string): string | null {
   return /^0[1-9]\d{8}$/.test(local) ? local : null;
 }
 
+/** Ghana's mobile numbers start with 02 or 05. A landline cannot take an SMS. */
+export const isMobile = (phone: string) => /^0[25]/.test(phone);
+
 /** Only a hint, since numbers move between networks. */
 export function networkOfPrefix(phone: string): Network | undefined {
   const networks = Object.keys(NETWORK_PREFIXES) as Network[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatMoney, MAX_AMOUNT_MINOR } from '../rules/amounts';
-import { normalisePhone } from '../rules/phones';
+import { isMobile, normalisePhone } from '../rules/phones';
 
 export const PAGE_SIZE = 50;
 export const TEXT_LIMITS = { note: 140, subject: 120, message: 4000, name: 120, label: 40 } as const;
@@ -59,6 +59,14 @@ export const phone = z
   .max(40, { error: PHONE_MESSAGE, abort: true })
   .transform(normalisePhone)
   .pipe(z.string(PHONE_MESSAGE));
+
+export const mobilePhone = phone.refine(
+  isMobile,
+  'Enter a mobile number, starting with 02 or 05. Codes go to it by SMS.',
+);
+
+/** From an earlier login on this device. One that is wrong, lapsed or another account's counts as none. */
+export const knownDeviceToken = z.string().max(200).nullish();
 
 const pesewas = z
   .int('An amount is a whole number of pesewas.')

@@ -62,6 +62,8 @@ export const limitChange = z.object({
   /** For an approval. */
   merchant: z.string().nullable(),
   actor_name: z.string(),
+  /** The actor's password had been reset with a code in the 24 hours before. */
+  after_reset: z.boolean().optional(),
   /** Completes a sentence that begins with the actor: "raised the daily limit from …". */
   summary: z.string(),
   created_at: instant,

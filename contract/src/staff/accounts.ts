@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
 import { role, wristband } from '../schemas/accounts';
-import { accountId, byId, id, instant, listOf, phone, requiredText, TEXT_LIMITS } from '../schemas/fields';
+import {
+  accountId,
+  byId,
+  id,
+  instant,
+  listOf,
+  mobilePhone,
+  requiredText,
+  TEXT_LIMITS,
+} from '../schemas/fields';
 import { actOnOne, name, readOne, searchedList } from './scope';
 
 const account = z.object({
@@ -91,7 +100,7 @@ export const staffAccountApi = defineEndpoints({
     ...actOnOne,
     path: '/admin/schools/:id/accounts',
     summary: 'Issue an account',
-    body: identity.extend({ role, phone: phone.nullish() }),
+    body: identity.extend({ role, phone: mobilePhone.nullish() }),
     response: slip,
   },
   correct: {
@@ -133,12 +142,13 @@ export const staffSignInApi = defineEndpoints({
     method: 'PUT',
     path: '/admin/accounts/:id/phone',
     summary: 'Change a phone number',
-    body: z.object({ phone: phone.nullable() }),
+    body: z.object({ phone: mobilePhone.nullable() }),
   },
   reissue: {
     ...actOnOne,
     path: '/admin/accounts/:id/password',
     summary: 'Reissue a temporary password',
+    body: z.object({ new_account_id: z.boolean().optional() }),
     response: slip,
   },
   countUnused: {

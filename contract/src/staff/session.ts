@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
 import { walletApi } from '../endpoints/wallets';
-import { id, password, requiredText } from '../schemas/fields';
+import { id, knownDeviceToken, password, requiredText } from '../schemas/fields';
 import { school } from '../schemas/schools';
 
 export const username = requiredText('The username', 60).toLowerCase();
@@ -14,8 +14,8 @@ export const staffSessionApi = defineEndpoints({
     path: '/admin/login',
     summary: 'Log in as staff',
     access: 'public',
-    body: z.object({ username, password }),
-    response: z.object({ access_token: z.string() }),
+    body: z.object({ username, password, known_device_token: knownDeviceToken }),
+    response: z.object({ access_token: z.string(), known_device_token: z.string() }),
   },
   logout: { method: 'POST', path: '/admin/logout', summary: 'End this staff session', access: 'staff' },
   settle: { ...walletApi.settlePayment, path: '/admin/settle', access: 'staff' },

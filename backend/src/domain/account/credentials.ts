@@ -17,7 +17,7 @@ export const temporaryPasswordLapse = (issuedAt: Instant) => plus(issuedAt, TEMP
 export async function storePassword(
   { db, clock }: Context,
   holder: PasswordHolder,
-  { hash, temporary }: { hash: string; temporary: boolean },
+  { hash, temporary, byCode }: { hash: string; temporary: boolean; byCode?: boolean },
 ): Promise<void> {
   if (holder.kind === 'staff') {
     await db.updateTable('staff').set({ password_hash: hash }).where('id', '=', holder.id).execute();
@@ -29,6 +29,7 @@ export async function storePassword(
       password_hash: hash,
       must_change_password: temporary,
       temporary_password_lapses_at: temporary ? temporaryPasswordLapse(clock.now()) : null,
+      password_reset_at: byCode ? clock.now() : undefined,
     })
     .where('id', '=', holder.id)
     .execute();

@@ -1,4 +1,4 @@
-import { firstName, type ParsedInputOf } from '@school-wallet/contract';
+import { type ParsedInputOf } from '@school-wallet/contract';
 import type { Account, LinkedPerson, staffAccountApi } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
@@ -63,7 +63,7 @@ export function invitationNotice(guardianId: string, wardName: string, schoolNam
   return {
     to: { user: guardianId },
     kind: 'ward_invitation',
-    title: `Is ${firstName(wardName)} your ward?`,
+    title: `Is ${wardName} your ward?`,
     body: `${schoolName} would like to link ${wardName} to your account. Accept or decline on Home.`,
     subject: {},
   };

@@ -16,6 +16,8 @@ declare module '../../platform/database/tables' {
       password_hash: string;
       must_change_password: boolean;
       temporary_password_lapses_at: Instant | null;
+      /** When the password was last reset with a code. */
+      password_reset_at: Instant | null;
       push_token: string | null;
       sms_alerts: Generated<boolean>;
       sms_over_half: Generated<boolean>;

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { isUniqueViolation } from '../../platform/database/failures';
 import { asJson } from '../../platform/database/sql';
 import { ApiError } from '../../platform/errors';
+import { readableCode } from '../../platform/random';
 import { temporaryPasswordLapse } from './credentials';
 
 export interface NewUser {
@@ -57,6 +58,12 @@ export async function setAlerts(
 ) {
   if (Object.keys(alerts).length > 0)
     await db.updateTable('users').set(alerts).where('id', '=', user.id).execute();
+}
+
+export const newAccountId = () => readableCode(10);
+
+export async function giveNewAccountId({ db }: Context, userId: string): Promise<void> {
+  await db.updateTable('users').set({ account_id: newAccountId() }).where('id', '=', userId).execute();
 }
 
 export async function setPhone({ db }: Context, userId: string, phone: string | null): Promise<void> {

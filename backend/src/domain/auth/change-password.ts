@@ -2,6 +2,8 @@ import type { UserCaller } from '../../platform/callers';
 import type { Context, TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { audit } from '../audit/events';
+import { queueSms } from '../notification/sms-outbox';
+import { smsName } from '../notification/sms-text';
 import { confirmPassword } from './confirm';
 import { hashPassword, requireStrongPassword, weakPassword } from './passwords';
 import { replacePassword } from './replace-password';
@@ -31,7 +33,7 @@ export async function changePassword(
   // A reset may have replaced the password since it was checked. Whoever knew only the old one must not undo that.
   const unchanged = await context.db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'phone', 'must_change_password'])
     .where('id', '=', user.id)
     .where('password_hash', '=', oldHash)
     .forNoKeyUpdate()
@@ -40,8 +42,13 @@ export async function changePassword(
   await replacePassword(
     context,
     { kind: 'user', id: user.id, loginName: user.accountId },
-    { by: 'change', hash: newHash, inSession: user.sessionId },
+    { by: 'change', hash: newHash, inSession: user.sessionId, onDevice: user.deviceId },
   );
+  // Slips go home in children's bags, and whoever sets up a guardian's account controls their limits.
+  if (unchanged.must_change_password && user.role === 'guardian') {
+    const text = `School Wallet: ${smsName(user.fullName)}'s account was set up with its slip. Not you? Use Forgot password in the app, or call the school.`;
+    await queueSms(context, { userId: user.id, phone: unchanged.phone, kind: 'account_set_up', text });
+  }
   await audit(context, {
     actor: `user:${user.id}`,
     action: 'changed password',

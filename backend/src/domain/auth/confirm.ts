@@ -14,7 +14,7 @@ export async function confirmPassword(context: Context, user: UserCaller, passwo
     .executeTakeFirstOrThrow();
   const right = await tryPassword(
     context,
-    lockSubject(context, 'user', user.accountId),
+    lockSubject(context, 'user', user.accountId, user.deviceId),
     password_hash,
     password,
   );

@@ -10,11 +10,17 @@ const LOCK_MS = 15 * MINUTE_MS;
 const REMEMBER_FAILURES_MS = 30 * DAY_MS;
 
 /**
- * The key under which wrong passwords are counted. It comes from the name that was typed, so an unknown name
- * locks just like a real one. It is hashed because people sometimes type their password there.
+ * The key under which wrong passwords are counted. A known device has its own. All others share one that comes from
+ * the name that was typed, so an unknown name locks just like a real one. That is hashed because people sometimes
+ * type their password there.
  */
-export function lockSubject({ secrets }: Context, kind: 'user' | 'staff', name: string): string {
-  return secrets.digest(`${kind} lock`, name);
+export function lockSubject(
+  { secrets }: Context,
+  kind: 'user' | 'staff',
+  name: string,
+  deviceId?: string | null,
+): string {
+  return deviceId ?? secrets.digest(`${kind} lock`, name);
 }
 
 function refuseWhileLocked(guard: { locked_until: Instant | null } | undefined, now: Instant): void {
@@ -70,10 +76,17 @@ export async function tryPassword(
   return right;
 }
 
-export async function clearLock(context: Context, { kind, loginName }: PasswordHolder): Promise<void> {
+export async function clearLocks(
+  context: Context,
+  { kind, loginName }: PasswordHolder,
+  deviceId: string | null,
+): Promise<void> {
   await context.db
     .deleteFrom('login_guards')
-    .where('subject', '=', lockSubject(context, kind, loginName))
+    .where('subject', 'in', [
+      lockSubject(context, kind, loginName),
+      lockSubject(context, kind, loginName, deviceId),
+    ])
     .execute();
 }
 

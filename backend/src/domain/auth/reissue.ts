@@ -1,4 +1,4 @@
-import { firstName, PAGE_SIZE, type Page } from '@school-wallet/contract';
+import { PAGE_SIZE, type Page } from '@school-wallet/contract';
 import type { Account, Slip } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import type { StaffCaller } from '../../platform/callers';
@@ -6,6 +6,7 @@ import type { Context, TransactionContext } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
 import { toPage } from '../../platform/paging';
 import { warnOwner } from '../account/owner-warning';
+import { giveNewAccountId } from '../account/users';
 import { audit, staffActor } from '../audit/events';
 import { notify } from '../notification/notify';
 import { issuePassword, type IssuedPassword } from './passwords';
@@ -38,14 +39,17 @@ export async function reissuePassword(
   context: TransactionContext,
   account: Account,
   temporary: IssuedPassword,
+  { new_account_id = false },
 ): Promise<Slip> {
+  if (new_account_id) await giveNewAccountId(context, account.id);
+  const issued = `issued a new ${new_account_id ? 'ID and ' : ''}temporary password`;
   const slip = await reissueSlip(context, account.id, temporary);
-  await warnOwner(context, account, 'password_reissued', 'issued a new temporary password');
+  await warnOwner(context, account, 'password_reissued', issued);
   await notify(context, {
     to: { guardiansOf: account.id },
     kind: 'password_reset',
-    title: `${firstName(account.full_name)}'s password was reset`,
-    body: `${account.school_name} issued a new temporary password.`,
+    title: `${account.full_name}'s password was reset`,
+    body: `${account.school_name} ${issued}.`,
     subject: { ward_id: account.id },
   });
   return slip;

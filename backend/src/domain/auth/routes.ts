@@ -10,7 +10,7 @@ import { countUnused, prepareUnusedSlips, reissuePassword, reissueUnusedSlips } 
 import { endSession, refreshSession } from './sessions';
 
 export function authRoutes(router: Router): void {
-  router.handle(authApi.login, (context, { body }) => logInUser(context, body.account_id, body.password));
+  router.handle(authApi.login, (context, { body }) => logInUser(context, body));
   router.handle(authApi.refresh, (context, { body }) => refreshSession(context, body.refresh_token));
   router.handle(authApi.logout, (context, { caller }) => endSession(context, caller.sessionId));
   router.prepareAndMutate(
@@ -20,9 +20,7 @@ export function authRoutes(router: Router): void {
     (context, { caller }, change) => changePassword(context, caller, change),
   );
 
-  router.handle(staffSessionApi.login, (context, { body }) =>
-    logInStaff(context, body.username, body.password),
-  );
+  router.handle(staffSessionApi.login, (context, { body }) => logInStaff(context, body));
   router.handle(staffSessionApi.logout, (context, { caller }) => endSession(context, caller.sessionId));
   router.handle(staffSessionApi.me, async (context, { caller }) => ({
     id: caller.id,
@@ -34,8 +32,8 @@ export function authRoutes(router: Router): void {
   router.prepareAndMutate(
     staffSignInApi.reissue,
     issuePassword,
-    async (context, { caller, params }, temporary) =>
-      reissuePassword(context, await lockOpenAccount(context, caller, params.id), temporary),
+    async (context, { caller, params, body }, temporary) =>
+      reissuePassword(context, await lockOpenAccount(context, caller, params.id), temporary, body),
   );
   router.handle(staffSignInApi.countUnused, async (context, { caller, params }) =>
     countUnused(context, (await managedSchool(context, caller, params.id)).id),

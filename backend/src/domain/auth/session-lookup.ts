@@ -9,7 +9,7 @@ export async function findSessions({ db, clock }: Context, hashes: string[]) {
   // Losing one note of activity does no harm, so the note waits neither for the disk nor for a locked session.
   const { rows } = await sql<TokenHolder<UserCaller | StaffCaller>>`
     with live as (
-      select token.access_hash, session.id, user_id, staff_id, last_seen_at
+      select token.access_hash, session.id, user_id, staff_id, device_id, last_seen_at
       from session_tokens token join sessions session on session.id = token.session_id
       where token.access_hash = any(${hashes}) and token.access_expires_at > ${now}
         and session.ends_at > ${now} and session.last_seen_at > ${plus(now, -SESSION_IDLE_MS)}
@@ -21,7 +21,7 @@ export async function findSessions({ db, clock }: Context, hashes: string[]) {
     )
     select live.access_hash as hash, coalesce(
       (select json_build_object(
-          'kind', 'user', 'id', users.id, 'sessionId', live.id, 'accountId', account_id, 'role', role,
+          'kind', 'user', 'id', users.id, 'sessionId', live.id, 'deviceId', device_id, 'accountId', account_id, 'role', role,
           'fullName', full_name, 'schoolId', school_id, 'walletId', wallets.id, 'mustChangePassword', must_change_password)
         from users join wallets on owner_id = users.id where users.id = live.user_id and closed_at is null),
       (select json_build_object(

@@ -12,6 +12,7 @@ import { inTransaction, type Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { hashToken, newToken } from '../../platform/random';
 import type { Admission, PasswordHolder } from '../account/credentials';
+import { rememberingDevice, type Device } from './devices';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const SESSION_LIFE_MS = 12 * HOUR_MS;
@@ -40,13 +41,14 @@ interface Hashes {
 async function openSession(
   { db }: Context,
   admission: Admission,
+  device: Device,
   now: Instant,
   hashes: Hashes,
 ): Promise<boolean> {
   const { rows } = await sql`
-    with owner as (${admission}), session as (
-      insert into sessions (id, user_id, staff_id, device_key_hash, last_seen_at, ends_at)
-      select gen_random_uuid(), user_id, staff_id, ${hashes.device_key_hash}, ${now}, ${plus(now, SESSION_LIFE_MS)}
+    with owner as (${admission}), ${rememberingDevice(device, now)}, session as (
+      insert into sessions (id, user_id, staff_id, device_id, device_key_hash, last_seen_at, ends_at)
+      select gen_random_uuid(), user_id, staff_id, ${device.id}, ${hashes.device_key_hash}, ${now}, ${plus(now, SESSION_LIFE_MS)}
       from owner returning id)
     insert into session_tokens (session_id, access_hash, access_expires_at, refresh_hash)
     select id, ${hashes.access_hash}, ${hashes.access_expires_at}, ${hashes.refresh_hash} from session
@@ -54,21 +56,23 @@ async function openSession(
   return rows.length > 0;
 }
 
-export async function openUserSession(context: Context, admission: Admission) {
+export async function openUserSession(context: Context, admission: Admission, device: Device) {
   const [now, deviceKey] = [context.clock.now(), newToken()];
   const { tokens, stored } = newTokens(now);
-  const opened = await openSession(context, admission, now, {
+  const opened = await openSession(context, admission, device, now, {
     ...stored,
     device_key_hash: hashToken(deviceKey),
   });
-  return opened ? { ...tokens, device_key: deviceKey } : undefined;
+  return opened ? { ...tokens, device_key: deviceKey, known_device_token: device.token } : undefined;
 }
 
 /** Staff have no refresh token: their one token lives as long as the session. */
-export async function openStaffSession(context: Context, admission: Admission) {
+export async function openStaffSession(context: Context, admission: Admission, device: Device) {
   const [now, token] = [context.clock.now(), newToken()];
   const hashes = { access_hash: hashToken(token), access_expires_at: plus(now, SESSION_LIFE_MS) };
-  return (await openSession(context, admission, now, hashes)) ? { access_token: token } : undefined;
+  return (await openSession(context, admission, device, now, hashes))
+    ? { access_token: token, known_device_token: device.token }
+    : undefined;
 }
 
 export async function refreshSession(outer: Context, refreshToken: string): Promise<Tokens | ApiError> {

@@ -1,4 +1,5 @@
 import type { Instant } from '@school-wallet/contract';
+import type { Listed } from '../../platform/database/tables';
 
 export interface RecoveryState {
   /** The newest code. It stays here after it expires or runs out of tries, until replaced, used or cancelled. */
@@ -16,6 +17,8 @@ declare module '../../platform/database/tables' {
       id: string;
       user_id: string | null;
       staff_id: string | null;
+      /** The known device that it was opened on. Null for a session opened by 0.1.0. */
+      device_id: string | null;
       device_key_hash: string | null;
       /** The refresh token used most recently. Only it and its successors still work. */
       last_refresh_hash: string | null;
@@ -29,8 +32,9 @@ declare module '../../platform/database/tables' {
       refresh_hash: string | null;
       parent_refresh_hash: string | null;
     };
+    known_devices: Listed<{ holder_id: string; token_hash: string; last_login_at: Instant }>;
     login_guards: { subject: string; failures: number; locked_until: Instant | null; failed_at: Instant };
-    /** One row per account ID that was typed, real or not, under a keyed hash of it. */
+    /** Under a keyed hash: a row for each account ID or phone number typed, real or not, and for each account's known devices. */
     recoveries: { subject: string; state: RecoveryState; prune_at: Instant };
   }
 }

@@ -1,4 +1,4 @@
-import { firstName, type Wallet } from '@school-wallet/contract';
+import { type Wallet } from '@school-wallet/contract';
 import type { Account } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context';
@@ -42,7 +42,7 @@ export function tellFamily(
   const notice = { kind: 'wallet_changed', body, subject } as const;
   return notify(context, [
     { ...notice, to: { user: account.id }, title: title('your wallet') },
-    { ...notice, to: { guardiansOf: account.id }, title: title(`${firstName(account.full_name)}'s wallet`) },
+    { ...notice, to: { guardiansOf: account.id }, title: title(`${account.full_name}'s wallet`) },
   ]);
 }
 

@@ -1,5 +1,5 @@
 // Asking about a purchase that a limit refused, and the guardians' answers to it.
-import { firstName, formatMoney, periodsAt, type Decline, type RefusalReason } from '@school-wallet/contract';
+import { formatMoney, periodsAt, type Decline, type RefusalReason } from '@school-wallet/contract';
 import type { UserCaller } from '../../platform/callers';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -83,7 +83,7 @@ async function giveAnswer(
     {
       ...notice,
       to: { guardiansOf: standing.id, except: guardian.id },
-      title: `${firstName(standing.fullName)}'s ${toGuardians}`,
+      title: `${standing.fullName}'s ${toGuardians}`,
     },
   ]);
   return decline;
@@ -171,11 +171,7 @@ export async function askToAllow(
   if (await waiting.executeTakeFirst()) throw new ApiError('request_open');
 
   await matter.update.set({ asked_at: now, answer: null, answered_by: null, answered_at: null }).execute();
-  const [to, kind, name] = [
-    { guardiansOf: student.id },
-    'extra_requested',
-    firstName(student.fullName),
-  ] as const;
+  const [to, kind, name] = [{ guardiansOf: student.id }, 'extra_requested', student.fullName] as const;
   await notify(context, {
     to,
     kind,

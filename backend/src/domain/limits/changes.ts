@@ -1,10 +1,12 @@
 import {
   CATEGORY_NAMES,
   CURRENT_PERIOD_NAMES,
-  firstName,
+  DAY_MS,
   formatMoney,
+  plus,
   type LimitChange,
 } from '@school-wallet/contract';
+import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { mapPage, pageBySeq } from '../../platform/paging';
@@ -50,7 +52,11 @@ export function describeChanges(actorName: string, changes: readonly Change[]): 
 }
 
 export async function addToHistory(context: Context, guardian: Guardian, ward: Standing, changes: Change[]) {
-  const common = { student_id: ward.id, actor_name: guardian.fullName, created_at: context.clock.now() };
+  const now = context.clock.now();
+  // Whoever holds a guardian's phone can reset their password, so what is changed just after that is marked.
+  const after_reset = sql<boolean>`exists (
+    select from users where id = ${guardian.id} and password_reset_at > ${plus(now, -DAY_MS)})`;
+  const common = { student_id: ward.id, actor_name: guardian.fullName, after_reset, created_at: now };
   await context.db
     .insertInto('limit_changes')
     .values(changes.map((change) => ({ ...change, ...common })))
@@ -71,7 +77,7 @@ export async function recordChanges(context: Context, guardian: Guardian, ward: 
     {
       ...notice,
       to: { guardiansOf: ward.id, except: guardian.id },
-      title: `${firstName(ward.fullName)}'s limits changed`,
+      title: `${ward.fullName}'s limits changed`,
     },
   ]);
 }
@@ -79,7 +85,7 @@ export async function recordChanges(context: Context, guardian: Guardian, ward: 
 const changesOf = ({ db }: Context, studentId: string) =>
   db
     .selectFrom('limit_changes')
-    .select(['id', 'kind', ...DETAILS, 'actor_name', 'created_at'])
+    .select(['id', 'kind', ...DETAILS, 'actor_name', 'after_reset', 'created_at'])
     .where('student_id', '=', studentId);
 
 const withSummary = (row: Omit<LimitChange, 'summary'>): LimitChange => ({ ...row, summary: summarise(row) });

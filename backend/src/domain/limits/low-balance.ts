@@ -2,7 +2,6 @@ import {
   daysMoneyLasts,
   DEFAULT_LOW_BALANCE_MINOR,
   describeDaysLeft,
-  firstName,
   formatMoney,
   type Instant,
 } from '@school-wallet/contract';
@@ -62,15 +61,11 @@ export async function lowBalanceWarnings(
     return {
       to: { guardiansOf: id },
       kind: 'low_balance',
-      title: `${firstName(full_name)}'s balance is low`,
+      title: `${full_name}'s balance is low`,
       body: [`The wallet has ${left}.`, ...lasts].join(' '),
       subject: { ward_id: id },
       onceADay: true,
-      sentences: [
-        `${smsName(firstName(full_name))} has ${left}.`,
-        ...lasts,
-        'Top up the wallet or send lunch money.',
-      ],
+      sentences: [`${smsName(full_name)} has ${left}.`, ...lasts, 'Top up the wallet or send lunch money.'],
     };
   });
 }

@@ -1,10 +1,4 @@
-import {
-  firstName,
-  limitInForce,
-  type Period,
-  type School,
-  type SchoolPolicy,
-} from '@school-wallet/contract';
+import { limitInForce, type Period, type School, type SchoolPolicy } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/sql';
@@ -60,7 +54,7 @@ export async function applyPolicyChange(
     affected.map(({ id, full_name, change }) => ({
       to: { guardiansOf: id },
       kind: 'policy_changed',
-      title: `${firstName(full_name)}'s ${period} limit ${happened}`,
+      title: `${full_name}'s ${period} limit ${happened}`,
       body: describeChanges(school.name, [change]),
       subject: { ward_id: id },
     })),

@@ -41,7 +41,8 @@ declare module '../../platform/database/tables' {
       lapses_at: Instant;
       withdrawn_at: Instant | null;
     };
-    limit_changes: Omit<LimitChange, 'id' | 'summary'> & {
+    limit_changes: Omit<LimitChange, 'id' | 'summary' | 'after_reset'> & {
+      after_reset: Generated<boolean>;
       id: Generated<string>;
       seq: GeneratedAlways<number>;
       student_id: string;

@@ -20,38 +20,39 @@ export interface SmsDraft {
   withheld?: string;
 }
 
-/** Stores a message, encrypted, in the caller's transaction. A job sends it. */
-export async function queueSms(context: Context, draft: SmsDraft): Promise<string> {
-  const [id, now] = [randomUUID(), context.clock.now()];
+function toRow({ clock, secrets }: Context, draft: SmsDraft) {
+  const now = clock.now();
   const withheld = draft.phone === null ? NO_PHONE : draft.withheld;
-  const sealed = context.secrets.seal(toSmsText(draft.text));
-  await context.db
-    .insertInto('sms_messages')
-    .values({
-      id,
-      user_id: draft.userId,
-      phone: draft.phone,
-      kind: draft.kind,
-      urgent: draft.urgent ?? false,
-      sealed_text: withheld ? null : sealed,
-      status: withheld ? 'withheld' : 'waiting',
-      detail: withheld ?? null,
-      next_attempt_at: now,
-      expires_at: draft.expiresAt ?? plus(now, SMS_LIFE_MS),
-      created_at: now,
-    })
-    .execute();
-  context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
-  return id;
+  const sealed = secrets.seal(toSmsText(draft.text));
+  return {
+    id: randomUUID(),
+    user_id: draft.userId,
+    phone: draft.phone,
+    kind: draft.kind,
+    urgent: draft.urgent ?? false,
+    sealed_text: withheld ? null : sealed,
+    status: withheld ? 'withheld' : 'waiting',
+    detail: withheld ?? null,
+    next_attempt_at: now,
+    expires_at: draft.expiresAt ?? plus(now, SMS_LIFE_MS),
+    created_at: now,
+  } as const;
 }
 
-/** Drops a user's messages of one kind that have not gone out yet. */
-export async function cancelWaitingSms({ db }: Context, userId: string, kind: string): Promise<void> {
-  await db
+/** Stores messages, encrypted, in the caller's transaction, and answers their ids. A job sends them. */
+export async function queueSms(context: Context, ...drafts: SmsDraft[]): Promise<string[]> {
+  const rows = drafts.map((draft) => toRow(context, draft));
+  await context.db.insertInto('sms_messages').values(rows).execute();
+  context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
+  return rows.map(({ id }) => id);
+}
+
+/** Drops a user's messages, or those of one kind, that have not gone out yet. */
+export async function cancelWaitingSms({ db }: Context, userId: string, kind?: string): Promise<void> {
+  const all = db
     .updateTable('sms_messages')
     .set({ status: 'cancelled', sealed_text: null })
     .where('user_id', '=', userId)
-    .where('kind', '=', kind)
-    .where('status', '=', 'waiting')
-    .execute();
+    .where('status', '=', 'waiting');
+  await (kind ? all.where('kind', '=', kind) : all).execute();
 }

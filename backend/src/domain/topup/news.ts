@@ -1,10 +1,4 @@
-import {
-  firstName,
-  formatMoney,
-  NETWORK_NAMES,
-  TOPUP_APPROVAL_MS,
-  TOPUP_FAILURES,
-} from '@school-wallet/contract';
+import { formatMoney, NETWORK_NAMES, TOPUP_APPROVAL_MS, TOPUP_FAILURES } from '@school-wallet/contract';
 import type { Context } from '../../platform/context';
 import { notify } from '../notification/notify';
 import { queueSmsAlerts } from '../notification/sms-alerts';
@@ -59,7 +53,7 @@ export async function tellPayer(context: Context, row: TopUpRow, news: News): Pr
     to: { user: row.payer_id },
     kind: 'topup_result',
     title: TITLES[news],
-    body: sentence(firstName(owner.full_name)),
+    body: sentence(owner.full_name),
     subject: {
       topup_id: row.id,
       ward_id: own ? undefined : owner.id,
@@ -67,7 +61,7 @@ export async function tellPayer(context: Context, row: TopUpRow, news: News): Pr
     },
   });
   if (ageMs(row, context.clock.now()) >= TOPUP_APPROVAL_MS) {
-    const sentences = [sentence(smsName(firstName(owner.full_name)))];
+    const sentences = [sentence(smsName(owner.full_name))];
     await queueSmsAlerts(context, { to: { user: row.payer_id }, kind: 'topup_result', sentences });
   }
 }

@@ -41,3 +41,7 @@ export async function deleteNumber({ db }: Context, userId: string, id: string):
       .executeTakeFirst(),
   );
 }
+
+export async function forgetNumber({ db }: Context, userId: string, msisdn: string): Promise<void> {
+  await db.deleteFrom('saved_momo').where('user_id', '=', userId).where('msisdn', '=', msisdn).execute();
+}

@@ -1,4 +1,4 @@
-import { firstName, type Wristband } from '@school-wallet/contract';
+import { type Wristband } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -79,7 +79,7 @@ function announce(context: Context, actor: BandActor, student: BandOwner, happen
     {
       ...notice,
       to: { guardiansOf: student.id, except: actor.id },
-      title: `${firstName(student.full_name)}'s band was ${happened}`,
+      title: `${student.full_name}'s band was ${happened}`,
     },
   ]);
 }

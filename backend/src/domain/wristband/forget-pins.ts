@@ -1,4 +1,3 @@
-import { firstName } from '@school-wallet/contract';
 import type { TransactionContext } from '../../platform/context';
 import { notify } from '../notification/notify';
 import { queueSmsAlerts } from '../notification/sms-alerts';
@@ -14,8 +13,7 @@ export async function forgetPins(context: TransactionContext): Promise<number> {
     .where('status', 'in', ['active', 'suspended'])
     .returning(['users.id', 'full_name'])
     .execute();
-  for (const { id, full_name } of wearers) {
-    const name = firstName(full_name);
+  for (const { id, full_name: name } of wearers) {
     const body = 'It cannot pay until a guardian sets one in the app. The money in the wallet is safe.';
     const notice = { kind: 'band_changed', body, subject: { ward_id: id } } as const;
     await notify(context, [

@@ -1,4 +1,4 @@
-import { firstName, plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
+import { plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context';
 import { defineRead } from '../../platform/database/reads';
@@ -71,8 +71,7 @@ export class PinChecks {
       from json_to_recordset(${asJson(bands)}) as band(serial text, status text, wrong_pins integer)
       where wristbands.serial = band.serial`.execute(this.context.db);
     for (const { status, student_id } of bands) {
-      if (status === 'suspended')
-        await announceSuspension(this.context, student_id, firstName(nameOf(student_id)));
+      if (status === 'suspended') await announceSuspension(this.context, student_id, nameOf(student_id));
     }
   }
 }

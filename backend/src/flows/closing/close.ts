@@ -2,8 +2,7 @@ import { formatMoney } from '@school-wallet/contract';
 import type { Account } from '@school-wallet/contract/staff';
 import { hasWardAtAnotherSchool, removeLinksOf } from '../../domain/account/links';
 import { markClosed } from '../../domain/account/users';
-import { cancelResetCode } from '../../domain/auth/recovery/cancel';
-import { endSessionsOf } from '../../domain/auth/sessions';
+import { endAccess } from '../../domain/auth/end-access';
 import { lockWallets } from '../../domain/ledger/wallet-locks';
 import { setWalletStatus } from '../../domain/ledger/wallets';
 import { notify } from '../../domain/notification/notify';
@@ -11,6 +10,7 @@ import { topUpThatMayArrive } from '../../domain/topup/records';
 import { retireBands } from '../../domain/wristband/bands';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
+import { takingNumberBack } from '../new-number/change';
 
 async function obstacleToClosing(context: TransactionContext, account: Account): Promise<string | undefined> {
   // A top-up is started and credited under this lock, so none can slip in after the checks below.
@@ -33,7 +33,6 @@ export async function closeAccount(context: TransactionContext, account: Account
   const obstacle = await obstacleToClosing(context, account);
   if (obstacle) throw new ApiError('not_possible', obstacle);
 
-  await cancelResetCode(context, account.account_id);
   // The guardians are told first, while they are still linked.
   await notify(context, {
     to: { guardiansOf: account.id },
@@ -46,6 +45,6 @@ export async function closeAccount(context: TransactionContext, account: Account
   // Freezing stops a payment that passed its other checks a moment ago and is waiting for the wallet's lock.
   await setWalletStatus(context, account.id, 'frozen');
   await retireBands(context, account.id);
-  await removeLinksOf(context, account);
-  await endSessionsOf(context, { kind: 'user', id: account.id });
+  await takingNumberBack(context, account.id, () => removeLinksOf(context, account));
+  await endAccess(context, account);
 }

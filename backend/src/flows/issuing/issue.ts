@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInputOf, Role, School } from '@school-wallet/contract';
 import type { Slip, staffAccountApi } from '@school-wallet/contract/staff';
-import { addUsers, saveIdentity, type NewUser } from '../../domain/account/users';
+import { addUsers, newAccountId, saveIdentity, type NewUser } from '../../domain/account/users';
 import type { IssuedPassword } from '../../domain/auth/passwords';
 import { openWallets } from '../../domain/ledger/wallets';
 import type { TransactionContext } from '../../platform/context';
 import { found } from '../../platform/errors';
-import { readableCode } from '../../platform/random';
 
 export interface AccountDraft {
   role: Role;
@@ -31,7 +30,7 @@ export async function issueAccounts<Draft extends AccountDraft>(
   drafts: Draft[],
 ) {
   const made = drafts.map(({ temporary, ...draft }) => {
-    const [id, account_id] = [randomUUID(), readableCode(10)];
+    const [id, account_id] = [randomUUID(), newAccountId()];
     const { role, full_name, phone, admission_number } = draft;
     const user: NewUser = {
       id,

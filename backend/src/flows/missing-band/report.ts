@@ -1,4 +1,4 @@
-import { firstName, type Ticket, type Wristband } from '@school-wallet/contract';
+import { type Ticket, type Wristband } from '@school-wallet/contract';
 import { notify } from '../../domain/notification/notify';
 import { queueSmsAlerts } from '../../domain/notification/sms-alerts';
 import { smsName } from '../../domain/notification/sms-text';
@@ -17,7 +17,7 @@ async function tellGuardians(
   await notify(context, {
     to,
     kind,
-    title: `${firstName(student.full_name)} cannot find their band`,
+    title: `${student.full_name} cannot find their band`,
     body: isActive
       ? 'Suspend it while you look for it, or report it lost.'
       : 'It is suspended. If it does not turn up, report it lost.',
@@ -32,7 +32,7 @@ async function tellGuardians(
   const advice = isActive
     ? `To stop it paying, suspend it in the app or ${call}.`
     : 'It is suspended, so nobody can pay with it.';
-  const sentences = [`${smsName(firstName(student.full_name))} cannot find their band.`, advice];
+  const sentences = [`${smsName(student.full_name)} cannot find their band.`, advice];
   await queueSmsAlerts(context, { to, kind, sentences, onceADay: true });
 }
 

@@ -1,6 +1,5 @@
 import {
   describeReset,
-  firstName,
   formatMoney,
   isOverHalfDailyLimit,
   type Instant,
@@ -38,7 +37,7 @@ function refusalSentences(
   const period = refusal.periods.at(-1);
   const reason = period ? `over the ${period} limit` : SHORT_REASONS[refusal.reason];
   const purchase = `${formatMoney(order.amountMinor)} at ${smsName(order.merchant.name)}`;
-  const refused = `${smsName(firstName(student.fullName))}'s ${purchase} was refused: ${reason}.`;
+  const refused = `${smsName(student.fullName)}'s ${purchase} was refused: ${reason}.`;
   if (!period) return [refused, `The wallet holds ${formatMoney(balanceMinor)}.`];
   const { remaining_minor, resets_at } = spending[period];
   return [
@@ -63,7 +62,7 @@ export class Alerts {
     const [to, kind, name] = [
       { guardiansOf: student.id },
       'purchase_over_half_daily',
-      firstName(student.fullName),
+      student.fullName,
     ] as const;
     const spent = `spent ${formatMoney(purchase.amount_minor)}`;
     const leftMinor =
@@ -95,7 +94,7 @@ export class Alerts {
     const earlier = this.refusals.get(student.id)?.times ?? 0;
     this.refusals.set(student.id, {
       student_id: student.id,
-      name: firstName(student.fullName),
+      name: student.fullName,
       times: earlier + 1,
       body: `${formatMoney(order.amountMinor)} at ${order.merchant.name}. ${refusal.message}`,
       subject: { ward_id: student.id, decline_id: refusal.id },

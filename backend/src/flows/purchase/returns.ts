@@ -1,4 +1,4 @@
-import { firstName, formatMoney, type Transaction } from '@school-wallet/contract';
+import { formatMoney, type Transaction } from '@school-wallet/contract';
 import { Ledger } from '../../domain/ledger/ledger';
 import { findPurchase, markReversed, type Purchase } from '../../domain/ledger/purchases';
 import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
@@ -81,7 +81,7 @@ export async function reversePurchase(
   await notify(context, {
     to: { user: purchase.owner_id, guardiansOf: purchase.owner_id },
     kind: 'wallet_changed',
-    title: `${formatMoney(purchase.amount_minor)} returned to ${firstName(purchase.full_name)}'s wallet`,
+    title: `${formatMoney(purchase.amount_minor)} returned to ${purchase.full_name}'s wallet`,
     body: `The school reversed a purchase at ${purchase.counterparty}: ${reason}`,
     subject: { ward_id: purchase.owner_id, transaction_id: reversal.id },
   });

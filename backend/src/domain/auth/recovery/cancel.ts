@@ -1,20 +1,28 @@
 import type { TransactionContext } from '../../../platform/context';
+import type { PasswordHolder } from '../../account/credentials';
 import type { RecoveryState } from '../tables';
 import { withoutCode } from './caps';
 import { cancelWaitingCode } from './messages';
-import { openRecovery, saveRecovery } from './records';
+import { ASKERS, lockCounts, recoverySubject, saveRecovery } from './records';
 
-/** Changes an account's recovery, and drops any SMS with a code that has not gone out yet. */
+type User = Pick<PasswordHolder, 'id' | 'loginName'>;
+
+/**
+ * Changes both of an account's recoveries, and drops any SMS with a code that has not gone out yet. The caller must
+ * have locked the user's row.
+ */
 export async function reviseRecovery(
   context: TransactionContext,
-  accountId: string,
+  user: User,
   change: (state: RecoveryState) => RecoveryState,
 ) {
-  const recovery = await openRecovery(context, accountId);
-  await saveRecovery(context, recovery, change(recovery.state));
-  await cancelWaitingCode(context, recovery.user?.id);
+  for (const askers of ASKERS) {
+    const counts = await lockCounts(context, recoverySubject(context, user.loginName, askers));
+    await saveRecovery(context, counts, change(counts.state));
+    await cancelWaitingCode(context, { user, askers });
+  }
 }
 
 /** The counts of sends and guesses stay as they are. */
-export const cancelResetCode = (context: TransactionContext, accountId: string) =>
-  reviseRecovery(context, accountId, withoutCode);
+export const cancelResetCodes = (context: TransactionContext, user: User) =>
+  reviseRecovery(context, user, withoutCode);

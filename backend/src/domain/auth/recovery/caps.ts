@@ -17,6 +17,7 @@ interface Cap {
 export const CODES_PER_PHONE: Cap = { most: 20, withinMs: DAY_MS };
 const RESEND_GAP: Cap = { most: 1, withinMs: RESEND_GAP_MS };
 const SENDS_PER_DAY: Cap = { most: 5, withinMs: DAY_MS };
+const ID_TEXTS_PER_DAY: Cap = { most: 3, withinMs: DAY_MS };
 const GUESSES_PER_CODE = 5;
 const GUESSES_PER_DAY: Cap = { most: 10, withinMs: DAY_MS };
 const GUESSES_PER_YEAR: Cap = { most: 100, withinMs: 365 * DAY_MS };
@@ -45,6 +46,17 @@ export function waitsOf({ sends, guesses }: RecoveryState, now: Instant) {
   return { gap, sendCap, guessCap, longest: Math.max(gap, sendCap, guessCap) };
 }
 
+/** The same for texting a phone its account IDs. */
+export const idTextWaitsOf = ({ sends }: RecoveryState, now: Instant) => ({
+  gap: waitUnder(RESEND_GAP, sends, now),
+  sendCap: waitUnder(ID_TEXTS_PER_DAY, sends, now),
+});
+
+export const withSend = (state: RecoveryState, now: Instant): RecoveryState => ({
+  ...state,
+  sends: [...counted(state.sends, SENDS_PER_DAY, now), now],
+});
+
 export function triesLeft({ code, guesses }: RecoveryState, now: Instant): number {
   const room = (cap: Cap) => cap.most - counted(guesses, cap, now).length;
   return Math.min(GUESSES_PER_CODE - (code?.guesses ?? 0), room(GUESSES_PER_DAY), room(GUESSES_PER_YEAR));
@@ -53,10 +65,9 @@ export function triesLeft({ code, guesses }: RecoveryState, now: Instant): numbe
 export function withNewCode(state: RecoveryState, hash: string, now: Instant): RecoveryState {
   const replaced = state.code ? [...state.replaced, state.code.hash] : state.replaced;
   return {
+    ...withSend(state, now),
     code: { hash, expiresAt: plus(now, RESET_CODE_LIFE_MS), guesses: 0 },
     replaced: replaced.slice(1 - SENDS_PER_DAY.most),
-    sends: [...counted(state.sends, SENDS_PER_DAY, now), now],
-    guesses: state.guesses,
   };
 }
 

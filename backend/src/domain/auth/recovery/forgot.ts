@@ -3,14 +3,14 @@ import { RESET_CODE_LIFE_MS, SECOND_MS } from '@school-wallet/contract';
 import type { TransactionContext } from '../../../platform/context';
 import { waitsOf, withNewCode } from './caps';
 import { cancelWaitingCode, queueCode, reasonToWithhold } from './messages';
-import { auditStep, hashCode, openRecovery, saveRecovery } from './records';
+import { auditStep, hashCode, openRecovery, saveRecovery, type Asking } from './records';
 import { refusalToSend } from './refusals';
 
 const drawCode = () => String(randomInt(1_000_000)).padStart(6, '0');
 
-export async function sendCode(context: TransactionContext, accountId: string) {
-  const recovery = await openRecovery(context, accountId);
-  const { user, now } = recovery;
+export async function sendCode(context: TransactionContext, asking: Asking) {
+  const recovery = await openRecovery(context, asking);
+  const { now } = recovery;
   const refusal = refusalToSend(recovery.state, now);
   if (refusal) throw refusal;
 
@@ -20,7 +20,7 @@ export async function sendCode(context: TransactionContext, accountId: string) {
   const hash = hashCode(context, recovery, withheld ? `unsent ${code}` : code);
   const state = withNewCode(recovery.state, hash, now);
   await saveRecovery(context, recovery, state);
-  await cancelWaitingCode(context, user?.id);
+  await cancelWaitingCode(context, recovery);
   await queueCode(context, recovery, code, withheld);
   await auditStep(context, recovery, 'asked for a reset code', { withheld });
   return { expires_in_s: RESET_CODE_LIFE_MS / SECOND_MS, resend_in_s: waitsOf(state, now).gap };

@@ -5,23 +5,23 @@ import { notify } from '../../notification/notify';
 import { cancelWaitingSms, queueSms } from '../../notification/sms-outbox';
 import { smsName } from '../../notification/sms-text';
 import { CODES_PER_PHONE } from './caps';
-import type { RecoveringUser, Recovery } from './records';
+import type { Askers, RecoveringUser, Recovery } from './records';
 
-const CODE_KIND = 'reset_code';
+const CODE_KINDS: Record<Askers, string> = { anyone: 'reset_code', known_devices: 'known_device_code' };
 /** An id that matches no row. An unknown account runs the same statement with it, and so takes the same time. */
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
-/** Letters only: a digit in a name would give the phone's autofill a second code to choose from. */
+/** With no digits, which would give the phone's autofill a second code to choose from. */
 function whosePassword(fullName = ''): string {
-  const firstName = /[a-z][a-z'-]*/i.exec(smsName(fullName))?.[0];
-  return firstName ? `${firstName}'s password` : 'your password';
+  const name = smsName(fullName).replace(/\d/g, '').trim();
+  return /[a-z]/i.test(name) ? `${name}'s password` : 'your password';
 }
 
 /**
  * Why no code may go to this account's phone now, or undefined if one may. It locks the number, so that
  * siblings who ask at the same moment cannot pass its daily cap together.
  */
-export async function reasonToWithhold({ db }: TransactionContext, { subject, user, now }: Recovery) {
+export async function reasonToWithhold({ db }: TransactionContext, { subject, user, askers, now }: Recovery) {
   const phone = user?.phone ?? subject;
   await lockName(db, `codes to ${phone}`);
   const { sent } = await db
@@ -29,20 +29,26 @@ export async function reasonToWithhold({ db }: TransactionContext, { subject, us
     .select(({ fn }) => fn.countAll<number>().as('sent'))
     .where('phone', '=', phone)
     .where('created_at', '>', plus(now, -CODES_PER_PHONE.withinMs))
-    .where('kind', '=', CODE_KIND)
+    .where('kind', '=', CODE_KINDS.anyone)
     .where('status', '<>', 'withheld')
     .executeTakeFirstOrThrow();
   if (!user?.phone) return 'No phone number to send it to.';
-  return sent < CODES_PER_PHONE.most
+  // Strangers can fill a number's count, so it never holds back a known device.
+  return askers === 'known_devices' || sent < CODES_PER_PHONE.most
     ? undefined
     : `This number was already sent ${CODES_PER_PHONE.most} codes in 24 hours.`;
 }
 
-export async function queueCode(context: Context, { user, now }: Recovery, code: string, withheld?: string) {
+export async function queueCode(
+  context: Context,
+  { user, askers, now }: Recovery,
+  code: string,
+  withheld?: string,
+) {
   await queueSms(context, {
     userId: user?.id ?? null,
     phone: user?.phone ?? null,
-    kind: CODE_KIND,
+    kind: CODE_KINDS[askers],
     text: `${code} is the School Wallet code to reset ${whosePassword(user?.full_name)}. It works for ten minutes. Never share it, even with the school.`,
     urgent: true,
     expiresAt: plus(now, RESET_CODE_LIFE_MS),
@@ -50,18 +56,30 @@ export async function queueCode(context: Context, { user, now }: Recovery, code:
   });
 }
 
-export const cancelWaitingCode = (context: Context, userId = NOBODY) =>
-  cancelWaitingSms(context, userId, CODE_KIND);
+export const cancelWaitingCode = (
+  context: Context,
+  { user, askers }: { user?: { id: string }; askers: Askers },
+) => cancelWaitingSms(context, user?.id ?? NOBODY, CODE_KINDS[askers]);
+
+function otherGuardiansOf({ db }: Context, guardian: RecoveringUser) {
+  return db
+    .selectFrom('guardian_links as own')
+    .innerJoin('guardian_links as other', 'other.student_id', 'own.student_id')
+    .innerJoin('users', 'users.id', 'other.guardian_id')
+    .select(['users.id', 'phone'])
+    .distinctOn('phone')
+    .where('own.guardian_id', '=', guardian.id)
+    .where('own.active', '=', true)
+    .where('other.active', '=', true)
+    .where('phone', '<>', guardian.phone)
+    .execute();
+}
 
 /** Sent whether or not SMS alerts are on, since it is how an owner learns of a takeover. */
 export async function announceReset(context: Context, user: RecoveringUser): Promise<void> {
-  await queueSms(context, {
-    userId: user.id,
-    phone: user.phone,
-    kind: 'password_reset',
-    text: `School Wallet: ${whosePassword(user.full_name)} was just reset with a code. If you did not expect this, tell the school at once.`,
-  });
-  if (user.role !== 'student') return;
+  const text = `School Wallet: ${whosePassword(user.full_name)} was just reset with a code. If you did not expect this, tell the school at once.`;
+  for (const { id, phone } of [user, ...(await otherGuardiansOf(context, user))])
+    await queueSms(context, { userId: id, phone, kind: 'password_reset', text });
   await notify(context, {
     to: { guardiansOf: user.id },
     kind: 'password_reset',

@@ -2,45 +2,64 @@ import { DAY_MS, plus } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context, TransactionContext } from '../../../platform/context';
 import { audit, pruneEventsAboutNobody } from '../../audit/events';
+import { deviceIdOf } from '../devices';
 import type { RecoveryState } from '../tables';
 import { spentAt, UNTOUCHED } from './caps';
 
 const ACTOR = 'recovery';
 const KEEP_UNKNOWN_EVENTS_MS = 30 * DAY_MS;
 
-/** The key of an account ID's recovery row. It is hashed because people sometimes type their password as the ID. */
-export const recoverySubject = ({ secrets }: Context, accountId: string) =>
-  secrets.digest('recovery', accountId);
+/** An account's known devices share one code and set of counts, and everyone else shares another. */
+export const ASKERS = ['anyone', 'known_devices'] as const;
+export type Askers = (typeof ASKERS)[number];
 
-/**
- * Locks an account ID's recovery until the transaction ends. The user's row is locked first, as everywhere
- * else, so nothing can deadlock with this or change the phone number meanwhile. An unknown or closed account
- * has no `user`, but runs the same statements, so its timing gives nothing away.
- */
-export async function openRecovery(context: TransactionContext, accountId: string) {
-  const { db, clock } = context;
-  const subject = recoverySubject(context, accountId);
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'role', 'full_name', 'phone', 'school_id', 'password_hash'])
-    .where('account_id', '=', accountId)
-    .where('closed_at', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+/** The key of a recovery row. It is hashed because people sometimes type their password as the ID. */
+export const recoverySubject = ({ secrets }: Context, accountId: string, askers: Askers = 'anyone') =>
+  secrets.digest(askers === 'anyone' ? 'recovery' : 'recovery on a known device', accountId);
+
+/** Reads a row's counts, and locks them until the transaction ends. */
+export async function lockCounts({ db, clock }: TransactionContext, subject: string) {
   const { state } = await db
     .insertInto('recoveries')
     .values({ subject, state: UNTOUCHED, prune_at: clock.now() })
     .onConflict((conflict) => conflict.column('subject').doUpdateSet({ state: sql`recoveries.state` }))
     .returning('state')
     .executeTakeFirstOrThrow();
-  // The time is read after waiting for the locks, so a code that expired during the wait is refused.
-  return { subject, user, state, now: clock.now() };
+  // The time is read after waiting for the lock, so a code that expired during the wait is refused.
+  return { subject, state, now: clock.now() };
+}
+
+export interface Asking {
+  account_id: string;
+  known_device_token?: string | null;
+}
+
+/**
+ * Locks an account ID's recovery until the transaction ends. The user's row is locked first, as everywhere
+ * else, so nothing can deadlock with this or change the phone number meanwhile. An unknown or closed account
+ * has no `user`, but runs the same statements, so its timing gives nothing away.
+ */
+export async function openRecovery(context: TransactionContext, { account_id, known_device_token }: Asking) {
+  const user = await context.db
+    .selectFrom('users')
+    .select(['id', 'role', 'full_name', 'phone', 'school_id', 'password_hash'])
+    .select(deviceIdOf('users', known_device_token, context.clock.now()))
+    .where('account_id', '=', account_id)
+    .where('closed_at', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const askers: Askers = user?.device_id ? 'known_devices' : 'anyone';
+  return { user, askers, ...(await lockCounts(context, recoverySubject(context, account_id, askers))) };
 }
 
 export type Recovery = Awaited<ReturnType<typeof openRecovery>>;
 export type RecoveringUser = NonNullable<Recovery['user']>;
 
-export async function saveRecovery({ db }: Context, { subject, now }: Recovery, state: RecoveryState) {
+export async function saveRecovery(
+  { db }: Context,
+  { subject, now }: Pick<Recovery, 'subject' | 'now'>,
+  state: RecoveryState,
+) {
   await db
     .updateTable('recoveries')
     .set({ state, prune_at: spentAt(state, now) })

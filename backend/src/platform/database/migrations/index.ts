@@ -8,6 +8,7 @@ import { roster } from './0007-roster';
 import { payouts } from './0008-payouts';
 import { settling } from './0009-settling';
 import { approvals } from './0010-approvals';
+import { knownDevices } from './0011-known-devices';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0008-payouts': payouts,
   '0009-settling': settling,
   '0010-approvals': approvals,
+  '0011-known-devices': knownDevices,
 };
