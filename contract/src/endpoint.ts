@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-/** Who may call: `user` is a guardian or a student, and `staff` includes support. */
-export type Access = 'public' | 'user' | 'guardian' | 'student' | 'till' | 'staff' | 'support';
+/** Who may call: `user` is a guardian or a student, `staff` includes support, and `push` holds a push token. */
+export type Access = 'public' | 'user' | 'guardian' | 'student' | 'till' | 'staff' | 'support' | 'push';
 
 /** One HTTP call. The backend's routes, the clients' types and the OpenAPI document all come from these. */
 export interface Endpoint {

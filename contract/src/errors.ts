@@ -11,6 +11,10 @@ export const ERRORS = {
   key_reused: { status: 409, message: 'This request was already sent with different details.' },
   stale_version: { status: 409, message: 'Someone else has just changed these limits.' },
   already_answered: { status: 409, message: 'Another guardian has already said no to this.' },
+  band_changed: {
+    status: 409,
+    message: 'The band has changed, so nothing was done. Check which band is in use now.',
+  },
   too_large: { status: 413, message: 'This request is too large. The most is 64 kB.' },
 
   wrong_password: { status: 422, message: 'That password is not right.' },

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../domain/account/routes';
 import { auditStaffChange } from '../domain/audit/events';
+import { findPushTokens } from '../domain/auth/push-tokens';
 import { recoveryRoutes } from '../domain/auth/recovery/routes';
 import { authRoutes } from '../domain/auth/routes';
 import { findSessions } from '../domain/auth/session-lookup';
@@ -57,6 +58,10 @@ export const ROUTES = [
 ];
 
 export const routerHooks = (context: Context): RouterHooks => ({
-  authenticate: createAuthenticator(context, { sessions: findSessions, tills: findTills }),
+  authenticate: createAuthenticator(context, {
+    sessions: findSessions,
+    tills: findTills,
+    pushTokens: findPushTokens,
+  }),
   auditStaffChange,
 });

@@ -35,7 +35,14 @@ export interface TillCaller {
   merchant: SchoolMerchant;
 }
 
-export type Caller = UserCaller | StaffCaller | TillCaller;
+/** The holder of a push token. `id` is its device's. */
+export interface PushCaller {
+  kind: 'push';
+  id: string;
+  userId: string;
+}
+
+export type Caller = UserCaller | StaffCaller | TillCaller | PushCaller;
 
 export type CallerWith<A extends Access> = {
   public: undefined;
@@ -45,6 +52,7 @@ export type CallerWith<A extends Access> = {
   till: TillCaller;
   staff: StaffCaller;
   support: StaffCaller;
+  push: PushCaller;
 }[A];
 
 /** A change that a staff member made through the API. */

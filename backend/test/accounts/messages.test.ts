@@ -1,4 +1,5 @@
 import { HOUR_MS, notificationApi, supportApi } from '@school-wallet/contract';
+import { staffTicketApi } from '@school-wallet/contract/staff';
 import { describe, expect, test } from 'vitest';
 import { inTransaction } from '../../src/platform/context';
 import { queueSms } from '../../src/domain/notification/sms-outbox';
@@ -28,7 +29,27 @@ describe('tickets', () => {
     expect(await schoolOf(ticket)).toBe(away.id);
     expect(await schoolOf(await open((await away.fund(away.wards[1], 100)).reference))).toBe(home.id);
     expect(await open(' MP270106.1340-a1 ')).toMatchObject({ txn_reference: 'MP270106.1340-a1' });
+    const aboutWard = ({ id }) => guardian.call(supportApi.open, { body: { ...draft, ward_id: id } });
+    expect(await schoolOf((await aboutWard(away.ward)).body)).toBe(away.id);
+    expect((await aboutWard(away.wards[1])).status).toBe(404);
     expect(await open('')).toMatchObject({ txn_reference: null });
+  });
+
+  test('an old one that staff answer or close rises to the top, and its author is told once', async () => {
+    const { ward, staff } = await backend.school();
+    const [first, second] = [
+      await ward.ok(supportApi.open, { body: draft }),
+      await ward.ok(supportApi.open, { body: draft }),
+    ];
+    const top = async () => (await ward.ok(supportApi.list)).items[0].id;
+    await staff.ok(staffTicketApi.answer, { params: first, body: { body: 'Found it' } });
+    expect(await top()).toBe(first.id);
+    for (const params of [second, second]) await staff.ok(staffTicketApi.close, { params });
+    expect(await top()).toBe(second.id);
+    expect((await ward.ok(notificationApi.list)).items.map(({ title }) => title)).toEqual([
+      'Your ticket was closed',
+      'Your ticket was answered',
+    ]);
   });
 
   test('a thread stops at 200 messages', async () => {

@@ -105,7 +105,14 @@ describe('the lock', () => {
     const body = { ward_id: school.ward.id, amount_minor: 1, password: 'wrong' };
     await inTurn(2, () => user.call(walletApi.transfer, { body }));
     await inTurn(2, () => change(session, 'wrong', 'another-pass-9'));
-    expect((await logIn('wrong')).status).toBe(423);
+    const onThisDevice = {
+      account_id: user.account_id,
+      known_device_token: (await user.session()).known_device_token,
+    };
+    const fifth = await backend
+      .client()
+      .call(authApi.login, { body: { ...onThisDevice, password: 'wrong' } });
+    expect(fifth.status).toBe(423);
     expect((await user.call(walletApi.transfer, { body: { ...body, password: PASSWORD } })).status).toBe(423);
   });
 

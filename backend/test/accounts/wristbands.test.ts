@@ -107,3 +107,15 @@ test('"I lost my band" tells the guardians and opens one ticket, and leaves the 
   expect((await kindsOf(school.guardian)).filter((kind) => kind === 'band_reported_missing')).toHaveLength(1);
   expect((await band()).status).toBe('active');
 });
+
+test('an action chosen for a band that has since been replaced is refused', async () => {
+  const { serial } = ward;
+  await school.giveBand(ward);
+  for (const action of ['suspend', 'resume', 'lost', 'found', 'setPin'])
+    expect(await act(action, { serial, pin: '1111' })).toMatchObject({ status: 409, code: 'band_changed' });
+  for (const replaces of [serial, null])
+    expect((await act('activate', { serial: school.spareSerials[0], pin: PIN, replaces })).code).toBe(
+      'band_changed',
+    );
+  expect([await buy(), (await act('lost', { serial: ward.serial })).status]).toEqual(['passes', 200]);
+});

@@ -18,7 +18,7 @@ const ANY_STUDENT = [401, OK, OK, 403, 401];
 const THE_STUDENT = [401, OK, 404, 403, 401];
 const ANY_TILL = [401, 401, 401, 401, OK];
 const THE_TILL = [401, 401, 401, 401, 404];
-const STAFF = [401, 401, 401, 401, 401];
+const NONE_OF_THEM = [401, 401, 401, 401, 401];
 
 const routes = (expected, list) =>
   list
@@ -40,7 +40,7 @@ const TABLE = [
     ANY_USER,
     `
     GET /me, PATCH /me, POST /payments/settle, GET /tickets, POST /tickets, POST /auth/logout
-    GET /notifications, GET /notifications/unread, POST /notifications/read`,
+    GET /notifications, GET /notifications/unread, POST /notifications/read, POST /push/register`,
   ),
   ...routes(ANY_GUARDIAN, 'GET /wards, GET /topups, GET /networks, GET /momo-numbers, POST /momo-numbers'),
   ...routes(
@@ -54,7 +54,8 @@ const TABLE = [
   ...routes(
     THE_GUARDIAN,
     `
-    POST /transfers, POST /topups, GET /topups/:id, POST /topups/:id/dismiss, DELETE /momo-numbers/:id, POST /wards/:id/invitation
+    POST /transfers, POST /topups, GET /topups/:id, POST /topups/:id/dismiss, POST /momo-numbers/:id/default
+    DELETE /momo-numbers/:id, POST /wards/:id/invitation
     PUT /wards/:id/limits, PUT /wards/:id/blocked-categories, PUT /wards/:id/blocked-categories/:category
     POST /wards/:id/extras, DELETE /wards/:id/extras/:extra_id
     POST /wards/:id/declines/:decline_id/allow, POST /wards/:id/declines/:decline_id/refuse
@@ -68,8 +69,9 @@ const TABLE = [
   ...routes(ANY_TILL, 'POST /terminal/purchases, GET /terminal/sales, POST /terminal/settle'),
   ...routes(THE_TILL, 'POST /terminal/refunds'),
   ...routes(
-    STAFF,
+    NONE_OF_THEM,
     `
+    GET /push/messages, DELETE /push/token
     POST /admin/logout, POST /admin/settle, GET /admin/me, GET /admin/reconciliation, GET /admin/audit
     PUT /admin/schools/:id, GET /admin/schools/:id/policy, PUT /admin/schools/:id/policy, GET /admin/schools/:id/reconciliation
     POST /admin/schools/:id/accounts, GET /admin/schools/:id/slips, POST /admin/schools/:id/slips

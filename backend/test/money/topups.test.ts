@@ -1,4 +1,12 @@
-import { HOUR_MS, MINUTE_MS, notificationApi, topUpApi, accountApi } from '@school-wallet/contract';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  notificationApi,
+  topUpApi,
+  accountApi,
+  walletApi,
+} from '@school-wallet/contract';
+import { staffAccountApi } from '@school-wallet/contract/staff';
 import { describe, expect, test, vi } from 'vitest';
 import { eventually, times, useBackend } from '../support/backend';
 
@@ -242,18 +250,35 @@ describe('the outcome', () => {
   });
 });
 
-test("saved numbers are the guardian's own, newest first, each once", async () => {
+test("saved numbers are the guardian's own, each once, and the default changes only by choice", async () => {
   const { guardian, otherGuardian } = await backend.school();
   const save = (msisdn, label) =>
     guardian.ok(topUpApi.saveNumber, { body: { network: 'mtn', msisdn, label } });
   const first = await save('024 000 0001', 'Mine');
-  await save('0240000002');
+  const second = await save('0240000002');
   expect(await save('233240000001', 'Shop')).toEqual({ ...first, label: 'Shop' });
   expect((await otherGuardian.call(topUpApi.deleteNumber, { params: first })).status).toBe(404);
+  expect((await guardian.ok(topUpApi.savedNumbers)).items[0].id).toBe(first.id);
+  await guardian.ok(topUpApi.chooseNumber, { params: second });
   expect((await guardian.ok(topUpApi.savedNumbers)).items.map(({ msisdn }) => msisdn)).toEqual([
     '0240000002',
     '0240000001',
   ]);
   await guardian.ok(topUpApi.deleteNumber, { params: first });
   expect((await guardian.ok(topUpApi.savedNumbers)).items).toHaveLength(1);
+});
+
+test("a payer who is unlinked keeps their top-up's receipt, without the ward's balance", async () => {
+  const { school, topUp, ward } = await started();
+  const { guardian, otherGuardian } = school;
+  for (const { id } of [guardian, otherGuardian])
+    await school.staff.ok(staffAccountApi.unlink, { params: { id: ward.id, guardian_id: id } });
+  await school.answerPrompt(topUp, 'approve');
+  const params = { id: (await guardian.ok(topUpApi.get, { params: topUp })).transaction_id };
+  expect(await guardian.ok(walletApi.transaction, { params })).toMatchObject({
+    reference: topUp.reference,
+    amount_minor: 5000,
+    balance_after_minor: null,
+  });
+  expect((await otherGuardian.call(walletApi.transaction, { params })).status).toBe(404);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, limitApi, MINUTE_MS, plus, supportApi, topUpApi } from '@school-wallet/contract';
+import { authApi, limitApi, MINUTE_MS, plus, pushApi, supportApi, topUpApi } from '@school-wallet/contract';
 import { staffAccountApi } from '@school-wallet/contract/staff';
 import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
@@ -54,6 +54,15 @@ async function withLiveCode({ nobody, staff, id }, more) {
   return { as: nobody, body: { account_id, code, known_device_token: 'none', ...more } };
 }
 
+const withPushToken = async ({ nobody, guardian }) => ({
+  as: createClient(nobody.baseUrl, (await guardian.ok(pushApi.register)).push_token),
+});
+
+const ownNumber = async ({ guardian }) => ({
+  as: guardian,
+  params: { id: (await guardian.ok(topUpApi.saveNumber, { body: momoNumber })).id },
+});
+
 const ownTicket = async ({ guardian }) => ({
   as: guardian,
   params: { id: (await guardian.ok(supportApi.open, { body: ticketDraft })).id },
@@ -90,7 +99,7 @@ export const EXAMPLES = {
   'POST /auth/account-ids': ({ nobody }) => ({ as: nobody, body: { phone: inventedPhone() } }),
 
   'GET /me': asGuardian(),
-  'PATCH /me': asGuardian({ body: { sms_alerts: true, push_token: 'token' } }),
+  'PATCH /me': asGuardian({ body: { sms_alerts: true, sms_over_half: false } }),
   'GET /wards': asGuardian(),
   async 'POST /wards/:id/invitation'({ otherGuardian, wards: [, ward], sql }) {
     await sql(
@@ -147,10 +156,8 @@ export const EXAMPLES = {
   'GET /networks': asGuardian(),
   'GET /momo-numbers': asGuardian(),
   'POST /momo-numbers': asGuardian({ body: momoNumber }),
-  'DELETE /momo-numbers/:id': async ({ guardian }) => ({
-    as: guardian,
-    params: { id: (await guardian.ok(topUpApi.saveNumber, { body: momoNumber })).id },
-  }),
+  'POST /momo-numbers/:id/default': ownNumber,
+  'DELETE /momo-numbers/:id': ownNumber,
   ...Object.fromEntries(
     ['mtn', 'telecel', 'airteltigo'].flatMap((network) =>
       ['PUT', 'POST'].map((method) => [
@@ -250,6 +257,9 @@ export const EXAMPLES = {
     ...(await ownTicket(school)),
     body: { body: 'Any news?' },
   }),
+  'POST /push/register': asGuardian(),
+  'GET /push/messages': async (school) => ({ ...(await withPushToken(school)), query: { after: '0' } }),
+  'DELETE /push/token': withPushToken,
   'GET /notifications': asGuardian(),
   'GET /notifications/unread': asGuardian(),
   'POST /notifications/read': asGuardian({ body: { ids: [randomUUID()] } }),

@@ -10,7 +10,6 @@ import {
   password,
   phone,
   resetCode,
-  text,
 } from '../schemas/fields';
 
 const onDevice = z.object({ account_id: accountId, known_device_token: knownDeviceToken });
@@ -105,7 +104,6 @@ export const accountApi = defineEndpoints({
     body: z.object({
       sms_alerts: z.boolean().optional(),
       sms_over_half: z.boolean().optional(),
-      push_token: text('A push token', 200).nullish(),
     }),
   },
   wards: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
-import { byId, listOf, paged, requiredText, text, TEXT_LIMITS } from '../schemas/fields';
+import { byId, id, listOf, paged, requiredText, text, TEXT_LIMITS } from '../schemas/fields';
 import { ticket, ticketCategory, ticketMessage, ticketThread } from '../schemas/tickets';
 
 export const messageText = requiredText('The message', TEXT_LIMITS.message);
@@ -23,6 +23,8 @@ export const supportApi = defineEndpoints({
       subject: requiredText('The subject', TEXT_LIMITS.subject),
       category: ticketCategory,
       message: messageText,
+      /** Sends the ticket to this ward's school, unless its reference names a payment. */
+      ward_id: id.nullish(),
       txn_reference: text('The reference', 60).nullish(),
     }),
     response: ticket,

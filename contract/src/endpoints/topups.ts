@@ -60,6 +60,13 @@ export const topUpApi = defineEndpoints({
     body: z.object({ network, msisdn: phone, label: text('A label', TEXT_LIMITS.label).optional() }),
     response: savedMomo,
   },
+  chooseNumber: {
+    method: 'POST',
+    path: '/momo-numbers/:id/default',
+    summary: 'Make a saved number the default',
+    access: 'guardian',
+    params: byId,
+  },
   deleteNumber: {
     method: 'DELETE',
     path: '/momo-numbers/:id',

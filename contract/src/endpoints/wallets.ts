@@ -3,7 +3,7 @@ import { defineEndpoints } from '../endpoint';
 import { TRANSACTION_TYPES } from '../rules/vocabulary';
 import { amountMinor, byId, day, id, listOf, paged, password, text, TEXT_LIMITS } from '../schemas/fields';
 import { schoolPolicy } from '../schemas/schools';
-import { merchant, transaction, wallet } from '../schemas/wallets';
+import { merchant, receipt, transaction, wallet } from '../schemas/wallets';
 
 const confirmation = z.object({ password: password.optional(), device_key: z.string().max(200).optional() });
 export type Confirmation = z.infer<typeof confirmation>;
@@ -54,7 +54,7 @@ export const walletApi = defineEndpoints({
     summary: 'One receipt',
     access: 'user',
     params: byId,
-    response: transaction,
+    response: receipt,
   },
   transfer: {
     method: 'POST',

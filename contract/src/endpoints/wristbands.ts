@@ -4,14 +4,27 @@ import { wristband } from '../schemas/accounts';
 import { bandPin, bandSerial, byId } from '../schemas/fields';
 import { ticket } from '../schemas/tickets';
 
-const action = { method: 'POST', access: 'guardian', params: byId, response: wristband } as const;
+/** The band that the guardian was shown. If another is in use by now, the call is refused. */
+const shown = z.object({ serial: bandSerial.optional() });
+const action = {
+  method: 'POST',
+  access: 'guardian',
+  params: byId,
+  body: shown,
+  response: wristband,
+} as const;
 
 export const wristbandApi = defineEndpoints({
   activate: {
     ...action,
     path: '/wards/:id/wristband/activate',
     summary: 'Activate a band, marking the previous one lost',
-    body: z.object({ serial: bandSerial, pin: bandPin }),
+    body: z.object({
+      serial: bandSerial,
+      pin: bandPin,
+      /** The band that the guardian was shown, or null if they were shown none. */
+      replaces: bandSerial.nullish(),
+    }),
   },
   suspend: { ...action, path: '/wards/:id/wristband/suspend', summary: 'Suspend the band' },
   resume: { ...action, path: '/wards/:id/wristband/resume', summary: 'Resume a suspended band' },
@@ -21,7 +34,7 @@ export const wristbandApi = defineEndpoints({
     ...action,
     path: '/wards/:id/wristband/pin',
     summary: 'Set a new band PIN',
-    body: z.object({ pin: bandPin }),
+    body: shown.extend({ pin: bandPin }),
   },
   reportMissing: {
     method: 'POST',

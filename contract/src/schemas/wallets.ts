@@ -31,5 +31,9 @@ export const transaction = z.object({
 });
 export type Transaction = z.infer<typeof transaction>;
 
+/** A top-up's payer keeps its receipt after the ward is unlinked, but no longer sees the balance. */
+export const receipt = transaction.extend({ balance_after_minor: z.int().nullable() });
+export type Receipt = z.infer<typeof receipt>;
+
 export const merchant = z.object({ id, name: z.string(), category: z.enum(CATEGORIES) });
 export type Merchant = z.infer<typeof merchant>;

@@ -18,7 +18,6 @@ declare module '../../platform/database/tables' {
       temporary_password_lapses_at: Instant | null;
       /** When the password was last reset with a code. */
       password_reset_at: Instant | null;
-      push_token: string | null;
       sms_alerts: Generated<boolean>;
       sms_over_half: Generated<boolean>;
       first_login_at: Instant | null;

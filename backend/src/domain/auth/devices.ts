@@ -14,13 +14,13 @@ export interface Device {
   token: string;
 }
 
+export const isDeviceLive = (now: Instant) => sql<boolean>`(last_login_at > ${plus(now, -DEVICE_LIFE_MS)})`;
+
 /** A column for a query on `users` or `staff`: the id of their known device that has this token, or null. */
 export function deviceIdOf(table: 'users' | 'staff', token: string | null | undefined, now: Instant) {
   return sql<string | null>`(
     select id from known_devices where token_hash = ${hashToken(token ?? '')}
-      and holder_id = ${sql.ref(`${table}.id`)} and last_login_at > ${plus(now, -DEVICE_LIFE_MS)})`.as(
-    'device_id',
-  );
+      and holder_id = ${sql.ref(`${table}.id`)} and ${isDeviceLive(now)})`.as('device_id');
 }
 
 export const knownOrNewDevice = (id: string | null, token: string | null | undefined): Device =>
@@ -52,6 +52,6 @@ export async function forgetDevices(
 export async function pruneDevices({ db, clock }: Context): Promise<void> {
   await db
     .deleteFrom('known_devices')
-    .where('last_login_at', '<=', plus(clock.now(), -DEVICE_LIFE_MS))
+    .where(({ not }) => not(isDeviceLive(clock.now())))
     .execute();
 }

@@ -33,6 +33,7 @@ declare module '../../platform/database/tables' {
       parent_refresh_hash: string | null;
     };
     known_devices: Listed<{ holder_id: string; token_hash: string; last_login_at: Instant }>;
+    push_tokens: { device_id: string; token_hash: string };
     login_guards: { subject: string; failures: number; locked_until: Instant | null; failed_at: Instant };
     /** Under a keyed hash: a row for each account ID or phone number typed, real or not, and for each account's known devices. */
     recoveries: { subject: string; state: RecoveryState; prune_at: Instant };

@@ -4,6 +4,7 @@ import {
   startOfDay,
   type Category,
   type ParsedInputOf,
+  type Receipt,
   type Transaction,
   type walletApi,
 } from '@school-wallet/contract';
@@ -89,13 +90,16 @@ export async function listTransactions(context: Context, user: UserCaller, filte
   return toPage(rows, limit, timeCursor);
 }
 
-function visibleTransactions(context: Context, user: UserCaller) {
-  return context.db
-    .selectFrom('transactions')
-    .select(columnsFor(user))
-    .where('wallet_id', 'in', visibleWallets(context, user).select('wallets.id'));
-}
-
-export async function getTransaction(context: Context, user: UserCaller, id: string): Promise<Transaction> {
-  return found(await visibleTransactions(context, user).where('id', '=', id).executeTakeFirst());
+export async function getReceipt(context: Context, user: UserCaller, id: string): Promise<Receipt> {
+  const seesWallet = sql<boolean>`wallet_id in (${visibleWallets(context, user).select('wallets.id')})`;
+  const paidIt = sql<boolean>`exists (select from topups where transaction_id = transactions.id and payer_id = ${user.id})`;
+  const { sees_wallet, paid_it, ...receipt } = found(
+    await context.db
+      .selectFrom('transactions')
+      .select(columnsFor(user))
+      .select([seesWallet.as('sees_wallet'), paidIt.as('paid_it')])
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  return sees_wallet ? receipt : found(paid_it ? { ...receipt, balance_after_minor: null } : undefined);
 }

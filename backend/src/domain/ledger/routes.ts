@@ -3,7 +3,7 @@ import { staffWalletApi } from '@school-wallet/contract/staff';
 import type { Router } from '../../platform/http/router';
 import { visibleWallet } from '../account/access';
 import { lockOpenAccount, managedAccount } from '../account/managed';
-import { getTransaction, listTransactions } from './history';
+import { getReceipt, listTransactions } from './history';
 import { walletEntries } from './staff-history';
 import { freezeOrUnfreeze } from './wallets';
 
@@ -13,7 +13,7 @@ export function ledgerRoutes(router: Router): void {
     listTransactions(context, caller, query),
   );
   router.handle(walletApi.transaction, (context, { caller, params }) =>
-    getTransaction(context, caller, params.id),
+    getReceipt(context, caller, params.id),
   );
 
   router.handle(staffWalletApi.transactions, async (context, { caller, params, query }) =>

@@ -7,6 +7,7 @@ import { pageBySeq } from '../../platform/paging';
 const KEEP_MS = 365 * DAY_MS;
 const MAX_UNREAD_COUNTED = 100;
 const LATEST_UNREAD = 5;
+const MOST_NEWS = 20;
 
 const COLUMNS = ['id', 'kind', 'title', 'body', 'subject', 'read', 'created_at'] as const;
 
@@ -29,6 +30,28 @@ export async function unreadNotifications(context: Context, userId: string) {
     .limit(sql.lit(LATEST_UNREAD))
     .execute();
   return { count: rows[0]?.count ?? 0, latest: rows };
+}
+
+/**
+ * The unread notifications that a cursor has not seen, and the next cursor. A rewritten one has a new `seq`. A cursor
+ * cannot be just the highest `seq`, because a transaction can commit after one that began later. So it lists those of
+ * the newest unread ones, after a floor at or below which all count as seen.
+ */
+export async function newsSince(context: Context, userId: string, after?: string) {
+  const [floor = 0, ...seen] = (after || '0').split('.').map((seq) => parseInt(seq, 36));
+  const rows = await inboxOf(context, userId)
+    .select('seq')
+    .where(UNREAD)
+    .where('seq', '>', floor)
+    .orderBy('seq', 'desc')
+    .limit(sql.lit(MOST_NEWS + 1))
+    .execute();
+  const newest = rows.slice(0, MOST_NEWS);
+  const next = [rows[MOST_NEWS]?.seq ?? floor, ...newest.map(({ seq }) => seq)];
+  return {
+    items: newest.filter(({ seq }) => !seen.includes(seq)),
+    after: next.map((seq) => seq.toString(36)).join('.'),
+  };
 }
 
 export async function markRead({ db }: Context, userId: string, ids: string[] | undefined): Promise<void> {

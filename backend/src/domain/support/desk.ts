@@ -6,7 +6,7 @@ import { found } from '../../platform/errors';
 import { pageBySeq } from '../../platform/paging';
 import { notify } from '../notification/notify';
 import { within, type Scope } from '../school/scope';
-import { addMessage, TICKET_COLUMNS } from './tickets';
+import { addMessage, setTicketStatus, TICKET_COLUMNS } from './tickets';
 
 function ticketsWithin({ db }: Context, scope: Scope, staff: StaffCaller) {
   return db
@@ -34,21 +34,22 @@ export async function managedTicket(context: Context, staff: StaffCaller, id: st
   );
 }
 
-export async function answerTicket(context: Context, ticket: Ticket, body: string) {
-  await notify(context, {
-    to: { user: ticket.user_id },
+const tellAuthor = (context: Context, { id, user_id, subject }: Ticket, title: string) =>
+  notify(context, {
+    to: { user: user_id },
     kind: 'ticket_answered',
-    title: 'Your ticket was answered',
-    body: ticket.subject,
-    subject: { ticket_id: ticket.id },
+    title,
+    body: subject,
+    subject: { ticket_id: id },
   });
+
+export async function answerTicket(context: Context, ticket: Ticket, body: string) {
+  await tellAuthor(context, ticket, 'Your ticket was answered');
   return addMessage(context, ticket.id, 'staff', body);
 }
 
-export async function closeTicket({ db, clock }: Context, ticket: Ticket): Promise<void> {
-  await db
-    .updateTable('tickets')
-    .set({ status: 'closed', updated_at: clock.now() })
-    .where('id', '=', ticket.id)
-    .execute();
+export async function closeTicket(context: Context, ticket: Ticket): Promise<void> {
+  if (ticket.status === 'closed') return;
+  await tellAuthor(context, ticket, 'Your ticket was closed');
+  await setTicketStatus(context, ticket.id, 'closed');
 }

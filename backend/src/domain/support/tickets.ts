@@ -6,10 +6,11 @@ import {
   type TicketMessage,
   type TicketThread,
 } from '@school-wallet/contract';
+import { sql } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { ApiError, found } from '../../platform/errors';
-import { visibleWallets } from '../account/access';
+import { visibleStudent, visibleWallets } from '../account/access';
 
 /** A thread is not paged, so its length is capped. */
 const MAX_MESSAGES = 200;
@@ -70,11 +71,12 @@ export async function openTicket(
   const now = context.clock.now();
   const ours = fields.reference.safeParse(draft.txn_reference).data;
   const schoolId = ours && (await schoolOfReference(context, user, ours));
+  const ward = draft.ward_id ? await visibleStudent(context, user, draft.ward_id) : undefined;
   const ticket = await context.db
     .insertInto('tickets')
     .values({
       user_id: user.id,
-      school_id: schoolId ?? user.schoolId,
+      school_id: schoolId ?? ward?.school_id ?? user.schoolId,
       category: draft.category,
       subject: draft.subject,
       status: 'open',
@@ -88,16 +90,26 @@ export async function openTicket(
   return ticket;
 }
 
+/** Tickets are listed by `seq`, so a new one brings the ticket to the top. */
+export async function setTicketStatus(
+  { db, clock }: Context,
+  id: string,
+  status: Ticket['status'],
+): Promise<void> {
+  await sql`update tickets set status = ${status}, updated_at = ${clock.now()}, seq = default where id = ${id}`.execute(
+    db,
+  );
+}
+
 /** Adds a message. A user's message opens the ticket, and a staff member's marks it answered. */
 export async function addMessage(
-  { db, clock }: Context,
+  context: Context,
   ticketId: string,
   author: TicketMessage['author'],
   body: string,
 ) {
-  const now = clock.now();
-  const status = author === 'user' ? 'open' : 'answered';
-  await db.updateTable('tickets').set({ status, updated_at: now }).where('id', '=', ticketId).execute();
+  const { db, clock } = context;
+  await setTicketStatus(context, ticketId, author === 'user' ? 'open' : 'answered');
   const last = db
     .selectFrom('ticket_messages')
     .select('id')
@@ -108,7 +120,7 @@ export async function addMessage(
   }
   return db
     .insertInto('ticket_messages')
-    .values({ ticket_id: ticketId, author, body, created_at: now })
+    .values({ ticket_id: ticketId, author, body, created_at: clock.now() })
     .returning(MESSAGE_COLUMNS)
     .executeTakeFirstOrThrow();
 }

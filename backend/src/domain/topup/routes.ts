@@ -10,7 +10,7 @@ import { advanceTopUp } from './advance';
 import { receiveCallback } from './callbacks';
 import { askAgain, creditAsPaid, findTopUps, markLookedInto, topUpStory } from './desk';
 import { getTopUp, listTopUps, toTopUp } from './records';
-import { deleteNumber, listSavedNumbers, saveNumber } from './saved-numbers';
+import { chooseNumber, deleteNumber, listSavedNumbers, saveNumber } from './saved-numbers';
 import { startTopUp } from './start';
 
 function payerRoutes(router: Router): void {
@@ -29,6 +29,9 @@ function payerRoutes(router: Router): void {
     wholeList(await listSavedNumbers(context, caller.id)),
   );
   router.mutate(topUpApi.saveNumber, (context, { caller, body }) => saveNumber(context, caller.id, body));
+  router.mutate(topUpApi.chooseNumber, (context, { caller, params }) =>
+    chooseNumber(context, caller.id, params.id),
+  );
   router.mutate(topUpApi.deleteNumber, (context, { caller, params }) =>
     deleteNumber(context, caller.id, params.id),
   );

@@ -1,4 +1,5 @@
 import type { Network, SavedMomo } from '@school-wallet/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { ApiError, found } from '../../platform/errors';
 
@@ -10,7 +11,8 @@ export function listSavedNumbers({ db }: Context, userId: string): Promise<Saved
     .selectFrom('saved_momo')
     .select(COLUMNS)
     .where('user_id', '=', userId)
-    .orderBy('seq', 'desc')
+    .orderBy('preference', 'desc')
+    .orderBy('seq')
     .execute();
 }
 
@@ -29,6 +31,19 @@ export async function saveNumber(
     .onConflict((conflict) => conflict.columns(['user_id', 'msisdn']).doUpdateSet(number))
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+export async function chooseNumber({ db }: Context, userId: string, id: string): Promise<void> {
+  const preference = sql<number>`(select max(preference) + 1 from saved_momo where user_id = ${userId})`;
+  found(
+    await db
+      .updateTable('saved_momo')
+      .set({ preference })
+      .where('id', '=', id)
+      .where('user_id', '=', userId)
+      .returning('id')
+      .executeTakeFirst(),
+  );
 }
 
 export async function deleteNumber({ db }: Context, userId: string, id: string): Promise<void> {

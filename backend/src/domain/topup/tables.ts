@@ -50,6 +50,8 @@ declare module '../../platform/database/tables' {
       network: Network;
       msisdn: string;
       label: string;
+      /** The highest is the default. Until one is chosen, that is the first saved. */
+      preference: Generated<number>;
     };
   }
 }

@@ -47,6 +47,16 @@ async function lockBand(context: TransactionContext, student: BandOwner) {
     .executeTakeFirst();
 }
 
+/** Refuses an action that was chosen on a screen showing another band. `shown` is null for a screen with none. */
+export async function requireBandShown(
+  context: TransactionContext,
+  student: BandOwner,
+  shown: string | null | undefined,
+) {
+  if (shown !== undefined && shown !== ((await lockBand(context, student))?.serial ?? null))
+    throw new ApiError('band_changed');
+}
+
 export async function requireBandInUse(context: TransactionContext, student: BandOwner): Promise<Wristband> {
   const band = await lockBand(context, student);
   if (!band) throw new ApiError('band_not_active', 'No band has been activated yet.');

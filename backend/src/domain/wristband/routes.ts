@@ -1,18 +1,45 @@
 import { wristbandApi } from '@school-wallet/contract';
 import { staffBandApi } from '@school-wallet/contract/staff';
+import type { UserCaller } from '../../platform/callers';
+import type { TransactionContext } from '../../platform/context';
 import type { Router } from '../../platform/http/router';
 import { visibleStudent } from '../account/access';
 import { managedAccount } from '../account/managed';
 import { managedSchool } from '../school/schools';
-import { activateBand, markBandFound, reportBandLost, resumeBand, setBandPin, suspendBand } from './bands';
+import {
+  activateBand,
+  markBandFound,
+  reportBandLost,
+  requireBandShown,
+  resumeBand,
+  setBandPin,
+  suspendBand,
+} from './bands';
 import { addSerials, listBands } from './stock';
+
+async function wardShown(
+  context: TransactionContext,
+  guardian: UserCaller,
+  id: string,
+  serial: string | null | undefined,
+) {
+  const ward = await visibleStudent(context, guardian, id);
+  await requireBandShown(context, ward, serial);
+  return ward;
+}
 
 export function wristbandRoutes(router: Router): void {
   router.mutate(wristbandApi.activate, async (context, { caller, params, body }) =>
-    activateBand(context, caller, await visibleStudent(context, caller, params.id), body.serial, body.pin),
+    activateBand(
+      context,
+      caller,
+      await wardShown(context, caller, params.id, body.replaces),
+      body.serial,
+      body.pin,
+    ),
   );
   router.mutate(wristbandApi.setPin, async (context, { caller, params, body }) =>
-    setBandPin(context, caller, await visibleStudent(context, caller, params.id), body.pin),
+    setBandPin(context, caller, await wardShown(context, caller, params.id, body.serial), body.pin),
   );
   const actions = [
     [wristbandApi.suspend, suspendBand],
@@ -21,8 +48,8 @@ export function wristbandRoutes(router: Router): void {
     [wristbandApi.found, markBandFound],
   ] as const;
   for (const [endpoint, act] of actions) {
-    router.mutate(endpoint, async (context, { caller, params }) =>
-      act(context, caller, await visibleStudent(context, caller, params.id)),
+    router.mutate(endpoint, async (context, { caller, params, body }) =>
+      act(context, caller, await wardShown(context, caller, params.id, body.serial)),
     );
   }
 

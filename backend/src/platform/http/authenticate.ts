@@ -34,6 +34,7 @@ const KIND_NEEDED = {
   till: 'till',
   staff: 'staff',
   support: 'staff',
+  push: 'push',
 };
 
 function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): Caller {
@@ -45,20 +46,21 @@ function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): C
   }
   if (caller.kind === 'user' && caller.mustChangePassword && !duringSetup)
     throw new ApiError('password_change_required');
-  if (caller.kind !== 'till' && access !== caller.kind && access !== caller.role)
-    throw new ApiError('forbidden');
+  if ('role' in caller && access !== caller.kind && access !== caller.role) throw new ApiError('forbidden');
   return caller;
 }
 
 export function createAuthenticator(
   context: Context,
-  find: { sessions: FindHolders; tills: FindHolders },
+  find: { sessions: FindHolders; tills: FindHolders; pushTokens: FindHolders },
 ): Authenticate {
   const sessionOf = createLookup(context, find.sessions);
   const tillOf = createLookup(context, find.tills);
+  const pushHolderOf = createLookup(context, find.pushTokens);
   return async (endpoint, authorization = '') => {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const lookUp = endpoint.access === 'till' ? tillOf : sessionOf;
+    const lookUp =
+      endpoint.access === 'till' ? tillOf : endpoint.access === 'push' ? pushHolderOf : sessionOf;
     return admit(endpoint, token === undefined ? undefined : await lookUp(hashToken(token)));
   };
 }

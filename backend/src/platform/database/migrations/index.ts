@@ -9,6 +9,7 @@ import { payouts } from './0008-payouts';
 import { settling } from './0009-settling';
 import { approvals } from './0010-approvals';
 import { knownDevices } from './0011-known-devices';
+import { push } from './0012-push';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0009-settling': settling,
   '0010-approvals': approvals,
   '0011-known-devices': knownDevices,
+  '0012-push': push,
 };
