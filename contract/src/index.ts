@@ -17,7 +17,6 @@ export * from './rules/names';
 export * from './rules/passwords';
 export * from './rules/pay-once';
 export * from './rules/phones';
-export * from './rules/retry-keys';
 export * from './rules/spending';
 export * from './rules/time';
 export * from './rules/verdict';

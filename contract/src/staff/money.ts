@@ -7,6 +7,8 @@ import { actOnOne, readOne, reason, searchedList } from './scope';
 
 const walletEntry = transaction.extend({
   returned_minor: z.int(),
+  /** A payout, or the reversal that cancels one. */
+  is_payout: z.boolean(),
   /** A payout of the last 7 days that still stands, from an open account. */
   can_cancel: z.boolean(),
 });

@@ -32,7 +32,11 @@ export async function walletEntries(
   const rows = await (reference ? newest.where('reference', '=', reference) : newest).execute();
   return mapPage(toPage(rows, PAGE_SIZE, timeCursor), ({ other_school, ...row }): WalletEntry => {
     const isPayout = row.type === 'transfer_out' && row.is_payout === true;
-    const entry = { ...row, can_cancel: isPayout && !obstacleToCancelling(row, account, clock.now()) };
+    const entry = {
+      ...row,
+      is_payout: row.is_payout === true,
+      can_cancel: isPayout && !obstacleToCancelling(row, account, clock.now()),
+    };
     if (!entry.type.startsWith('transfer') || isPayout) return entry;
     const hidden = entry.type === 'transfer_out' && scope !== null && other_school !== scope;
     // A transfer's note is between a guardian and their ward.

@@ -4,7 +4,7 @@ import { sql, type InferResult } from 'kysely';
 import type { StaffCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
-import type { PaymentStatus } from '../../platform/momo/provider';
+import { providerRef, type PaymentStatus } from '../../platform/momo/provider';
 import { mapPage, pageBySeq } from '../../platform/paging';
 import { within, type Scope } from '../school/scope';
 import { advanceTopUp } from './advance';
@@ -45,7 +45,7 @@ function toStaffTopUp({ clock }: Context, row: Row): StaffTopUp {
 function matches(search: string) {
   return sql<boolean>`(
     reference = ${fields.reference.safeParse(search).data ?? null} or msisdn = ${normalisePhone(search)}
-    or provider_ref = ${fields.id.safeParse(search).data ?? null} or network_transaction_id = ${search})`;
+    or provider_ref = ${providerRef.safeParse(search).data ?? null} or network_transaction_id = ${search})`;
 }
 
 export async function findTopUps(

@@ -99,9 +99,11 @@ function whenUndecided(row: TopUpRow, state: 'pending' | 'not_found' | 'unknown'
       ? { changes: { status: 'failed', failure: 'not_received' }, news: 'failed' }
       : { changes };
   }
+  // One that had failed as never received is open again once the network turns out to have it.
+  const reopened = { ...changes, status: 'expired', failure: null } as const;
   return ageMs(row, now) < FOLLOW_UP_MS
-    ? { changes }
-    : leavingToStaff(row, 'unknown', 'no_outcome', { ...changes, status: 'expired', failure: null });
+    ? { changes: row.failure && changes.request_accepted ? reopened : changes }
+    : leavingToStaff(row, 'unknown', 'no_outcome', reopened);
 }
 
 function decide(row: TopUpRow, answer: Checked<PaymentStatus>, now: Instant): Step {
@@ -114,8 +116,6 @@ function decide(row: TopUpRow, answer: Checked<PaymentStatus>, now: Instant): St
 
 function nextQueryAt(row: TopUpRow, { state }: PaymentStatus, now: Instant): Instant | null {
   if (row.status === 'success') return nextRecheckAt(row, now, { answered: state !== 'unknown' });
-  // A callback came while this answer was on its way, so the answer may be out of date.
-  if (row.next_poll_at === AT_ONCE) return AT_ONCE;
   return state === 'success' || (isRefused(row) && !row.called_paid) ? null : nextPollAt(row, now);
 }
 
@@ -124,5 +124,11 @@ export function afterAnswer(row: TopUpRow, answer: Checked<PaymentStatus>, now: 
   const after = { ...row, ...changes };
   if (after.status !== row.status) after.updated_at = now;
   if ('setUpFault' in answer && answer.setUpFault && row.status !== 'success') after.attention ??= 'set_up';
-  return { changes: { ...after, next_poll_at: nextQueryAt(after, answer, now) }, news, note };
+  // If a callback came while this answer was on its way, the answer may be out of date.
+  const askAgain = row.next_poll_at === AT_ONCE && news !== 'credited';
+  return {
+    changes: { ...after, next_poll_at: askAgain ? AT_ONCE : nextQueryAt(after, answer, now) },
+    news,
+    note,
+  };
 }

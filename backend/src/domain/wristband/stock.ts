@@ -14,6 +14,7 @@ export function listBands(
     .selectFrom('wristbands')
     .leftJoin('users', 'users.id', 'student_id')
     .select(['serial', 'status', 'student_id', 'full_name as student_name'])
+    .select(sql<boolean>`pin_hash is null and status in ('active', 'suspended')`.as('needs_pin'))
     .where('wristbands.school_id', '=', schoolId)
     .orderBy('serial');
   if (status) bands = bands.where('status', '=', status);
