@@ -71,6 +71,7 @@ export async function startBackend(settings: Settings, parts: BackendParts): Pro
   const app = await createServer(context, {
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     pageFolders: { app: settings.APP_DIR, console: settings.CONSOLE_DIR },
+    appLink: settings.APP_LINK,
     trustProxy: parts.trustProxy ?? false,
     hooks: routerHooks(context),
     routes: [parts.extend, ...ROUTES],

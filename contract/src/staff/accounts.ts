@@ -20,6 +20,7 @@ const account = z.object({
   full_name: z.string(),
   phone: z.string().nullable(),
   admission_number: z.string().nullable(),
+  class: z.string().nullable(),
   school_id: id,
   school_name: z.string(),
   balance_minor: z.int(),
@@ -51,6 +52,8 @@ export const slip = z.object({
   role,
   full_name: z.string(),
   admission_number: z.string().nullable(),
+  /** A student's class. For a guardian, that of the first of `wards`. */
+  class: z.string().nullish(),
   /** A guardian's wards at the school, by name: the slip goes home with one of them. */
   wards: z.array(z.string()),
 });
@@ -79,6 +82,7 @@ export type SmsStatus = z.infer<typeof smsStatus>;
 const identity = z.object({
   full_name: name,
   admission_number: requiredText('The admission number', TEXT_LIMITS.label).nullish(),
+  class: requiredText('The class', TEXT_LIMITS.label).nullish(),
 });
 
 export const staffAccountApi = defineEndpoints({
@@ -107,7 +111,7 @@ export const staffAccountApi = defineEndpoints({
     ...actOnOne,
     method: 'PATCH',
     path: '/admin/accounts/:id',
-    summary: 'Correct a name or admission number',
+    summary: 'Correct a name, admission number or class',
     body: identity,
   },
   close: { ...actOnOne, path: '/admin/accounts/:id/close', summary: 'Close an account' },

@@ -19,6 +19,7 @@ export function accountsWithin({ db }: Context, scope: Scope) {
       'full_name',
       'users.phone',
       'admission_number',
+      'class',
       'users.school_id',
       'schools.name as school_name',
       'balance_minor',

@@ -13,6 +13,7 @@ declare module '../../platform/database/tables' {
       /** A student's school, or the school that issued a guardian's account. */
       school_id: string;
       admission_number: string | null;
+      class: string | null;
       password_hash: string;
       must_change_password: boolean;
       temporary_password_lapses_at: Instant | null;

@@ -16,6 +16,7 @@ export interface NewUser {
   full_name: string;
   phone: string | null;
   admission_number?: string | null;
+  class?: string | null;
   /** The hash of their temporary password. */
   password_hash: string;
 }
@@ -23,9 +24,9 @@ export interface NewUser {
 export async function addUsers({ db, clock }: Context, schoolId: string, users: NewUser[]): Promise<void> {
   const now = clock.now();
   await sql`
-    insert into users (id, account_id, role, full_name, phone, admission_number, password_hash,
+    insert into users (id, account_id, role, full_name, phone, admission_number, class, password_hash,
       must_change_password, temporary_password_lapses_at, school_id, created_at)
-    select id, account_id, role, full_name, phone, admission_number, password_hash,
+    select id, account_id, role, full_name, phone, admission_number, class, password_hash,
       true, ${temporaryPasswordLapse(now)}, ${schoolId}, ${now}
     from json_populate_recordset(null::users, ${asJson(users)})`.execute(db);
 }
@@ -33,13 +34,12 @@ export async function addUsers({ db, clock }: Context, schoolId: string, users: 
 type Identity = ParsedInputOf<typeof staffAccountApi.correct>['body'];
 
 /** Runs `save`, and turns a bad admission number into a message for the clerk. */
-export async function saveIdentity<T>(
-  role: Role,
-  { admission_number }: Identity,
-  save: () => Promise<T>,
-): Promise<T> {
+export async function saveIdentity<T>(role: Role, identity: Identity, save: () => Promise<T>): Promise<T> {
   const refusal = (message: string) => new ApiError('not_possible', message, { field: 'admission_number' });
-  if (role === 'guardian' && admission_number) throw refusal('Only a student has an admission number.');
+  if (role === 'guardian' && identity.class)
+    throw new ApiError('not_possible', 'Only a student has a class.', { field: 'class' });
+  if (role === 'guardian' && identity.admission_number)
+    throw refusal('Only a student has an admission number.');
   return save().catch((error: unknown) => {
     throw isUniqueViolation(error) ? refusal('Another student already has this admission number.') : error;
   });

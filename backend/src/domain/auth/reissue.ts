@@ -12,10 +12,12 @@ import { notify } from '../notification/notify';
 import { issuePassword, type IssuedPassword } from './passwords';
 import { replacePassword } from './replace-password';
 
-/** A column for a query on `users`: a guardian's wards at the school that issued their account. */
-const WARD_NAMES = sql<string[]>`array(
-  select ward.full_name from guardian_links join users ward on ward.id = student_id
-  where guardian_id = users.id and active and ward.school_id = users.school_id order by 1)`;
+/** Part of a query on `users`: a guardian's wards at the school that issued their account, by name. */
+const FROM_WARDS = sql`
+  from guardian_links join users ward on ward.id = student_id
+  where guardian_id = users.id and active and ward.school_id = users.school_id order by ward.full_name`;
+const WARD_NAMES = sql<string[]>`array(select ward.full_name ${FROM_WARDS})`;
+const CLASS = sql<string | null>`coalesce(users.class, (select ward.class ${FROM_WARDS} limit 1))`;
 
 async function reissueSlip(
   context: TransactionContext,
@@ -24,7 +26,15 @@ async function reissueSlip(
 ): Promise<Slip> {
   const user = await context.db
     .selectFrom('users')
-    .select(['id', 'account_id', 'role', 'full_name', 'admission_number', WARD_NAMES.as('wards')])
+    .select([
+      'id',
+      'account_id',
+      'role',
+      'full_name',
+      'admission_number',
+      WARD_NAMES.as('wards'),
+      CLASS.as('class'),
+    ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   await replacePassword(

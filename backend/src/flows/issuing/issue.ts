@@ -12,6 +12,7 @@ export interface AccountDraft {
   full_name: string;
   phone: string | null;
   admission_number?: string | null;
+  class?: string | null;
   /** From `issuePassword`. That is slow, so call it before opening the transaction. */
   temporary: IssuedPassword;
 }
@@ -39,6 +40,7 @@ export async function issueAccounts<Draft extends AccountDraft>(
       full_name,
       phone,
       admission_number,
+      class: draft.class,
       password_hash: temporary.hash,
     };
     const account: IssuedAccount<Draft> = {
@@ -70,10 +72,10 @@ export async function issueAccount(
   draft: TypedAccount,
   temporary: IssuedPassword,
 ): Promise<Slip> {
-  const { role, full_name, phone = null, admission_number = null } = draft;
-  const [issued] = await saveIdentity(role, draft, () =>
-    issueAccounts(context, school.id, [{ role, full_name, phone, admission_number, temporary }]),
+  const person = { phone: null, admission_number: null, class: null, ...draft };
+  const [issued] = await saveIdentity(draft.role, draft, () =>
+    issueAccounts(context, school.id, [{ ...person, temporary }]),
   );
   const { id, account_id, password } = found(issued);
-  return { id, account_id, password, role, full_name, admission_number, wards: [] };
+  return { ...person, id, account_id, password, wards: [] };
 }

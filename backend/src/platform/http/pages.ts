@@ -19,9 +19,9 @@ function singlePageApp(root: string) {
       root,
       preCompressed: true,
       cacheControl: false,
-      setHeaders(response, path) {
+      setHeaders(reply, path) {
         const hashed = HASHED_FILE.test(path.slice(root.length));
-        void response.setHeader('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+        void reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
     });
     site.setNotFoundHandler((request, reply) => {
@@ -33,7 +33,7 @@ function singlePageApp(root: string) {
 }
 
 /** The app's web build, the console and the OpenAPI page. A part that has not been built is left out. */
-export function pages(folders: PageFolders) {
+export function pages(folders: PageFolders, appLink: string) {
   return async (scope: FastifyInstance) => {
     await scope.register(helmet, {
       // TLS belongs to the proxy in front, and demo mode has none.
@@ -45,6 +45,8 @@ export function pages(folders: PageFolders) {
       scope.get(`/${name}`, { schema: { hide: true } }, (_, reply) => reply.redirect(`/${name}/`));
       await scope.register(singlePageApp(root), { prefix: `/${name}` });
     }
+    // Printed on slips, so it must go on working when the app moves.
+    scope.get('/get', { schema: { hide: true } }, (_, reply) => reply.redirect(appLink));
     scope.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
   };
 }

@@ -21,6 +21,7 @@ export interface ServerOptions {
   rateLimitPerMinute: number;
   trustProxy: FastifyServerOptions['trustProxy'];
   pageFolders: PageFolders;
+  appLink: string;
   hooks: RouterHooks;
   routes: ((router: Router) => void)[];
 }
@@ -68,7 +69,7 @@ export async function createServer(context: Context, options: ServerOptions): Pr
     await sql`select 1`.execute(context.db);
     return reply.code(204).header('cache-control', 'no-store').send();
   });
-  await app.register(pages(options.pageFolders));
+  await app.register(pages(options.pageFolders, options.appLink));
   await app.register(async (api) => {
     api.addHook('onRequest', (_, reply, done) => {
       // The app takes "today" from this header, because a phone's own clock may be wrong.

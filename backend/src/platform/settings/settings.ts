@@ -28,6 +28,9 @@ const serving = {
   HOST: host,
   PORT: port.default(3000),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(3000),
+  APP_LINK: z
+    .url({ protocol: /^https$/, normalize: true, error: 'must be an https address' })
+    .default('/app/'),
   APP_DIR: z.string().default(inPackage('mobile/dist')),
   CONSOLE_DIR: z.string().default(inPackage('console/dist')),
 };

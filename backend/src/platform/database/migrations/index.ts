@@ -10,6 +10,7 @@ import { settling } from './0009-settling';
 import { approvals } from './0010-approvals';
 import { knownDevices } from './0011-known-devices';
 import { push } from './0012-push';
+import { classes } from './0013-classes';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0010-approvals': approvals,
   '0011-known-devices': knownDevices,
   '0012-push': push,
+  '0013-classes': classes,
 };

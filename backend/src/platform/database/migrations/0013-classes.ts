@@ -1,0 +1,3 @@
+export const classes = `
+alter table users add column class text;
+`;
