@@ -34,6 +34,10 @@ function Unlink({ account, other }: { account: Account; other: LinkedPerson }) {
         {guardian.full_name ?? guardian.account_id} will no longer see, top up or set limits on{' '}
         {student.full_name}&apos;s wallet.
       </p>
+      <p>
+        If {student.full_name} uses a phone number that only this guardian has, they are signed out, and their
+        reset codes go to another guardian&apos;s number or, without one, nowhere.
+      </p>
     </Action>
   );
 }

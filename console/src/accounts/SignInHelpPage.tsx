@@ -15,10 +15,20 @@ const SECTION = '/sign-in-help';
 
 const SMS_NAMES: Record<string, string> = {
   reset_code: 'Reset code',
+  known_device_code: 'Reset code, asked for on a known device',
+  account_ids: 'Reminder of account IDs',
+  account_set_up: 'Notice that the slip was used',
   password_reset: 'Notice of a reset',
   password_reissued: 'Notice of a reissue',
   phone_changed: 'Notice of a new number',
   band_needs_pin: 'Notice that a band needs a new PIN',
+  band_suspended: 'Alert of a suspended band',
+  band_reported_missing: 'Alert of a missing band',
+  purchase_declined: 'Alert of a refusal',
+  purchase_over_half_daily: 'Alert of a large purchase',
+  extra_requested: "Alert of a student's request",
+  low_balance: 'Alert of a low balance',
+  topup_result: 'News of a top-up',
 };
 
 const SMS_COLUMNS: Column<SmsStatus>[] = [
@@ -33,11 +43,24 @@ function Remedies({ account }: { account: Account }) {
   const identityChecked = <Tick label="I have checked this person's identity in person" required />;
   const changePhone = (typed: Typed) =>
     change(staffSignInApi.changePhone, { params, body: { phone: typed.optional('phone') } });
-  const reissue = async () => showSlips([await change(staffSignInApi.reissue, { params })]);
+  async function reissue(typed: Typed) {
+    const body = { new_account_id: typed.checked('new_account_id') };
+    showSlips([await change(staffSignInApi.reissue, { params, body })]);
+  }
   return (
     <>
       <Action label="Change the number" look="main" onSubmit={changePhone}>
-        <p>Whoever holds the new number can reset this account. The old number is told by SMS.</p>
+        <p>
+          Whoever holds the new number can reset this account. {account.full_name} is signed out everywhere,
+          and {account.phone ? 'the old and new numbers are' : 'the new number is'} told by SMS.
+        </p>
+        {account.role === 'guardian' && account.phone && (
+          <p>
+            Wards who use the old number, at any school, are signed out too and move to the new one. With no
+            new one, they get another guardian&apos;s or none. The old number also leaves the saved Mobile
+            Money numbers.
+          </p>
+        )}
         <Field
           name="phone"
           label="New number"
@@ -52,6 +75,7 @@ function Remedies({ account }: { account: Account }) {
           {account.full_name} is signed out everywhere and gets a slip with a temporary password. Any lock is
           lifted.
         </p>
+        <Tick name="new_account_id" label="Give a new account ID too, because someone is misusing this one" />
         {identityChecked}
       </Action>
     </>

@@ -126,11 +126,16 @@ function Reversal({ account, purchase }: { account: Account; purchase: WalletEnt
   );
 }
 
+function kindOf({ type, is_payout }: WalletEntry): string {
+  if (is_payout) return type === 'reversal' ? 'Payout cancellation' : 'Payout';
+  return nameOf(type, TRANSACTION_TYPE_NAMES);
+}
+
 const COLUMNS: Column<WalletEntry>[] = [
   { title: 'When', cell: (entry) => formatDateTime(entry.created_at), note: (entry) => entry.reference },
   {
     title: 'What',
-    cell: (entry) => `${nameOf(entry.type, TRANSACTION_TYPE_NAMES)} · ${entry.counterparty}`,
+    cell: (entry) => `${kindOf(entry)} · ${entry.counterparty}`,
     note: (entry) => entry.note,
   },
   {

@@ -27,6 +27,10 @@ export const staffToken = storedText(sessionStorage, 'staff-token');
 export const chosenSchoolId = storedText(sessionStorage, 'school');
 export const tillKey = storedText(localStorage, 'till-key');
 
+/** Opens nothing. It gives this browser its own login lock, so that a stranger's guesses cannot keep staff out. */
+export const knownDeviceOf = (username: string) =>
+  storedText(localStorage, `known-device:${username.trim().toLowerCase()}`);
+
 /** Where 0.1.0 kept a payment that had got no answer. */
 export const firstReleasePayout = storedText(sessionStorage, 'unanswered-payout');
 export const firstReleaseSale = storedText(localStorage, 'till-unsettled');

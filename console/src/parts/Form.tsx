@@ -4,9 +4,27 @@ import { createContext, use, useId, useRef, useState, type ComponentProps, type 
 import { Failure } from '../api/client';
 import { Problem } from './Loaded';
 
+const isAsShown = (input: HTMLInputElement) =>
+  input.type === 'checkbox' ? input.checked === input.defaultChecked : input.value === input.defaultValue;
+
 /** What was typed, by field name. Fields are named as the API names them, so its errors land beside them. */
 export class Typed {
-  constructor(private readonly data: FormData) {}
+  private readonly data: FormData;
+  private readonly unchanged: string[];
+
+  constructor(form: HTMLFormElement) {
+    this.data = new FormData(form);
+    this.unchanged = [...form.querySelectorAll('input')].filter(isAsShown).map(({ name }) => name);
+  }
+
+  /**
+   * Leaves out each value whose input still holds its default, so that a save cannot undo a colleague's. The
+   * defaults must stay as they are while someone types.
+   */
+  onlyChanged<Values extends object>(values: Values): Partial<Values> {
+    const changed = Object.entries(values).filter(([name]) => !this.unchanged.includes(name));
+    return Object.fromEntries(changed) as Partial<Values>;
+  }
 
   text<Text extends string = string>(name: string): Text {
     return String(this.data.get(name) ?? '') as Text;
@@ -42,6 +60,7 @@ export interface FormProps {
   inline?: boolean;
   danger?: boolean;
   small?: boolean;
+  /** Puts each field back to its default. */
   clearOnSuccess?: boolean;
   /** Drawn beside the submit button. */
   beside?: ReactNode;
@@ -81,7 +100,7 @@ export function Form({
       onInput={() => sending.isSuccess && sending.reset()}
       onSubmit={(event) => {
         event.preventDefault();
-        if (!sending.isPending) sending.mutate(new Typed(new FormData(event.currentTarget)));
+        if (!sending.isPending) sending.mutate(new Typed(event.currentTarget));
       }}
     >
       <FieldFailure value={fieldFailure}>{children}</FieldFailure>

@@ -1,4 +1,4 @@
-import { formatDateTime, formatMoney, type Endpoint } from '@school-wallet/contract';
+import { formatDateTime, formatMoney, inPlainWords, type Endpoint } from '@school-wallet/contract';
 import * as staffContract from '@school-wallet/contract/staff';
 import { usePages } from '../api/queries';
 import { Card, Page } from '../parts/Layout';
@@ -14,30 +14,45 @@ const SUMMARIES = new Map(
     .map(({ method, path, summary }) => [`${method} ${path}`, summary]),
 );
 
-const sentence = (text: string) => text.charAt(0).toUpperCase() + text.slice(1).replaceAll('_', ' ');
+const ACTOR_NAMES: Record<string, string> = {
+  recovery: 'Someone using Forgot password',
+  operator: 'Whoever runs the server',
+};
+
+function describeActor(actor: string): string {
+  if (actor.startsWith('user:')) return 'The account holder';
+  return ACTOR_NAMES[actor] ?? actor.replace(/^staff:/, '');
+}
+
+const DETAIL_NAMES: Record<string, string> = {
+  account_id: 'Account ID',
+  new_account_id: 'New account ID',
+  withheld: 'Not sent',
+};
 
 function describeValue(name: string, value: unknown): string {
+  if (value === null) return 'none';
   if (Array.isArray(value)) return value.length.toLocaleString('en');
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  return name.endsWith('_minor') ? formatMoney(Number(value)) : String(value ?? 'none');
+  return name.endsWith('_minor') ? formatMoney(Number(value)) : String(value);
 }
 
 function describeDetails({ params, body, ...rest }: Record<string, unknown>): string {
   return Object.entries({ ...(body as object | undefined), ...rest })
     .filter(([name]) => name !== 'cursor')
-    .map(([name, value]) => `${sentence(name.replace(/_minor$/, ''))}: ${describeValue(name, value)}`)
+    .map(
+      ([name, value]) =>
+        `${DETAIL_NAMES[name] ?? inPlainWords(name.replace(/_minor$/, ''))}: ${describeValue(name, value)}`,
+    )
     .join(' · ');
 }
 
 const COLUMNS: Column<staffContract.AuditEntry>[] = [
   { title: 'When', cell: (entry) => <time>{formatDateTime(entry.created_at)}</time> },
-  {
-    title: 'Who',
-    cell: ({ actor }) => (actor.startsWith('user:') ? 'The account holder' : actor.replace(/^staff:/, '')),
-  },
+  { title: 'Who', cell: ({ actor }) => describeActor(actor) },
   {
     title: 'What',
-    cell: ({ action }) => SUMMARIES.get(action) ?? sentence(action),
+    cell: ({ action }) => SUMMARIES.get(action) ?? inPlainWords(action),
     note: (entry) => describeDetails(entry.details),
   },
 ];

@@ -1,13 +1,18 @@
 import { staffSessionApi } from '@school-wallet/contract/staff';
 import { Link } from 'wouter';
 import { call } from '../api/client';
-import { staffToken } from '../api/stored';
+import { knownDeviceOf, staffToken } from '../api/stored';
 import { Field, Form, type Typed } from '../parts/Form';
 import { Card, Page } from '../parts/Layout';
 
 async function logIn(typed: Typed): Promise<void> {
-  const body = { username: typed.text('username'), password: typed.text('password') };
-  staffToken.set((await call(staffSessionApi.login, { body })).access_token);
+  const username = typed.text('username');
+  const device = knownDeviceOf(username);
+  const session = await call(staffSessionApi.login, {
+    body: { username, password: typed.text('password'), known_device_token: device.get() },
+  });
+  device.set(session.known_device_token);
+  staffToken.set(session.access_token);
 }
 
 export function LoginPage() {

@@ -21,7 +21,7 @@ export const staffSchoolApi = defineEndpoints({
     summary: 'Change the name and phone number that families see',
     access: 'staff',
     params: byId,
-    body: z.object({ name, phone: phone.nullable() }),
+    body: z.object({ name, phone: phone.nullable() }).partial(),
     response: school,
   },
   policy: {

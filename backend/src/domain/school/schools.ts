@@ -24,11 +24,16 @@ export async function createSchool(
 
 export async function saveDetails(
   { db }: Context,
-  { id }: School,
-  details: Omit<School, 'id'>,
+  school: School,
+  changes: Partial<Omit<School, 'id'>>,
 ): Promise<School> {
-  await db.updateTable('schools').set(details).where('id', '=', id).execute();
-  return { id, ...details };
+  if (Object.keys(changes).length === 0) return school;
+  return db
+    .updateTable('schools')
+    .set(changes)
+    .where('id', '=', school.id)
+    .returning(['id', 'name', 'phone'])
+    .executeTakeFirstOrThrow();
 }
 
 export function schoolsOf(context: Context, staff: StaffCaller): Promise<School[]> {
