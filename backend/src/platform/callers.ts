@@ -18,6 +18,7 @@ export interface StaffCaller {
   kind: 'staff';
   id: string;
   sessionId: string;
+  deviceId: string | null;
   username: string;
   role: StaffRole;
   /** Null for support, who span schools. */

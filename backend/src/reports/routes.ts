@@ -10,17 +10,18 @@ import { managedAccount } from '../domain/account/managed';
 import { managedSchool } from '../domain/school/schools';
 import { scopeOf } from '../domain/school/scope';
 import { forLongWork } from '../platform/context';
-import { Answer } from '../platform/http/answer';
+import { StreamedAnswer } from '../platform/http/answer';
 import type { Router } from '../platform/http/router';
 import { wholeList } from '../platform/paging';
 import { auditTrail } from './audit-trail';
 import { categorySplit } from './category-split';
-import { describeAccount, describePhone, findAccounts } from './directory';
+import { describeAccount, describePhone, findAccounts, listClasses } from './directory';
 import { describeMe, listWards } from './home';
 import { reconcile } from './reconciliation';
 import { statement } from './statement';
-import { statementCsv } from './statement-csv';
+import { CSV_FILES } from './statement-csv';
 import { todaysSales } from './till-sales';
+import { countWaiting } from './waiting';
 
 export function reportRoutes(router: Router): void {
   router.handle(accountApi.me, (context, { caller }) => describeMe(context, caller));
@@ -33,11 +34,17 @@ export function reportRoutes(router: Router): void {
   router.handle(staffAccountApi.find, async (context, { caller, query }) =>
     findAccounts(context, await scopeOf(context, caller, query.school), query),
   );
+  router.handle(staffAccountApi.classes, async (context, { caller, query }) =>
+    wholeList(await listClasses(context, await scopeOf(context, caller, query.school))),
+  );
   router.handle(staffAccountApi.get, (context, { caller, params }) =>
     describeAccount(context, caller, params.id),
   );
   router.handle(staffSignInApi.phone, async (context, { caller, params }) =>
     describePhone(context, caller.schoolId, await managedAccount(context, caller, params.id)),
+  );
+  router.handle(staffReportApi.waiting, async (context, { caller, query }) =>
+    countWaiting(context, await scopeOf(context, caller, query.school)),
   );
   router.handle(staffReportApi.audit, async (context, { caller, query }) =>
     auditTrail(context, await scopeOf(context, caller, query.school), query),
@@ -48,8 +55,10 @@ export function reportRoutes(router: Router): void {
   );
   router.handle(staffReportApi.statementCsv, async (context, { caller, params, query }) => {
     const coverage = { ...query, scope: await scopeOf(context, caller, query.school) };
-    const csv = await statementCsv(forLongWork(context), params.sheet, coverage);
-    return new Answer(200, csv, { 'content-type': 'text/csv; charset=utf-8' });
+    return new StreamedAnswer(
+      'text/csv; charset=utf-8',
+      CSV_FILES[params.sheet](forLongWork(context), coverage),
+    );
   });
   router.handle(staffSchoolApi.reconcile, async (context, { caller, params }) =>
     reconcile(context, (await managedSchool(context, caller, params.id)).id),

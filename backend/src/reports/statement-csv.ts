@@ -1,26 +1,57 @@
-import { formatInAccra, NETWORK_NAMES, toDecimal, type Instant } from '@school-wallet/contract';
+// A file is made a piece at a time, as its reader takes it. No connection or transaction is held between pieces.
+import { NETWORK_NAMES, ROLE_NAMES, type Instant } from '@school-wallet/contract';
 import type { StatementSheet } from '@school-wallet/contract/staff';
-import { stringify } from 'csv-stringify/sync';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../platform/context';
-import { creditedTopUps, merchantTotals, networkTotals, payouts, type Coverage } from './statement';
+import type { Coverage } from './coverage';
+import { csvHeading, csvLines, type Cell } from './csv';
+import { closingBalances, walletIds } from './holdings';
+import { salesCsv } from './sales-csv';
+import { creditedSeqs, creditedTopUps, merchantTotals, networkTotals, payouts } from './statement';
 
-/** A number is an amount in pesewas. Everything else is text. */
-type Cell = string | number | null;
+const ROWS_AT_ONCE = 250;
 
-function sheet<Row>(
-  read: (context: Context, coverage: Coverage) => Promise<Row[]>,
-  columns: Record<string, (row: Row) => Cell>,
-) {
-  return async (context: Context, coverage: Coverage): Promise<Cell[][]> => [
-    Object.keys(columns),
-    ...(await read(context, coverage)).map((row) => Object.values(columns).map((cell) => cell(row))),
-  ];
+type Reader<Result> = (context: Context, coverage: Coverage) => Result;
+
+function* piecesOf<Item>(items: Item[]) {
+  for (let start = 0; start < items.length; start += ROWS_AT_ONCE)
+    yield items.slice(start, start + ROWS_AT_ONCE);
 }
 
-const time = (instant: Instant) => formatInAccra(instant, 'YYYY-MM-DD HH:mm:ss');
+/** For a list short enough to be in the statement itself. */
+function readWhole<Row>(read: Reader<Promise<Row[]>>): Reader<AsyncIterable<Row[]>> {
+  return async function* (context, coverage) {
+    yield* piecesOf(await read(context, coverage));
+  };
+}
 
-const SHEETS = {
-  merchants: sheet(merchantTotals, {
+/** For a long list in an order that no index has. Its keys are sorted once, and its rows fetched a few at a time. */
+function readByKeys<Key, Row>(
+  keysOf: Reader<Expression<{ key: Key }>>,
+  read: (context: Context, coverage: Coverage, keys: Key[]) => Promise<Row[]>,
+): Reader<AsyncIterable<Row[]>> {
+  return async function* (context, coverage) {
+    const { keys } = await context.db
+      .selectNoFrom(sql<Key[]>`to_json(array${keysOf(context, coverage)})`.as('keys'))
+      .executeTakeFirstOrThrow();
+    for (const some of piecesOf(keys)) yield read(context, coverage, some);
+  };
+}
+
+function sheet<Row>(read: Reader<AsyncIterable<Row[]>>, columns: Record<string, (row: Row) => Cell>) {
+  const cells = Object.values(columns);
+  return async function* (context: Context, coverage: Coverage) {
+    yield csvHeading(Object.keys(columns));
+    for await (const rows of read(context, coverage))
+      yield csvLines(rows.map((row) => cells.map((cell) => cell(row))));
+  };
+}
+
+/** Accra keeps UTC all year. */
+const time = (instant: Instant) => `${instant.slice(0, 10)} ${instant.slice(11, 19)}`;
+
+export const CSV_FILES: Record<StatementSheet, Reader<AsyncIterable<string>>> = {
+  merchants: sheet(readWhole(merchantTotals), {
     School: (row) => row.school_name,
     Merchant: (row) => row.name,
     Purchases: (row) => String(row.sales),
@@ -29,12 +60,12 @@ const SHEETS = {
     'Reversals (GHS)': (row) => row.reversals_minor,
     'Net (GHS)': (row) => row.net_minor,
   }),
-  networks: sheet(networkTotals, {
+  networks: sheet(readWhole(networkTotals), {
     Network: (row) => NETWORK_NAMES[row.network],
     'Top-ups': (row) => String(row.topups),
     'Amount (GHS)': (row) => row.amount_minor,
   }),
-  topups: sheet(creditedTopUps, {
+  topups: sheet(readByKeys(creditedSeqs, creditedTopUps), {
     Network: (row) => NETWORK_NAMES[row.network],
     Asked: (row) => time(row.asked_at),
     Credited: (row) => time(row.created_at),
@@ -45,7 +76,7 @@ const SHEETS = {
     Wallet: (row) => row.full_name,
     'Amount (GHS)': (row) => row.amount_minor,
   }),
-  payouts: sheet(payouts, {
+  payouts: sheet(readWhole(payouts), {
     Time: (row) => time(row.created_at),
     Reference: (row) => row.reference,
     School: (row) => row.school_name,
@@ -53,20 +84,14 @@ const SHEETS = {
     Reason: (row) => row.reason,
     'Amount (GHS)': (row) => row.amount_minor,
   }),
+  sales: salesCsv,
+  balances: sheet(readByKeys(walletIds, closingBalances), {
+    School: (row) => row.school_name,
+    Name: (row) => row.full_name,
+    Role: (row) => ROLE_NAMES[row.role],
+    'Account ID': (row) => row.account_id,
+    'Admission number': (row) => row.admission_number,
+    Class: (row) => row.class,
+    'Balance (GHS)': (row) => row.closing_minor,
+  }),
 };
-
-export async function statementCsv(
-  context: Context,
-  name: StatementSheet,
-  coverage: Coverage,
-): Promise<string> {
-  return stringify(await SHEETS[name](context, coverage), {
-    // Excel reads a file as UTF-8 only when it begins with the mark.
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_string: true,
-    escape_formulas: true,
-    // A negative amount begins like a formula, and must stay a number.
-    cast: { number: (minor) => ({ value: toDecimal(minor), escape_formulas: false }) },
-  });
-}

@@ -1,19 +1,12 @@
-import { addDays, NETWORKS, startOfDay, type Day, type TransactionType } from '@school-wallet/contract';
+import { NETWORKS, type TransactionType } from '@school-wallet/contract';
 import type { Statement } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import { within, type Scope } from '../domain/school/scope';
 import { topUpsWithin } from '../domain/topup/desk';
 import type { Context } from '../platform/context';
-
-export interface Coverage {
-  scope: Scope;
-  from: Day;
-  to: Day;
-}
-
-/** Everything counts on the day its money moved, so the statement of a past day never changes. */
-const inRange = ({ from, to }: Coverage) =>
-  sql<boolean>`(transactions.created_at >= ${startOfDay(from)} and transactions.created_at < ${startOfDay(addDays(to, 1))})`;
+import { anyOf } from '../platform/database/sql';
+import { inRange, type Coverage } from './coverage';
+import { walletTotals } from './holdings';
 
 export async function merchantTotals({ db }: Context, coverage: Coverage): Promise<Statement['merchants']> {
   const sumOf = (type: TransactionType) =>
@@ -61,8 +54,14 @@ export async function networkTotals(context: Context, coverage: Coverage): Promi
   );
 }
 
-export function creditedTopUps(context: Context, coverage: Coverage) {
-  return credits(context, coverage)
+const creditsInOrder = (context: Context, coverage: Coverage) =>
+  credits(context, coverage).orderBy('network').orderBy('transactions.seq');
+
+export const creditedSeqs = (context: Context, coverage: Coverage) =>
+  creditsInOrder(context, coverage).select('topups.seq as key');
+
+export function creditedTopUps(context: Context, coverage: Coverage, seqs: number[]) {
+  return creditsInOrder(context, coverage)
     .select([
       'network',
       'topups.reference',
@@ -76,8 +75,7 @@ export function creditedTopUps(context: Context, coverage: Coverage) {
       'owner.full_name',
       'schools.name as school_name',
     ])
-    .orderBy('network')
-    .orderBy('transactions.seq')
+    .where('topups.seq', '=', anyOf(seqs))
     .execute();
 }
 
@@ -105,10 +103,18 @@ export function payouts({ db }: Context, coverage: Coverage): Promise<Statement[
     .execute();
 }
 
-export async function statement(context: Context, coverage: Coverage): Promise<Statement> {
-  return {
-    merchants: await merchantTotals(context, coverage),
-    networks: await networkTotals(context, coverage),
-    payouts: await payouts(context, coverage),
-  };
+/** Every part is read at one moment, so they agree even while tills are selling. */
+export function statement(outer: Context, coverage: Coverage): Promise<Statement> {
+  return outer.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (db) => {
+      const context = { ...outer, db };
+      return {
+        wallets: await walletTotals(context, coverage),
+        merchants: await merchantTotals(context, coverage),
+        networks: await networkTotals(context, coverage),
+        payouts: await payouts(context, coverage),
+      };
+    });
 }

@@ -87,6 +87,7 @@ const TABLE = [
     PATCH /admin/merchants/:id, POST /admin/merchants/:id/till-keys, DELETE /admin/merchants/:id/till-keys/:key_id
     GET /admin/tickets, GET /admin/tickets/:id, POST /admin/tickets/:id/messages, POST /admin/tickets/:id/close
     GET /admin/schools/:id/roster-imports, POST /admin/schools/:id/roster-imports/:import_id/slips
+    POST /admin/change-password, GET /admin/classes, GET /admin/waiting, DELETE /admin/schools/:id/wristbands/:serial
     GET /admin/statement, GET /admin/statement/:sheet`,
   ),
   // Last, because it changes the callers' own passwords.

@@ -43,6 +43,7 @@ const CALLS = [
   [staffSchoolApi.savePolicy, (s) => about(s, { allow_daily: false })],
   [staffSchoolApi.reconcile, (s) => about(s)],
   [staffAccountApi.find, inSchool],
+  [staffAccountApi.classes, inSchool],
   [staffAccountApi.get, (s) => about(s.guardian)],
   [staffAccountApi.issue, (s) => about(s, { role: 'student', full_name: 'New Student' })],
   [staffAccountApi.correct, (s) => about(s.guardian, { full_name: 'Another Name' })],
@@ -72,6 +73,7 @@ const CALLS = [
   [staffMerchantApi.revokeKey, (s) => ({ params: { id: s.canteen.id, key_id: s.canteen.till_id } })],
   [staffBandApi.list, (s) => about(s)],
   [staffBandApi.load, (s) => about(s, { serials: ['ZZZZZ22222'] })],
+  [staffBandApi.remove, (s) => ({ params: { id: s.id, serial: s.spareSerials[0] } })],
   [staffBandApi.suspend, (s) => about(s.ward)],
   [staffTicketApi.list, inSchool],
   [staffTicketApi.thread, (s) => about(s.ticket)],
@@ -82,6 +84,7 @@ const CALLS = [
   [rosterApi.slips, (s) => ({ params: { id: s.id, import_id: s.rosterImport.id } })],
   [staffReportApi.statement, (s) => inSchool(s, RANGE)],
   [staffReportApi.statementCsv, (s) => ({ ...inSchool(s, RANGE), params: { sheet: 'topups' } })],
+  [staffReportApi.waiting, inSchool],
   [staffReportApi.audit, inSchool],
 ];
 const NAMING_NO_SCHOOL = [...Object.values(staffSessionApi), staffSchoolApi.reconcileAll];

@@ -2,12 +2,14 @@ import { dayOf, supportApi } from '@school-wallet/contract';
 import {
   rosterApi,
   staffAccountApi,
+  staffBandApi,
   staffMerchantApi,
   staffSessionApi,
   staffWalletApi,
 } from '@school-wallet/contract/staff';
 import { readableCode } from '../../src/platform/random';
 import { createClient } from './client';
+import { PASSWORD, staffAt } from './school';
 
 const onSchool =
   (more) =>
@@ -80,6 +82,16 @@ export const STAFF_EXAMPLES = {
     const { access_token } = await school.nobody.ok(staffSessionApi.login, { body: logInBody(school) });
     return { as: createClient(school.nobody.baseUrl, access_token) };
   },
+  async 'POST /admin/change-password'({ sql, support, nobody }) {
+    const username = `clerk-${readableCode(10).toLowerCase()}`;
+    await sql(
+      `insert into staff (username, role, password_hash, created_at)
+      select $1, role, password_hash, created_at from staff where username = $2`,
+      [username, support.username],
+    );
+    const body = { current_password: PASSWORD, new_password: `${readableCode(12)}a7` };
+    return { as: staffAt(nobody.baseUrl, { username, password: PASSWORD }), body };
+  },
   'POST /admin/settle': ({ staff }) => ({ as: staff, body: { key: readableCode(20) } }),
   'GET /admin/me': ({ staff }) => ({ as: staff }),
   'PUT /admin/schools/:id': onSchool({ body: { name: 'Invented School', phone: '0300000009' } }),
@@ -89,6 +101,7 @@ export const STAFF_EXAMPLES = {
   'GET /admin/reconciliation': ({ support }) => ({ as: support }),
 
   'GET /admin/accounts': inSchool({ search: 'Invented' }),
+  'GET /admin/classes': inSchool(),
   'GET /admin/accounts/:id': onWard(),
   'POST /admin/schools/:id/accounts': (school) => onSchool({ body: newStudent() })(school),
   'PATCH /admin/accounts/:id': onNewAccount({ full_name: 'Invented Name' }),
@@ -156,6 +169,11 @@ export const STAFF_EXAMPLES = {
   'GET /admin/schools/:id/wristbands': onSchool({ query: { status: 'active' } }),
   'POST /admin/schools/:id/wristbands': (school) =>
     onSchool({ body: { serials: [readableCode(10)] } })(school),
+  async 'DELETE /admin/schools/:id/wristbands/:serial'({ staff, id }) {
+    const serial = readableCode(10);
+    await staff.ok(staffBandApi.load, { params: { id }, body: { serials: [serial] } });
+    return { as: staff, params: { id, serial } };
+  },
   async 'POST /admin/accounts/:id/wristband/suspend'(school) {
     await school.giveBand(school.wards[1]);
     return { as: school.staff, params: { id: school.wards[1].id } };
@@ -171,5 +189,6 @@ export const STAFF_EXAMPLES = {
     params: { sheet: 'topups' },
     query: await statementDay(school),
   }),
+  'GET /admin/waiting': inSchool(),
   'GET /admin/audit': inSchool(),
 };

@@ -1,5 +1,5 @@
-import { formatMoney, nameOf, ROLE_NAMES, type ResponseOf } from '@school-wallet/contract';
-import { staffAccountApi, staffBandApi, type Account } from '@school-wallet/contract/staff';
+import { formatMoney, nameOf, ROLE_NAMES } from '@school-wallet/contract';
+import { staffAccountApi, staffBandApi, type AccountInFull } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { change, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
@@ -8,24 +8,28 @@ import { Card, Facts, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { Status } from '../parts/Status';
 import { AuditTable } from '../reports/AuditPage';
-import { AccountStatus, IdentityFields, phoneOf } from './AccountParts';
+import { UncreditedTopUps } from '../topups/TopUpTables';
+import { AccountStatus, IdentityFields, phoneOf, readIdentity } from './AccountParts';
+import { LimitsCard, RefusalsCard } from './LimitCards';
 import { LinksCard } from './LinksCard';
 import { WalletCard } from './WalletCard';
 
-function AccountActions({ account }: { account: Account }) {
+function AccountActions({ account }: { account: AccountInFull }) {
   const params = { id: account.id };
+  const isStudent = account.role === 'student';
+  const leftAlone = isStudent ? [] : account.links.filter((ward) => ward.only_guardian);
   const correct = (typed: Typed) =>
     change(staffAccountApi.correct, {
       params,
-      body: { full_name: typed.text('full_name'), admission_number: typed.optional('admission_number') },
+      body: typed.onlyChanged(readIdentity(typed, isStudent)),
     });
   return (
     <>
       <Link href={`/sign-in-help/${account.id}`} className="button">
         Phone and password
       </Link>
-      <Action label="Correct the name" submit="Save" onSubmit={correct}>
-        <IdentityFields isStudent={account.role === 'student'} account={account} />
+      <Action label={isStudent ? 'Correct the details' : 'Correct the name'} submit="Save" onSubmit={correct}>
+        <IdentityFields isStudent={isStudent} account={account} />
       </Action>
       <Action
         label="Close the account"
@@ -33,16 +37,24 @@ function AccountActions({ account }: { account: Account }) {
         danger
         onSubmit={() => change(staffAccountApi.close, { params })}
       >
+        {leftAlone.length > 0 && (
+          <p className="notice warning">
+            {account.full_name} is the only guardian of {leftAlone.map((ward) => ward.full_name).join(', ')}.
+            Until you link another, nobody can top up their wallet, change their limits or resume their band.
+          </p>
+        )}
         <p>
           This cannot be undone. Nobody can sign in to it again, its links are removed and its band stops
           working. The wallet must be empty.
+          {!isStudent &&
+            " A ward who uses a number that only this guardian has is signed out, and gets another guardian's or none."}
         </p>
       </Action>
     </>
   );
 }
 
-function AccountView({ account }: { account: ResponseOf<typeof staffAccountApi.get> }) {
+function AccountView({ account }: { account: AccountInFull }) {
   const band = account.wristband;
   return (
     <Page title={account.full_name} actions={!account.closed_at && <AccountActions account={account} />}>
@@ -52,6 +64,7 @@ function AccountView({ account }: { account: ResponseOf<typeof staffAccountApi.g
             [nameOf(account.role, ROLE_NAMES)]: account.school_name,
             'Account ID': account.account_id,
             'Admission number': account.admission_number,
+            Class: account.class,
             Phone: phoneOf(account),
             Balance: formatMoney(account.balance_minor),
             Status: <AccountStatus account={account} />,
@@ -83,6 +96,13 @@ function AccountView({ account }: { account: ResponseOf<typeof staffAccountApi.g
         </Card>
       )}
       {!account.closed_at && <LinksCard account={account} links={account.links} />}
+      {account.limits && (
+        <>
+          <LimitsCard limits={account.limits} />
+          <RefusalsCard refusals={account.refusals} />
+        </>
+      )}
+      <UncreditedTopUps topUps={account.uncredited_topups} />
       <WalletCard account={account} />
       <Card title="Audit trail">
         <AuditTable subject={account.id} />

@@ -9,18 +9,13 @@ import { Card, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { showSlips, useLeaveWarning } from '../parts/ShownOnce';
 import { useSchool } from '../staff/school';
-import { AccountSearch, IdentityFields } from './AccountParts';
+import { AccountSearch, IdentityFields, readIdentity } from './AccountParts';
 
 function IssueAccount({ role }: { role: Role }) {
   const { school, params } = useSchool();
   const [, navigate] = useLocation();
   async function issue(typed: Typed) {
-    const body = {
-      role,
-      full_name: typed.text('full_name'),
-      admission_number: typed.optional('admission_number'),
-      phone: typed.optional('phone'),
-    };
+    const body = { role, ...readIdentity(typed, role === 'student'), phone: typed.optional('phone') };
     const slip = await change(staffAccountApi.issue, { params, body });
     navigate(`/accounts/${slip.id}`);
     showSlips([slip]);

@@ -30,6 +30,7 @@ function Unlink({ account, other }: { account: Account; other: LinkedPerson }) {
   const params = { id: student.id, guardian_id: guardian.id };
   return (
     <Action label="Unlink" look="row" danger onSubmit={() => change(staffAccountApi.unlink, { params })}>
+      {other.only_guardian && <p className="notice warning">{student.full_name} has no other guardian.</p>}
       <p>
         {guardian.full_name ?? guardian.account_id} will no longer see, top up or set limits on{' '}
         {student.full_name}&apos;s wallet.

@@ -1,5 +1,6 @@
 import {
   errorIn,
+  HOUR_MS,
   pathOf,
   SECOND_MS,
   type Endpoint,
@@ -85,10 +86,11 @@ export function call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options
   );
 }
 
-/** A link cannot carry the bearer token, so the file is fetched and then handed to the browser. */
+/** A link cannot carry the bearer token, so the file is fetched, and handed to the browser once it is whole. */
 export async function download<E extends Endpoint>(endpoint: E, input: InputOf<E>, fileName: string) {
+  const file = await request(endpoint, input, { patienceMs: HOUR_MS }, (response) => response.blob());
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(await request(endpoint, input, {}, (response) => response.blob()));
+  link.href = URL.createObjectURL(file);
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -38,7 +38,8 @@ function describeValue(name: string, value: unknown): string {
 }
 
 function describeDetails({ params, body, ...rest }: Record<string, unknown>): string {
-  return Object.entries({ ...(body as object | undefined), ...rest })
+  const { serial } = (params ?? {}) as { serial?: string };
+  return Object.entries({ ...(serial && { serial }), ...(body as object | undefined), ...rest })
     .filter(([name]) => name !== 'cursor')
     .map(
       ([name, value]) =>

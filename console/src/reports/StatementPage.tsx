@@ -1,12 +1,20 @@
 import {
   formatAmount,
+  formatDate,
   formatDateTime,
   nameOf,
   NETWORK_NAMES,
   periodsAt,
   type InputOf,
 } from '@school-wallet/contract';
-import { staffReportApi, type Statement, type StatementSheet } from '@school-wallet/contract/staff';
+import {
+  isMoneyIn,
+  staffReportApi,
+  WALLET_MOVEMENTS,
+  type Statement,
+  type StatementSheet,
+  type WalletMovement,
+} from '@school-wallet/contract/staff';
 import { useState } from 'react';
 import { download } from '../api/client';
 import { useRead } from '../api/queries';
@@ -34,8 +42,52 @@ function summed<Key extends string>(
 
 const count = (value: number) => value.toLocaleString('en');
 
+const MOVEMENT_NAMES: Record<WalletMovement, string> = {
+  topups_minor: 'Top-ups',
+  transfers_in_minor: "Sent by other schools' guardians",
+  refunds_minor: 'Refunds',
+  reversals_minor: 'Reversed purchases',
+  cancelled_payouts_minor: 'Cancelled payouts',
+  sales_minor: 'Sales',
+  transfers_out_minor: 'Sent to wards at other schools',
+  payouts_minor: 'Payouts',
+};
+
+function WalletSums({ wallets, range }: { wallets: Statement['wallets']; range: Range }) {
+  const movements = WALLET_MOVEMENTS.filter((name) => wallets[name] > 0).map((name) => ({
+    what: MOVEMENT_NAMES[name],
+    amount: (isMoneyIn(name) ? '+' : '−') + formatAmount(wallets[name]),
+  }));
+  const opening = {
+    what: `Held at the start of ${formatDate(range.from)}`,
+    amount: formatAmount(wallets.opening_minor),
+  };
+  return (
+    <div className="sums">
+      <Table
+        label="Wallets"
+        rows={[opening, ...movements]}
+        columns={[
+          {
+            title: 'Students and guardians',
+            cell: (row) => row.what,
+            total: `Held at the end of ${formatDate(range.to)}`,
+          },
+          {
+            title: 'Amount (GHS)',
+            end: true,
+            cell: (row) => row.amount,
+            total: formatAmount(wallets.closing_minor),
+          },
+        ]}
+        empty=""
+      />
+    </div>
+  );
+}
+
 function Sheets({
-  statement: { merchants, networks, payouts },
+  statement: { wallets, merchants, networks, payouts },
   range,
 }: {
   statement: Statement;
@@ -50,14 +102,25 @@ function Sheets({
         download(
           staffReportApi.statementCsv,
           { params: { sheet }, query: range },
-          `${sheet}-${range.from}-to-${range.to}.csv`,
+          sheet === 'balances' ? `balances-${range.to}.csv` : `${sheet}-${range.from}-to-${range.to}.csv`,
         )
       }
     />
   );
   return (
     <>
-      <Card title="Merchants" actions={csv('merchants', 'Merchants as CSV')}>
+      <Card title="Wallets" actions={csv('balances', 'Closing balances as CSV')}>
+        <WalletSums wallets={wallets} range={range} />
+      </Card>
+      <Card
+        title="Merchants"
+        actions={
+          <>
+            {csv('merchants', 'Merchants as CSV')}
+            {csv('sales', 'Every sale as CSV')}
+          </>
+        }
+      >
         <Table
           label="Merchants"
           rows={merchants}

@@ -20,6 +20,21 @@ const STATUS_CHOICES = {
   lost: 'Lost',
 };
 
+function RemoveSerial({ serial }: { serial: string }) {
+  const params = { ...useSchool().params, serial };
+  return (
+    <Action
+      label="Remove"
+      title={`Remove ${serial}?`}
+      look="row"
+      danger
+      onSubmit={() => change(staffBandApi.remove, { params })}
+    >
+      <p>No guardian can activate it, unless you load it again.</p>
+    </Action>
+  );
+}
+
 export function BandsPage() {
   const { params } = useSchool();
   const { filter } = useFilters();
@@ -71,6 +86,13 @@ export function BandsPage() {
               title: 'Student',
               cell: (band) =>
                 band.student_id && <Link href={`/accounts/${band.student_id}`}>{band.student_name}</Link>,
+            },
+            {
+              title: 'Change',
+              end: true,
+              // Keyed, so that an open question cannot pass to the band that takes this row.
+              cell: ({ serial, status }) =>
+                status === 'unassigned' && <RemoveSerial key={serial} serial={serial} />,
             },
           ]}
           empty="No bands here. A guardian can activate a band only once its serial is loaded."

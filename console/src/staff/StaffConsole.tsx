@@ -9,6 +9,7 @@ import { Choice } from '../parts/Form';
 import { Loaded } from '../parts/Loaded';
 import { ShownOnce } from '../parts/ShownOnce';
 import { LoginPage } from './LoginPage';
+import { Menu, refreshMenu } from './Menu';
 import { PAGES } from './pages';
 import { Paying } from './Paying';
 import { ActingIn } from './school';
@@ -31,7 +32,7 @@ function useIdleLogOut(): void {
       if (touchedAt - heardAt < MINUTE_MS) return;
       // Typing a long answer makes no request, and the server would take that for idleness.
       heardAt = touchedAt;
-      call(staffSessionApi.me, {}).catch(() => undefined);
+      refreshMenu();
     };
     const listening = new AbortController();
     for (const event of ['pointerdown', 'keydown']) addEventListener(event, touch, listening);
@@ -66,13 +67,7 @@ function Shell({ me, token }: { me: ResponseOf<typeof staffSessionApi.me>; token
         ) : (
           <p className="muted">{school?.name}</p>
         )}
-        <nav aria-label="Sections">
-          {PAGES.filter(({ menu }) => menu).map(({ path, menu }) => (
-            <Link key={path} href={path} aria-current={location.startsWith(path) ? 'page' : undefined}>
-              {menu}
-            </Link>
-          ))}
-        </nav>
+        <Menu />
         <div className="actions">
           <span className="muted">{me.username}</span>
           <button className="outline small" onClick={logOut}>

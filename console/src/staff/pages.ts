@@ -11,6 +11,7 @@ import { MerchantsPage } from '../school/MerchantsPage';
 import { PolicyPage } from '../school/PolicyPage';
 import { TicketPage, TicketsPage } from '../tickets/TicketPages';
 import { TopUpPage, TopUpsPage } from '../topups/TopUpPages';
+import { PasswordPage } from './PasswordPage';
 
 interface StaffPage {
   path: string;
@@ -35,4 +36,5 @@ export const PAGES: [StaffPage, ...StaffPage[]] = [
   { path: '/statements', menu: 'Statements', component: StatementPage },
   { path: '/reconciliation', menu: 'Reconciliation', component: ReconciliationPage },
   { path: '/audit', menu: 'Audit trail', component: AuditPage },
+  { path: '/password', menu: 'Your password', component: PasswordPage },
 ];

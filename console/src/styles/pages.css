@@ -114,6 +114,10 @@ form.inline .notice {
 .shell :not(.columns) > article table {
   min-width: 38rem;
 }
+.shell main article .sums table {
+  min-width: 0;
+  max-width: 38rem;
+}
 .shell aside {
   display: flex;
   flex-direction: column;
@@ -140,6 +144,9 @@ form.inline .notice {
   border-radius: 0.75rem;
   color: var(--text);
   text-decoration: none;
+}
+.shell nav .badge {
+  margin-left: 0.5rem;
 }
 .shell nav a:is(:hover, [aria-current]) {
   background: color-mix(in srgb, var(--fill) 10%, var(--card));

@@ -1,5 +1,4 @@
 import {
-  formatAmount,
   formatDateTime,
   formatInAccra,
   formatMoney,
@@ -7,46 +6,20 @@ import {
   nameOf,
   NETWORK_NAMES,
 } from '@school-wallet/contract';
-import { staffTopUpApi, type StaffTopUp, type TopUpStory } from '@school-wallet/contract/staff';
+import { staffTopUpApi, type TopUpStory } from '@school-wallet/contract/staff';
 import { Link, useParams } from 'wouter';
 import { Failure } from '../api/client';
 import { change, usePages, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
 import { Choice, Field, Form, type Typed } from '../parts/Form';
-import { Badge, Card, Facts, Page } from '../parts/Layout';
+import { Card, Facts, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
-import { Status } from '../parts/Status';
 import { PagedTable, Table, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
 import { usePay } from '../staff/Paying';
 import { useSchool } from '../staff/school';
-import { adviceOn, ATTENTION_NAMES, creditableMinor } from './attention';
-
-/** One that is left to staff may well have been paid, so it does not read as expired. */
-const statusOf = (topUp: StaffTopUp) => <Status of={topUp.left_to_staff ? 'uncredited' : topUp.status} />;
-
-const COLUMNS: Column<StaffTopUp>[] = [
-  {
-    title: 'Reference',
-    cell: (topUp) => <Link href={`/topups/${topUp.id}`}>{topUp.reference}</Link>,
-    note: (topUp) => formatDateTime(topUp.created_at),
-  },
-  { title: 'Wallet', cell: (topUp) => topUp.owner_name },
-  {
-    title: 'Paid from',
-    cell: (topUp) => <span className="unbroken">{formatPhone(topUp.msisdn) || 'Not known'}</span>,
-    note: (topUp) => nameOf(topUp.network, NETWORK_NAMES),
-  },
-  {
-    title: 'Status',
-    cell: (topUp) => (
-      <>
-        {statusOf(topUp)}{' '}
-        {topUp.attention && <Badge tone="bad">{nameOf(topUp.attention, ATTENTION_NAMES)}</Badge>}
-      </>
-    ),
-  },
-];
+import { adviceOn, creditableMinor } from './attention';
+import { AMOUNT_COLUMN, statusOf, TOPUP_COLUMNS } from './TopUpTables';
 
 export function TopUpsPage() {
   const { filter, school, schoolColumn } = useFilters();
@@ -60,7 +33,7 @@ export function TopUpsPage() {
         </p>
       )}
       <Card>
-        <Filters search="Reference or Mobile Money number">
+        <Filters search="Student's name, reference or Mobile Money number">
           <Choice
             name="show"
             label="Show"
@@ -71,17 +44,12 @@ export function TopUpsPage() {
         <PagedTable
           label="Top-ups"
           query={usePages(staffTopUpApi.find, { query: { school, search, show } })}
-          columns={[
-            ...COLUMNS,
-            ...schoolColumn,
-            {
-              title: 'Amount (GHS)',
-              end: true,
-              cell: (topUp) => formatAmount(topUp.paid_minor ?? topUp.amount_minor),
-              note: (topUp) => topUp.paid_minor !== null && `${formatAmount(topUp.amount_minor)} asked for`,
-            },
-          ]}
-          empty={search ? 'No top-up matches. Try the whole reference or the number that paid.' : 'None.'}
+          columns={[...TOPUP_COLUMNS, ...schoolColumn, AMOUNT_COLUMN]}
+          empty={
+            search
+              ? 'No top-up matches. Try part of the name, the whole reference or the number that paid.'
+              : 'None.'
+          }
         />
       </Card>
     </Page>

@@ -9,9 +9,12 @@ import {
   listOf,
   mobilePhone,
   requiredText,
+  text,
   TEXT_LIMITS,
 } from '../schemas/fields';
-import { actOnOne, name, readOne, searchedList } from './scope';
+import { decline, limits } from '../schemas/limits';
+import { staffTopUp } from './money';
+import { actOnOne, inSchool, name, readOne, searchedList } from './scope';
 
 const account = z.object({
   id,
@@ -41,8 +44,33 @@ const linkedPerson = z.object({
   status: z.enum(['invited', 'active']),
   /** Whether the caller may open that account. */
   managed: z.boolean(),
+  /** Without this link, the student would have no guardian. */
+  only_guardian: z.boolean(),
 });
 export type LinkedPerson = z.infer<typeof linkedPerson>;
+
+const accountInFull = account.extend({
+  wristband: wristband.nullable(),
+  links: z.array(linkedPerson),
+  /** Null for a guardian, and for a closed account. */
+  limits: limits.pick({ spending: true, blocked_categories: true, exempt_categories: true }).nullable(),
+  /** The latest ten. One day's with the same merchant and amount are one. */
+  refusals: z.array(
+    decline.pick({
+      id: true,
+      reason: true,
+      message: true,
+      amount_minor: true,
+      merchant: true,
+      times: true,
+      state: true,
+      created_at: true,
+    }),
+  ),
+  /** For this wallet or paid by this guardian: those still open, and those that ended unpaid in the last 7 days. */
+  uncredited_topups: z.array(staffTopUp),
+});
+export type AccountInFull = z.infer<typeof accountInFull>;
 
 /** What is printed for someone to sign in with. The password is answered this once. */
 export const slip = z.object({
@@ -91,14 +119,22 @@ export const staffAccountApi = defineEndpoints({
     path: '/admin/accounts',
     summary: 'Accounts by name, account ID, phone, admission number, band serial or receipt reference',
     access: 'staff',
-    query: searchedList,
+    query: searchedList.extend({ class: text('The class', TEXT_LIMITS.label).optional() }),
     response: listOf(account),
+  },
+  classes: {
+    method: 'GET',
+    path: '/admin/classes',
+    summary: "The students' classes, by name",
+    access: 'staff',
+    query: inSchool,
+    response: listOf(z.string()),
   },
   get: {
     ...readOne,
     path: '/admin/accounts/:id',
-    summary: 'An account with its band and links',
-    response: account.extend({ wristband: wristband.nullable(), links: z.array(linkedPerson) }),
+    summary: 'An account with its band, links, limits, recent refusals and open top-ups',
+    response: accountInFull,
   },
   issue: {
     ...actOnOne,
@@ -112,7 +148,7 @@ export const staffAccountApi = defineEndpoints({
     method: 'PATCH',
     path: '/admin/accounts/:id',
     summary: 'Correct a name, admission number or class',
-    body: identity,
+    body: identity.partial(),
   },
   close: { ...actOnOne, path: '/admin/accounts/:id/close', summary: 'Close an account' },
   link: {

@@ -88,6 +88,13 @@ export const staffBandApi = defineEndpoints({
       unavailable: z.array(z.string()),
     }),
   },
+  remove: {
+    method: 'DELETE',
+    path: '/admin/schools/:id/wristbands/:serial',
+    summary: 'Remove an unassigned serial',
+    access: 'staff',
+    params: byId.extend({ serial: bandSerial }),
+  },
   suspend: {
     ...actOnOne,
     path: '/admin/accounts/:id/wristband/suspend',

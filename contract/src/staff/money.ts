@@ -59,7 +59,7 @@ export const staffWalletApi = defineEndpoints({
  * Of a number that another school's guardian paid from, `msisdn` shows only the last three digits. It is empty for
  * a payment that the operator credited after a restore, whose payer is not known.
  */
-const staffTopUp = topUp.extend({
+export const staffTopUp = topUp.extend({
   /** No outcome in 24 hours, answers that disagree, another payment than was asked, or a fault in our set-up. */
   attention: z.enum(['unknown', 'conflict', 'mismatch', 'set_up']).nullable(),
   network_transaction_id: z.string().nullable(),
@@ -82,7 +82,8 @@ export const staffTopUpApi = defineEndpoints({
   find: {
     method: 'GET',
     path: '/admin/topups',
-    summary: "Top-ups by our reference, the network's or the paying number, or the unresolved ones",
+    summary:
+      "Top-ups by our reference, the network's, the paying number or the wallet owner's name, or the unresolved ones",
     access: 'staff',
     query: searchedList.extend({ show: z.enum(['all', 'unresolved']).optional() }),
     response: listOf(staffTopUp),

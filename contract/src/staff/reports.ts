@@ -15,7 +15,23 @@ const dateRange = inSchool
     error: `A statement covers at most ${MAX_DAYS} days.`,
   });
 
+/** Transfers count only when their other wallet is at a school that the statement does not cover. */
+const moneyIn = z.object({
+  topups_minor: z.int(),
+  transfers_in_minor: z.int(),
+  refunds_minor: z.int(),
+  reversals_minor: z.int(),
+  cancelled_payouts_minor: z.int(),
+});
+const moneyOut = z.object({ sales_minor: z.int(), transfers_out_minor: z.int(), payouts_minor: z.int() });
+
+export const WALLET_MOVEMENTS = [...moneyIn.keyof().options, ...moneyOut.keyof().options];
+export type WalletMovement = (typeof WALLET_MOVEMENTS)[number];
+export const isMoneyIn = (movement: WalletMovement) => movement in moneyIn.shape;
+
 const statement = z.object({
+  /** Opening, plus the money in, less the money out, is closing. No sum is negative. */
+  wallets: z.object({ opening_minor: z.int(), ...moneyIn.shape, ...moneyOut.shape, closing_minor: z.int() }),
   merchants: z.array(
     z.object({
       id,
@@ -43,7 +59,7 @@ const statement = z.object({
 });
 export type Statement = z.infer<typeof statement>;
 
-export const STATEMENT_SHEETS = ['merchants', 'networks', 'topups', 'payouts'] as const;
+export const STATEMENT_SHEETS = ['merchants', 'networks', 'topups', 'payouts', 'sales', 'balances'] as const;
 export type StatementSheet = (typeof STATEMENT_SHEETS)[number];
 
 const auditEntry = z.object({
@@ -60,7 +76,8 @@ export const staffReportApi = defineEndpoints({
   statement: {
     method: 'GET',
     path: '/admin/statement',
-    summary: "Each merchant's sales, each network's top-ups and the payouts between two dates, both included",
+    summary:
+      "What wallets held, each merchant's sales, each network's top-ups and the payouts between two dates, both included",
     access: 'staff',
     query: dateRange,
     response: statement,
@@ -68,11 +85,20 @@ export const staffReportApi = defineEndpoints({
   statementCsv: {
     method: 'GET',
     path: '/admin/statement/:sheet',
-    summary: 'One part of the statement as text/csv; `topups` lists each one',
+    summary:
+      'One part of the statement as text/csv; `topups` and `sales` list each one, and `balances` each wallet at the end of `to`',
     access: 'staff',
     params: z.object({ sheet: z.enum(STATEMENT_SHEETS) }),
     query: dateRange,
     response: z.string(),
+  },
+  waiting: {
+    method: 'GET',
+    path: '/admin/waiting',
+    summary: 'How many tickets and top-ups wait for staff',
+    access: 'staff',
+    query: inSchool,
+    response: z.object({ open_tickets: z.int(), unresolved_topups: z.int() }),
   },
   audit: {
     method: 'GET',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../endpoint';
 import { walletApi } from '../endpoints/wallets';
-import { id, knownDeviceToken, password, requiredText } from '../schemas/fields';
+import { id, knownDeviceToken, newPassword, password, requiredText } from '../schemas/fields';
 import { school } from '../schemas/schools';
 
 export const username = requiredText('The username', 60).toLowerCase();
@@ -18,6 +18,13 @@ export const staffSessionApi = defineEndpoints({
     response: z.object({ access_token: z.string(), known_device_token: z.string() }),
   },
   logout: { method: 'POST', path: '/admin/logout', summary: 'End this staff session', access: 'staff' },
+  changePassword: {
+    method: 'POST',
+    path: '/admin/change-password',
+    summary: "Change one's own password and end every other session",
+    access: 'staff',
+    body: z.object({ current_password: password, new_password: newPassword }),
+  },
   settle: { ...walletApi.settlePayment, path: '/admin/settle', access: 'staff' },
   me: {
     method: 'GET',

@@ -46,6 +46,7 @@ export async function saveIdentity<T>(role: Role, identity: Identity, save: () =
 }
 
 export async function correctIdentity({ db }: Context, account: Account, identity: Identity): Promise<void> {
+  if (Object.keys(identity).length === 0) return;
   await saveIdentity(account.role, identity, () =>
     db.updateTable('users').set(identity).where('id', '=', account.id).execute(),
   );

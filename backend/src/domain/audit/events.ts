@@ -41,6 +41,9 @@ export async function audit({ db, clock }: Context, event: AuditEvent): Promise<
 
 export const staffActor = ({ username }: Pick<StaffCaller, 'username'>) => `staff:${username}`;
 
+const withoutPasswords = (body: unknown) =>
+  Object.fromEntries(Object.entries(body ?? {}).filter(([name]) => !name.endsWith('password')));
+
 export async function auditStaffChange(
   context: Context,
   { staff, endpoint, params, body }: StaffChange,
@@ -50,7 +53,7 @@ export async function auditStaffChange(
     action: `${endpoint.method} ${endpoint.path}`,
     schoolId: staff.schoolId ?? (params.id && (await schoolOfSubject(context, params.id))),
     subjectId: params.id,
-    details: { params, body: endpoint.body && body },
+    details: { params, body: endpoint.body && withoutPasswords(body) },
   });
 }
 

@@ -1,20 +1,33 @@
 import type { Confirmation } from '@school-wallet/contract';
-import type { UserCaller } from '../../platform/callers';
+import type { StaffCaller, UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { hashToken } from '../../platform/random';
+import type { PasswordHolder } from '../account/credentials';
 import { lockSubject, tryPassword } from './lock';
 
-/** Answers the hash that the password matched. A wrong one counts toward the login lock. */
-export async function confirmPassword(context: Context, user: UserCaller, password: string): Promise<string> {
-  const { password_hash } = await context.db
-    .selectFrom('users')
+export const holderOf = (caller: UserCaller | StaffCaller): PasswordHolder => ({
+  kind: caller.kind,
+  id: caller.id,
+  loginName: caller.kind === 'user' ? caller.accountId : caller.username,
+});
+
+export const selectPasswordHash = ({ db }: Context, { kind, id }: UserCaller | StaffCaller) =>
+  db
+    .selectFrom(kind === 'user' ? 'users' : 'staff')
     .select('password_hash')
-    .where('id', '=', user.id)
-    .executeTakeFirstOrThrow();
+    .where('id', '=', id);
+
+/** Answers the hash that the password matched. A wrong one counts toward the login lock. */
+export async function confirmPassword(
+  context: Context,
+  caller: UserCaller | StaffCaller,
+  password: string,
+): Promise<string> {
+  const { password_hash } = await selectPasswordHash(context, caller).executeTakeFirstOrThrow();
   const right = await tryPassword(
     context,
-    lockSubject(context, 'user', user.accountId, user.deviceId),
+    lockSubject(context, caller.kind, holderOf(caller).loginName, caller.deviceId),
     password_hash,
     password,
   );

@@ -4,7 +4,7 @@ import type { Router } from '../../platform/http/router';
 import { lockOpenAccount } from '../account/managed';
 import { newsSince } from '../notification/inbox';
 import { managedSchool, schoolsOf } from '../school/schools';
-import { changePassword, preparePasswordChange } from './change-password';
+import { changePassword, changeUserPassword, preparePasswordChange } from './change-password';
 import { logInStaff, logInUser } from './login';
 import { issuePassword } from './passwords';
 import { endPushToken, issuePushToken } from './push-tokens';
@@ -22,7 +22,7 @@ export function authRoutes(router: Router): void {
     authApi.changePassword,
     (context, { caller, body }) =>
       preparePasswordChange(context, caller, body.current_password, body.new_password),
-    (context, { caller }, change) => changePassword(context, caller, change),
+    (context, { caller }, change) => changeUserPassword(context, caller, change),
   );
 
   router.handle(pushApi.register, async (context, { caller }) => ({
@@ -36,6 +36,12 @@ export function authRoutes(router: Router): void {
 
   router.handle(staffSessionApi.login, (context, { body }) => logInStaff(context, body));
   router.handle(staffSessionApi.logout, (context, { caller }) => endSession(context, caller.sessionId));
+  router.prepareAndMutate(
+    staffSessionApi.changePassword,
+    (context, { caller, body }) =>
+      preparePasswordChange(context, caller, body.current_password, body.new_password),
+    (context, { caller }, change) => changePassword(context, caller, change),
+  );
   router.handle(staffSessionApi.me, async (context, { caller }) => ({
     id: caller.id,
     username: caller.username,

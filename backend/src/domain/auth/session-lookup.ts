@@ -25,7 +25,8 @@ export async function findSessions({ db, clock }: Context, hashes: string[]) {
           'fullName', full_name, 'schoolId', school_id, 'walletId', wallets.id, 'mustChangePassword', must_change_password)
         from users join wallets on owner_id = users.id where users.id = live.user_id and closed_at is null),
       (select json_build_object(
-          'kind', 'staff', 'id', id, 'sessionId', live.id, 'username', username, 'role', role, 'schoolId', school_id)
+          'kind', 'staff', 'id', id, 'sessionId', live.id, 'deviceId', device_id, 'username', username, 'role', role,
+          'schoolId', school_id)
         from staff where id = live.staff_id and disabled_at is null)
     ) as caller from live`.execute(db);
   return rows;

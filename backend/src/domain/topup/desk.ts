@@ -1,4 +1,4 @@
-import { fields, normalisePhone, type ParsedInputOf } from '@school-wallet/contract';
+import { DAY_MS, fields, normalisePhone, PAGE_SIZE, plus, type ParsedInputOf } from '@school-wallet/contract';
 import type { StaffTopUp, staffTopUpApi, TopUpStory } from '@school-wallet/contract/staff';
 import { sql, type InferResult } from 'kysely';
 import type { StaffCaller } from '../../platform/callers';
@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { providerRef, type PaymentStatus } from '../../platform/momo/provider';
 import { mapPage, pageBySeq } from '../../platform/paging';
+import { nameMatches } from '../account/name-search';
 import { within, type Scope } from '../school/scope';
 import { advanceTopUp } from './advance';
 import { askNetwork } from './follow-up';
@@ -42,10 +43,13 @@ function toStaffTopUp({ clock }: Context, row: Row): StaffTopUp {
   return { ...toTopUp(row, clock.now()), ...names, msisdn, attention, network_transaction_id };
 }
 
-function matches(search: string) {
+function matches(scope: Scope, search: string) {
   return sql<boolean>`(
     reference = ${fields.reference.safeParse(search).data ?? null} or msisdn = ${normalisePhone(search)}
-    or provider_ref = ${providerRef.safeParse(search).data ?? null} or network_transaction_id = ${search})`;
+    or provider_ref = ${providerRef.safeParse(search).data ?? null} or network_transaction_id = ${search}
+    or target_wallet_id = any(array(
+      select (select id from wallets where owner_id = named.id) from users named
+      where ${within(scope, 'named.school_id')} and ${nameMatches('named.full_name', search)})))`;
 }
 
 export async function findTopUps(
@@ -55,9 +59,26 @@ export async function findTopUps(
   { search, show, cursor }: ParsedInputOf<typeof staffTopUpApi.find>['query'],
 ) {
   let wanted = selectTopUps(context, scope, staff);
-  if (search) wanted = wanted.where(matches(search));
+  if (search) wanted = wanted.where(matches(scope, search));
   if (show === 'unresolved') wanted = wanted.where('attention', 'is not', null);
   return mapPage(await pageBySeq(wanted, 'topups', cursor), (row) => toStaffTopUp(context, row));
+}
+
+const ENDED_SHOWN_MS = 7 * DAY_MS;
+
+/** Those for this person's wallet or paid by them that may still arrive, wait for staff, or lately came to nothing. */
+export async function uncreditedTopUps(context: Context, staff: StaffCaller, userId: string) {
+  const lately = plus(context.clock.now(), -ENDED_SHOWN_MS);
+  const theirs = sql<string>`any(array(
+    select id from topups
+    where (payer_id = ${userId} or target_wallet_id = (select id from wallets where owner_id = ${userId}))
+      and status <> 'success' and (next_poll_at is not null or attention is not null or updated_at > ${lately})))`;
+  const rows = await selectTopUps(context, staff.schoolId, staff)
+    .where('topups.id', '=', theirs)
+    .orderBy('topups.seq', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+  return rows.map((row) => toStaffTopUp(context, row));
 }
 
 async function managedTopUp(context: Context, staff: StaffCaller, id: string): Promise<Row> {

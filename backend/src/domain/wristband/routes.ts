@@ -15,7 +15,7 @@ import {
   setBandPin,
   suspendBand,
 } from './bands';
-import { addSerials, listBands } from './stock';
+import { addSerials, listBands, removeSerial } from './stock';
 
 async function wardShown(
   context: TransactionContext,
@@ -58,6 +58,9 @@ export function wristbandRoutes(router: Router): void {
   );
   router.mutate(staffBandApi.load, async (context, { caller, params, body }) =>
     addSerials(context, (await managedSchool(context, caller, params.id)).id, body.serials),
+  );
+  router.mutate(staffBandApi.remove, async (context, { caller, params }) =>
+    removeSerial(context, (await managedSchool(context, caller, params.id)).id, params.serial),
   );
   router.mutate(staffBandApi.suspend, async (context, { caller, params }) => {
     const student = await managedAccount(context, caller, params.id);

@@ -1,8 +1,9 @@
 import { fields, type ParsedInputOf } from '@school-wallet/contract';
 import type { staffBandApi } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
-import type { Context } from '../../platform/context';
+import type { Context, TransactionContext } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
+import { ApiError, found } from '../../platform/errors';
 import { pageByOffset } from '../../platform/paging';
 
 export function listBands(
@@ -40,6 +41,26 @@ export async function addSerials(context: Context, schoolId: string, typed: stri
     already_loaded: serials.length - added - taken.length,
     unavailable: taken.map(({ serial }) => serial),
   };
+}
+
+/** For a serial that was loaded by mistake. The lock keeps a guardian from activating it meanwhile. */
+export async function removeSerial(
+  { db }: TransactionContext,
+  schoolId: string,
+  serial: string,
+): Promise<void> {
+  const band = found(
+    await db
+      .selectFrom('wristbands')
+      .select(['id', 'status'])
+      .where('serial', '=', serial)
+      .where('school_id', '=', schoolId)
+      .forUpdate()
+      .executeTakeFirst(),
+  );
+  if (band.status !== 'unassigned')
+    throw new ApiError('not_possible', 'This band has been given to a student, so it cannot be removed.');
+  await db.deleteFrom('wristbands').where('id', '=', band.id).execute();
 }
 
 /** Answers the serials that were new. */

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { ERRORS, type Endpoint, type ErrorBody } from '@school-wallet/contract';
 import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyReply } from 'fastify';
@@ -11,6 +13,27 @@ export class Answer {
     readonly text: string | null,
     readonly headers: Record<string, string | number> = {},
   ) {}
+}
+
+/**
+ * A long answer to a read. Each piece is asked for only once the caller has taken those before it, and none after
+ * they leave. A failure midway cuts the connection, so that part of a file cannot pass for the whole.
+ */
+export class StreamedAnswer extends Answer {
+  constructor(
+    type: string,
+    readonly pieces: AsyncIterable<string>,
+  ) {
+    super(200, null, { 'content-type': type });
+  }
+}
+
+/** Lets other requests run between pieces, even when making one waits for nothing. */
+async function* givingWay(pieces: AsyncIterable<string>) {
+  for await (const piece of pieces) {
+    if (piece) yield piece;
+    await setImmediate();
+  }
 }
 
 export function errorAnswer({ code, message, details }: ApiError): Answer {
@@ -39,10 +62,13 @@ export function presenterOf({ response }: Endpoint): Presenter {
   };
 }
 
-export function send(reply: FastifyReply, { status, text, headers }: Answer): void {
+export function send(reply: FastifyReply, answer: Answer): void {
+  const { status, text, headers } = answer;
   if (text !== null) void reply.type('application/json; charset=utf-8');
+  const body =
+    answer instanceof StreamedAnswer ? Readable.from(givingWay(answer.pieces), { objectMode: false }) : text;
   void reply
     .code(status)
     .headers(headers)
-    .send(text ?? undefined);
+    .send(body ?? undefined);
 }

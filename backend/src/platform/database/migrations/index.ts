@@ -11,6 +11,7 @@ import { approvals } from './0010-approvals';
 import { knownDevices } from './0011-known-devices';
 import { push } from './0012-push';
 import { classes } from './0013-classes';
+import { openTickets } from './0014-open-tickets';
 
 /** A migration that has been released is never edited; a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0011-known-devices': knownDevices,
   '0012-push': push,
   '0013-classes': classes,
+  '0014-open-tickets': openTickets,
 };

@@ -1,0 +1,3 @@
+export const openTickets = `
+create index tickets_open on tickets (school_id) where status = 'open';
+`;
