@@ -47,6 +47,18 @@ test('a lost reply, then a retry that gets 429, then another retry make one paym
   expect(world.paid).toEqual(['1']);
 });
 
+test.each([
+  [['request lost', 'request lost'], 'done', ['1']],
+  [['reply lost', 'reply lost', 'reply lost'], 'done', ['1']],
+  [['request lost', 'request lost', 'request lost'], 'refused', []],
+  [['reply lost', 'too many requests'], 'done', ['1']],
+  [['reply lost', 'too many requests', 'too many requests'], 'unknown', ['1']],
+])('with up to three tries under one key, %j ends as %s', async (faults, state, paid) => {
+  const world = createWorld([...faults]);
+  expect(await world.start().pay('lunch', world.send, (tries) => tries < 3)).toMatchObject({ state });
+  expect(world.paid).toEqual(paid);
+});
+
 test('a write sent again gets its first answer, but after another write it is a new wish', async () => {
   const world = createWorld(['reply lost', 'request lost', 'none', 'reply lost', 'request lost']);
   const payOnce = world.start();

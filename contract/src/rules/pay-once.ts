@@ -13,6 +13,8 @@ export type AttemptOutcome<Note> = Attempt<Note> &
   ({ state: 'done'; answer: unknown } | { state: 'refused' | 'unknown'; error: unknown });
 
 type Eventually<Value> = Value | Promise<Value>;
+type Send = (key: string) => Promise<unknown>;
+export type ShouldRepeat = (triesSoFar: number) => Eventually<boolean>;
 
 /** One caller's storage and connection. Keys belong to a caller, so each account or till needs its own. */
 export interface Payer<Note> {
@@ -38,10 +40,13 @@ export class PayOnce<Note> {
   /**
    * Sends a payment under a new key. An earlier one that went through unseen, or is still unknown, holds it back:
    * nothing is sent, and that one's outcome is answered with `isEarlier`.
+   *
+   * After each try that gets no answer, `shouldRepeat` may wait, and have it sent again before the key is settled.
    */
   pay(
     note: Note,
-    send: (key: string) => Promise<unknown>,
+    send: Send,
+    shouldRepeat: ShouldRepeat = () => false,
   ): Promise<AttemptOutcome<Note> & { isEarlier: boolean }> {
     return this.inTurn(async () => {
       const earlier = await this.settleSaved();
@@ -49,11 +54,7 @@ export class PayOnce<Note> {
 
       const attempt = { key: this.payer.newKey(), note };
       await this.payer.saved.write(attempt);
-      const outcome = await send(attempt.key).then(
-        (answer): AttemptOutcome<Note> => ({ ...attempt, state: 'done', answer }),
-        (error: unknown): Eventually<AttemptOutcome<Note>> =>
-          this.payer.isRefusal(error) ? { ...attempt, state: 'refused', error } : this.settle(attempt),
-      );
+      const outcome = await this.deliver(attempt, send, shouldRepeat);
       // If the storage fails now, the outcome is still true. The key stays, and the outcome is told once more.
       if (outcome.state !== 'unknown') await this.forget(attempt.key).catch(() => undefined);
       return { ...outcome, isEarlier: false };
@@ -64,7 +65,7 @@ export class PayOnce<Note> {
    * For a write that moves no money, and so needs no notice of its own. Sent again with the same note after no
    * answer, it gets the first answer. Any other write goes ahead once that one is settled.
    */
-  async submit(note: Note, send: (key: string) => Promise<unknown>): Promise<unknown> {
+  async submit(note: Note, send: Send): Promise<unknown> {
     const outcome = await this.pay(note, send);
     if (outcome.state !== 'done') throw outcome.error;
     if (!outcome.isEarlier) return outcome.answer;
@@ -87,6 +88,23 @@ export class PayOnce<Note> {
     const result = this.queue.then(step);
     this.queue = result.catch(() => undefined);
     return result;
+  }
+
+  private async deliver(
+    attempt: Attempt<Note>,
+    send: Send,
+    shouldRepeat: ShouldRepeat,
+  ): Promise<AttemptOutcome<Note>> {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return { ...attempt, state: 'done', answer: await send(attempt.key) };
+      } catch (error) {
+        const isRefused = this.payer.isRefusal(error);
+        if (isRefused && tries === 1) return { ...attempt, state: 'refused', error };
+        // A repeat can be turned away, with a 401 or 429, although the first try went through.
+        if (isRefused || !(await shouldRepeat(tries))) return this.settle(attempt);
+      }
+    }
   }
 
   private async settleSaved(): Promise<AttemptOutcome<Note> | null> {
