@@ -41,6 +41,10 @@ export async function todaysSales(
     sql<number>`coalesce(sum(amount_minor) filter (where type = ${type} and status = 'success'), 0)`;
   const totals = await today
     .select([totalOf('purchase').as('sales_minor'), totalOf('refund').as('refunds_minor')])
+    .select(
+      sql<number>`coalesce(sum(case when type = 'purchase' then amount_minor
+        when type in ('refund', 'reversal') then -amount_minor end), 0)`.as('net_minor'),
+    )
     .executeTakeFirstOrThrow();
   return { ...toPage(rows, PAGE_SIZE, timeCursor), ...totals, till_id: id, merchant_name: merchant.name };
 }

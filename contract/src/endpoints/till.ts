@@ -45,8 +45,11 @@ export const tillApi = defineEndpoints({
       /** Stays the same when the till's key is replaced. */
       till_id: id,
       merchant_name: z.string(),
+      /** Leaves out sales that have been reversed. */
       sales_minor: z.int(),
       refunds_minor: z.int(),
+      /** Today's net on the statement. It also counts today's reversals of earlier sales. */
+      net_minor: z.int(),
     }),
   },
 });
