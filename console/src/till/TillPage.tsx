@@ -1,40 +1,15 @@
-import { formatMoney, SECOND_MS, tillApi } from '@school-wallet/contract';
+import './till.css';
+import { tillApi } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
 import { usePages, useRead } from '../api/queries';
 import { tillKey, useStored } from '../api/stored';
-import { Action } from '../parts/Dialog';
+import { Dialog } from '../parts/Dialog';
 import { Card, Facts, Page } from '../parts/Layout';
-import { PagedTable } from '../parts/Table';
-import { ChargeForm } from './ChargeForm';
-import type { Outcome } from './outcomes';
-import { RefundAction, saleColumns } from './Sales';
+import { Counter } from './Counter';
+import { Sales } from './Sales';
 import { StrandedPayments } from './StrandedPayments';
 import { TillSetup } from './TillSetup';
-import { usePayments } from './usePayments';
-
-/** A student who paid in the app is waiting at the counter for the sale to show. */
-const SALES_REFRESH_MS = 3 * SECOND_MS;
-const READY: Outcome = {
-  tone: 'quiet',
-  headline: 'Ready',
-  detail: 'Type the amount, serial and PIN, with Enter after each. Esc starts again.',
-};
-
-function Result({ outcome: { tone, headline, detail, retry } }: { outcome: Outcome }) {
-  return (
-    <div className={`result ${tone}`}>
-      <div role="status">
-        <strong>{headline}</strong>
-        <p>{detail}</p>
-      </div>
-      {retry && (
-        <button autoFocus onClick={retry}>
-          Try again
-        </button>
-      )}
-    </div>
-  );
-}
+import { useTill } from './useTill';
 
 function SampleBands() {
   const sample = useRead(demoApi.sample, {}).data;
@@ -47,58 +22,53 @@ function SampleBands() {
   );
 }
 
+/** The machine opens and closes this question, so that no sale is typed out of sight behind it. */
+function ChangeKey({ isAsked, ask }: { isAsked?: boolean; ask(isAsked: boolean): void }) {
+  return (
+    <>
+      <button className="outline small" onClick={() => ask(true)}>
+        Change till key
+      </button>
+      {isAsked && (
+        <Dialog title="Change till key" onDismiss={() => ask(false)}>
+          <p>This browser forgets its key. You will need one to sell again.</p>
+          <div className="actions">
+            <button className="danger" onClick={() => tillKey.set(null)}>
+              Forget the key
+            </button>
+            <button className="outline" onClick={() => ask(false)}>
+              Cancel
+            </button>
+          </div>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
 function Till({ token }: { token: string }) {
-  const sales = usePages(tillApi.sales, { query: {} }, { refetchInterval: SALES_REFRESH_MS });
-  const { tillId, isOpening, outcome, needingPin, charge, refund, clear } = usePayments(token);
-  const today = sales.data?.pages[0];
-  const free = !outcome?.open;
+  const merchantName = usePages(tillApi.sales, { query: {} }).data?.pages[0]?.merchant_name;
+  const { tillId, state, dispatch } = useTill(token);
   return (
     <main className="till">
       <Page
-        title={today?.merchant_name ?? 'Till'}
+        title={merchantName ?? 'Till'}
         actions={
-          (free || outcome.retry) && (
-            <Action
-              label="Change till key"
-              look="row"
-              submit="Forget the key"
-              danger
-              onSubmit={() => tillKey.set(null)}
-            >
-              <p>This browser forgets its key. You will need one to sell again.</p>
-            </Action>
+          !state.result?.isOnItsWay && (
+            <ChangeKey
+              isAsked={state.isChangingKey}
+              ask={(isAsked) => dispatch({ type: 'change_key', isAsked })}
+            />
           )
         }
       >
-        {!isOpening && <StrandedPayments tillId={tillId} />}
+        {tillId !== undefined && <StrandedPayments tillId={tillId} />}
         <div className="columns">
-          {/* The last customer's "Paid" must not stand while the next sale is typed. */}
-          <div onInput={clear}>
-            <Result outcome={outcome ?? READY} />
-            {free && (
-              <Card>
-                <ChargeForm needingPin={needingPin} onCharge={charge} />
-              </Card>
-            )}
+          <Counter state={state} dispatch={dispatch} />
+          <div>
             <SampleBands />
+            <Sales dispatch={dispatch} />
           </div>
-          <Card title="Today's sales" actions={free && <RefundAction onRefund={refund} />}>
-            {today && (
-              <Facts
-                of={{
-                  Sales: formatMoney(today.sales_minor),
-                  Refunds: formatMoney(today.refunds_minor),
-                  Taken: formatMoney(today.sales_minor - today.refunds_minor),
-                }}
-              />
-            )}
-            <PagedTable
-              label="Today's sales"
-              query={sales}
-              columns={saleColumns(free ? refund : undefined)}
-              empty="No sales yet today."
-            />
-          </Card>
         </div>
       </Page>
     </main>

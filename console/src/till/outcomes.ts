@@ -12,7 +12,7 @@ export interface Outcome {
   detail: string;
   /** While the outcome is open, the till takes no other payment. */
   open?: true;
-  retry?(): void;
+  isOnItsWay?: true;
   wrongPin?: boolean;
 }
 
@@ -30,6 +30,14 @@ export const waiting = (payment?: Payment): Outcome => ({
   headline: 'One moment…',
   detail: payment ? formatMoney(payment.amountMinor) : '',
   open: true,
+  isOnItsWay: true,
+});
+
+export const notReady = ({ status, message }: Failure): Outcome => ({
+  tone: 'bad',
+  headline: 'Not ready',
+  detail: status ? message : "Can't connect. The till keeps trying.",
+  open: true,
 });
 
 export const notMade = ({ kind, amountMinor }: Payment, detail: string): Outcome => ({
@@ -41,7 +49,7 @@ export const notMade = ({ kind, amountMinor }: Payment, detail: string): Outcome
 function adviceAfter({ status, message }: Failure): string {
   if (status === 401)
     return "It may have gone through, and this till's key no longer works. To find out, ask the school to replace the key, then change it here.";
-  const advice = 'It may have gone through. Try again to find out: it cannot be counted twice.';
+  const advice = 'It may have gone through. The till keeps asking, and will say as soon as it knows.';
   return status ? `${message} ${advice}` : advice;
 }
 

@@ -1,12 +1,12 @@
-import { SECOND_MS, tillApi, type InputOf } from '@school-wallet/contract';
+import { SECOND_MS, tillApi, type ShouldRepeat } from '@school-wallet/contract';
 import { call } from '../api/client';
 import { payOnceAs, savedInBrowser } from '../api/paying';
 import { firstReleaseSale, tillKey } from '../api/stored';
+import type { Order } from './machine/entry';
 
 const PATIENCE_MS = 10 * SECOND_MS;
-
-export type Purchase = InputOf<typeof tillApi.purchase>['body'];
-export type Refund = InputOf<typeof tillApi.refund>['body'];
+/** Shorter, because a payment is sent more than once. */
+const PATIENCE_PER_TRY_MS = 5 * SECOND_MS;
 
 /** What is saved before a payment is sent. The band's PIN is no part of it. */
 export interface Payment {
@@ -41,8 +41,12 @@ export async function openTill(token: string) {
     id,
     learn: () => once.learn(),
     acknowledge: (key: string) => once.acknowledge(key),
-    pay: (payment: Payment, body: Purchase | Refund) =>
-      once.pay(payment, (key) => call(tillApi[payment.kind], { body }, { ...connection, key })),
+    pay: (payment: Payment, body: Order['body'], shouldRepeat: ShouldRepeat) =>
+      once.pay(
+        payment,
+        (key) => call(tillApi[payment.kind], { body }, { token, key, patienceMs: PATIENCE_PER_TRY_MS }),
+        shouldRepeat,
+      ),
   };
 }
 
