@@ -16,6 +16,8 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Requires an Idempotency-Key, and keeps it for ever once it has moved money. */
   movesMoney?: true;
+  /** For a public call, the field of its body that holds a session's token. */
+  tokenInBody?: string;
   /** Allowed while a temporary password stands. */
   duringSetup?: true;
 }

@@ -60,6 +60,7 @@ export async function startBackend(settings: Settings, parts: BackendParts): Pro
   const jobs = new JobRunner();
   const context = createContext({
     db: database.db,
+    salesDb: database.salesDb,
     longWorkDb: database.longWorkDb,
     clock,
     secrets,

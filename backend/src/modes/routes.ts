@@ -4,6 +4,7 @@ import { findPushTokens } from '../domain/auth/push-tokens';
 import { recoveryRoutes } from '../domain/auth/recovery/routes';
 import { authRoutes } from '../domain/auth/routes';
 import { findSessions } from '../domain/auth/session-lookup';
+import { sessionOwnerOf } from '../domain/auth/sessions';
 import { ledgerRoutes } from '../domain/ledger/routes';
 import { limitRoutes } from '../domain/limits/routes';
 import { merchantRoutes } from '../domain/merchant/routes';
@@ -23,8 +24,8 @@ import { purchaseRoutes } from '../flows/purchase/routes';
 import { rosterRoutes } from '../flows/roster/routes';
 import { transferRoutes } from '../flows/transfer/routes';
 import type { Context } from '../platform/context';
-import { createAuthenticator } from '../platform/http/authenticate';
-import type { RouterHooks } from '../platform/http/router';
+import { createIdentifier } from '../platform/http/authenticate';
+import type { ServerOptions } from '../platform/http/server';
 import { settleRoutes } from '../platform/idempotency/routes';
 import { reportRoutes } from '../reports/routes';
 
@@ -57,8 +58,9 @@ export const ROUTES = [
   reportRoutes,
 ];
 
-export const routerHooks = (context: Context): RouterHooks => ({
-  authenticate: createAuthenticator(context, {
+export const routerHooks = (context: Context): ServerOptions['hooks'] => ({
+  sessionOwnerOf: (token) => sessionOwnerOf(context, token),
+  identify: createIdentifier(context, {
     sessions: findSessions,
     tills: findTills,
     pushTokens: findPushTokens,

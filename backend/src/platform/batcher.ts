@@ -25,6 +25,7 @@ export function createBatcher<Item, Result>(
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let busyLanes = 0;
+  let itemsRunning = 0;
   let dispatchDue = false;
 
   async function settle(batch: Waiting<Item, Result>[], mayRetry: boolean): Promise<void> {
@@ -44,8 +45,13 @@ export function createBatcher<Item, Result>(
   function dispatch(): void {
     dispatchDue = false;
     while (laneWanted()) {
+      // An even share keeps every lane at work. One large batch would leave the others idle.
+      const share = Math.max(WORTH_A_LANE, Math.ceil((itemsRunning + queue.length) / options.lanes));
+      const batch = queue.splice(0, Math.min(share, options.maxSize));
       busyLanes += 1;
-      void settle(queue.splice(0, options.maxSize), true).then(() => {
+      itemsRunning += batch.length;
+      void settle(batch, true).then(() => {
+        itemsRunning -= batch.length;
         busyLanes -= 1;
         dispatch();
       });

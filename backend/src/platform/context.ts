@@ -10,6 +10,8 @@ import type { SmsGateway } from './sms/gateway';
 /** What a service works with. */
 export interface Context {
   db: Db;
+  /** See `forSales`. */
+  salesDb: Db;
   /** See `forLongWork`. */
   longWorkDb: Db;
   clock: Clock;
@@ -41,10 +43,15 @@ export async function inTransaction<T>(
   const pending: Parameters<Context['afterCommit']>[0][] = [];
   const result = await context.db
     .transaction()
-    .execute((db) => work({ ...context, db, longWorkDb: db, afterCommit: (later) => pending.push(later) }));
+    .execute((db) =>
+      work({ ...context, db, salesDb: db, longWorkDb: db, afterCommit: (later) => pending.push(later) }),
+    );
   pending.forEach((later) => context.afterCommit(later));
   return result;
 }
+
+/** The context for a sale, which has connections of its own. */
+export const forSales = (context: Context): Context => ({ ...context, db: context.salesDb });
 
 /** The context for work that may read whole tables and take its time, such as a report. */
 export const forLongWork = (context: Context): Context => ({ ...context, db: context.longWorkDb });

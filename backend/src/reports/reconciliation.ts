@@ -1,8 +1,8 @@
 import { formatMoney, TRANSACTION_SIGNS, TRANSACTION_TYPES } from '@school-wallet/contract';
 import type { Reconciliation } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
-import { forLongWork, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { createReportLine } from '../platform/database/reporting';
 
 const MAX_PROBLEMS = 500;
 const DEBITS = TRANSACTION_TYPES.filter((type) => TRANSACTION_SIGNS[type] < 0);
@@ -74,15 +74,22 @@ const walletsOf = (schoolId: string | null) => sql`
   select wallets.id, balance_minor from wallets join users on users.id = owner_id
   where ${schoolId}::uuid is null or school_id = ${schoolId}`;
 
-// Each one reads every transaction, so they take turns and leave connections for statements and imports.
-const inTurn = pLimit(1);
+const inTurn = createReportLine();
 
 /** Checks one school's wallets, or all. It is one statement, so payments made meanwhile cannot look like faults. */
-export async function reconcile(context: Context, schoolId: string | null): Promise<Reconciliation> {
-  const { db } = forLongWork(context);
-  const { rows } = await inTurn(() => mismatches(schoolId).execute(db));
-  const counted = await sql<{ count: number }>`select count(*) from (${walletsOf(schoolId)}) scope`.execute(
-    db,
+export async function reconcile(
+  context: Context,
+  schoolId: string | null,
+  unwanted?: AbortSignal,
+): Promise<Reconciliation> {
+  const [counted, { rows }] = await inTurn(
+    context,
+    unwanted,
+    async ({ db }) =>
+      [
+        await sql<{ count: number }>`select count(*) from (${walletsOf(schoolId)}) scope`.execute(db),
+        await mismatches(schoolId).execute(db),
+      ] as const,
   );
   const problems = rows.map(({ kind, wallet_id, about, first, second }) => ({
     kind,

@@ -34,6 +34,7 @@ export const authApi = defineEndpoints({
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
+    tokenInBody: 'refresh_token',
     body: z.object({ refresh_token: z.string().max(200) }),
     response: tokens,
   },

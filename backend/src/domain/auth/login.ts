@@ -6,9 +6,10 @@ import { admittingStaff, admittingUser } from '../account/credentials';
 import { audit, staffActor } from '../audit/events';
 import { deviceIdOf, knownOrNewDevice } from './devices';
 import { lockSubject, tryPassword } from './lock';
+import { inSignInLine } from './passwords';
 import { openStaffSession, openUserSession } from './sessions';
 
-export async function logInUser(
+async function admitUser(
   context: Context,
   { account_id: accountId, password, known_device_token: token }: ParsedInputOf<typeof authApi.login>['body'],
 ) {
@@ -42,7 +43,7 @@ export async function logInUser(
   return { ...session, user_id: user.id, role: user.role, must_change_password: user.must_change_password };
 }
 
-export async function logInStaff(
+async function admitStaff(
   context: Context,
   { username, password, known_device_token: token }: ParsedInputOf<typeof staffSessionApi.login>['body'],
 ) {
@@ -71,3 +72,6 @@ export async function logInStaff(
   await audit(context, { actor: staffActor({ username }), action: 'logged in', schoolId: staff.school_id });
   return session;
 }
+
+export const logInUser: typeof admitUser = (...login) => inSignInLine(() => admitUser(...login));
+export const logInStaff: typeof admitStaff = (...login) => inSignInLine(() => admitStaff(...login));

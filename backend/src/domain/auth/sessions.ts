@@ -110,6 +110,18 @@ export async function refreshSession(outer: Context, refreshToken: string): Prom
   });
 }
 
+export async function sessionOwnerOf({ db, clock }: Context, token: string): Promise<string | undefined> {
+  const hash = hashToken(token);
+  const session = await db
+    .selectFrom('session_tokens')
+    .innerJoin('sessions', 'sessions.id', 'session_id')
+    .select('user_id')
+    .where(({ or }) => or({ access_hash: hash, refresh_hash: hash }))
+    .where('last_seen_at', '>', plus(clock.now(), -SESSION_IDLE_MS))
+    .executeTakeFirst();
+  return session?.user_id ?? undefined;
+}
+
 export async function endSession({ db }: Context, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }

@@ -1,6 +1,7 @@
 import { TRANSACTION_SIGNS, type Transaction } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
+import { sendAhead } from '../../platform/database/driver';
 import { asJson } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
 import { newReference, timeOrderedId } from '../../platform/random';
@@ -99,7 +100,7 @@ export class Ledger {
    */
   async post(...alongside: Expression<unknown>[]): Promise<void> {
     const others = alongside.map((write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`);
-    await sql`
+    const statement = sql`
       with ${sql.join(others, sql``)} written as (
         insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
           counterparty, merchant_id, channel, reference, note, original_id, is_payout, outside_limits, created_at)
@@ -115,6 +116,7 @@ export class Ledger {
         select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id
       )
       update wallets set balance_minor = balance_minor + changes.amount, credits = credits + (changes.amount > 0)::integer
-      from changes where wallets.id = changes.id`.execute(this.context.db);
+      from changes where wallets.id = changes.id`;
+    await sendAhead(this.context.db, statement);
   }
 }

@@ -1,5 +1,5 @@
 import { dayOf, type Instant, type Refusal } from '@school-wallet/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { defineRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
@@ -22,7 +22,7 @@ export class OpenMatters {
     private readonly now: Instant,
   ) {}
 
-  static read(studentIds: readonly string[], now: Instant) {
+  static read(studentIds: Expression<string[]>, now: Instant) {
     const query = sql<Matter>`
       select id, student_id, merchant_id, amount_minor, over_limit, times, latest_decline_id, paid, answer
       from matters where student_id = any(${studentIds}) and ${isOpenMatter(now)}`;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { judgePurchase, outsideLimits, PERIODS, type PurchaseAttempt } from '@school-wallet/contract';
+import { dayOf, judgePurchase, outsideLimits, PERIODS, type PurchaseAttempt } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { Ledger } from '../../domain/ledger/ledger';
-import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
+import { lockFreeWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
 import { OpenMatters, type Wish } from '../../domain/limits/open-matters';
 import { addingToSpend, spendChange, type SpendChange } from '../../domain/limits/spend-rows';
 import { attemptBy, standingsOf, type Standing } from '../../domain/limits/standing';
@@ -23,8 +23,6 @@ import {
 import { Alerts } from './alerts';
 import type { Order, Outcome, PaidPurchase } from './order';
 
-type Locking = Parameters<typeof lockWallets>[2];
-
 /** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
 class Checkout {
   private readonly spend: SpendChange[] = [];
@@ -43,29 +41,30 @@ class Checkout {
     this.ledger = new Ledger(context, wallets);
   }
 
-  static async open(
-    context: TransactionContext,
-    orders: readonly Order[],
-    locking: Locking,
-  ): Promise<Checkout> {
+  static async open(context: TransactionContext, orders: readonly Order[]): Promise<Checkout> {
     const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
     const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
     const payers = sql<string[]>`${studentIds}::uuid[] || ${wearersOf(serials)}`;
-    const wallets = await lockWallets(context, payers, locking);
-    const [pins, standings, matters, stored] = await readTogether(
-      context.db,
-      PinChecks.read(context, serials),
-      standingsOf(wallets.ownerIds, wallets.now),
-      OpenMatters.read(wallets.ownerIds, wallets.now),
-      // Read after the locks are won, so that a repeat sent while its original was running finds the original's
-      // answer.
-      storedAnswers(
-        context,
-        orders.map((order) => order.claim),
+    const readAt = context.clock.now();
+    const [wallets, [pins, standings, matters, stored]] = await lockFreeWallets(context, payers, () =>
+      readTogether(
+        context.db,
+        PinChecks.read(context, serials),
+        standingsOf(payers, readAt),
+        OpenMatters.read(payers, readAt),
+        // Read after the locks are won, so that a repeat sent while its original was running finds that one's answer.
+        storedAnswers(
+          context,
+          orders.map((order) => order.claim),
+        ),
       ),
     );
-    // Each standing shares the locked wallet, so a later order sees the balance that an earlier one left.
-    for (const standing of standings.values()) standing.wallet = wallets.of(standing.id);
+    const midnightPassed = dayOf(wallets.now) !== dayOf(readAt);
+    for (const standing of standings.values()) {
+      // Each standing shares the locked wallet, so a later order sees the balance that an earlier one left.
+      if (wallets.has(standing.id) && !midnightPassed) standing.wallet = wallets.of(standing.id);
+      else standings.delete(standing.id);
+    }
     return new Checkout(context, wallets, pins, standings, matters, stored);
   }
 
@@ -138,10 +137,13 @@ class Checkout {
   }
 }
 
-/** The only path by which a purchase is made. Every check and every write for these orders is one transaction. */
-export function checkOut(outer: Context, orders: readonly Order[], locking?: Locking) {
+/**
+ * The only path by which a purchase is made. Every check and every write for these orders is one transaction.
+ * An order whose wallet is busy is left undecided.
+ */
+export function checkOut(outer: Context, orders: readonly Order[]) {
   return inTransaction(outer, async (context) => {
-    const checkout = await Checkout.open(context, orders, locking);
+    const checkout = await Checkout.open(context, orders);
     const outcomes = orders.map((order) => checkout.take(order));
     await checkout.write();
     return outcomes;

@@ -22,6 +22,7 @@ export async function onDatabase(
   const context = createContext({
     ...parts,
     db: database.db,
+    salesDb: database.salesDb,
     longWorkDb: database.longWorkDb,
     momo,
     // A command sends no SMS itself. The running servers pick up whatever it queues.

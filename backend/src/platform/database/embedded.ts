@@ -74,6 +74,7 @@ export async function openEmbedded(dataDir: string, log: Log): Promise<Database>
 
   return {
     db,
+    salesDb: db,
     longWorkDb: db,
     pool,
     async close() {

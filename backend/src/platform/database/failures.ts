@@ -1,8 +1,8 @@
 const codeOf = (error: unknown) => (error instanceof Error && 'code' in error ? String(error.code) : '');
 
-// Connection failures, shutdowns, exhausted resources and lock timeouts, then the socket's own errors.
+// Connection failures, shutdowns, cancellations, exhausted resources, timeouts and a read-only server, then the socket's own errors.
 const AWAY_CODES =
-  /^(08|57P|53|55P03|25P03|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
+  /^(08|57|53|55P03|25P03|25006|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // node-postgres gives its own errors no code.
 const AWAY_MESSAGES =
   /Connection terminated|not queryable|timeout exceeded when trying to connect|after calling end/;

@@ -1,12 +1,14 @@
 import type { Endpoint } from '@school-wallet/contract';
 import { createBatcher } from '../batcher';
 import type { Caller, TokenHolder } from '../callers';
-import type { Context } from '../context';
+import { forSales, type Context } from '../context';
 import { ApiError } from '../errors';
 import { hashToken } from '../random';
 
-/** Answers the caller that a bearer token names, or throws a 401 or 403. */
-export type Authenticate = (endpoint: Endpoint, authorization: string | undefined) => Promise<Caller>;
+/** The caller that a token names, if it is a live one of the kind that the endpoint takes. */
+export type Identify = (endpoint: Endpoint, token: string) => Promise<Caller | undefined>;
+
+export const bearerIn = (authorization = '') => /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 
 type FindHolders = (context: Context, tokenHashes: string[]) => Promise<TokenHolder<Caller>[]>;
 
@@ -18,11 +20,12 @@ function createLookup(context: Context, find: FindHolders) {
   return createBatcher({
     lanes: 1,
     maxSize: 200,
-    async run(hashes: string[]) {
+    async run(tokens: string[]) {
+      const hashes = new Map([...new Set(tokens)].map((token) => [token, hashToken(token)]));
       const callers = new Map(
-        (await find(context, [...new Set(hashes)])).map((row) => [row.hash, row.caller]),
+        (await find(context, [...hashes.values()])).map((row) => [row.hash, row.caller]),
       );
-      return hashes.map((hash) => callers.get(hash));
+      return tokens.map((token) => callers.get(hashes.get(token) ?? ''));
     },
   });
 }
@@ -37,7 +40,8 @@ const KIND_NEEDED = {
   push: 'push',
 };
 
-function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): Caller {
+/** Throws a 401 or 403 unless this caller may make this call. */
+export function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): Caller {
   if (access === 'public' || caller?.kind !== KIND_NEEDED[access]) {
     throw new ApiError(
       'unauthorised',
@@ -50,17 +54,13 @@ function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): C
   return caller;
 }
 
-export function createAuthenticator(
+export function createIdentifier(
   context: Context,
   find: { sessions: FindHolders; tills: FindHolders; pushTokens: FindHolders },
-): Authenticate {
+): Identify {
   const sessionOf = createLookup(context, find.sessions);
-  const tillOf = createLookup(context, find.tills);
+  const tillOf = createLookup(forSales(context), find.tills);
   const pushHolderOf = createLookup(context, find.pushTokens);
-  return async (endpoint, authorization = '') => {
-    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const lookUp =
-      endpoint.access === 'till' ? tillOf : endpoint.access === 'push' ? pushHolderOf : sessionOf;
-    return admit(endpoint, token === undefined ? undefined : await lookUp(hashToken(token)));
-  };
+  return ({ access }, token) =>
+    (access === 'till' ? tillOf : access === 'push' ? pushHolderOf : sessionOf)(token);
 }

@@ -21,6 +21,7 @@ function singlePageApp(root: string) {
       cacheControl: false,
       setHeaders(reply, path) {
         const hashed = HASHED_FILE.test(path.slice(root.length));
+        void reply.header('vary', 'Accept-Encoding');
         void reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
     });

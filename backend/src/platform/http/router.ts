@@ -7,19 +7,13 @@ import {
   type ResponseOf,
 } from '@school-wallet/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Caller, CallerWith, StaffChange } from '../callers';
+import type { CallerWith, StaffChange } from '../callers';
 import type { Context, TransactionContext } from '../context';
 import { ApiError } from '../errors';
 import { findReplay, runOnce, type Claim } from '../idempotency/keys';
 import { presenterOf, send, type Answer, type Presenter } from './answer';
-import type { Authenticate } from './authenticate';
 import { readBody, readJson, type BodyReader } from './bodies';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    caller: Caller | undefined;
-  }
-}
+import type { Gate } from './gate';
 
 interface Received {
   request: FastifyRequest;
@@ -37,9 +31,8 @@ interface BodyOptions {
   bodyReader?: BodyReader;
 }
 
-/** What the router needs from the domains, which it may not import. */
 export interface RouterHooks {
-  authenticate: Authenticate;
+  gate: Gate;
   /** Runs in the change's own transaction. */
   auditStaffChange(context: TransactionContext, change: StaffChange): Promise<void>;
 }
@@ -75,6 +68,11 @@ export class Router {
     const { method, path, summary, access, params, query, body, response } = endpoint;
     const inputs = Object.entries({ params, querystring: query, body }).filter(([, schema]) => schema);
     const present = presenterOf(endpoint);
+    const checkCaller = (request: FastifyRequest) => this.hooks.gate(endpoint, request);
+    const parseBody = (request: FastifyRequest, _: unknown, done: () => void) => {
+      request.body = readBody(request, endpoint, bodyReader);
+      done();
+    };
     this.app.route({
       bodyLimit,
       method,
@@ -89,14 +87,9 @@ export class Router {
         response: { ...(response && { 200: response }), default: errorBody },
       },
       // The caller is checked before the body is read, so a stranger learns nothing from validation messages.
-      onRequest: async (request) => {
-        if (access !== 'public')
-          request.caller = await this.hooks.authenticate(endpoint, request.headers.authorization);
-      },
-      preValidation(request, _, done) {
-        request.body = readBody(request, endpoint, bodyReader);
-        done();
-      },
+      ...(endpoint.tokenInBody
+        ? { preValidation: [parseBody, checkCaller] }
+        : { onRequest: checkCaller, preValidation: parseBody }),
       handler: async (request, reply) => {
         const call = {
           params: request.params,

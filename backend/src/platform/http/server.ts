@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@school-wallet/contract';
 import Fastify, {
@@ -9,11 +8,12 @@ import Fastify, {
   type FastifyServerOptions,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { collectBodies } from './bodies';
 import { handleError } from './error-handler';
+import { createGate, type CallerLookups } from './gate';
+import { addHealthCheck } from './health';
 import { pages, type PageFolders } from './pages';
 import { Router, type RouterHooks } from './router';
 
@@ -22,19 +22,9 @@ export interface ServerOptions {
   trustProxy: FastifyServerOptions['trustProxy'];
   pageFolders: PageFolders;
   appLink: string;
-  hooks: RouterHooks;
+  /** What the server needs from the domains, which it may not import. */
+  hooks: CallerLookups & Omit<RouterHooks, 'gate'>;
   routes: ((router: Router) => void)[];
-}
-
-async function limitRate(app: FastifyInstance, max: number): Promise<void> {
-  await app.register(rateLimit, { global: false });
-  const check = app.createRateLimit({ max, timeWindow: MINUTE_MS });
-  app.addHook('onRequest', async (request) => {
-    const limit = await check(request);
-    if (!limit.isAllowed && limit.isExceeded) {
-      throw new ApiError('rate_limited', undefined, { retry_after_s: limit.ttlInSeconds });
-    }
-  });
 }
 
 export async function createServer(context: Context, options: ServerOptions): Promise<FastifyInstance> {
@@ -48,7 +38,6 @@ export async function createServer(context: Context, options: ServerOptions): Pr
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
-  app.decorateRequest('caller');
   app.setValidatorCompiler(validatorCompiler);
   // Answers reach Fastify already written (see `presenterOf`). It keeps their schemas only for the OpenAPI page.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
@@ -65,10 +54,7 @@ export async function createServer(context: Context, options: ServerOptions): Pr
     transform: jsonSchemaTransform,
   });
 
-  app.get('/health', { schema: { summary: 'Answers 204 while the database does' } }, async (_, reply) => {
-    await sql`select 1`.execute(context.db);
-    return reply.code(204).header('cache-control', 'no-store').send();
-  });
+  addHealthCheck(app, context);
   await app.register(pages(options.pageFolders, options.appLink));
   await app.register(async (api) => {
     api.addHook('onRequest', (_, reply, done) => {
@@ -80,9 +66,9 @@ export async function createServer(context: Context, options: ServerOptions): Pr
       });
       done();
     });
-    await limitRate(api, options.rateLimitPerMinute);
+    const gate = await createGate(api, options.rateLimitPerMinute, options.hooks);
     await api.register(compress, { threshold: 1024, encodings: ['gzip'], globalDecompression: false });
-    const router = new Router(api, context, options.hooks);
+    const router = new Router(api, context, { ...options.hooks, gate });
     for (const addRoutes of options.routes) addRoutes(router);
   });
   return app;

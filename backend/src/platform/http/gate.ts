@@ -1,0 +1,57 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS, type Endpoint } from '@school-wallet/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Caller } from '../callers';
+import { ApiError } from '../errors';
+import { admit, bearerIn, type Identify } from './authenticate';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | undefined;
+    /** The till, account or staff member whose rate this request counts toward. */
+    countedAs: string;
+  }
+}
+
+const MOST_CALLERS_COUNTED = 50_000;
+
+export interface CallerLookups {
+  identify: Identify;
+  /** The account whose live session has this refresh token, or had this access token until it lapsed. */
+  sessionOwnerOf(token: string): Promise<string | undefined>;
+}
+
+/** Counts a request, and sets its `caller`. Throws a 401, 403 or 429. */
+export type Gate = (endpoint: Endpoint, request: FastifyRequest) => Promise<void>;
+
+function tokenOf({ access, tokenInBody }: Endpoint, { headers, body }: FastifyRequest): string | undefined {
+  if (!tokenInBody) return access === 'public' ? undefined : bearerIn(headers.authorization);
+  const token = (Object(body) as Record<string, unknown>)[tokenInBody];
+  return typeof token === 'string' ? token : undefined;
+}
+
+/** A whole school can share one address, so only calls without a token are counted by address. */
+export async function createGate(
+  app: FastifyInstance,
+  perMinute: number,
+  lookups: CallerLookups,
+): Promise<Gate> {
+  await app.register(rateLimit, { global: false, cache: MOST_CALLERS_COUNTED });
+  const rate = { max: perMinute, timeWindow: MINUTE_MS };
+  const countAddress = app.createRateLimit(rate);
+  const countCaller = app.createRateLimit({ ...rate, keyGenerator: ({ countedAs }) => countedAs });
+  app.decorateRequest('caller');
+  app.decorateRequest('countedAs', '');
+
+  return async (endpoint, request) => {
+    const isPublic = endpoint.access === 'public';
+    const token = tokenOf(endpoint, request);
+    const caller = token && !isPublic ? await lookups.identify(endpoint, token) : undefined;
+    // A phone whose access token has lapsed must get its 401 and be able to refresh, however busy its address is.
+    request.countedAs = caller?.id ?? (token && (await lookups.sessionOwnerOf(token))) ?? '';
+    const count = await (request.countedAs ? countCaller : countAddress)(request);
+    if (!count.isAllowed && count.isExceeded)
+      throw new ApiError('rate_limited', undefined, { retry_after_s: count.ttlInSeconds });
+    if (!isPublic) request.caller = admit(endpoint, caller);
+  };
+}
