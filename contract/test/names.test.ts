@@ -7,6 +7,8 @@ test.each([
     ['Rev.Dr. (Mrs) Adwoa Sample', 'ALHAJI MUSA SAMPLE'],
     ['Adwoa', 'MUSA'],
   ],
+  [['Mr. and Mrs. Sample'], ['Mr. and Mrs. Sample']],
+  [['Rt. Rev. Kofi Sample, Jnr'], ['Kofi']],
   [['Madam Sample'], ['Madam Sample']],
   [
     ['SAMPLE Atsu', 'SAMPLE Etse'],
@@ -43,6 +45,7 @@ test.each([
   ['Renée', 'renee'],
   ['D’Almeida', 'dalmeida'],
   ['D´Almeida', 'dalmeida'],
+  ['Kwεku'.toUpperCase(), 'kweku'],
   ['Kwεku', 'kweku'],
   ['Kw3ku Ad)mako 3', 'kweku adomako 3'],
 ])('%s is searched for as %s', (name, expected) => {

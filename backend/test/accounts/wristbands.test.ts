@@ -1,4 +1,5 @@
 import { accountApi, notificationApi, supportApi, wristbandApi } from '@school-wallet/contract';
+import { staffBandApi } from '@school-wallet/contract/staff';
 import { beforeEach, expect, test } from 'vitest';
 import { eventually, times, useBackend } from '../support/backend';
 import { PIN } from '../support/school';
@@ -118,4 +119,19 @@ test('an action chosen for a band that has since been replaced is refused', asyn
       'band_changed',
     );
   expect([await buy(), (await act('lost', { serial: ward.serial })).status]).toEqual(['passes', 200]);
+});
+
+test('a band stays reported missing through a Resume from an old screen and a suspension by the school', async () => {
+  await ward.ok(wristbandApi.reportMissing, { params: ward });
+  await act('resume');
+  await school.staff.ok(staffBandApi.suspend, { params: ward });
+  expect((await band()).reported_missing).toBe(true);
+  expect((await act('resume')).body).toEqual({ serial: ward.serial, status: 'active' });
+});
+
+test('saying that a band is found leaves its count of wrong PINs', async () => {
+  await wrongPins(4);
+  await act('found');
+  await wrongPins(1);
+  expect((await band()).status).toBe('suspended');
 });

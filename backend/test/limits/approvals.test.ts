@@ -79,6 +79,11 @@ test.each([
     'blocked',
     () => guardian.ok(limitApi.saveBlockedCategories, about(ward, { categories: ['meals'] })),
   ],
+  [
+    'band_not_active',
+    'band',
+    () => backend.sql`update wristbands set pin_hash = null where serial = ${ward.serial}`,
+  ],
   ['band_not_active', 'band', () => guardian.ok(wristbandApi.suspend, about(ward))],
   [
     'insufficient_balance',
@@ -124,4 +129,13 @@ test('an approval can be withdrawn and given again, and lapses at midnight', asy
   await allow(refusal);
   backend.advance(DAY_MS);
   expect([await states({ folded: 'true' }), await buy(1500)]).toEqual([['unused'], 'limit_exceeded']);
+});
+
+test('an Allow that 0.1.0 gave as an extra is withdrawn as an extra, and is no approval', async () => {
+  const refusal = await refused(1500);
+  await guardian.ok(limitApi.grantExtra, about(ward, { period: 'daily', amount_minor: 500 }));
+  await backend.sql`update matters set answer = 'extra' where student_id = ${ward.id}`;
+  await allow(refusal);
+  expect((await guardian.call(limitApi.withdrawApproval, refusal)).code).toBe('not_possible');
+  expect([await buy(1500), await buy(1)]).toEqual(['passes', 'limit_exceeded']);
 });

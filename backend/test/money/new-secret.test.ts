@@ -12,6 +12,7 @@ const adopt = () => inTransaction(backend.context, adoptSecret);
 test('under a new secret, repeats get their first answer and each band asks for a new PIN', async () => {
   const school = await backend.school();
   const { staff, guardian, ward } = school;
+  await school.giveBand(ward);
   await school.equip(ward, 2000);
   expect(await adopt(), 'the same secret changes nothing').toBeUndefined();
   const sale = await school.buy(ward, 100, { key: 'sale' });

@@ -1,5 +1,5 @@
 import { DAY_MS, dayOf, MINUTE_MS, topUpApi } from '@school-wallet/contract';
-import { staffReportApi, staffTopUpApi } from '@school-wallet/contract/staff';
+import { staffAccountApi, staffReportApi, staffTopUpApi } from '@school-wallet/contract/staff';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { about, inboxOf, supportOf } from '../staff/office';
 import { eventually, times, useBackend } from '../support/backend';
@@ -224,4 +224,50 @@ test('a callback for a top-up that we do not have is logged with its reference',
     { network: 'mtn', provider_ref, claim: 'success' },
     'callback for an unknown top-up',
   );
+});
+
+test('money that arrives after its account was closed goes on the list, and the payer is told where to collect it', async () => {
+  const { school, topUp } = await unanswered();
+  backend.advance(DAY_MS);
+  await eventually(async () => expect((await lookInto(school, topUp)).status).toBe(200));
+  await school.staff.ok(staffAccountApi.close, about(school.ward));
+  await school.answerPrompt(topUp, 'approve');
+  expect(await rowOf(topUp)).toMatchObject({ status: 'success', attention: 'closed' });
+  expect((await newsOf(school))[0].body).toContain('Collect it from the school');
+});
+
+test('a request that never arrived stays failed through a later timeout, and does not keep its account open', async () => {
+  const { school, topUp } = await unanswered();
+  await backend.sql`update topups set request_accepted = false where id = ${topUp.id}`;
+  for (const answer of [{ state: 'not_found' }, { state: 'unknown', detail: 'timed out' }]) {
+    networkSays(answer, topUp);
+    backend.advance(DAY_MS);
+    expect(await school.staff.ok(staffTopUpApi.askAgain, about(topUp))).toMatchObject({
+      status: 'failed',
+      attention: null,
+    });
+  }
+  await school.staff.ok(staffAccountApi.close, about(school.ward));
+});
+
+test('a request that a callback has called paid is never sent again', async () => {
+  const { school, topUp } = await unanswered();
+  await backend.sql`update topups set request_accepted = false where id = ${topUp.id}`;
+  networkSays({ state: 'not_found' }, topUp);
+  await school.answerPrompt(topUp, 'none');
+  expect((await rowOf(topUp)).requests_sent).toBe(1);
+});
+
+test("top-ups that failed through no fault of the payer's do not count toward their fifteen", async () => {
+  const school = await backend.school();
+  vi.spyOn(backend.context.momo.mtn, 'requestPayment').mockResolvedValue({
+    state: 'failed',
+    reason: 'service_problem',
+    detail: 'down',
+  });
+  for (let tries = 0; tries < 16; tries += 1) {
+    const { status, body } = await school.startTopUp(school.ward, 100);
+    expect(status).toBe(200);
+    await eventually(async () => expect((await rowOf(body)).status).toBe('failed'));
+  }
 });

@@ -101,7 +101,7 @@ describe('a code', () => {
     ['Ɛsi Ɔwusu', "Esi Owusu's password"],
     ['Mrs. Adwoa Sample', "Mrs. Adwoa Sample's password"],
     ['Kwεku Ad)mako', "Kweku Adomako's password"],
-    ['Nana Kofi Agyemang Opoku-Ware Boateng Sample', "Nana Kofi Agyemang Opoku-Ware Sample's password"],
+    ['Ewurabena Akosua Panyin Frimpong-Boateng', "Ewurabena Akosua Panyin Frimpong-Boa's password"],
     ['Kofi2 Mensah 3rd', "Kofi Mensah rd's password"],
     ['123456 Nana-Yaa²', "Nana-Yaa's password"],
     ['王 654321', 'your password'],

@@ -1,4 +1,4 @@
-import { accountApi, DAY_MS, limitApi, topUpApi } from '@school-wallet/contract';
+import { accountApi, DAY_MS, limitApi, recoveryApi, topUpApi } from '@school-wallet/contract';
 import { staffAccountApi, staffSignInApi } from '@school-wallet/contract/staff';
 import { beforeEach, expect, test } from 'vitest';
 import { about, link, linkAcross } from '../staff/office';
@@ -74,6 +74,25 @@ test('a student stops using the number of someone who says that they are not the
   await setPhone(ward, away.guardian.phone);
   await away.guardian.ok(accountApi.answerInvitation, about(ward, { accept: false }));
   expect([guardian.phone, otherGuardian.phone]).toContain(await phoneOf(ward));
+});
+
+test("an invitation that is not accepted does not bring the ward's school a guardian's new number", async () => {
+  const away = await backend.school();
+  await backend.sql`update users set phone = '0300000005', created_at = '2020-01-01' where id = ${otherGuardian.id}`;
+  await link(staff, ward, away.guardian);
+  await setPhone(ward, away.guardian.phone);
+  await setPhone(away.guardian, '0551230005', away.staff);
+  expect(await phoneOf(ward), 'the oldest account with a mobile number').toBe(guardian.phone);
+});
+
+test('a guardian who has been unlinked hears nothing of a reset, and a closed account is texted no ID', async () => {
+  for (const { id } of school.wards)
+    await staff.ok(staffAccountApi.unlink, { params: { id, guardian_id: otherGuardian.id } });
+  const recovery = recoveryOf(backend.url, guardian);
+  await recovery.reset(await recovery.getCode());
+  await staff.ok(staffAccountApi.close, about(otherGuardian));
+  await school.nobody.ok(recoveryApi.accountIds, { body: { phone: otherGuardian.phone } });
+  expect(await backend.sql`select from sms_messages where phone = ${otherGuardian.phone}`).toEqual([]);
 });
 
 test("a guardian's new number reaches a ward at another school, and the lost SIM keeps nothing", async () => {

@@ -78,6 +78,16 @@ describe.each(RELEASES)('the data of release %s', (version) => {
       ]);
     });
 
+    test('with those that the release may have misjudged due to be asked about again', async () => {
+      const due =
+        await backend.sql`select id from topups where next_poll_at > ${backend.now()}::timestamptz + '1 day' order by seq`;
+      expect(due.map(({ id }) => id)).toEqual([
+        topUps.neverReceived.id,
+        topUps.mismatched.id,
+        topUps.unknown.id,
+      ]);
+    });
+
     test('with each refusal in its matter, and no earlier Allow turned into an approval as well', async () => {
       const states = async (ward) =>
         (await as('efua').ok(limitApi.declines, { params: ward })).items.map(({ amount_minor, state }) => [

@@ -3,8 +3,8 @@
  * Greek, Cyrillic and Hebrew, which are listed beside them.
  */
 const STAND_INS = {
-  e: 'ɛεєԑ',
-  E: 'ƐԐЄ',
+  e: 'ɛεєԑɜ',
+  E: 'ƐԐЄ\u0395',
   o: 'ɔͻↄ\u05db',
   O: 'ƆϽↃ',
   n: 'ŋη',

@@ -2,9 +2,8 @@ import { toSearchForm } from './letters';
 
 const TITLES = new Set(
   `mr mrs ms miss master madam madame mad mdm dr prof rev fr sr pastor ps apostle bishop elder deacon deaconess
-  evangelist prophet imam mallam sheikh alhaji alhaj hajia hajj hon ing esq lady sir capt col sgt`.split(
-    /\s+/,
-  ),
+  evangelist prophet imam mallam sheikh alhaji alhaj hajia hajj hon ing esq lady sir capt col sgt lt maj rt very
+  opanyin obaapanyin auntie aunty uncle and &`.split(/\s+/),
 );
 
 /** Names of respect that many children carry before their own, and that nobody is called by alone. */
@@ -22,11 +21,13 @@ export function wordsOfName(fullName: string): string[] {
   return words.slice(Math.max(first, 0));
 }
 
+const COMMA_BEFORE_SUFFIX = /,(?=\s*(jn?r|sn?r|junior|senior|i{2,3}|iv|ph\.?d|esq)\.?\s*(,|$))/gi;
+
 const isInCapitals = (word: string) => word === word.toUpperCase() && word !== word.toLowerCase();
 
 /** A surname that is written first shows itself by a comma after it, or by being the only part in capitals. */
 function givenNameFirst(fullName: string): string[] {
-  const words = wordsOfName(fullName);
+  const words = wordsOfName(fullName.replace(COMMA_BEFORE_SUFFIX, ' '));
   const afterComma = words.findIndex((word) => word.endsWith(',')) + 1;
   const start =
     afterComma ||

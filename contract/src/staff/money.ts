@@ -60,8 +60,11 @@ export const staffWalletApi = defineEndpoints({
  * a payment that the operator credited after a restore, whose payer is not known.
  */
 export const staffTopUp = topUp.extend({
-  /** No outcome in 24 hours, answers that disagree, another payment than was asked, or a fault in our set-up. */
-  attention: z.enum(['unknown', 'conflict', 'mismatch', 'set_up']).nullable(),
+  /**
+   * No outcome in 24 hours, answers that disagree, another payment than was asked, a fault in our set-up, or a credit
+   * to an account that has been closed.
+   */
+  attention: z.enum(['unknown', 'conflict', 'mismatch', 'set_up', 'closed']).nullable(),
   network_transaction_id: z.string().nullable(),
   payer_name: z.string(),
   owner_id: id,

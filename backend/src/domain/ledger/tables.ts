@@ -8,7 +8,7 @@ declare module '../../platform/database/tables' {
       owner_id: string;
       /** Typed as read-only, so that only `Ledger.post` can change it. */
       balance_minor: GeneratedAlways<number>;
-      /** How many times money has come in. */
+      /** A counter that goes up whenever money comes in. */
       credits: GeneratedAlways<number>;
       currency: GeneratedAlways<'GHS'>;
       status: Generated<Wallet['status']>;

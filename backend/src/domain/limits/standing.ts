@@ -75,8 +75,8 @@ type StandingRow = Omit<Wallet, 'id'> & {
   >;
 
 const perPeriod = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
-// The whole period is summed, even its days still to come: just after midnight by another backend's clock, that one
-// books to tomorrow.
+// The sums include the period's days still to come. Around midnight, another backend whose clock is slightly ahead
+// may already have recorded purchases under tomorrow's date.
 const SPEND_SUMS = perPeriod((period) =>
   ['purchases', 'refunds', 'outside']
     .map((figure) => `sum(${figure}_minor) filter (where day <@ ${period}_days) as ${period}_${figure}`)

@@ -34,8 +34,8 @@ export async function unreadNotifications(context: Context, userId: string) {
 
 /**
  * The unread notifications that a cursor has not seen, and the next cursor. A rewritten one has a new `seq`. A cursor
- * cannot be just the highest `seq`, because a transaction can commit after one that began later. So it lists those of
- * the newest unread ones, after a floor at or below which all count as seen.
+ * cannot be just the highest `seq`, because a transaction can commit after one that began later. So it lists the `seq`
+ * of each recent unread one. Its first number is different: everything up to that one is too old to be news.
  */
 export async function newsSince(context: Context, userId: string, after?: string) {
   const [floor = 0, ...seen] = (after || '0').split('.').map((seq) => parseInt(seq, 36));

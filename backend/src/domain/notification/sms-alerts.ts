@@ -1,4 +1,11 @@
-import { dayOf, periodsAt, plus, type Instant, type NotificationKind } from '@school-wallet/contract';
+import {
+  dayOf,
+  MINUTE_MS,
+  periodsAt,
+  plus,
+  type Instant,
+  type NotificationKind,
+} from '@school-wallet/contract';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../platform/context';
 import { asJson, lockName } from '../../platform/database/sql';
@@ -45,7 +52,7 @@ export async function queueSmsAlerts(context: Context, ...alerts: SmsAlert[]): P
     where sms_alerts and closed_at is null and (kind <> 'purchase_over_half_daily' or sms_over_half)
       and not (once and exists (
         select from sms_messages sent where sent.ward_id = alert.ward_id and sent.user_id = users.id
-          and sent.kind = alert.kind and sent.created_at >= ${periodsAt(now).daily.startsAt}))
+          and sent.kind = alert.kind and sent.status <> 'cancelled' and sent.created_at >= ${periodsAt(now).daily.startsAt}))
     order by users.id, kind, ward_id, position`.execute(context.db);
   context.afterCommit(({ wakeJob }) => wakeJob(SMS_JOB));
 }
@@ -67,4 +74,25 @@ export function countAlert(
       returning id`.execute(db);
     return rows.length > 0;
   });
+}
+
+/** False if the reader has been unlinked, or if the alert was held up and what it says has changed meanwhile. */
+export async function isStillDue({ db, clock }: Context, messageId: string): Promise<boolean> {
+  const bandIs = (condition: string) =>
+    sql`exists (select from wristbands where student_id = ward_id and ${sql.raw(condition)})`;
+  const { rows } = await sql`
+    select from sms_messages where id = ${messageId} and (ward_id is null or (
+      exists (select from guardian_links where guardian_id = user_id and student_id = ward_id and active)
+      and (created_at > ${plus(clock.now(), -MINUTE_MS)} or case kind
+        when 'extra_requested' then exists (
+          select from matters where student_id = ward_id and day = ${dayOf(clock.now())} and not paid
+            and asked_at is not null and answer is null)
+        when 'low_balance' then exists (
+          select from low_balance_alerts join wallets on owner_id = student_id
+          where student_id = ward_id and warned_at_credit = credits)
+        when 'band_reported_missing' then ${bandIs('reported_missing')}
+        when 'band_suspended' then ${bandIs("status = 'suspended'")}
+        when 'band_needs_pin' then ${bandIs("pin_hash is null and status <> 'lost'")}
+        else true end)))`.execute(db);
+  return rows.length > 0;
 }

@@ -3,7 +3,7 @@ import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
-import { countAlert, MAX_ALERTS_A_DAY } from './sms-alerts';
+import { countAlert, isStillDue, MAX_ALERTS_A_DAY } from './sms-alerts';
 import { SMS_JOB } from './sms-outbox';
 
 const MESSAGE_COLUMNS = [
@@ -63,6 +63,8 @@ async function attempt(context: Context, message: Message): Promise<Updateable<T
   const text = message.sealed_text && secrets.unseal(message.sealed_text);
   if (validMinutes < 1 || !text || !message.phone || message.hand_overs > MAX_HAND_OVERS)
     return { status: message.hand_overs > 1 ? 'unconfirmed' : 'expired', sealed_text: null };
+  if (message.is_alert && !(await isStillDue(context, message.id)))
+    return { status: 'cancelled', sealed_text: null };
   if (message.is_alert && !(await countAlert(context, message)))
     return {
       status: 'withheld',

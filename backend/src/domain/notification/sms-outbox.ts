@@ -47,12 +47,12 @@ export async function queueSms(context: Context, ...drafts: SmsDraft[]): Promise
   return rows.map(({ id }) => id);
 }
 
-/** Drops a user's messages, or those of one kind, that have not gone out yet. */
+/** Drops a user's waiting messages of one kind, or else all but the warning that their number was changed. */
 export async function cancelWaitingSms({ db }: Context, userId: string, kind?: string): Promise<void> {
   const all = db
     .updateTable('sms_messages')
     .set({ status: 'cancelled', sealed_text: null })
     .where('user_id', '=', userId)
     .where('status', '=', 'waiting');
-  await (kind ? all.where('kind', '=', kind) : all).execute();
+  await (kind ? all.where('kind', '=', kind) : all.where('kind', '<>', 'phone_changed')).execute();
 }

@@ -27,11 +27,14 @@ export function fitSms(first: string, more: string[]): string {
 }
 
 /**
- * The whole name, unless that would crowd out the rest of its message. Then it loses words from the middle, since
- * siblings differ in their first two names or, where the surname comes first, in their last.
+ * The whole name, unless that would crowd out the rest of its message. Then its longest words lose their last letters,
+ * because any word may be the one that tells two siblings apart.
  */
-export function smsName(name: string): string {
+export function smsName(name: string, ifUnwritable = 'Someone'): string {
   const words = toGsm7(toPlainName(name)).split(' ');
-  while (words.length > 3 && words.join(' ').length > NAME_LENGTH) words.splice(-2, 1);
-  return words.join(' ').slice(0, NAME_LENGTH);
+  for (let over = words.join(' ').length - NAME_LENGTH; over > 0; over -= 1) {
+    const longest = words.reduce((found, word) => (word.length >= found.length ? word : found));
+    words[words.lastIndexOf(longest)] = longest.slice(0, -1);
+  }
+  return words.join(' ').slice(0, NAME_LENGTH).trim() || ifUnwritable;
 }

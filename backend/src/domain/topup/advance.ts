@@ -82,7 +82,11 @@ export function advanceTopUp(outer: Context, id: string, event: TopUpEvent) {
 
     if (step.note) await addToTimeline(context, id, step.note);
     const row = { ...before, ...step.changes };
-    if (step.news === 'credited') row.transaction_id = await credit(context, row);
+    if (step.news === 'credited') {
+      row.transaction_id = await credit(context, row);
+      // Nobody can spend from a closed account, so staff must pay the money out.
+      if ((await ownerOf(context, row)).closed_at !== null) row.attention = 'closed';
+    }
     if (step.news) await tellPayer(context, row, step.news);
     await db.updateTable('topups').set(row).where('id', '=', id).execute();
     return { before, row, resend: step.resend };

@@ -47,7 +47,7 @@ function leavingToStaff(
   more: Step['changes'] = {},
 ): Step {
   const changes = { ...more, attention, left_to_staff: true };
-  return row.left_to_staff && row.attention === attention
+  return row.left_to_staff && row.attention === attention && (more.paid_minor ?? null) === row.paid_minor
     ? { changes }
     : { changes: { ...changes, dismissed: false }, news };
 }
@@ -94,7 +94,9 @@ function whenUndecided(row: TopUpRow, state: 'pending' | 'not_found' | 'unknown'
     request_accepted: row.request_accepted || state === 'pending',
   };
   if (row.left_to_staff || isRefused(row)) return { changes };
-  if (state === 'not_found' && !row.request_accepted && !row.called_paid) {
+  // Silence does not undo the network's earlier word that it has no such request.
+  const isMissing = state === 'not_found' || (state === 'unknown' && row.status === 'failed');
+  if (isMissing && !row.request_accepted && !row.called_paid) {
     return row.status !== 'failed' && ageMs(row, now) >= NOT_FOUND_GRACE_MS
       ? { changes: { status: 'failed', failure: 'not_received' }, news: 'failed' }
       : { changes };

@@ -11,7 +11,7 @@ export function ownerOf({ db }: Context, row: TopUpRow) {
   return db
     .selectFrom('wallets')
     .innerJoin('users', 'users.id', 'owner_id')
-    .select(['users.id', 'full_name'])
+    .select(['users.id', 'full_name', 'closed_at'])
     .where('wallets.id', '=', row.target_wallet_id)
     .executeTakeFirstOrThrow();
 }
@@ -30,7 +30,9 @@ function describe(row: TopUpRow, news: News, wallet: string): string {
   const paid = row.paid_minor === null ? undefined : formatMoney(row.paid_minor);
   switch (news) {
     case 'credited':
-      return `${paid ?? asked} was added to ${wallet}. Reference ${row.reference}.`;
+      return row.attention === 'closed'
+        ? `Your ${paid ?? asked} arrived after the account was closed. Collect it from the school with reference ${row.reference}.`
+        : `${paid ?? asked} was added to ${wallet}. Reference ${row.reference}.`;
     case 'failed':
       return `${asked} was not added to ${wallet}. ${TOPUP_FAILURES[row.failure ?? 'other']}`;
     case 'other_payment':

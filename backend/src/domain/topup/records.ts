@@ -96,12 +96,14 @@ export async function listTopUps(
 }
 
 /** One that is in its first day of polling or on the staff's list, so the wallet could yet be credited. */
-export function topUpThatMayArrive({ db }: Context, walletId: string) {
+export function topUpThatMayArrive({ db, clock }: Context, walletId: string) {
   return db
     .selectFrom('topups')
     .select('reference')
     .where('target_wallet_id', '=', walletId)
     .where('status', '<>', 'success')
-    .where(sql<boolean>`(next_poll_at is not null and not left_to_staff or attention is not null)`)
+    .where(
+      sql<boolean>`(next_poll_at is not null and created_at > ${plus(clock.now(), -FOLLOW_UP_MS)} or attention is not null)`,
+    )
     .executeTakeFirst();
 }

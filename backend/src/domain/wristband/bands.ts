@@ -40,7 +40,7 @@ async function lockBand(context: TransactionContext, student: BandOwner) {
   await lockWallets(context, [student.id]);
   return context.db
     .selectFrom('wristbands')
-    .select(['serial', 'status', 'reported_missing'])
+    .select(['serial', 'status', 'reported_missing', 'wrong_pins'])
     .where('student_id', '=', student.id)
     .orderBy(IN_USE_FIRST)
     .limit(1)
@@ -67,7 +67,12 @@ export async function requireBandInUse(context: TransactionContext, student: Ban
 async function updateBand(
   { db }: Context,
   band: Wristband,
-  change: { status?: Wristband['status']; pin_hash?: string; reported_missing?: boolean },
+  change: {
+    status?: Wristband['status'];
+    pin_hash?: string;
+    reported_missing?: boolean;
+    wrong_pins?: number;
+  },
 ) {
   const updated = await db
     .updateTable('wristbands')
@@ -136,7 +141,11 @@ export async function suspendBand(context: TransactionContext, actor: BandActor,
 export async function resumeBand(context: TransactionContext, actor: BandActor, student: BandOwner) {
   const band = await requireBandInUse(context, student);
   if (band.status === 'suspended') await announce(context, actor, student, 'resumed');
-  return updateBand(context, band, { status: 'active' });
+  // Resuming a band that is active already, from an old screen, is no answer to a report that it is missing.
+  return updateBand(context, band, {
+    status: 'active',
+    reported_missing: band.status === 'active' && band.reported_missing,
+  });
 }
 
 export async function reportBandLost(context: TransactionContext, actor: BandActor, student: BandOwner) {
@@ -159,7 +168,7 @@ export async function setBandPin(
 export async function markBandFound(context: TransactionContext, actor: BandActor, student: BandOwner) {
   const band = await requireBandInUse(context, student);
   if (band.reported_missing) await announce(context, actor, student, 'found');
-  return updateBand(context, band, {});
+  return updateBand(context, band, { wrong_pins: band.wrong_pins });
 }
 
 /** It goes on working, and keeps its count of wrong PINs. */

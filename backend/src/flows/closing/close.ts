@@ -1,5 +1,6 @@
 import { formatMoney } from '@school-wallet/contract';
 import type { Account } from '@school-wallet/contract/staff';
+import { lockBorrowersOf } from '../../domain/account/borrowed-numbers';
 import { hasWardAtAnotherSchool, removeLinksOf } from '../../domain/account/links';
 import { markClosed } from '../../domain/account/users';
 import { endAccess } from '../../domain/auth/end-access';
@@ -30,6 +31,8 @@ async function obstacleToClosing(context: TransactionContext, account: Account):
 
 /** Closing cannot be undone. */
 export async function closeAccount(context: TransactionContext, account: Account): Promise<void> {
+  // Users are locked before wallets, and closing may give these students a new number.
+  await lockBorrowersOf(context, account.id);
   const obstacle = await obstacleToClosing(context, account);
   if (obstacle) throw new ApiError('not_possible', obstacle);
 

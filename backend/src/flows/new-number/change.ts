@@ -28,8 +28,14 @@ export async function changePhone(
 ): Promise<void> {
   const borrowers = await lockBorrowersOf(context, account.id);
   await giveNumber(context, account, phone);
-  for (const student of borrowers)
-    await giveNumber(context, student, phone ?? (await nextNumberFor(context, student)));
+  for (const student of borrowers) {
+    // A school whose invitation the guardian has not accepted does not learn the new number.
+    await giveNumber(
+      context,
+      student,
+      student.active && phone ? phone : await nextNumberFor(context, student),
+    );
+  }
 }
 
 /**

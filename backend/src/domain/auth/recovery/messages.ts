@@ -13,7 +13,7 @@ const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 /** With no digits, which would give the phone's autofill a second code to choose from. */
 function whosePassword(fullName = ''): string {
-  const name = smsName(fullName).replace(/\d/g, '').trim();
+  const name = smsName(fullName, '').replace(/\d/g, '').trim();
   return /[a-z]/i.test(name) ? `${name}'s password` : 'your password';
 }
 

@@ -6,12 +6,15 @@ alter table topups
   add column left_to_staff boolean not null default false,
   add column dismissed boolean not null default false,
   drop constraint topups_attention_check,
-  add check (attention in ('unknown', 'conflict', 'mismatch', 'set_up'));
+  add check (attention in ('unknown', 'conflict', 'mismatch', 'set_up', 'closed'));
 update topups set
   called_paid = exists (select from topup_events where topup_id = topups.id and description = 'A callback reported success'),
   left_to_staff = next_poll_at is null and (status <> 'failed' or attention is not null),
   dismissed = attention is null and (status = 'failed' or next_poll_at is null)
 where status <> 'success';
+-- 0.1.0 kept no mismatched amount, and could take a firewall's page for a refusal. So these are asked about again.
+update topups set next_poll_at = now() where status <> 'success' and next_poll_at is null
+  and (attention is not null or failure in ('not_received', 'service_problem'));
 drop index topups_open;
 create index topups_undismissed on topups (payer_id, seq) where status <> 'success' and not dismissed;
 create index topups_unpaid on topups (payer_id, created_at) where status <> 'success';
