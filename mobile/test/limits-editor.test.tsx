@@ -1,5 +1,5 @@
 import { DAY_MS, plus } from '@school-wallet/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { press, type } from './support/app';
 import { limitsOf, openWard, WARD, wardWith } from './support/limits';
@@ -15,7 +15,7 @@ const OFF = { allowed: false };
 async function openEditor(ward = wardWith(), lists = {}) {
   server.on(SAVE, limitsOf(ward, 2));
   await openWard('LimitsEditor', ward, lists);
-  await screen.findByText('Blocked categories');
+  await screen.findByText('Categories');
 }
 
 async function otherGuardianSaves(facts) {
@@ -67,6 +67,8 @@ test('previews what is left, the usual spend and past refusals while typing', as
     id: uuid(400 + index),
     type: 'purchase',
     amount_minor,
+    category: 'meals',
+    outside_limits: null,
     original_id: null,
     created_at: plus(new Date().toISOString(), -(index + 1) * DAY_MS),
   }));
@@ -140,18 +142,60 @@ test('the draft outlives a failed save, going offline and a slip of the back but
   expect(screen.getByLabelText('Daily limit')).toHaveDisplayValue('15');
 });
 
-test('only blocking meals asks first', async () => {
-  await openEditor();
-  const blocks = () => server.requests().filter(({ route }) => route.startsWith('PUT'));
+test('each category has one choice, and only blocking meals asks first', async () => {
+  const options = (category) => within(screen.getByLabelText(category));
+  const choose = async (category, name) => {
+    const option = await options(category).findByRole('radio', { name, disabled: false });
+    await act(async () => void fireEvent.press(option));
+  };
+  const sent = () =>
+    server
+      .requests()
+      .filter(({ route }) => route.startsWith('PUT'))
+      .map(({ route, body }) => [route.split('/').at(-1), body.setting]);
+  await openEditor(wardWith(), { exempt: ['supplies'], blocked: ['supplies'] });
+  expect(options('Supplies').getByRole('radio', { checked: true })).toHaveTextContent('Blocked');
+  expect(options('Meals').queryByText("Doesn't count")).toBeNull();
   for (const category of ['fees', 'meals'])
-    server.on(`PUT ${WARD}/blocked-categories/${category}`, { categories: [] });
-  await press('Block meals', 'switch');
-  await press('Cancel');
-  await press('Block fees', 'switch');
-  expect(blocks()).toMatchObject([{ route: expect.stringMatching(/fees$/), body: { blocked: true } }]);
+    server.on(`PUT ${WARD}/categories/${category}`, limitsOf(wardWith()));
 
-  await screen.findByRole('switch', { name: 'Block meals', disabled: false });
-  await press('Block meals', 'switch');
+  await choose('Meals', 'Blocked');
+  await press('Cancel');
+  await choose('Fees', "Doesn't count");
+  await choose('Meals', 'Blocked');
   await press('Block meals');
-  expect(blocks()[1].route).toMatch(/meals$/);
+  expect(sent()).toEqual([
+    ['fees', 'exempt'],
+    ['meals', 'blocked'],
+  ]);
+});
+
+test('zero is previewed without the extras it withdraws, and its question names what still passes', async () => {
+  const ward = wardWith({ weekly: { limitMinor: 5000, extraMinor: 2000 } });
+  await openEditor(ward, { exempt: ['fees', 'supplies'], blocked: ['supplies'] });
+  await type('Weekly limit', '0');
+  expect(screen.getByText('GHS 0.00 left this week')).toBeOnTheScreen();
+  await press('Save limits');
+  expect(
+    await screen.findByText(/can still pay for fees, which.*extras and unused approvals are withdrawn/),
+  ).toBeOnTheScreen();
+});
+
+test('12,505 is shown as it was read, and saved only after a question', async () => {
+  await openEditor();
+  await type('Daily limit', '12,505');
+  expect(screen.getByText('That is GHS 12,505.00 a day.')).toBeOnTheScreen();
+  await press('Save limits');
+  await screen.findByText('A daily limit of GHS 12,505.00?');
+  await press('Keep editing');
+  await type('Daily limit', '12,50');
+  await press('Save limits');
+  expect(saved()).toEqual([{ daily_minor: 1250, version: 1 }]);
+});
+
+test("clearing a limit previews the school's default, without the old extra", async () => {
+  await openEditor(wardWith({ daily: { defaultMinor: 1500, extraMinor: 300 } }));
+  await press('Remove the daily limit');
+  expect(screen.getByText(/^Set by the school: GHS 15.00 a day/)).toBeOnTheScreen();
+  expect(screen.getByText('GHS 7.00 left today')).toBeOnTheScreen();
 });

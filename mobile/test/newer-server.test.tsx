@@ -71,7 +71,7 @@ describe('a word added later', () => {
 
   test('a notification is listed', async () => {
     await openApp();
-    answerWith('GET /notifications', page([notification(2, { kind: 'low_balance' }), notification(1)]));
+    answerWith('GET /notifications', page([notification(2, { kind: 'term_report' }), notification(1)]));
     await goTo('Notifications');
 
     expect(await screen.findAllByText(/^News \d$/)).toHaveLength(2);
@@ -105,6 +105,8 @@ describe('a word added later', () => {
       from_minor: null,
       to_minor: null,
       blocked: null,
+      exempt: null,
+      merchant: null,
       actor_name: 'Yaw Mensah',
       summary: 'set spending hours',
       created_at: new Date().toISOString(),
@@ -118,13 +120,13 @@ describe('a word added later', () => {
 
   test("a student's request is not said to be waiting", async () => {
     await openWard();
-    const later = { reason: 'outside_hours', message: MESSAGE, channel: 'card', request_status: 'withdrawn' };
+    const later = { reason: 'outside_hours', message: MESSAGE, channel: 'card', state: 'passed_on' };
     answerWith(`GET ${WARD}/declines`, page([decline({ ...later, can_allow: false })]));
     await goTo('Declines', { wardId: ward.id });
 
     await screen.findByText(MESSAGE);
     expect(screen.getByText(/· Card$/)).toBeOnTheScreen();
-    expect(screen.getByText('Asked')).toBeOnTheScreen();
+    expect(screen.getByText('Passed on')).toBeOnTheScreen();
   });
 
   test('a top-up is pending, and asks for no approval', async () => {

@@ -34,6 +34,13 @@ test('the SMS switch stays as it was when the save fails, and says so', async ()
   expect(await screen.findByRole('switch', { name: 'SMS alerts', checked: true })).toBeTruthy();
 });
 
+test('SMS for large purchases is turned on by itself', async () => {
+  await openApp();
+  await openTab('Profile');
+  await press('SMS for large purchases', 'switch');
+  expect(server.requests('PATCH /me').at(-1).body).toEqual({ sms_over_half: true });
+});
+
 test('a student has no MoMo numbers or SMS alerts', async () => {
   await openApp(student);
   await openTab('Profile');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MINUTE_MS } from '@school-wallet/contract';
+import { forEachPeriod, MINUTE_MS } from '@school-wallet/contract';
 import { screen } from '@testing-library/react-native';
 import { upgradeRead } from '@/services/saved/upgrade-read';
 import { goTo, press, startApp, type } from './support/app';
@@ -31,10 +31,63 @@ async function logInAs(saved) {
 }
 
 const withTopUpFields = (topUp) => ({ ...topUp, paid_minor: null, left_to_staff: false });
-function upToDate([name], data) {
-  if (name !== 'topups') return data;
-  return Array.isArray(data) ? data.map(withTopUpFields) : withTopUpFields(data);
+const plus = (fields) => (old) => ({ ...old, ...fields });
+const onEachPage = (list, change) => ({
+  ...list,
+  pages: list.pages.map((each) => ({ ...each, items: each.items.map(change) })),
+});
+
+/** The recorded family has only a daily limit. */
+function withSpendingFields({ spending, ...rest }) {
+  if (!spending) return rest;
+  const periods = forEachPeriod((period) => ({
+    ...spending[period],
+    set_by: spending[period].limit_minor === 1000 ? 'guardian' : null,
+    default_minor: null,
+    outside_minor: 0,
+  }));
+  return { ...rest, spending: { ...spending, ...periods } };
 }
+
+const EXPECTED = {
+  topups: (data) => (Array.isArray(data) ? data.map(withTopUpFields) : withTopUpFields(data)),
+  me: (me) => ({ ...withSpendingFields(me), sms_over_half: false }),
+  wards: (wards) =>
+    wards
+      .map(withSpendingFields)
+      .map(plus({ account_id: '', low_balance_minor: 2000, days_left: null, refusals_today: [] })),
+  policy: plus({ default_daily_minor: null, default_weekly_minor: null, default_monthly_minor: null }),
+  limits: (limits) => ({
+    ...withSpendingFields(limits),
+    exempt_categories: [],
+    blocked_categories: ['fees'],
+  }),
+  'limit-history': (list) => onEachPage(list, plus({ exempt: null, merchant: null })),
+  'spend-days': (days) => days.map(plus({ outside_minor: 0 })),
+  'spend-events': (events) => events.map(plus({ category: 'other', outside_limits: null })),
+  declines: (list) =>
+    onEachPage(list, (old) => ({
+      ...old,
+      matter_id: old.id,
+      merchant_id: '00000000-0000-0000-0000-000000000000',
+      category: 'other',
+      times: 1,
+      state: 'refused',
+      answered_by_name: null,
+      still_refused_by: 'limit_exceeded',
+      can_ask: true,
+    })),
+};
+const upToDate = ([name, , ofWard], data) => EXPECTED[name === 'ward' ? ofWard : name]?.(data) ?? data;
+
+test.each([
+  [{ request_status: 'open', allowed_by_name: null }, 'asked'],
+  [{ request_status: 'refused', allowed_by_name: null }, 'denied'],
+  [{ request_status: null, allowed_by_name: 'Efua Sample' }, 'allowed'],
+])('a refusal saved with %j is %s', (old, state) => {
+  const { pages } = upgradeRead(['ward', 'a', 'declines'], { pages: [page([old])] });
+  expect(pages[0].items).toMatchObject([{ state, answered_by_name: old.allowed_by_name }]);
+});
 
 test('a saved read gains the fields that it lacks, and keeps those that it has', () => {
   const current = { id: 'b', paid_minor: 4950, left_to_staff: true };

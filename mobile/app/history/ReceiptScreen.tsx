@@ -12,7 +12,7 @@ import {
   Screen,
   Text,
 } from '@/components/common';
-import { iconOf } from '@/components/transaction/icons';
+import { lookOfTransaction } from '@/components/transaction/icons';
 import { useKnownWallets } from '@/hooks/account/wallets';
 import { useReceipt, useShareReceipt } from '@/hooks/history/transactions';
 import type { ScreenProps } from '@/navigation/routes';
@@ -34,10 +34,11 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   function show(transaction: Transaction) {
     const { type, status, reference, wallet_id } = transaction;
     const owner = wallets.find(wallet_id)?.ownerName;
+    const { icon, tone } = lookOfTransaction(transaction);
     return (
       <>
         <Column gap="sm" style={{ alignItems: 'center' }}>
-          <IconDisc name={justPaid ? 'check' : iconOf(type)} tone={justPaid ? 'success' : 'info'} size={56} />
+          <IconDisc name={justPaid ? 'check' : icon} tone={justPaid ? 'success' : tone} size={56} />
           <Text variant="display" center>
             {signedAmount(transaction)}
           </Text>

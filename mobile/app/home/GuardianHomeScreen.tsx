@@ -1,19 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { firstName } from '@school-wallet/contract';
-import { QueryView, Screen, Section } from '@/components/common';
-import { BalanceCard } from '@/components/home/BalanceCard';
+import { QueryView, Screen } from '@/components/common';
+import { HomeSection } from '@/components/home/HomeSection';
 import { InvitationCard } from '@/components/home/InvitationCard';
+import { Needs } from '@/components/home/Needs';
 import { NoWards } from '@/components/home/NoWards';
-import { QuickActions } from '@/components/home/QuickActions';
+import { OwnWalletCard } from '@/components/home/OwnWalletCard';
 import { Bell } from '@/components/notification/Bell';
 import { EarlierPaymentNotice } from '@/components/payments/EarlierPaymentNotice';
 import { TopUpRows } from '@/components/topup/TopUpRows';
 import { WardCard } from '@/components/ward/WardCard';
+import { hueAt } from '@/constants/theme';
 import { useMe, useWards } from '@/hooks/account/account';
 import { useUndismissedTopUps } from '@/hooks/topup/topups';
 
 export function GuardianHomeScreen() {
-  const { navigate } = useNavigation();
   const me = useMe();
   const wards = useWards();
   const topUps = useUndismissedTopUps();
@@ -28,30 +28,23 @@ export function GuardianHomeScreen() {
       <QueryView query={me}>
         {({ wallet, invitations }) => (
           <>
-            <BalanceCard label="Your wallet" wallet={wallet} />
-            <QuickActions
-              actions={[
-                { label: 'Top up', icon: 'plus', onPress: () => navigate('TopUp') },
-                { label: 'Send', icon: 'send', onPress: () => navigate('Send') },
-                { label: 'History', icon: 'clock', onPress: () => navigate('Tabs', { screen: 'History' }) },
-                {
-                  label: 'Support',
-                  icon: 'message-circle',
-                  onPress: () => navigate('Tabs', { screen: 'Support' }),
-                },
-              ]}
-            />
+            <Needs wards={wards.data} />
+            <OwnWalletCard wallet={wallet} />
             <TopUpRows query={topUps} />
-            <Section title="Your wards">
+            <HomeSection title="Your wards">
               {invitations?.map((invitation) => (
                 <InvitationCard key={invitation.ward_id} invitation={invitation} />
               ))}
               <QueryView query={wards}>
                 {(list) =>
-                  list.length > 0 ? list.map((ward) => <WardCard key={ward.id} ward={ward} />) : <NoWards />
+                  list.length > 0 ? (
+                    list.map((ward, index) => <WardCard key={ward.id} ward={ward} hue={hueAt(index)} />)
+                  ) : (
+                    <NoWards />
+                  )
                 }
               </QueryView>
-            </Section>
+            </HomeSection>
           </>
         )}
       </QueryView>

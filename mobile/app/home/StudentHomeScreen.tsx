@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CATEGORY_NAMES, firstName, nameOf } from '@school-wallet/contract';
 import { Button, Notice, QueryView, Screen } from '@/components/common';
-import { leadingDecline, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
+import { leadingDeclines, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
 import { CanSpendCard } from '@/components/limits/CanSpendCard';
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { LimitsSection } from '@/components/limits/LimitsSection';
@@ -22,7 +22,7 @@ export function StudentHomeScreen() {
   const declines = useDeclines(id);
   const extras = useExtras(id);
   const blocked = useBlockedCategories(id);
-  const leading = leadingDecline(useServerNow(), declines.data, recent.data);
+  const leading = leadingDeclines(useServerNow(), me.data?.refusals_today);
   const blockedNames = blocked.data?.map((category) => nameOf(category, CATEGORY_NAMES)) ?? [];
 
   return (
@@ -36,7 +36,9 @@ export function StudentHomeScreen() {
         {(student) => (
           <>
             <CanSpendCard student={student} />
-            {leading && <DeclineCard key={leading.id} studentId={id} decline={leading} />}
+            {leading.map((decline) => (
+              <DeclineCard key={decline.matter_id} studentId={id} decline={decline} standing={student} />
+            ))}
             <Button label="Pay" icon="shopping-bag" onPress={() => navigate('Pay')} />
             {blockedNames.length > 0 && (
               <Notice

@@ -6,7 +6,12 @@ export function TopUpScreen({ route: { params } }: ScreenProps<'TopUp'>) {
   return (
     <WithFamily>
       {(me, wards) => (
-        <TopUpForm me={me} wards={wards} walletId={params?.walletId} retryOf={params?.retryOf} />
+        <TopUpForm
+          me={me}
+          wards={wards}
+          walletId={params?.walletId ?? wards.find(({ id }) => id === params?.wardId)?.wallet.id}
+          retryOf={params?.retryOf}
+        />
       )}
     </WithFamily>
   );

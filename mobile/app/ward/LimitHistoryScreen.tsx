@@ -12,7 +12,7 @@ export function LimitHistoryScreen({ route: { params } }: ScreenProps<'LimitHist
         <EmptyState
           icon="sliders"
           title="No changes yet"
-          message="Every change to a limit, a block or an extra will be listed here."
+          message="Every change to a limit, a category, an extra or an approval will be listed here."
         />
       }
     />

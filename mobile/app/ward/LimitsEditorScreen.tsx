@@ -1,25 +1,24 @@
 import { firstName } from '@school-wallet/contract';
 import { QueryView, Screen } from '@/components/common';
-import { BlockedCategories } from '@/components/limits/BlockedCategories';
+import { CategorySettings } from '@/components/limits/CategorySettings';
 import { LimitsForm } from '@/components/limits/LimitsForm';
 import { WithWard } from '@/components/ward/WithWard';
-import { useBlockedCategories, useLimits, useSpendEvents } from '@/hooks/limits/limits';
+import { useLimits, useSpendEvents } from '@/hooks/limits/limits';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function LimitsEditorScreen({ route }: ScreenProps<'LimitsEditor'>) {
   const { wardId } = route.params;
   const limits = useLimits(wardId);
   const events = useSpendEvents(wardId);
-  const blocked = useBlockedCategories(wardId);
   return (
     <WithWard wardId={wardId} title={(ward) => `${firstName(ward.full_name)}'s limits`}>
       {(ward, query) => (
-        <Screen queries={[query, limits, events, blocked]}>
+        <Screen queries={[query, limits, events]}>
           <QueryView query={limits}>
             {(saved) => (
               <>
                 <LimitsForm key={wardId} ward={ward} limits={saved} events={events.data} />
-                <BlockedCategories ward={ward} query={blocked} />
+                <CategorySettings ward={ward} query={limits} />
               </>
             )}
           </QueryView>

@@ -1,23 +1,21 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { PayForm } from '@/components/payments/PayForm';
-import { useDeclines } from '@/hooks/limits/declines';
-import { useBlockedCategories } from '@/hooks/limits/limits';
+import { useLimits } from '@/hooks/limits/limits';
 import { useOwnStanding } from '@/hooks/limits/ward';
 import { useMerchants } from '@/hooks/payments/merchants';
 
 export function PayScreen() {
   const { id, query: me } = useOwnStanding();
   const merchants = useMerchants();
-  const blocked = useBlockedCategories(id);
-  const declines = useDeclines(id);
+  const limits = useLimits(id);
   return (
-    <Screen queries={[me, merchants, blocked, declines]}>
+    <Screen queries={[me, merchants, limits]}>
       <QueryView query={me}>
         {(student) => (
           <QueryView query={merchants}>
             {(list) =>
               list.length > 0 ? (
-                <PayForm student={student} merchants={list} blocked={blocked.data} declines={declines.data} />
+                <PayForm student={student} merchants={list} limits={limits.data} />
               ) : (
                 <EmptyState
                   icon="shopping-bag"

@@ -1,9 +1,10 @@
-import { accountApi } from '@school-wallet/contract';
+import { accountApi, type Me } from '@school-wallet/contract';
 import { call, inBackground } from './client';
 
 export const accountCalls = {
   me: () => call(accountApi.me),
-  setSmsAlerts: (sms_alerts: boolean) => call(accountApi.updateMe, { body: { sms_alerts } }),
+  setSmsAlerts: (body: Partial<Pick<Me, 'sms_alerts' | 'sms_over_half'>>) =>
+    call(accountApi.updateMe, { body }),
   setPushToken: (push_token: string) => call(accountApi.updateMe, { body: { push_token } }, inBackground()),
   wards: async () => (await call(accountApi.wards)).items,
   answerInvitation: (id: string, accept: boolean) =>

@@ -16,11 +16,13 @@ export const queryKeys = {
   networks: ['networks'],
   savedNumbers: ['saved-numbers'],
 
+  ward: (wardId: string) => ['ward', wardId],
   limits: (wardId: string) => ['ward', wardId, 'limits'],
   limitHistory: (wardId: string) => ['ward', wardId, 'limit-history'],
   spendDays: (wardId: string) => ['ward', wardId, 'spend-days'],
   spendEvents: (wardId: string) => ['ward', wardId, 'spend-events'],
   blockedCategories: (wardId: string) => ['ward', wardId, 'blocked-categories'],
+  categorySplit: (wardId: string) => ['ward', wardId, 'category-split'],
   extras: (wardId: string) => ['ward', wardId, 'extras'],
   declines: (wardId: string) => ['ward', wardId, 'declines'],
 

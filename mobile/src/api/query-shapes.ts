@@ -18,8 +18,8 @@ const itemsOf = ({ response }: { response: { shape: { items: z.ZodType } } }) =>
 const pagesOf = ({ response }: { response: z.ZodType }) =>
   z.object({ pages: z.array(response), pageParams: z.array(z.string().nullable()) });
 
-/** `transactions` is only a prefix of other keys, and the permission is asked of the phone each time. */
-export type SavedRead = Exclude<keyof typeof keys, 'transactions' | 'notificationPermission'>;
+/** `transactions` and `ward` are only prefixes of other keys, and the permission is asked of the phone each time. */
+export type SavedRead = Exclude<keyof typeof keys, 'transactions' | 'ward' | 'notificationPermission'>;
 
 /** What the cache holds under each key. The first key that matches counts. */
 const SHAPES: Record<SavedRead, [pattern: QueryKey, shape: z.ZodType]> = {
@@ -42,6 +42,7 @@ const SHAPES: Record<SavedRead, [pattern: QueryKey, shape: z.ZodType]> = {
   spendDays: [keys.spendDays(ID), itemsOf(limitApi.spendDays)],
   spendEvents: [keys.spendEvents(ID), itemsOf(limitApi.spendEvents)],
   blockedCategories: [keys.blockedCategories(ID), limitApi.blockedCategories.response.shape.categories],
+  categorySplit: [keys.categorySplit(ID), limitApi.categorySplit.response],
   extras: [keys.extras(ID), itemsOf(limitApi.extras)],
   declines: [keys.declines(ID), pagesOf(limitApi.declines)],
 

@@ -8,6 +8,7 @@ export const wristbandCalls = {
   suspend: (id: string) => call(wristbandApi.suspend, { params: { id } }),
   resume: (id: string) => call(wristbandApi.resume, { params: { id } }),
   lost: (id: string) => call(wristbandApi.lost, { params: { id } }),
+  found: (id: string) => call(wristbandApi.found, { params: { id } }),
   setPin: (id: string, pin: string) => call(wristbandApi.setPin, { params: { id }, body: { pin } }),
   reportMissing: (id: string) => call(wristbandApi.reportMissing, { params: { id } }),
 };

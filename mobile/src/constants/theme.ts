@@ -2,6 +2,12 @@ import { TEXT_SCALE } from '@/device/text-scale';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
+/** Colours that tell wards or categories apart. Unlike a tone, none means good or bad. */
+const HUES = ['violet', 'teal', 'pink', 'sky', 'orange', 'lime'] as const;
+export type Hue = (typeof HUES)[number];
+export const hueAt = (index: number): Hue => HUES[index % HUES.length] ?? HUES[0];
+export type Tint = Tone | Hue;
+
 const light = {
   page: '#F9FAFB',
   card: '#FFFFFF',
@@ -34,7 +40,13 @@ const light = {
     success: { ground: '#DCFCE7', ink: '#166534' },
     warning: { ground: '#FEF3C7', ink: '#92400E' },
     danger: { ground: '#FEE2E2', ink: '#991B1B' },
-  } satisfies Record<Tone, { ground: string; ink: string }>,
+    violet: { ground: '#EDE9FE', ink: '#6D28D9' },
+    teal: { ground: '#D5F5EF', ink: '#0F766E' },
+    pink: { ground: '#FCE7F3', ink: '#A21C7B' },
+    sky: { ground: '#E0F2FE', ink: '#0369A1' },
+    orange: { ground: '#FFEDD5', ink: '#B93D0B' },
+    lime: { ground: '#ECF8CF', ink: '#47730E' },
+  } satisfies Record<Tint, { ground: string; ink: string }>,
 };
 
 export type Colors = typeof light;
@@ -68,6 +80,12 @@ const dark: Colors = {
     success: { ground: '#143D2B', ink: '#BBF7D0' },
     warning: { ground: '#45320F', ink: '#FDE68A' },
     danger: { ground: '#4C1D22', ink: '#FECACA' },
+    violet: { ground: '#372B63', ink: '#C4B5FD' },
+    teal: { ground: '#134044', ink: '#5EEAD4' },
+    pink: { ground: '#4D2247', ink: '#F5A8DF' },
+    sky: { ground: '#123C58', ink: '#7DD3FC' },
+    orange: { ground: '#4F2D1A', ink: '#FDBA74' },
+    lime: { ground: '#2F401A', ink: '#BEF264' },
   },
 };
 

@@ -10,7 +10,7 @@ const HOME: Destination = { name: 'Tabs', params: { screen: 'Home' } };
 /** The screen that shows what a notification is about. A student's Home holds their band and limits. */
 export function destinationOf({ kind, subject }: Notification, role: Role): Destination {
   const { ward_id: wardId, transaction_id: transactionId, topup_id: topUpId, ticket_id: ticketId } = subject;
-  const ward = (name: 'WardDetail' | 'Wristband' | 'Declines' | 'LimitHistory'): Destination =>
+  const ward = (name: 'WardDetail' | 'Wristband' | 'Declines' | 'LimitHistory' | 'TopUp'): Destination =>
     wardId ? { name, params: { wardId } } : HOME;
   const guardianOnly = (destination: Destination) => (role === 'guardian' ? destination : HOME);
   const band = guardianOnly(ward('Wristband'));
@@ -28,6 +28,7 @@ export function destinationOf({ kind, subject }: Notification, role: Role): Dest
     purchase_declined: ward('Declines'),
     extra_requested: ward('Declines'),
     extra_answered: ward('Declines'),
+    low_balance: guardianOnly(ward('TopUp')),
     limits_changed: ward('LimitHistory'),
     policy_changed: detail,
     password_reset: detail,

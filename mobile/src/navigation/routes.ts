@@ -19,7 +19,7 @@ export type StackParams = {
   ResetPassword: { accountId: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  TopUp: { walletId?: string; retryOf?: string } | undefined;
+  TopUp: { walletId?: string; wardId?: string; retryOf?: string } | undefined;
   TopUpStatus: { topUpId: string };
   Send: { wardId?: string } | undefined;
   Receipt: { transactionId: string; after?: 'paying' };

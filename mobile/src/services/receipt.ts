@@ -1,9 +1,11 @@
 import {
+  CATEGORY_NAMES,
   formatDateTime,
   formatMoney,
   nameOf,
   signOf,
   TRANSACTION_TYPE_NAMES,
+  type OutsideReason,
   type Transaction,
   type TransactionType,
 } from '@school-wallet/contract';
@@ -20,6 +22,11 @@ const CHANNEL_NAMES: Record<Transaction['channel'], string> = {
   app: 'Wallet',
   wristband: 'Wristband',
   momo: 'Mobile Money',
+};
+
+const OUTSIDE_NAMES: Record<OutsideReason, string> = {
+  approved: 'Allowed by a guardian',
+  exempt: "Category doesn't count",
 };
 
 const COUNTERPARTY_LABELS: Record<TransactionType, string> = {
@@ -39,6 +46,8 @@ export function signedAmount({ type, amount_minor }: Transaction): string {
 export function receiptLines(transaction: Transaction, owner?: string): { label: string; value: string }[] {
   const lines = {
     [COUNTERPARTY_LABELS[transaction.type] ?? 'With']: transaction.counterparty,
+    Category: transaction.category && nameOf(transaction.category, CATEGORY_NAMES),
+    'Outside the limits': transaction.outside_limits && nameOf(transaction.outside_limits, OUTSIDE_NAMES),
     'Wallet of': owner,
     Note: transaction.note,
     'Date and time': formatDateTime(transaction.created_at),

@@ -1,6 +1,6 @@
 import { computeSpending, forEachPeriod } from '@school-wallet/contract';
 import { goTo, openApp } from './app';
-import { guardian, page, student, uuid, ward } from './samples';
+import { guardian, page, student, unlimited, uuid, ward } from './samples';
 import { server } from './server';
 
 export const WARD = `/wards/${ward.id}`;
@@ -13,11 +13,9 @@ export function wardWith({
   ...facts
 } = {}) {
   const periods = forEachPeriod((period) => ({
-    allowed: true,
+    ...unlimited,
     limitMinor: period === 'daily' ? 1000 : null,
-    extraMinor: 0,
     purchasesMinor: 800,
-    refundsMinor: 0,
     ...facts[period],
   }));
   return {
@@ -28,10 +26,14 @@ export function wardWith({
   };
 }
 
-export const limitsOf = ({ spending }, version = 1) => ({
-  daily_minor: spending.daily.limit_minor,
-  weekly_minor: spending.weekly.limit_minor,
-  monthly_minor: spending.monthly.limit_minor,
+const own = ({ set_by, limit_minor }) => (set_by === 'guardian' ? limit_minor : null);
+
+export const limitsOf = ({ spending }, version = 1, { blocked = [], exempt = [] } = {}) => ({
+  daily_minor: own(spending.daily),
+  weekly_minor: own(spending.weekly),
+  monthly_minor: own(spending.monthly),
+  blocked_categories: blocked,
+  exempt_categories: exempt,
   version,
   spending,
 });
@@ -45,6 +47,14 @@ export const decline = (changes = {}) => ({
   merchant: 'Canteen',
   channel: 'wristband',
   created_at: new Date().toISOString(),
+  merchant_id: uuid(8),
+  category: 'meals',
+  matter_id: uuid(300),
+  times: 1,
+  state: 'refused',
+  answered_by_name: null,
+  still_refused_by: 'limit_exceeded',
+  can_ask: true,
   can_allow: true,
   allowed_by_name: null,
   request_status: null,
@@ -54,7 +64,7 @@ export const decline = (changes = {}) => ({
 /** Scripts every read about the ward. `lists` fills the ones that are otherwise empty. */
 export function serveWard(shown, lists = {}) {
   server.on('GET /wards', page([shown]));
-  server.on(`GET ${WARD}/limits`, limitsOf(shown));
+  server.on(`GET ${WARD}/limits`, limitsOf(shown, 1, lists));
   server.on(`GET ${WARD}/blocked-categories`, { categories: lists.blocked ?? [] });
   for (const list of ['declines', 'extras', 'spend-days', 'spend-events', 'limits/history'])
     server.on(`GET ${WARD}/${list}`, page(lists[list] ?? []));
@@ -67,6 +77,6 @@ export async function openWard(screenName, shown = wardWith(), lists = {}) {
 }
 
 export function openAsStudent(shown = wardWith(), lists = {}) {
-  const { open_request, ...own } = shown;
-  return openApp({ ...student, ...own }, () => serveWard(shown, lists));
+  const { open_request, low_balance_minor, days_left, ...standing } = shown;
+  return openApp({ ...student, ...standing }, () => serveWard(shown, lists));
 }

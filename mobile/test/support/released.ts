@@ -9,6 +9,7 @@
 // Each phone's clock is five hours behind the server's. `settled` holds the server's answer for each payment's key.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@school-wallet/contract';
+import { upgradeRead } from '@/services/saved/upgrade-read';
 import recorded from '../fixtures/saved-by-0.1.0.json';
 import { serve } from './app';
 import { phone } from './phone';
@@ -29,9 +30,9 @@ export async function install({ keychain, asyncStorage, closedAt }) {
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
 }
 
-/** Scripts the server that this phone last spoke to. */
+/** Scripts the server that this phone last spoke to, which has since been upgraded too. */
 export function serveAsRecorded(saved) {
-  serve(userOf(saved));
-  server.on('GET /wards', page(readOf(saved, 'wards')));
+  serve(upgradeRead(['me'], userOf(saved)));
+  server.on('GET /wards', page(upgradeRead(['wards'], readOf(saved, 'wards'))));
   server.on('POST /payments/settle', ({ body }) => recorded.settled[body.key]);
 }

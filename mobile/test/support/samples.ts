@@ -12,16 +12,26 @@ const walletOf = (n, balance_minor) => ({
   currency: 'GHS',
   status: 'active',
 });
-const unlimited = { allowed: true, limitMinor: null, extraMinor: 0, purchasesMinor: 0, refundsMinor: 0 };
+export const unlimited = {
+  allowed: true,
+  defaultMinor: null,
+  outsideMinor: 0,
+  limitMinor: null,
+  extraMinor: 0,
+  purchasesMinor: 0,
+  refundsMinor: 0,
+};
 const person = {
   must_change_password: false,
   sms_alerts: true,
+  sms_over_half: false,
   created_at: '2027-01-04T08:00:00.000Z',
   school,
 };
 
 const kofi = {
   id: uuid(2),
+  account_id: 'STUDE2345',
   full_name: 'Kofi Mensah',
   school,
   wallet: walletOf(2, 4150),
@@ -30,9 +40,10 @@ const kofi = {
     new Date().toISOString(),
   ),
   wristband: null,
+  refusals_today: [],
 };
 
-export const ward = { ...kofi, open_request: null };
+export const ward = { ...kofi, open_request: null, low_balance_minor: 2000, days_left: null };
 
 export const guardian = {
   ...person,
@@ -45,13 +56,16 @@ export const guardian = {
   invitations: [],
 };
 
-export const student = { ...person, ...kofi, account_id: 'STUDE2345', role: 'student', phone: null };
+export const student = { ...person, ...kofi, role: 'student', phone: null };
 
 export const policy = {
   school_id: school.id,
   allow_daily: true,
   allow_weekly: true,
   allow_monthly: true,
+  default_daily_minor: null,
+  default_weekly_minor: null,
+  default_monthly_minor: null,
   min_topup_minor: 100,
   max_topup_minor: 200000,
 };

@@ -15,9 +15,17 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  disabled?: boolean;
 }
 
-function Choices<Value>({ label, options, value, onChange, fill }: Props<Value> & { fill: boolean }) {
+function Choices<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  fill,
+}: Props<Value> & { fill: boolean }) {
   const styles = useStyles();
   const colors = useColors();
   const largeText = useLargeText();
@@ -30,6 +38,7 @@ function Choices<Value>({ label, options, value, onChange, fill }: Props<Value> 
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
+            disabled={disabled}
             onPress={() => {
               haptics.tick();
               onChange(option.value);
@@ -38,7 +47,7 @@ function Choices<Value>({ label, options, value, onChange, fill }: Props<Value> 
               styles.choice,
               fill && (largeText ? styles.grown : styles.segment),
               chosen && styles.chosen,
-              pressed && styles.faded,
+              (pressed || disabled) && styles.faded,
             ]}
           >
             <Text variant="label" center style={chosen && { color: colors.onFill }}>

@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { radius, type Tone } from '@/constants/theme';
+import { radius, type Tint } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
@@ -16,7 +16,7 @@ export function Icon({ name, size = 20, color }: { name: IconName; size?: number
   );
 }
 
-export function IconDisc({ name, tone = 'info', size = 40 }: { name: IconName; tone?: Tone; size?: number }) {
+export function IconDisc({ name, tone = 'info', size = 40 }: { name: IconName; tone?: Tint; size?: number }) {
   const { ground, ink } = useColors().tones[tone];
   return (
     <View

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { MESSAGES } from '@/constants/messages';
-import { radius, size, space, type Tone } from '@/constants/theme';
+import { radius, size, space, type Tint } from '@/constants/theme';
 import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
 import { useOnline } from '@/store/connection';
 import { Card } from './Card';
@@ -29,7 +29,7 @@ interface RowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  tone?: Tone;
+  tone?: Tint;
   /** At the right, or under the words when text is large. It replaces a pressable row's chevron. */
   trailing?: ReactNode;
   onPress?: () => void;

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { space, typography } from '@/constants/theme';
+import { SELECT_ON_FOCUS } from '@/device/select-on-focus';
 import { useColors } from '@/hooks/common/theme';
 import { noteTouch } from '@/services/session';
 import { Field, useFieldStyles, type FieldProps } from './Field';
@@ -20,6 +21,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   trailing,
   style,
   onChangeText,
+  selectTextOnFocus,
   ...input
 }: TextFieldProps<Values, Parsed>) {
   const {
@@ -29,6 +31,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   const [focused, setFocused] = useState(false);
   const box = useFieldStyles();
   const colors = useColors();
+  const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : undefined;
 
   return (
     <Field label={label} hint={hint} warning={warning} error={error?.message}>
@@ -40,6 +43,7 @@ export function TextField<Values extends FieldValues, Parsed>({
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           {...input}
+          {...selecting}
           value={value ?? ''}
           onChangeText={(typed) => {
             // The keyboard is outside the app's views, so typing is not seen as a touch.
@@ -47,7 +51,10 @@ export function TextField<Values extends FieldValues, Parsed>({
             onChange(typed);
             onChangeText?.(typed);
           }}
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+            setFocused(true);
+            selecting?.onFocus?.(event);
+          }}
           onBlur={() => {
             setFocused(false);
             onBlur();

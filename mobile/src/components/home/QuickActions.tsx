@@ -1,13 +1,16 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { IconDisc, Text, type IconName } from '@/components/common';
+import { Icon, IconDisc, Text, type IconName } from '@/components/common';
 import { size, space } from '@/constants/theme';
-import { useLargeText } from '@/hooks/common/theme';
+import { useColors, useLargeText } from '@/hooks/common/theme';
 
-export function QuickActions({
-  actions,
-}: {
+interface Props {
   actions: { label: string; icon: IconName; onPress: () => void }[];
-}) {
+  /** Small and white, for use inside a BalanceCard. */
+  onCard?: boolean;
+}
+
+export function QuickActions({ actions, onCard }: Props) {
+  const colors = useColors();
   const largeText = useLargeText();
   return (
     <View style={styles.actions}>
@@ -18,8 +21,8 @@ export function QuickActions({
           onPress={onPress}
           style={({ pressed }) => [styles.action, largeText && styles.half, pressed && styles.pressed]}
         >
-          <IconDisc name={icon} size={size.control} />
-          <Text variant="label" center>
+          {onCard ? <Icon name={icon} color={colors.onFill} /> : <IconDisc name={icon} size={size.control} />}
+          <Text variant="label" color={onCard ? 'onFill' : 'text'} center>
             {label}
           </Text>
         </Pressable>
@@ -30,7 +33,14 @@ export function QuickActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.base },
-  action: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: space.xs },
+  action: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: size.control,
+    alignItems: 'center',
+    paddingTop: space.xs,
+    gap: space.xs,
+  },
   half: { flexBasis: '50%' },
   pressed: { opacity: 0.6 },
 });

@@ -7,29 +7,26 @@ import { DeclineCard } from './DeclineCard';
 
 const DECLINES_SHOWN = 2;
 
-/** The refusal that leads the screen: one asked about, or else today's latest by a limit, until a purchase passes. */
-export function leadingDecline(now: Instant, declines: Decline[] = [], recent: Transaction[] = []) {
-  const todays = declines.filter(
-    ({ reason, created_at }) => reason === 'limit_exceeded' && dayOf(created_at) === dayOf(now),
+/** The matters that lead the screen: today's latest unpaid one, and any that is asked about or allowed. */
+export const leadingDeclines = (now: Instant, refusalsToday: Decline[] = []) =>
+  refusalsToday.filter(
+    ({ state, created_at }, index) =>
+      dayOf(created_at) === dayOf(now) && (index === 0 || state === 'asked' || state === 'allowed'),
   );
-  const lastPurchase = recent.find(({ type }) => type === 'purchase')?.created_at ?? '';
-  return (
-    todays.find(({ request_status }) => request_status === 'open') ??
-    todays.find(({ created_at }) => created_at > lastPurchase)
-  );
-}
 
 interface DeclinesProps {
   studentId: string;
   ward?: Ward;
   declines?: Decline[];
   /** Already shown further up. */
-  except?: Decline;
+  except: Decline[];
 }
 
 export function RecentDeclines({ studentId, ward, declines = [], except }: DeclinesProps) {
   const { navigate } = useNavigation();
-  const shown = declines.filter(({ id }) => id !== except?.id).slice(0, DECLINES_SHOWN);
+  const shown = declines
+    .filter(({ matter_id }) => !except.some((other) => other.matter_id === matter_id))
+    .slice(0, DECLINES_SHOWN);
   if (shown.length === 0) return null;
   return (
     <Section

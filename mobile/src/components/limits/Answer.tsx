@@ -1,66 +1,71 @@
-import { firstName, formatMoney, shortfallsFor, type Ward } from '@school-wallet/contract';
+import { firstName, formatMoney, type Decline, type Ward } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
-import { Button, Column, ErrorNotice, Inline, Text } from '@/components/common';
+import { Button, Column, Inline, Text } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
-import { useAllowDecline, useRefuseRequest } from '@/hooks/limits/declines';
+import { useAllowDecline, useRefuseRequest, useWithdrawApproval } from '@/hooks/limits/declines';
 import { useOnline } from '@/store/connection';
-import { describeExtra, listed, withWholeAmounts } from './wording';
 
-interface Props {
-  ward: Ward;
-  refusal: NonNullable<Ward['open_request']>;
-  /** The student has asked, so no is an answer too. */
-  asked: boolean;
-}
+const ALLOW_LABELS: Partial<Record<Decline['state'], string>> = {
+  denied: 'Allow anyway',
+  withdrawn: 'Allow again',
+};
 
-function describeAllowing({ spending }: Ward, amountMinor: number): string {
-  const extras = shortfallsFor(spending, amountMinor).map(describeExtra);
-  return extras.length > 0 ? `Allowing it gives ${listed(extras)}.` : 'No limit stops it any more.';
-}
-
-/** A guardian's one-tap answer to a purchase that a limit refused today. */
-export function Answer({ ward, refusal: { decline_id, amount_minor, merchant }, asked }: Props) {
+/** A guardian's one-tap answer to a purchase that a limit refused today, or the way to take it back. */
+export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
+  const { id, state, amount_minor, merchant, still_refused_by } = decline;
   const online = useOnline();
-  const allow = useAllowDecline(ward, decline_id);
-  const refuse = useRefuseRequest(ward, decline_id);
+  const allow = useAllowDecline(ward, id);
+  const refuse = useRefuseRequest(ward, id);
+  const withdraw = useWithdrawApproval(ward, id);
   const short = amount_minor - ward.wallet.balance_minor;
   const purchase = `${firstName(ward.full_name)}'s ${formatMoney(amount_minor)} at ${merchant}`;
+  const allowLabel = ALLOW_LABELS[state] ?? 'Allow';
+  const choice = {
+    compact: true,
+    style: styles.choice,
+    disabled: !online || allow.isPending || refuse.isPending || withdraw.isPending,
+  };
   return (
     <Column gap="sm">
-      <Text variant="small">{withWholeAmounts(describeAllowing(ward, amount_minor))}</Text>
-      {short > 0 && (
+      {short > 0 && still_refused_by !== 'insufficient_balance' && (
         <Text variant="label" color="warning">
           The balance is {formatMoney(short)} short as well.
         </Text>
       )}
-      <ErrorNotice error={allow.error ?? refuse.error} />
       <Inline wrap>
-        <Button
-          compact
-          label="Allow"
-          accessibilityLabel={`Allow ${purchase}`}
-          variant={asked ? 'primary' : 'secondary'}
-          loading={allow.isPending}
-          disabled={!online || refuse.isPending || allow.isSuccess}
-          onPress={allow.mutate}
-          style={styles.choice}
-        />
-        {asked && (
+        {state === 'allowed' ? (
           <Button
-            compact
+            {...choice}
+            label="Withdraw"
+            accessibilityLabel={`Withdraw the approval of ${purchase}`}
+            variant="neutral"
+            loading={withdraw.isPending}
+            onPress={withdraw.mutate}
+          />
+        ) : (
+          <Button
+            {...choice}
+            label={allowLabel}
+            accessibilityLabel={`${allowLabel} ${purchase}`}
+            variant={state === 'asked' ? 'primary' : 'secondary'}
+            loading={allow.isPending}
+            onPress={() => allow.mutate({ despite_no: state === 'denied' })}
+          />
+        )}
+        {state === 'asked' && (
+          <Button
+            {...choice}
             label="No"
             accessibilityLabel={`No to ${purchase}`}
             variant="neutral"
             loading={refuse.isPending}
-            disabled={!online || allow.isPending || allow.isSuccess}
             onPress={refuse.mutate}
-            style={styles.choice}
           />
         )}
       </Inline>
-      {!online && (
-        <Text variant="small" color="muted" center>
-          {MESSAGES.offline}
+      {(!online || state !== 'allowed') && (
+        <Text variant="caption" color="muted" center>
+          {online ? 'Just this purchase, today. It uses none of the limits.' : MESSAGES.offline}
         </Text>
       )}
     </Column>

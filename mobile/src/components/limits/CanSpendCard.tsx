@@ -7,7 +7,13 @@ import { makeStyles } from '@/hooks/common/theme';
 import { useIsToday, type Student } from '@/hooks/limits/ward';
 import { describeHold } from './wording';
 
-export function CanSpendCard({ student: { wallet, spending } }: { student: Student }) {
+export function CanSpendCard({
+  student: { wallet, spending },
+  lasting,
+}: {
+  student: Student;
+  lasting?: string | null;
+}) {
   const styles = useStyles();
   if (!useIsToday(spending)) {
     return (
@@ -32,6 +38,11 @@ export function CanSpendCard({ student: { wallet, spending } }: { student: Stude
           {formatMoney(wallet.balance_minor)}
         </Text>
       </Inline>
+      {lasting && (
+        <Text variant="caption" color="onHeroMuted">
+          {lasting} at the usual rate
+        </Text>
+      )}
     </BalanceCard>
   );
 }

@@ -13,7 +13,7 @@ import type { Tone } from '@/constants/theme';
 import { useLargeText } from '@/hooks/common/theme';
 
 /** The kinds of change that go from one amount to another. */
-const WITH_AMOUNTS: LimitChange['kind'][] = ['limit', 'extra', 'policy'];
+const WITH_AMOUNTS: LimitChange['kind'][] = ['limit', 'extra', 'policy', 'low_balance'];
 
 function headline(change: LimitChange): [title: string, icon: IconName, tone: Tone] {
   const { kind, period, category, blocked, from_minor: from, to_minor: to } = change;
@@ -21,6 +21,22 @@ function headline(change: LimitChange): [title: string, icon: IconName, tone: To
     const name = nameOf(category, CATEGORY_NAMES);
     return blocked ? [`${name} blocked`, 'slash', 'danger'] : [`${name} unblocked`, 'check', 'success'];
   }
+  if (kind === 'exemption' && category) {
+    const name = nameOf(category, CATEGORY_NAMES);
+    return change.exempt
+      ? [`${name} put outside the limits`, 'unlock', 'info']
+      : [`${name} count toward the limits`, 'sliders', 'info'];
+  }
+  if (kind === 'approval') {
+    const purchase = `${formatMoney(to ?? from ?? 0)} at ${change.merchant}`;
+    return to === null
+      ? [`Approval of ${purchase} withdrawn`, 'rotate-ccw', 'neutral']
+      : [`${purchase} allowed`, 'check', 'success'];
+  }
+  if (kind === 'low_balance')
+    return to === null
+      ? ['Low-balance warning turned off', 'bell-off', 'neutral']
+      : ['Low-balance warning set', 'bell', 'info'];
   // A kind that a newer server has added is told in the server's own words.
   if (!WITH_AMOUNTS.includes(kind)) return [inPlainWords(change.summary), 'sliders', 'neutral'];
   const name = period ? nameOf(period, PERIOD_NAMES) : 'Spending';
@@ -44,7 +60,8 @@ export function ChangeCard({ change }: { change: LimitChange }) {
   const when = formatDateTime(created_at);
   const amount = (minor: number | null) => {
     if (kind === 'extra' && !minor) return 'No extra';
-    return minor === null ? 'No limit' : formatMoney(minor);
+    if (kind === 'low_balance' && minor === null) return 'Off';
+    return minor === null ? 'Not set' : formatMoney(minor);
   };
   return (
     <Card>

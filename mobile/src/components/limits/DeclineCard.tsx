@@ -8,95 +8,78 @@ import {
   type Ward,
 } from '@school-wallet/contract';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, ErrorNotice, IconDisc, Inline, Text, WriteButton } from '@/components/common';
+import { Badge, Card, IconDisc, Inline, Text, WriteButton } from '@/components/common';
 import { useLargeText } from '@/hooks/common/theme';
 import { useServerNow } from '@/hooks/common/time';
 import { useAskToAllow } from '@/hooks/limits/declines';
+import type { Standing } from '@/services/obstacles';
 import { useIsGuardian } from '@/store/session';
 import { Answer } from './Answer';
-import { listed, withWholeAmounts } from './wording';
+import { describeOutlook, describeReason, lapsed, lookOfMatter } from './matter-wording';
+import { withWholeAmounts } from './wording';
 
 interface Props {
   studentId: string;
   decline: Decline;
-  /** For a guardian, who can then allow it. */
+  /** For a guardian, who can then answer it. */
   ward?: Ward | null;
+  /** Today's figures, where there is no `ward` to give them. */
+  standing?: Standing | null;
 }
 
-export function DeclineCard({ studentId, decline, ward }: Props) {
+/** One matter: a day's refusals of the same purchase, and what came of them. */
+export function DeclineCard({ studentId, decline: asRead, ward, standing = ward }: Props) {
   const isGuardian = useIsGuardian();
   const largeText = useLargeText();
-  const { id, merchant, amount_minor, created_at, periods, request_status } = decline;
-  const today = dayOf(created_at) === dayOf(useServerNow());
+  const today = dayOf(asRead.created_at) === dayOf(useServerNow());
+  const decline = today ? asRead : lapsed(asRead);
+  const { id, merchant, amount_minor, created_at, times } = decline;
   const when = today ? `Today, ${formatTime(created_at)}` : formatInAccra(created_at, 'D MMM, HH:mm');
-  // The till's own words speak of "today", which is wrong from the next day on.
-  const reason =
-    today || periods.length === 0
-      ? decline.message
-      : `Over the ${listed(periods)} limit${periods.length > 1 ? 's' : ''}.`;
-  const open = today && decline.can_allow;
+  const { label, icon, tone } = lookOfMatter(decline);
+  const outlook = today && describeOutlook(decline, standing);
+  const isAllowed = decline.state === 'allowed';
 
   return (
     <Card>
       <Inline gap="md">
-        {!largeText && <IconDisc name="x" tone={open ? 'danger' : 'neutral'} />}
+        {!largeText && <IconDisc name={icon} tone={tone} />}
         <View style={styles.words}>
           <Text variant="strong">
             {formatMoney(amount_minor)} at {merchant}
           </Text>
           <Text variant="small" color="muted">
-            Declined · {when} · {nameOf(decline.channel, { app: 'App', wristband: 'Band' })}
+            {isAllowed ? 'Tried' : 'Declined'}
+            {times > 1 && ` ${times} times`} · {when} ·{' '}
+            {nameOf(decline.channel, { app: 'App', wristband: 'Band' })}
           </Text>
         </View>
       </Inline>
-      {!(today && decline.allowed_by_name) && <Text variant="small">{withWholeAmounts(reason)}</Text>}
-      <Outcome decline={decline} today={today} />
-      {open && ward && (
-        <Answer
-          ward={ward}
-          refusal={{ decline_id: id, amount_minor, merchant }}
-          asked={request_status === 'open'}
-        />
+      {!isAllowed && <Text variant="small">{withWholeAmounts(describeReason(decline, standing))}</Text>}
+      {label && <Badge label={label} icon={icon} tone={tone} />}
+      {outlook && (
+        <Text variant="small" color={decline.still_refused_by ? 'warning' : 'text'}>
+          {withWholeAmounts(outlook)}
+        </Text>
       )}
-      {open && !isGuardian && request_status === null && <Ask studentId={studentId} declineId={id} />}
+      {ward && (decline.can_allow || isAllowed) && <Answer ward={ward} decline={decline} />}
+      {!isGuardian && decline.can_ask && decline.still_refused_by && (
+        <Ask studentId={studentId} declineId={id} />
+      )}
     </Card>
-  );
-}
-
-function Outcome({
-  decline: { allowed_by_name, request_status },
-  today,
-}: {
-  decline: Decline;
-  today: boolean;
-}) {
-  if (allowed_by_name) return <Badge tone="success" icon="check" label={`Allowed by ${allowed_by_name}`} />;
-  if (request_status === null) return null;
-  if (request_status === 'refused') return <Badge icon="x" label="Asked, and the answer was no" />;
-  // A newer server may have more answers than this version knows.
-  if (!['open', 'approved', 'lapsed'].includes(request_status)) return <Badge label="Asked" />;
-  return today ? (
-    <Badge tone="warning" icon="clock" label="Asked, waiting for an answer" />
-  ) : (
-    <Badge icon="clock" label="Asked, but not answered that day" />
   );
 }
 
 function Ask({ studentId, declineId }: { studentId: string; declineId: string }) {
   const ask = useAskToAllow(studentId, declineId);
   return (
-    <>
-      <ErrorNotice error={ask.error} />
-      <WriteButton
-        compact
-        variant="secondary"
-        icon="send"
-        label="Ask a guardian to allow it"
-        loading={ask.isPending}
-        disabled={ask.isSuccess}
-        onPress={ask.mutate}
-      />
-    </>
+    <WriteButton
+      compact
+      variant="secondary"
+      icon="send"
+      label="Ask a guardian to allow it"
+      loading={ask.isPending}
+      onPress={ask.mutate}
+    />
   );
 }
 

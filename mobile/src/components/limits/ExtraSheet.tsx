@@ -38,9 +38,10 @@ export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void 
   const now = useServerNow();
   const isToday = useIsToday(spending);
   const periods = limitedPeriods(spending);
-  const [period, setPeriod] = useState<Period>(
-    periods.find((each) => each === spending.held_by) ?? periods[0] ?? 'daily',
-  );
+  const suggested = periods.find((each) => each === spending.held_by) ?? periods[0];
+  const [chosen, setPeriod] = useState<Period>(suggested ?? 'daily');
+  // The school or another guardian can end the chosen limit while the sheet is open.
+  const period = periods.includes(chosen) ? chosen : (suggested ?? chosen);
   const form = useZodForm(schema, { amount_minor: '' });
   const amount = typedPayment.safeParse(useWatch({ control: form.control, name: 'amount_minor' })).data;
   const after =
@@ -56,8 +57,16 @@ export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void 
     grant.mutate({ period, amount_minor }, { onSuccess });
   });
 
+  const sheet = { visible: true, title: 'Allow a one-off extra', busy: grant.isPending, onClose };
+  if (periods.length === 0)
+    return (
+      <Sheet {...sheet}>
+        <Notice message={`${name} has no limit any more, so no extra is needed.`} />
+      </Sheet>
+    );
   return (
-    <Sheet visible title="Allow a one-off extra" busy={grant.isPending} onClose={onClose}>
+    <Sheet {...sheet}>
+      {period !== chosen && <Notice tone="warning" message={`The ${chosen} limit no longer applies.`} />}
       <Text variant="small" color="muted">
         It raises the {period} limit until the {PERIOD_UNITS[period]} ends. It adds no money to the wallet.
       </Text>

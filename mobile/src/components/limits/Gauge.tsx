@@ -8,11 +8,11 @@ import { Ring } from './Ring';
 export function Gauge({ children, ...ring }: ComponentProps<typeof Ring> & { children: ReactNode }) {
   const largeText = useLargeText();
   return (
-    <Inline gap="md">
+    <Inline gap={ring.hue ? 'sm' : 'md'}>
       {!largeText && <Ring {...ring} />}
-      <View style={styles.words}>{children}</View>
+      <View style={[styles.words, !ring.hue && styles.airy]}>{children}</View>
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, airy: { gap: 2 } });

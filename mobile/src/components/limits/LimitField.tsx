@@ -1,11 +1,11 @@
 import {
   CURRENT_PERIOD_NAMES,
+  formatAmount,
   formatMoney,
   PERIOD_NAMES,
   type Period,
   type PeriodSpending,
 } from '@school-wallet/contract';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountField, Column, IconButton, Inline, Text } from '@/components/common';
 import { AS_TYPED } from '@/components/payments/wording';
@@ -13,7 +13,7 @@ import { space } from '@/constants/theme';
 import type { LimitsEditor } from '@/hooks/limits/editor';
 import { Gauge } from './Gauge';
 import { usageColor } from './Ring';
-import { describeLeft } from './wording';
+import { describeLeft, PERIOD_UNITS, SET_BY_SCHOOL, withWholeAmounts } from './wording';
 
 const USUAL: Record<Period, (amount: string) => string> = {
   daily: (amount) => `Usual day: ${amount}`,
@@ -31,9 +31,20 @@ interface Props {
   tighter?: Period;
 }
 
+/** Repeats a typed amount as it was read, or says what applies when the field is empty. */
+function hintFor({ editor, period }: Props, schoolMinor: number | null): string | undefined {
+  const own = editor.draft[period];
+  const rate = (minor: number) => withWholeAmounts(`${formatMoney(minor)} a ${PERIOD_UNITS[period]}`);
+  if (own !== null && editor.changed.includes(period)) return `That is ${rate(own)}.`;
+  if (schoolMinor === null) return undefined;
+  return own === null
+    ? `${SET_BY_SCHOOL}: ${rate(schoolMinor)}. Type your own to replace it.`
+    : `Without yours, the school's ${rate(schoolMinor)} applies.`;
+}
+
 function warningFor({ editor, period, figures, tighter }: Props): string | undefined {
-  const limit = editor.draft[period];
-  if (limit === 0) return 'Zero stops all spending, meals too.';
+  const limit = editor.inForce[period];
+  if (limit === 0) return 'Zero stops all spending that counts, meals too.';
   if (limit !== null && figures && limit + figures.extra_minor < figures.spent_minor)
     return `This is less than the ${formatMoney(figures.spent_minor)} already spent ${CURRENT_PERIOD_NAMES[period]}.`;
   return tighter && `This is above the ${tighter} limit. The tighter one wins.`;
@@ -44,8 +55,7 @@ export function LimitField(props: Props) {
   const parsed = editor.parsed[period];
   const remaining = figures?.remaining_minor ?? null;
   const warning = warningFor(props);
-  // The selection can land after a quick first digit, so an empty field must not ask for one.
-  const [openedWithLimit] = useState(editor.draft[period] !== null);
+  const schoolMinor = editor.spendingKept[period].default_minor;
   return (
     <Column gap="sm" style={styles.field}>
       <Gauge figures={figures}>
@@ -53,8 +63,9 @@ export function LimitField(props: Props) {
           control={editor.form.control}
           name={period}
           label={`${PERIOD_NAMES[period]} limit`}
-          placeholder="No limit"
-          selectTextOnFocus={openedWithLimit}
+          placeholder={schoolMinor === null ? 'No limit' : formatAmount(schoolMinor)}
+          selectTextOnFocus
+          hint={hintFor(props, schoolMinor)}
           returnKeyType="done"
           warning={parsed.error?.issues[0]?.message}
           trailing={

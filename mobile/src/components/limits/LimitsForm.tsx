@@ -19,11 +19,11 @@ import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
 import { useIsToday } from '@/hooks/limits/ward';
 import { closeOwnScreen } from '@/navigation/own-screen';
-import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
 import { LimitField } from './LimitField';
 import { LimitsPreview } from './LimitsPreview';
 import { LimitsOff } from './Periods';
+import { confirmDraft } from './save-questions';
 import { listed } from './wording';
 
 export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limits; events?: SpendEvent[] }) {
@@ -32,11 +32,11 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
   const now = useServerNow();
   const isToday = useIsToday(limits.spending);
   const editor = useLimitsEditor(ward.id, limits);
-  const { form, periods, changed, draft, readable, save, discard } = editor;
+  const { form, periods, changed, draft, inForce, spendingKept, readable, save, discard } = editor;
   const release = useLeaveGuard(changed.length > 0);
   const usual = useMemo(() => events && usualSpending(events, now), [events, now]);
-  const preview = isToday ? spendingUnder(draft, limits.spending, ward.wallet, now) : undefined;
-  const overshadowed = overshadowedLimits(draft);
+  const preview = isToday ? spendingUnder(draft, spendingKept, ward.wallet, now) : undefined;
+  const overshadowed = overshadowedLimits(inForce);
   const turnedOff = PERIODS.filter((period) => !periods.includes(period));
 
   function leave() {
@@ -47,16 +47,7 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
   const submit = form.handleSubmit(async () => {
     if (save.isPending) return;
     if (changed.length === 0) return leave();
-    const agreed =
-      !changed.some((period) => draft[period] === 0) ||
-      (await confirm({
-        title: 'Stop all spending?',
-        message: `With a limit of zero, ${name} cannot buy anything, not even meals. For no limit, leave the field empty.`,
-        confirmLabel: 'Save zero limit',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (!agreed) return;
+    if (!(await confirmDraft(name, editor, limits))) return;
     save.mutate(undefined, {
       onSuccess: () => {
         toast(`${name}'s limits are saved.`);
@@ -85,7 +76,15 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
           {ward.school.name} does not use {listed(turnedOff)} limits.
         </Text>
       )}
-      {readable && <LimitsPreview name={name} draft={draft} spending={preview} events={events} />}
+      {readable && (
+        <LimitsPreview
+          name={name}
+          inForce={inForce}
+          exempt={limits.exempt_categories}
+          spending={preview}
+          events={events}
+        />
+      )}
       {hasCode(save.error, 'stale_version') ? (
         <Notice
           tone="warning"

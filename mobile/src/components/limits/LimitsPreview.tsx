@@ -2,7 +2,8 @@ import {
   countRefusedUnder,
   formatMoney,
   PREVIEW_DAYS,
-  type DraftLimits,
+  type Category,
+  type Period,
   type SpendEvent,
   type Spending,
 } from '@school-wallet/contract';
@@ -12,7 +13,9 @@ import { useServerNow } from '@/hooks/common/time';
 
 interface Props {
   name: string;
-  draft: DraftLimits;
+  /** The typed limits, or the school's where none is typed. */
+  inForce: Record<Period, number | null>;
+  exempt: Category[];
   /** Today's figures under the draft, when today's are known. */
   spending?: Spending;
   events?: SpendEvent[];
@@ -26,10 +29,10 @@ function describeReplay({ refused, purchases }: ReturnType<typeof countRefusedUn
 }
 
 /** What the typed limits would mean, now and over the recent past. */
-export function LimitsPreview({ name, draft, spending, events }: Props) {
+export function LimitsPreview({ name, inForce, exempt, spending, events }: Props) {
   const colors = useColors();
   const now = useServerNow();
-  const replay = events && countRefusedUnder(draft, events, now);
+  const replay = events && countRefusedUnder(inForce, exempt, events, now);
   if (!spending && !replay) return null;
   return (
     <Card>

@@ -9,7 +9,7 @@ import {
 } from '@school-wallet/contract';
 import { StyleSheet, View } from 'react-native';
 import { Group, Inline, Notice, Text } from '@/components/common';
-import { space } from '@/constants/theme';
+import { space, type Hue } from '@/constants/theme';
 import { useServerNow } from '@/hooks/common/time';
 import type { Student } from '@/hooks/limits/ward';
 import { Gauge } from './Gauge';
@@ -74,9 +74,17 @@ function Figures({ period, figures }: { period: Period; figures: PeriodSpending 
 }
 
 /** Stands in for saved figures whose period has ended. */
-export function AwaitedFigures({ period, limitMinor }: { period: Period; limitMinor: number | null }) {
+export function AwaitedFigures({
+  period,
+  limitMinor,
+  hue,
+}: {
+  period: Period;
+  limitMinor: number | null;
+  hue?: Hue;
+}) {
   return (
-    <Gauge>
+    <Gauge hue={hue}>
       <Text variant="strong">Not updated {CURRENT_PERIOD_NAMES[period]}</Text>
       <Text variant="small" color="muted">
         {limitMinor === null

@@ -8,13 +8,9 @@ import {
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, Text } from '@/components/common';
-import { space } from '@/constants/theme';
+import type { Hue } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
-const SIZE = 64;
-const STROKE = 6;
-const RADIUS = (SIZE - STROKE) / 2;
-const LENGTH = 2 * Math.PI * RADIUS;
 const NEARLY_USED = 0.8;
 
 export function usageColor(figures: PeriodSpending) {
@@ -23,56 +19,68 @@ export function usageColor(figures: PeriodSpending) {
   return share >= NEARLY_USED ? 'warning' : 'primary';
 }
 
-/** How much of a limit is used. Without `figures` it waits for them. Words beside it must say the same. */
-export function Ring({ figures, caption }: { figures?: PeriodSpending; caption?: string }) {
+interface Props {
+  /** Without them it waits. */
+  figures?: PeriodSpending;
+  /** Makes it the small ring of a ward's card, in that ward's colour until the limit is nearly used. */
+  hue?: Hue;
+}
+
+/** How much of a limit is used. Words beside it must say the same. */
+export function Ring({ figures, hue }: Props) {
   const colors = useColors();
   const share = figures ? shareUsed(figures) : null;
-  const color = figures ? colors[usageColor(figures)] : colors.muted;
-  const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE };
+  const usage = figures ? usageColor(figures) : 'muted';
+  const color = hue && usage === 'primary' ? colors.tones[hue].ink : colors[usage];
+  const [size, strokeWidth, iconSize] = hue ? [46, 5, 16] : [64, 6, 20];
+  const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, fill: 'none', strokeWidth };
+  const length = 2 * Math.PI * circle.r;
 
   function centre() {
-    if (share === null) return <Icon name={figures ? 'unlock' : 'clock'} />;
-    if (share >= 1) return <Icon name="lock" color={color} />;
+    if (share === null) return <Icon name={figures ? 'unlock' : 'clock'} size={iconSize} />;
+    if (share >= 1) return <Icon name="lock" size={iconSize} color={color} />;
     // Rounded down, so that 100% is never shown while something is left.
-    return <Text variant="label">{Math.floor(share * 100)}%</Text>;
+    return <Text variant={hue ? 'caption' : 'label'}>{Math.floor(share * 100)}%</Text>;
   }
 
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.fromTop}>
-        <Circle {...circle} stroke={colors.fill} />
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <Svg width={size} height={size} style={styles.fromTop}>
+        <Circle {...circle} stroke={hue ? colors.tones[hue].ground : colors.fill} />
         {!!share && (
           <Circle
             {...circle}
             stroke={color}
             strokeLinecap="round"
-            strokeDasharray={[share * LENGTH, LENGTH]}
+            strokeDasharray={[share * length, length]}
           />
         )}
       </Svg>
       {centre()}
-      {caption && (
-        <Text variant="caption" color="muted" style={styles.caption}>
-          {caption}
-        </Text>
-      )}
     </View>
   );
 }
 
 /** "GHS 8.00 / 10.00 spent", the amount bold and the rest grey. */
-export function SpentOfLimit({ figures, suffix }: { figures: PeriodSpending; suffix: string }) {
+export function SpentOfLimit({
+  figures,
+  suffix,
+  compact,
+}: {
+  figures: PeriodSpending;
+  suffix: string;
+  compact?: boolean;
+}) {
   const allowance = allowanceOf(figures);
   return (
-    <Text variant="small" color="muted">
-      <Text variant="heading">{formatMoney(figures.spent_minor)}</Text>
+    <Text variant={compact ? 'caption' : 'small'} color="muted">
+      <Text variant={compact ? 'label' : 'heading'}>{formatMoney(figures.spent_minor)}</Text>
       {allowance === null ? ` ${suffix}` : ` / ${formatAmount(allowance)} ${suffix}`}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  caption: { marginTop: -space.xs },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

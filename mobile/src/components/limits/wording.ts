@@ -30,6 +30,10 @@ export const describeLeft = (period: Period, remainingMinor: number) =>
 export const describeExtra = ({ period, amount_minor }: { period: Period; amount_minor: number }) =>
   `${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period] ?? 'for now'}`;
 
+export const SET_BY_SCHOOL = 'Set by the school';
+
+export const describeOutside = (outsideMinor: number) => `+ ${formatMoney(outsideMinor)} outside the limits`;
+
 /** Why "Can spend now" is no higher. */
 export function describeHold(spending: Spending): string {
   const { held_by: holder, can_spend_now_minor: canSpend } = spending;
@@ -50,7 +54,7 @@ export function describeHold(spending: Spending): string {
     : `Left of the ${holder} limit. It resets ${reset}.`;
 }
 
-/** What a period's figures would not add up without. */
+/** What a period's figures would not add up without, and whose limit it is. */
 export function explainFigures(figures: PeriodSpending): string[] {
   const { limit_minor, extra_minor, purchases_minor, refunds_minor } = figures;
   const notes: string[] = [];
@@ -58,5 +62,7 @@ export function explainFigures(figures: PeriodSpending): string[] {
     notes.push(`${formatMoney(limit_minor ?? 0)} limit + ${formatMoney(extra_minor)} extra`);
   if (refunds_minor > 0)
     notes.push(`${formatMoney(purchases_minor)} bought − ${formatMoney(refunds_minor)} refunded`);
+  if (figures.outside_minor > 0) notes.push(describeOutside(figures.outside_minor));
+  if (figures.set_by === 'school') notes.push(SET_BY_SCHOOL);
   return notes;
 }

@@ -15,6 +15,7 @@ const LOOKS: Record<NotificationKind, { name: IconName; tone: Tone }> = {
   purchase_declined: { name: 'slash', tone: 'danger' },
   extra_requested: { name: 'help-circle', tone: 'warning' },
   extra_answered: { name: 'corner-up-left', tone: 'info' },
+  low_balance: { name: 'trending-down', tone: 'warning' },
   limits_changed: { name: 'sliders', tone: 'info' },
   policy_changed: { name: 'book-open', tone: 'info' },
   password_reset: { name: 'lock', tone: 'warning' },

@@ -1,12 +1,4 @@
-import {
-  CATEGORY_NAMES,
-  formatMoney,
-  judgePurchase,
-  nameOf,
-  type Category,
-  type Decline,
-  type Merchant,
-} from '@school-wallet/contract';
+import { CATEGORY_NAMES, nameOf, type Limits, type Merchant } from '@school-wallet/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,8 +6,9 @@ import type { ApiError } from '@/api/errors';
 import { AmountField, ErrorNotice, Notice, PickerField, WriteButton } from '@/components/common';
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
-import { useIsToday, type Student } from '@/hooks/limits/ward';
+import type { Student } from '@/hooks/limits/ward';
 import { useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
+import { useForecast } from '@/hooks/payments/forecast';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
 import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { withAmount } from './wording';
@@ -26,13 +19,10 @@ type Purchase = z.output<typeof schema>;
 interface Props {
   student: Student;
   merchants: Merchant[];
-  blocked?: Category[];
-  declines?: Decline[];
+  limits?: Limits;
 }
 
-export function PayForm({ student, merchants, blocked = [], declines }: Props) {
-  const { spending, wallet } = student;
-  const isToday = useIsToday(spending);
+export function PayForm({ student, merchants, limits }: Props) {
   const form = useZodForm(schema, { merchant_id: '', amount_minor: '' });
   const typed = useWatch({ control: form.control });
   const [purchase, setPurchase] = useState<Purchase | null>(null);
@@ -43,29 +33,18 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
   // A refusal is about one purchase, so it is hidden once the merchant or the amount changes.
   const refusal =
     refused?.merchant_id === merchant?.id && refused?.amount_minor === amount ? refused?.error : undefined;
-  const decline = declines?.find(({ id }) => id === refusal?.details.decline_id);
+  const { hint, warning, matter } = useForecast(student, limits, merchant, amount);
   useLeaveGuard(Boolean(typed.amount_minor) && !refusal);
   useEmptyWhenPaid({ kind: 'purchase', amountMinor: amount, recipient: merchant?.name }, () => {
     setPurchase(null);
     form.reset();
   });
 
-  // Only a warning: the figures may be old, and the server has the last word.
-  const foreseen =
-    isToday &&
-    merchant &&
-    amount !== undefined &&
-    judgePurchase({
-      amountMinor: amount,
-      balanceMinor: wallet.balance_minor,
-      spending,
-      blockedCategories: blocked,
-      merchant: { approved: true, category: merchant.category },
-    });
-
   const options = merchants.map(({ id, name, category }) => ({
     value: id,
-    label: blocked.includes(category) ? `${name} (${nameOf(category, CATEGORY_NAMES)}, blocked)` : name,
+    label: limits?.blocked_categories.includes(category)
+      ? `${name} (${nameOf(category, CATEGORY_NAMES)}, blocked)`
+      : name,
   }));
   return (
     <>
@@ -75,33 +54,14 @@ export function PayForm({ student, merchants, blocked = [], declines }: Props) {
         label="Pay to"
         options={[{ value: '', label: 'Choose a merchant' }, ...options]}
       />
-      <AmountField
-        large
-        control={form.control}
-        name="amount_minor"
-        label="Amount"
-        hint={
-          isToday
-            ? `You can spend ${formatMoney(spending.can_spend_now_minor)} now.`
-            : `Your balance is ${formatMoney(wallet.balance_minor)}.`
-        }
-      />
-      {foreseen && !refusal && (
-        <Notice
-          tone="warning"
-          title="This will be declined"
-          message={
-            foreseen.reason === 'limit_exceeded'
-              ? `${foreseen.message} If you try, you can then ask a guardian to allow it.`
-              : foreseen.message
-          }
-        />
+      <AmountField large control={form.control} name="amount_minor" label="Amount" hint={hint} />
+      {warning && !refusal && !matter && (
+        <Notice tone="warning" title="This will be declined" message={warning} />
       )}
-      {decline?.reason === 'limit_exceeded' ? (
-        <DeclineCard key={decline.id} studentId={student.id} decline={decline} />
-      ) : (
-        <ErrorNotice error={refusal} />
+      {matter && (
+        <DeclineCard key={matter.matter_id} studentId={student.id} decline={matter} standing={student} />
       )}
+      {!(matter && refusal?.details.decline_id) && <ErrorNotice error={refusal} />}
       <EarlierPaymentNotice holdsForm />
       <WriteButton
         label={withAmount('Pay', amount)}

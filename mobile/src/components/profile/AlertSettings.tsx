@@ -18,22 +18,40 @@ function PermissionRow() {
   );
 }
 
+const SMS_ROWS = {
+  sms_alerts: {
+    icon: 'message-square',
+    title: 'SMS alerts',
+    subtitle:
+      "A ward's first refusal, request, low balance or missing band of the day; a band stopped by wrong PINs; a late top-up. At most 10 a day",
+  },
+  sms_over_half: {
+    icon: 'shopping-bag',
+    title: 'SMS for large purchases',
+    subtitle: "A ward's first purchase of the day that is over half the daily limit",
+  },
+} as const;
+
+function SmsRow({ me, setting }: { me: Me; setting: keyof typeof SMS_ROWS }) {
+  const { mutate, isPending, variables } = useSetSmsAlerts();
+  return (
+    <SwitchRow
+      {...SMS_ROWS[setting]}
+      value={isPending ? Boolean(variables[setting]) : me[setting]}
+      disabled={isPending}
+      onChange={(value) => mutate({ [setting]: value })}
+    />
+  );
+}
+
 export function AlertSettings({ me }: { me: Me | undefined }) {
-  const setSmsAlerts = useSetSmsAlerts();
+  const isGuardian = me?.role === 'guardian';
   return (
     <Section title="Alerts">
       <Group>
         <PermissionRow />
-        {me?.role === 'guardian' && (
-          <SwitchRow
-            icon="message-square"
-            title="SMS alerts"
-            subtitle="A day's first refused payment, a suspended band, a late top-up"
-            value={setSmsAlerts.isPending ? setSmsAlerts.variables : me.sms_alerts}
-            disabled={setSmsAlerts.isPending}
-            onChange={setSmsAlerts.mutate}
-          />
-        )}
+        {isGuardian && <SmsRow me={me} setting="sms_alerts" />}
+        {isGuardian && me.sms_alerts && <SmsRow me={me} setting="sms_over_half" />}
       </Group>
     </Section>
   );

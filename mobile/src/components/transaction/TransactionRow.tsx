@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  CATEGORY_NAMES,
   formatInAccra,
   formatMoney,
   formatTime,
@@ -13,7 +14,7 @@ import { View } from 'react-native';
 import { Row, Text } from '@/components/common';
 import { useLargeText } from '@/hooks/common/theme';
 import { signedAmount, STATUS_NAMES } from '@/services/receipt';
-import { iconOf } from './icons';
+import { lookOfTransaction } from './icons';
 
 interface Props {
   transaction: Transaction;
@@ -34,16 +35,16 @@ const EVERYDAY: TransactionType[] = ['topup', 'transfer_in', 'transfer_out', 'pu
 export function TransactionRow({ transaction, withDate, owner }: Props) {
   const navigation = useNavigation();
   const alignItems = useLargeText() ? 'flex-start' : 'flex-end';
-  const { id, type, status, counterparty, created_at, balance_after_minor } = transaction;
+  const { id, type, status, category, counterparty, created_at, balance_after_minor } = transaction;
   const incoming = signOf(type) === '+';
   const when = withDate ? formatInAccra(created_at, 'D MMM, HH:mm') : formatTime(created_at);
-  const kind =
-    (owner || withDate) && EVERYDAY.includes(type) ? undefined : nameOf(type, TRANSACTION_TYPE_NAMES);
+  const what =
+    type === 'purchase' && category ? nameOf(category, CATEGORY_NAMES) : nameOf(type, TRANSACTION_TYPE_NAMES);
+  const kind = (owner || withDate) && EVERYDAY.includes(type) ? undefined : what;
 
   return (
     <Row
-      icon={iconOf(type)}
-      tone={incoming ? 'success' : 'neutral'}
+      {...lookOfTransaction(transaction)}
       title={(TITLE_PREFIXES[type] ?? '') + counterparty}
       subtitle={[when, owner, status === 'success' ? kind : nameOf(status, STATUS_NAMES)]
         .filter(Boolean)

@@ -1,120 +1,93 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, formatMoney, type Period, type Spending, type Ward } from '@school-wallet/contract';
-import { Pressable } from 'react-native';
-import { Badge, Button, Column, Group, Icon, Inline, Text } from '@/components/common';
-import { Answer } from '@/components/limits/Answer';
-import { Gauge } from '@/components/limits/Gauge';
-import { AwaitedFigures } from '@/components/limits/Periods';
-import { SpentOfLimit, usageColor } from '@/components/limits/Ring';
-import { describeLeft, limitedPeriods, PERIOD_UNITS } from '@/components/limits/wording';
-import { BandBadge } from '@/components/wristband/BandBadge';
-import { space } from '@/constants/theme';
-import { makeStyles } from '@/hooks/common/theme';
-import { useIsToday } from '@/hooks/limits/ward';
+import { firstName, formatMoney, type Ward } from '@school-wallet/contract';
+import { Pressable, View } from 'react-native';
+import { Card, Icon, Inline, Text, type IconName } from '@/components/common';
+import { lookOf } from '@/components/wristband/BandBadge';
+import { size, space, type Hue } from '@/constants/theme';
+import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
+import { describeLasting, isBalanceLow } from '@/services/needs';
+import { SpentToday } from './SpentToday';
 
-export function WardCard({ ward }: { ward: Ward }) {
+export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
   const { navigate } = useNavigation();
   const styles = useStyles();
-  const { id: wardId, wallet, spending, open_request: request } = ward;
-  const name = firstName(ward.full_name);
-  const isToday = useIsToday(spending);
-  const lowBalance = isToday && spending.held_by === 'balance' && spending.daily.limit_minor !== null;
+  const { tones } = useColors();
+  const largeText = useLargeText();
+  const { id: wardId, wallet, full_name } = ward;
+  const band = lookOf(ward.wristband);
+  const lasting = describeLasting(ward);
+
+  const shortcut = (icon: IconName, label: string, spoken: string, screen: 'TopUp' | 'LimitsEditor') => (
+    <Pressable
+      role="button"
+      aria-label={spoken}
+      onPress={() => navigate(screen, { wardId })}
+      style={({ pressed }) => [styles.shortcut, pressed && styles.faded]}
+    >
+      <Icon name={icon} size={18} color={tones[hue].ink} />
+      <Text aria-hidden variant="caption" style={{ color: tones[hue].ink }}>
+        {label}
+      </Text>
+    </Pressable>
+  );
 
   return (
-    <Group>
+    <Card style={[styles.card, !largeText && styles.sideBySide]}>
       <Pressable
         role="button"
         onPress={() => navigate('WardDetail', { wardId })}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.summary, !largeText && styles.grown, pressed && styles.pressed]}
       >
-        <Column gap="xs">
-          <Inline>
-            <Text variant="heading" style={styles.grown}>
-              {ward.full_name}
-            </Text>
-            <Icon name="chevron-right" />
-          </Inline>
-          <Inline spread>
-            <Text variant="small" color="muted">
-              Balance{' '}
-              <Text variant="strong" color={wallet.balance_minor > 0 ? 'text' : 'danger'}>
-                {formatMoney(wallet.balance_minor)}
-              </Text>
-            </Text>
-            <BandBadge band={ward.wristband} />
-          </Inline>
-        </Column>
-        {isToday ? (
-          <Today spending={spending} />
-        ) : (
-          <AwaitedFigures period="daily" limitMinor={spending.daily.limit_minor} />
-        )}
-        {wallet.status === 'frozen' && (
-          <Badge tone="warning" icon="lock" label="Wallet frozen: nothing can be spent" />
-        )}
-        {lowBalance && <Badge tone="warning" icon="alert-triangle" label="Low balance for today" />}
-      </Pressable>
-      {request && isToday && (
-        <Column gap="xs" style={styles.request}>
-          <Text variant="strong">
-            {name} asks to spend {formatMoney(request.amount_minor)} at {request.merchant}
+        <Inline spread style={styles.line}>
+          <Text variant="strong" style={!largeText && styles.grown}>
+            {full_name}
           </Text>
-          <Answer key={request.decline_id} ward={ward} refusal={request} asked />
-        </Column>
-      )}
-      {ward.wristband?.needs_pin && (
-        <Button
-          compact
-          variant="link"
-          icon="key"
-          label={`Set ${name}'s band PIN`}
-          onPress={() => navigate('Wristband', { wardId })}
-        />
-      )}
-      <Inline wrap gap="xs" style={styles.actions}>
-        <Button
-          compact
-          variant="link"
-          icon="plus"
-          label={`Top up ${name}`}
-          onPress={() => navigate('TopUp', { walletId: wallet.id })}
-          style={styles.action}
-        />
-        <Button
-          compact
-          variant="link"
-          icon="sliders"
-          label="Edit limits"
-          accessibilityLabel={`Edit limits for ${ward.full_name}`}
-          onPress={() => navigate('LimitsEditor', { wardId })}
-          style={styles.action}
-        />
-      </Inline>
-    </Group>
-  );
-}
-
-/** Today's spend, and what is left of the limit that is nearest to stopping it. */
-function Today({ spending }: { spending: Spending }) {
-  const left = (period: Period) => spending[period].remaining_minor ?? 0;
-  const limited = limitedPeriods(spending);
-  const ringed = limited[0] ?? 'daily';
-  const tightest = limited.findLast((period) => limited.every((other) => left(period) <= left(other)));
-  return (
-    <Gauge figures={spending[ringed]} caption={ringed === 'daily' ? undefined : PERIOD_UNITS[ringed]}>
-      <SpentOfLimit figures={spending.daily} suffix="spent today" />
-      <Text variant="label" color={tightest ? usageColor(spending[tightest]) : 'muted'}>
-        {tightest ? describeLeft(tightest, left(tightest)) : 'No limits set'}
-      </Text>
-    </Gauge>
+          <Text
+            aria-label={`Balance ${formatMoney(wallet.balance_minor)}`}
+            variant="strong"
+            color={isBalanceLow(ward) ? 'danger' : 'text'}
+          >
+            {formatMoney(wallet.balance_minor)}
+          </Text>
+        </Inline>
+        <SpentToday ward={ward} hue={hue} />
+        <Inline spread gap="xs" style={styles.line}>
+          <Inline gap="xs" style={styles.band}>
+            <Icon name={band.icon} size={13} color={tones[band.tone].ink} />
+            <Text variant="caption" style={{ color: tones[band.tone].ink }}>
+              {band.label}
+            </Text>
+          </Inline>
+          {lasting && (
+            <Text variant="caption" color="muted">
+              {lasting}
+            </Text>
+          )}
+        </Inline>
+      </Pressable>
+      <View style={[{ backgroundColor: tones[hue].ground }, largeText && styles.sideBySide]}>
+        {shortcut('plus', 'Top up', `Top up ${firstName(full_name)}`, 'TopUp')}
+        {shortcut('sliders', 'Limits', `Edit limits for ${full_name}`, 'LimitsEditor')}
+      </View>
+    </Card>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  summary: { gap: space.md, padding: space.base },
-  pressed: { backgroundColor: colors.fill },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  sideBySide: { flexDirection: 'row' },
+  summary: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
+  line: { rowGap: 0 },
+  band: { maxWidth: '100%' },
   grown: { flex: 1 },
-  request: { padding: space.base, backgroundColor: colors.tones.warning.ground },
-  actions: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-  action: { flexGrow: 1 },
+  pressed: { backgroundColor: colors.fill },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: size.control,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  faded: { opacity: 0.6 },
 }));

@@ -3,20 +3,24 @@ import type { Ward } from '@school-wallet/contract';
 import { useState } from 'react';
 import { Group, Screen, Section } from '@/components/common';
 import { QuickActions } from '@/components/home/QuickActions';
-import { leadingDecline, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
-import { BlockedCategories } from '@/components/limits/BlockedCategories';
+import { leadingDeclines, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
 import { CanSpendCard } from '@/components/limits/CanSpendCard';
+import { CategorySettings } from '@/components/limits/CategorySettings';
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { ExtraSheet } from '@/components/limits/ExtraSheet';
 import { LimitsSection } from '@/components/limits/LimitsSection';
-import { SpendingChart } from '@/components/limits/SpendingChart';
+import { LowBalanceRow } from '@/components/limits/LowBalanceRow';
 import { limitedPeriods } from '@/components/limits/wording';
+import { SpendingReport } from '@/components/report/SpendingReport';
 import { BandRow } from '@/components/wristband/BandBadge';
 import type { Read } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
 import { useRecentTransactions } from '@/hooks/history/transactions';
 import { useDeclines } from '@/hooks/limits/declines';
-import { useBlockedCategories, useExtras, useSpendDays } from '@/hooks/limits/limits';
+import { useExtras, useLimits } from '@/hooks/limits/limits';
+import { useReport } from '@/hooks/limits/report';
+import { useListsFollow } from '@/hooks/limits/ward';
+import { describeLasting } from '@/services/needs';
 
 export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
   const { navigate } = useNavigation();
@@ -24,17 +28,20 @@ export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
   const recent = useRecentTransactions({ wallet: wallet.id });
   const declines = useDeclines(wardId);
   const extras = useExtras(wardId);
-  const days = useSpendDays(wardId);
-  const blocked = useBlockedCategories(wardId);
-  const leading = leadingDecline(useServerNow(), declines.data, recent.data);
+  const report = useReport(ward);
+  const limits = useLimits(wardId);
+  useListsFollow(ward);
+  const leading = leadingDeclines(useServerNow(), ward.refusals_today);
   const [granting, setGranting] = useState(false);
   const extraAction = { label: 'Allow extra', icon: 'gift', onPress: () => setGranting(true) } as const;
   const openBand = () => navigate('Wristband', { wardId });
 
   return (
-    <Screen queries={[query, recent, declines, extras, days, blocked]}>
-      <CanSpendCard student={ward} />
-      {leading && <DeclineCard key={leading.id} studentId={wardId} ward={ward} decline={leading} />}
+    <Screen queries={[query, recent, declines, extras, report.days, report.split, limits]}>
+      <CanSpendCard student={ward} lasting={describeLasting(ward)} />
+      {leading.map((decline) => (
+        <DeclineCard key={decline.matter_id} studentId={wardId} ward={ward} decline={decline} />
+      ))}
       <QuickActions
         actions={[
           { label: 'Top up', icon: 'plus', onPress: () => navigate('TopUp', { walletId: wallet.id }) },
@@ -48,10 +55,10 @@ export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
         action={{ label: 'Edit limits', onPress: () => navigate('LimitsEditor', { wardId }) }}
         student={ward}
         extras={extras.data}
-      />
-      <Section title="Spending">
-        <SpendingChart spending={spending} days={days} />
-      </Section>
+      >
+        <LowBalanceRow ward={ward} />
+      </LimitsSection>
+      <SpendingReport report={report} spending={spending} />
       <RecentTransactions
         title="Recent transactions"
         empty="No transactions yet."
@@ -59,7 +66,7 @@ export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
         query={recent}
       />
       <RecentDeclines studentId={wardId} ward={ward} declines={declines.data} except={leading} />
-      <BlockedCategories ward={ward} query={blocked} />
+      <CategorySettings ward={ward} query={limits} />
       <Section title="Wristband">
         <Group>
           <BandRow band={ward.wristband} onPress={openBand} />

@@ -29,6 +29,9 @@ export function BandActions({ ward }: { ward: Ward }) {
 
   if (!isInUse(band)) return <WriteButton label="Activate a band" onPress={activate} />;
   const active = band.status === 'active';
+  // A missing band should be stopped, and any other should be working.
+  const isUrged = !band.needs_pin && (band.reported_missing ? active : !active);
+  const finding = action.isPending && action.variables === 'found';
   return (
     <>
       <ErrorNotice error={action.error} />
@@ -36,10 +39,21 @@ export function BandActions({ ward }: { ward: Ward }) {
       <WriteButton
         label={active ? 'Suspend' : 'Resume'}
         icon={active ? 'pause' : 'play'}
-        variant={active || band.needs_pin ? 'secondary' : 'primary'}
-        loading={action.isPending}
+        variant={isUrged ? 'primary' : 'secondary'}
+        disabled={finding}
+        loading={action.isPending && !finding}
         onPress={() => action.mutate(active ? 'suspend' : 'resume')}
       />
+      {band.reported_missing && (
+        <WriteButton
+          label="It has been found"
+          icon="check"
+          variant="secondary"
+          disabled={action.isPending && !finding}
+          loading={finding}
+          onPress={() => action.mutate('found')}
+        />
+      )}
       <Group>
         {!band.needs_pin && <Row icon="key" title="Set a new PIN" disabled={disabled} onPress={setPin} />}
         <Row icon="refresh-cw" title="Activate a new band" disabled={disabled} onPress={activate} />

@@ -13,6 +13,10 @@ const LOOKS: Record<Wristband['status'], Look> = {
 
 export function lookOf(band: Wristband | null): Look {
   const status = band?.status ?? 'unassigned';
+  if (band?.reported_missing) {
+    const label = status === 'suspended' ? 'Band suspended, reported missing' : 'Band reported missing';
+    return { label, tone: 'warning', icon: 'search' };
+  }
   if (band?.needs_pin) {
     const label = status === 'suspended' ? 'Band suspended, needs a PIN' : 'Band needs a new PIN';
     return { label, tone: 'warning', icon: 'key' };

@@ -16,6 +16,13 @@ const MEANINGS: Record<Wristband['status'], (name: string) => string> = {
 const needsPin = ({ status }: Wristband) =>
   `Its old PIN no longer works. It cannot pay until you set a new one${status === 'suspended' ? ' and resume it' : ''}.`;
 
+function meaningOf(band: Wristband | null, name: string) {
+  if (band?.needs_pin) return needsPin(band);
+  if (band?.reported_missing && band.status === 'active')
+    return `${name} cannot find it. Until you suspend it, anyone who has it and knows its PIN can pay.`;
+  return MEANINGS[band?.status ?? 'unassigned']?.(name);
+}
+
 export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward }) {
   const colors = useColors();
   const { ground, ink } = colors.tones[lookOf(band).tone];
@@ -45,7 +52,7 @@ export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward 
         <BandBadge band={band} />
       </View>
       <Text variant="small" color="muted" center>
-        {band?.needs_pin ? needsPin(band) : MEANINGS[band?.status ?? 'unassigned']?.(firstName(full_name))}
+        {meaningOf(band, firstName(full_name))}
       </Text>
     </Card>
   );

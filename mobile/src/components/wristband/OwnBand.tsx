@@ -23,12 +23,12 @@ export function OwnBand({ student: { id, wristband } }: { student: Student }) {
         <BandRow band={wristband} />
       </Group>
       <ErrorNotice error={report.error} />
-      {report.isSuccess ? (
+      {wristband?.reported_missing ? (
         <Notice
           tone="success"
           title="Your guardians and the school have been told"
           message={
-            wristband?.status === 'active' && !wristband.needs_pin
+            wristband.status === 'active' && !wristband.needs_pin
               ? 'The band works until one of them stops it, so keep your PIN secret.'
               : undefined
           }

@@ -1,51 +1,120 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, formatMoney, type Ward } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { firstName, type Decline, type Me, type Page, type Ward } from '@school-wallet/contract';
+import { useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { hasCode, messageOf } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { haptics } from '@/device/haptics';
 import { usePagedRead } from '@/hooks/common/reads';
+import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
 
 export const useDeclines = (id: string) =>
   usePagedRead(queryKeys.declines(id), (cursor) => limitCalls.declines(id, cursor));
 
-export function useAllowDecline(ward: Ward, declineId: string) {
-  const { navigate } = useNavigation();
-  const name = firstName(ward.full_name);
+/** A toast, because the refresh after a write can take the matter's card off the screen. */
+const showError = (error: Error) => toast(messageOf(error), 'error');
 
-  async function offerTopUp(shortMinor: number) {
-    const topUp = await confirm({
-      title: 'Allowed, but the balance is short',
-      message: `${name}'s wallet needs ${formatMoney(shortMinor)} more for this purchase.`,
-      confirmLabel: 'Top up now',
-      cancelLabel: 'Later',
-    });
-    if (topUp) navigate('TopUp', { walletId: ward.wallet.id });
-  }
+interface MatterChange<Input> {
+  send: (input: Input) => Promise<Decline>;
+  onChanged?: (decline: Decline) => void;
+  onError?: (error: Error) => void;
+}
 
+/** Any step in a matter. Its new state is put in every read that holds it, so that no two screens disagree. */
+function useMatterChange<Input = void>(
+  studentId: string,
+  { send, onChanged, onError = showError }: MatterChange<Input>,
+) {
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => limitCalls.allowDecline(ward.id, declineId),
-    onSuccess: ({ granted, balance_short_minor }) => {
-      haptics.success();
-      if (balance_short_minor > 0) void offerTopUp(balance_short_minor);
-      else
-        toast(granted.length > 0 ? `Allowed. ${name} can pay now.` : 'Allowed. No further extra was needed.');
+    mutationFn: send,
+    onSuccess: (changed) => {
+      const update = (declines: Decline[]) =>
+        declines.map((decline) => (decline.matter_id === changed.matter_id ? changed : decline));
+      queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
+        wards?.map((ward) => ({ ...ward, refusals_today: update(ward.refusals_today) })),
+      );
+      queryClient.setQueryData<Me>(
+        queryKeys.me,
+        (me) => me?.refusals_today && { ...me, refusals_today: update(me.refusals_today) },
+      );
+      queryClient.setQueryData<InfiniteData<Page<Decline>>>(
+        queryKeys.declines(studentId),
+        (list) =>
+          list && { ...list, pages: list.pages.map((page) => ({ ...page, items: update(page.items) })) },
+      );
+      onChanged?.(changed);
     },
+    onError,
   });
 }
 
-export const useRefuseRequest = (ward: Ward, declineId: string) =>
-  useMutation({
-    mutationFn: () => limitCalls.refuseRequest(ward.id, declineId),
-    onSuccess: ({ allowed_by_name }) =>
-      toast(
-        allowed_by_name
-          ? `${allowed_by_name} had already allowed it.`
-          : `We told ${firstName(ward.full_name)} the answer is no.`,
-      ),
+export function useAllowDecline(ward: Ward, declineId: string) {
+  const navigation = useNavigation();
+
+  async function tellOutcome(decline: Decline) {
+    haptics.success();
+    const obstacle = decline.still_refused_by;
+    if (!obstacle) return toast(`Allowed. ${firstName(ward.full_name)} can pay now.`);
+    const remedy = remedyFor(obstacle, ward);
+    const agreed = await confirm({
+      title: `Allowed, but ${firstName(ward.full_name)} cannot pay yet`,
+      message: describeObstacle(obstacle, decline.amount_minor, ward),
+      confirmLabel: remedy.label,
+      cancelLabel: 'Later',
+    });
+    if (agreed) navigation.dispatch(remedy.open);
+  }
+
+  async function offerToOverrule(whoSaidNo: string) {
+    const agreed = await confirm({
+      title: 'The answer was no',
+      message: whoSaidNo,
+      confirmLabel: 'Allow anyway',
+      cancelLabel: 'Leave it at no',
+    });
+    if (agreed) allow.mutate({ despite_no: true });
+  }
+
+  const allow = useMatterChange(ward.id, {
+    send: (body: { despite_no: boolean }) => limitCalls.allowDecline(ward.id, declineId, body),
+    onChanged: (decline) => void tellOutcome(decline),
+    onError: (error) => {
+      if (hasCode(error, 'already_answered')) void offerToOverrule(error.message);
+      else showError(error);
+    },
+  });
+  return allow;
+}
+
+export function useRefuseRequest(ward: Ward, declineId: string) {
+  const withdraw = useWithdrawApproval(ward, declineId);
+  const name = firstName(ward.full_name);
+
+  async function tellOutcome({ state, answered_by_name }: Decline) {
+    if (state !== 'allowed') return toast(`We told ${name} the answer is no.`);
+    const agreed = await confirm({
+      title: `${answered_by_name ?? 'Another guardian'} has already allowed it`,
+      message: `It stays allowed unless you withdraw that before ${name} pays.`,
+      confirmLabel: 'Withdraw it',
+      cancelLabel: 'Leave it allowed',
+    });
+    if (agreed) withdraw.mutate();
+  }
+
+  return useMatterChange(ward.id, {
+    send: () => limitCalls.refuseRequest(ward.id, declineId),
+    onChanged: (decline) => void tellOutcome(decline),
+  });
+}
+
+export const useWithdrawApproval = (ward: Ward, declineId: string) =>
+  useMatterChange(ward.id, {
+    send: () => limitCalls.withdrawApproval(ward.id, declineId),
+    onChanged: () => toast('Approval withdrawn.'),
   });
 
 export const useAskToAllow = (studentId: string, declineId: string) =>
-  useMutation({ mutationFn: () => limitCalls.askToAllow(studentId, declineId) });
+  useMatterChange(studentId, { send: () => limitCalls.askToAllow(studentId, declineId) });

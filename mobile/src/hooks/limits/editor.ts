@@ -1,10 +1,13 @@
 import {
   forEachPeriod,
   limitApi,
+  limitInForce,
   PERIODS,
   toDecimal,
   type DraftLimits,
   type Limits,
+  type Period,
+  type Spending,
 } from '@school-wallet/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
@@ -15,7 +18,7 @@ import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { typedAmount, useZodForm } from '@/hooks/common/forms';
 
-/** Empty is no limit, which is not the same as zero. */
+/** Empty is no limit of the guardians' own, which is not the same as zero. */
 const typedLimit = z
   .string()
   .transform((typed) => typed.trim() || null)
@@ -24,6 +27,18 @@ const schema = z.object(forEachPeriod(() => typedLimit));
 
 const asTyped = (minor: number | null) => (minor === null ? '' : toDecimal(minor));
 const savedIn = (limits: Limits): DraftLimits => forEachPeriod((period) => limits[`${period}_minor`]);
+
+/** Saving a zero withdraws every extra, and clearing a limit withdraws its own. */
+function withExtrasKept(spending: Spending, draft: DraftLimits, changed: Period[]): Spending {
+  const hasZero = changed.some((period) => draft[period] === 0);
+  const isWithdrawn = (period: Period) => hasZero || (changed.includes(period) && draft[period] === null);
+  return {
+    ...spending,
+    ...forEachPeriod((period) =>
+      isWithdrawn(period) ? { ...spending[period], extra_minor: 0 } : spending[period],
+    ),
+  };
+}
 
 /** A draft of a ward's limits. Fields left alone follow the server; typed ones are never overwritten. */
 export function useLimitsEditor(wardId: string, limits: Limits) {
@@ -38,6 +53,11 @@ export function useLimitsEditor(wardId: string, limits: Limits) {
   const changed = periods.filter((period) => parsed[period].data !== saved[period]);
   const readable = periods.every((period) => parsed[period].success);
   const draft = forEachPeriod((period) => (periods.includes(period) ? (parsed[period].data ?? null) : null));
+  const inForce = forEachPeriod((period) => {
+    const { allowed, default_minor } = limits.spending[period];
+    return limitInForce({ allowed, limitMinor: draft[period], defaultMinor: default_minor });
+  });
+  const spendingKept = withExtrasKept(limits.spending, draft, changed);
 
   const shown = useRef(saved);
   useEffect(() => {
@@ -51,21 +71,23 @@ export function useLimitsEditor(wardId: string, limits: Limits) {
   }, [form, limits, saved]);
 
   // The version stays the one that typing began on, so a change that arrives meanwhile is not silently undone.
-  const [version, setVersion] = useState(limits.version);
-  if (changed.length === 0 && version < limits.version) setVersion(limits.version);
+  // A change that left the amounts alone, such as a category's on this same screen, cannot be undone by a save.
+  const [base, setBase] = useState(limits);
+  const amountsMoved = PERIODS.some((period) => base[`${period}_minor`] !== saved[period]);
+  if (base.version < limits.version && (changed.length === 0 || !amountsMoved)) setBase(limits);
 
   const save = useMutation({
     mutationFn: () =>
       limitCalls.save(wardId, {
         ...Object.fromEntries(changed.map((period) => [`${period}_minor`, draft[period]])),
-        version,
+        version: base.version,
       }),
     onSuccess: (current) => queryClient.setQueryData(queryKeys.limits(wardId), current),
     onError: (error) => {
       if (!hasCode(error, 'stale_version')) return;
       const current = limitApi.get.response.parse(error.details.current);
       queryClient.setQueryData(queryKeys.limits(wardId), current);
-      setVersion(current.version);
+      setBase(current);
     },
   });
 
@@ -74,7 +96,7 @@ export function useLimitsEditor(wardId: string, limits: Limits) {
     save.reset();
   }
 
-  return { form, periods, changed, draft, parsed, readable, save, discard };
+  return { form, periods, changed, draft, inForce, spendingKept, parsed, readable, save, discard };
 }
 
 export type LimitsEditor = ReturnType<typeof useLimitsEditor>;

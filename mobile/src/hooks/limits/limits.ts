@@ -1,4 +1,4 @@
-import { dayOf, type Category, type Shortfall } from '@school-wallet/contract';
+import { dayOf, type Category, type CategorySetting, type Extra, type Ward } from '@school-wallet/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
@@ -24,12 +24,23 @@ export const useSpendDays = (id: string) =>
 export const useBlockedCategories = (id: string) =>
   useRead({ queryKey: queryKeys.blockedCategories(id), queryFn: () => limitCalls.blockedCategories(id) });
 
-export function useBlockCategory(id: string) {
+export function useSetCategory(id: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ category, blocked }: { category: Category; blocked: boolean }) =>
-      limitCalls.blockCategory(id, category, blocked),
-    onSuccess: (categories) => queryClient.setQueryData(queryKeys.blockedCategories(id), categories),
+    mutationFn: ({ category, setting }: { category: Category; setting: CategorySetting }) =>
+      limitCalls.setCategory(id, category, setting),
+    onSuccess: (limits) => queryClient.setQueryData(queryKeys.limits(id), limits),
+  });
+}
+
+export function useSaveLowBalance(id: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (thresholdMinor: number | null) => limitCalls.saveLowBalance(id, thresholdMinor),
+    onSuccess: ({ threshold_minor }) =>
+      queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
+        wards?.map((ward) => (ward.id === id ? { ...ward, low_balance_minor: threshold_minor } : ward)),
+      ),
   });
 }
 
@@ -43,7 +54,9 @@ export function useExtras(id: string) {
 }
 
 export const useGrantExtra = (id: string) =>
-  useMutation({ mutationFn: (extra: Shortfall) => limitCalls.grantExtra(id, extra) });
+  useMutation({
+    mutationFn: (extra: Pick<Extra, 'period' | 'amount_minor'>) => limitCalls.grantExtra(id, extra),
+  });
 
 export const useWithdrawExtra = (id: string) =>
   useMutation({ mutationFn: (extraId: string) => limitCalls.withdrawExtra(id, extraId) });

@@ -17,8 +17,8 @@ export function useSetSmsAlerts() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: accountCalls.setSmsAlerts,
-    onSuccess: (_answer, sms_alerts) =>
-      queryClient.setQueryData<Me>(queryKeys.me, (me) => me && { ...me, sms_alerts }),
+    onSuccess: (_answer, choice) =>
+      queryClient.setQueryData<Me>(queryKeys.me, (me) => me && { ...me, ...choice }),
     onError: (error) => toast(messageOf(error), 'error'),
   });
 }

@@ -1,4 +1,4 @@
-import type { Ward, Wristband } from '@school-wallet/contract';
+import type { Me, Ward, Wristband } from '@school-wallet/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { wristbandCalls } from '@/api/wristbands';
@@ -19,10 +19,18 @@ export const useActivateBand = (wardId: string) =>
   useBandChange(wardId, (band: { serial: string; pin: string }) => wristbandCalls.activate(wardId, band));
 
 export const useBandAction = (wardId: string) =>
-  useBandChange(wardId, (action: 'suspend' | 'resume' | 'lost') => wristbandCalls[action](wardId));
+  useBandChange(wardId, (action: 'suspend' | 'resume' | 'lost' | 'found') => wristbandCalls[action](wardId));
 
 export const useSetBandPin = (wardId: string) =>
   useBandChange(wardId, (pin: string) => wristbandCalls.setPin(wardId, pin));
 
-export const useReportMissing = (studentId: string) =>
-  useMutation({ mutationFn: () => wristbandCalls.reportMissing(studentId) });
+export function useReportMissing(studentId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => wristbandCalls.reportMissing(studentId),
+    onSuccess: () =>
+      queryClient.setQueryData<Me>(queryKeys.me, (me) =>
+        me?.wristband ? { ...me, wristband: { ...me.wristband, reported_missing: true } } : me,
+      ),
+  });
+}

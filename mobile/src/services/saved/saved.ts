@@ -1,6 +1,7 @@
 // Everything the app keeps on the phone. Installed phones hold values under these keys and in these formats, so a
 // change here must still read the old ones. test/upgrade.test.tsx checks that.
 import { authApi, DAY_MS, idempotencyKey } from '@school-wallet/contract';
+import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { isAnswerTo } from '@/api/query-shapes';
 import { plainStorage } from '@/device/plain-storage';
@@ -50,22 +51,30 @@ const bareKey = z.codec(z.uuid(), z.custom<SavedPayment>(), {
 
 const clock = z.object({ state: z.object({ offsetMs: milliseconds }) });
 
-const read = z
-  .object({
-    queryKey: z.array(z.unknown()),
-    state: z.object({ data: z.unknown(), dataUpdatedAt: milliseconds }),
-  })
-  .overwrite(({ queryKey, state }) => ({
+const read = z.object({
+  queryKey: z.array(z.unknown()),
+  state: z.object({ data: z.unknown(), dataUpdatedAt: milliseconds }),
+});
+type Read = z.infer<typeof read> | null;
+
+function upToDate(old: Read, all: Read[]): Read {
+  if (!old) return null;
+  const { queryKey, state } = old;
+  const data = upgradeRead(
     queryKey,
-    state: { ...state, data: upgradeRead(queryKey, state.data) },
-  }))
-  .refine(({ queryKey, state }) => isAnswerTo(queryKey, state.data));
+    state.data,
+    (key) => all.find((other) => other && hashKey(other.queryKey) === hashKey(key))?.state.data,
+  );
+  return isAnswerTo(queryKey, data) ? { queryKey, state: { ...state, data } } : null;
+}
 
 const reads = z.object({
   /** Says whose reads these are. */
   buster: z.string(),
   // A damaged read becomes null, so that it does not take the others with it.
-  clientState: z.object({ queries: z.array(read.nullable().catch(null)) }),
+  clientState: z.object({
+    queries: z.array(read.nullable().catch(null)).overwrite((all) => all.map((old) => upToDate(old, all))),
+  }),
 });
 
 export const saved = {

@@ -1,0 +1,139 @@
+// A refused purchase, from the refusal to its answer, as each person's screens show it.
+import { act, screen } from '@testing-library/react-native';
+import { goTo, press } from './support/app';
+import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
+import { notification, page, student } from './support/samples';
+import { refusal, server } from './support/server';
+
+const ALLOW = `${WARD}/declines/${decline().id}/allow`;
+const PURCHASE = "Kofi's GHS 5.00 at Canteen";
+const answered = { answered_by_name: 'Yaw Mensah', can_ask: false };
+const asked = decline({ state: 'asked', can_ask: false });
+const allowed = decline({ ...answered, state: 'allowed', can_allow: false, still_refused_by: null });
+const withdrawn = decline({ ...answered, state: 'withdrawn' });
+const denied = decline({ ...answered, state: 'denied' });
+
+const wardIn = (matter, facts) => ({ ...wardWith(facts), refusals_today: [matter] });
+const open = (name, matter, facts) => openWard(name, wardIn(matter, facts), { declines: [matter] });
+const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+function becomes(matter) {
+  serveWard(wardIn(matter), { declines: [matter] });
+  return matter;
+}
+
+function allowing(matter = allowed) {
+  const { still_refused_by } = becomes(matter);
+  return { decline: matter, spending: wardWith().spending, balance_short_minor: 0, still_refused_by };
+}
+
+test("a refusal's alert leads to Allow: two taps", async () => {
+  server.on('GET /notifications', page([notification(1, { kind: 'purchase_declined', read: true })]));
+  server.on(`POST ${ALLOW}`, () => allowing());
+  await open(null, decline());
+  await goTo('Notifications');
+  await press(/News 1/);
+  await press(`Allow ${PURCHASE}`);
+  expect(await screen.findByText('Allowed. Kofi can pay now.')).toBeOnTheScreen();
+  expect(server.requests(`GET ${WARD}/declines`)[0].query).toMatchObject({ folded: 'true' });
+});
+
+test('a refusal gives what is left now, and not what was left at the till', async () => {
+  await open('Declines', asked, { daily: { purchasesMinor: 950 } });
+  expect(await screen.findByText('Over the daily limit: GHS 0.50 left today.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['wallet_frozen', 'The wallet is frozen.', 'Ask school'],
+  ['category_blocked', 'This kind of purchase is blocked.', 'See limits'],
+  ['band_not_active', 'The band cannot pay just now.', 'See band'],
+  ['insufficient_balance', 'The balance is GHS 1.00 short.', 'Top up'],
+])('Allow names what still stops the purchase: %s', async (still_refused_by, words, remedy) => {
+  server.on(`POST ${ALLOW}`, () => allowing({ ...allowed, still_refused_by }));
+  await open('Declines', asked, { balanceMinor: 400 });
+  await press(`Allow ${PURCHASE}`);
+  await screen.findByText(words);
+  expect(screen.getByRole('button', { name: remedy })).toBeOnTheScreen();
+  expect(screen.queryByText(/can pay now/)).toBeNull();
+});
+
+test("Allow after the other guardian's no says who, and goes ahead only when asked to", async () => {
+  server.on(`POST ${ALLOW}`, ({ body }) => {
+    if (body.despite_no) return allowing();
+    becomes(denied);
+    return refusal('already_answered', {}, 'Yaw Mensah has already said no to this.');
+  });
+  await open(null, asked);
+  await press(`Allow ${PURCHASE}`);
+  await screen.findByText('Yaw Mensah has already said no to this.');
+  await wait(2);
+  expect(screen.queryByText('Needs you', { includeHiddenElements: true })).toBeNull();
+  await press('Allow anyway');
+  await screen.findByText('Allowed. Kofi can pay now.');
+  expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body.despite_no)).toEqual([false, true]);
+});
+
+test("a no that meets the other guardian's Allow says so, and can withdraw it", async () => {
+  server.on(`POST ${WARD}/declines/${asked.id}/refuse`, () => becomes(allowed));
+  server.on(`DELETE ${ALLOW}`, () => becomes(withdrawn));
+  await open(null, asked);
+  await press(`No to ${PURCHASE}`);
+  await screen.findByText('Yaw Mensah has already allowed it');
+  await press('Withdraw it');
+  expect(await screen.findByText('Approval withdrawn.')).toBeOnTheScreen();
+});
+
+test('an approval is withdrawn and given again, though no refresh arrives between', async () => {
+  server.on(`DELETE ${ALLOW}`, withdrawn);
+  server.on(`POST ${ALLOW}`, () => allowing());
+  await open('WardDetail', allowed);
+  await wait(1);
+  server.on('GET /wards', () => new Promise(() => {}));
+  await press(`Withdraw the approval of ${PURCHASE}`);
+  await screen.findByText('Approval withdrawn by Yaw Mensah');
+  expect(screen.queryByText(/^Allowed by/)).toBeNull();
+  await press(`Allow again ${PURCHASE}`);
+  expect(await screen.findByText('Allowed by Yaw Mensah')).toBeOnTheScreen();
+});
+
+test('Allow on an old Home says that the purchase is paid, and the request goes', async () => {
+  await open(null, asked);
+  await screen.findByText('Needs you');
+  serveWard(wardWith());
+  server.on(`POST ${ALLOW}`, refusal('cannot_allow', {}, 'This purchase has already been paid for.'));
+  await press(`Allow ${PURCHASE}`);
+  await wait(1);
+  expect(screen.queryByText('Needs you')).toBeNull();
+  expect(screen.getByText('This purchase has already been paid for.')).toBeOnTheScreen();
+});
+
+describe("a student's open Home", () => {
+  const tillSays = (refusals_today) =>
+    server.on('GET /me', { ...student, spending: wardWith().spending, refusals_today });
+
+  test('shows a refusal at the till by itself, and then that it was paid', async () => {
+    await openAsStudent();
+    await wait(1);
+    tillSays([becomes(decline())]);
+    await wait(11);
+    expect(screen.getByText('Ask a guardian to allow it')).toBeOnTheScreen();
+
+    tillSays([]);
+    becomes(decline({ state: 'paid', still_refused_by: null, can_allow: false, can_ask: false }));
+    await wait(11);
+    await screen.findByText('Paid afterwards');
+    expect(screen.queryByText('Ask a guardian to allow it')).toBeNull();
+  });
+
+  test('puts a refusal that is not about a limit above Pay', async () => {
+    await openAsStudent();
+    await wait(1);
+    const wrongPin = { reason: 'wrong_pin', message: 'Wrong PIN.', periods: [], still_refused_by: null };
+    tillSays([decline({ ...wrongPin, can_allow: false, can_ask: false })]);
+    await wait(11);
+    expect(screen.getAllByText(/^(Wrong PIN\.|Pay)$/).map(({ props }) => props.children)).toEqual([
+      'Wrong PIN.',
+      'Pay',
+    ]);
+  });
+});
