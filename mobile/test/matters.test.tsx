@@ -1,6 +1,6 @@
 // A refused purchase, from the refusal to its answer, as each person's screens show it.
-import { act, screen } from '@testing-library/react-native';
-import { goTo, press } from './support/app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { goTo, press, type } from './support/app';
 import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { notification, page, student } from './support/samples';
 import { refusal, server } from './support/server';
@@ -105,6 +105,19 @@ test('Allow on an old Home says that the purchase is paid, and the request goes'
   await wait(1);
   expect(screen.queryByText('Needs you')).toBeNull();
   expect(screen.getByText('This purchase has already been paid for.')).toBeOnTheScreen();
+});
+
+test('Pay takes an approval for exactly its amount, though the band is stopped', async () => {
+  server.on('GET /merchants', page([{ id: allowed.merchant_id, name: 'Canteen', category: 'meals' }]));
+  await openAsStudent(wardIn({ ...allowed, still_refused_by: 'band_not_active' }));
+  await press('Pay');
+  const picker = await screen.findByLabelText('Pay to');
+  await act(async () => fireEvent(picker, 'valueChange', allowed.merchant_id));
+  await type('Amount', '5');
+  expect(screen.getByText('It can be paid once, until midnight.')).toBeOnTheScreen();
+  expect(screen.queryByText('This will be declined')).toBeNull();
+  await type('Amount', '5.01');
+  expect(screen.getByText('This will be declined')).toBeOnTheScreen();
 });
 
 describe("a student's open Home", () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { pay } from '@/services/payments';
+import { upgradeRead } from '@/services/saved/upgrade-read';
 import { logIn, restoreSession } from '@/services/session';
 import { startApp } from './support/app';
 import { phone, secureStore } from './support/phone';
@@ -105,6 +106,7 @@ test('a read that does not fit the contract is dropped, and the others show', as
 
 test("a read that holds a newer server's words and fields is kept whole", async () => {
   const [, wards] = readsOf(guardian);
+  wards.state.data = upgradeRead(wards.queryKey, wards.state.data);
   Object.assign(wards.state.data[0].wristband, { status: 'expired', colour: 'red' });
   await saveReads([wards]);
   await restoreSession();

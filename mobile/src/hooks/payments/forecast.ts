@@ -41,7 +41,8 @@ export function useForecast(student: Student, limits?: Limits, merchant?: Mercha
   const advice =
     refusal?.reason === 'limit_exceeded' ? ' If you try, you can then ask a guardian to allow it.' : '';
   return {
-    matter,
+    // The server judged it for the way it was tried, and a stopped band is no obstacle here.
+    matter: matter && { ...matter, still_refused_by: refusal?.reason ?? null },
     hint: outside ? `${OUTSIDE[outside]} ${balance}` : canSpend,
     warning: refusal && refusal.message + advice,
   };
