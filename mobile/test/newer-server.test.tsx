@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { receiptHtml } from '@/services/receipt';
 import { goTo, openApp, press, restartApp, type } from './support/app';
-import { decline, openWard, serveWard, WARD, wardWith } from './support/limits';
+import { decline, limitChange, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { guardian, notification, page, topUp, transaction, uuid, ward } from './support/samples';
 import { noAnswer, outsideContract, server } from './support/server';
 
@@ -97,25 +97,12 @@ describe('a word added later', () => {
 
   test("a change of limits is told in the server's words", async () => {
     await openWard();
-    const change = {
-      id: uuid(600),
-      kind: 'hours',
-      period: null,
-      category: null,
-      from_minor: null,
-      to_minor: null,
-      blocked: null,
-      exempt: null,
-      merchant: null,
-      actor_name: 'Yaw Mensah',
-      summary: 'set spending hours',
-      created_at: new Date().toISOString(),
-    };
+    const change = limitChange({ kind: 'hours', summary: 'set spending hours' });
     answerWith(`GET ${WARD}/limits/history`, page([change]));
     await goTo('LimitHistory', { wardId: ward.id });
 
     await screen.findByText('Set spending hours');
-    expect(screen.queryByText('No limit')).toBeNull();
+    expect(screen.queryByText('Not set')).toBeNull();
   });
 
   test("a student's request is not said to be waiting", async () => {

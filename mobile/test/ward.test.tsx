@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, dayOf, plus } from '@school-wallet/contract';
 import { useClock } from '@/store/clock';
 import { goTo, press, type } from './support/app';
-import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
+import { decline, limitChange, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { phone } from './support/phone';
 import { queryClient } from './support/process';
 import { page, uuid } from './support/samples';
@@ -84,23 +84,13 @@ test('the extra sheet follows the school turning periods off', async () => {
 });
 
 test('the history of changes names exemptions, approvals and the warning', async () => {
-  const blank = {
-    period: null,
-    category: null,
-    from_minor: null,
-    to_minor: null,
-    blocked: null,
-    exempt: null,
-    merchant: null,
-  };
   const changes = {
     'Fees put outside the limits': { kind: 'exemption', category: 'fees', exempt: true },
     'GHS 5.00 at Canteen allowed': { kind: 'approval', merchant: 'Canteen', to_minor: 500 },
     'Approval of GHS 5.00 at Canteen withdrawn': { kind: 'approval', merchant: 'Canteen', from_minor: 500 },
     'Low-balance warning turned off': { kind: 'low_balance', from_minor: 2000 },
   };
-  const common = { ...blank, actor_name: 'Yaw Mensah', summary: 'changed it', created_at: daysFromNow(0) };
-  const rows = Object.values(changes).map((change, n) => ({ ...common, ...change, id: uuid(600 + n) }));
+  const rows = Object.values(changes).map((change, n) => limitChange({ ...change, id: uuid(600 + n) }));
   await openWard('LimitHistory', wardWith(), { 'limits/history': rows });
   for (const title of Object.keys(changes)) expect(await screen.findByText(title)).toBeOnTheScreen();
 });

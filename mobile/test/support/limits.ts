@@ -61,6 +61,21 @@ export const decline = (changes = {}) => ({
   ...changes,
 });
 
+export const limitChange = (changes) => ({
+  id: uuid(600),
+  period: null,
+  category: null,
+  from_minor: null,
+  to_minor: null,
+  blocked: null,
+  exempt: null,
+  merchant: null,
+  actor_name: 'Yaw Mensah',
+  summary: 'changed it',
+  created_at: new Date().toISOString(),
+  ...changes,
+});
+
 /** Scripts every read about the ward. `lists` fills the ones that are otherwise empty. */
 export function serveWard(shown, lists = {}) {
   server.on('GET /wards', page([shown]));

@@ -37,8 +37,8 @@ export function lookOfMatter({ state, answered_by_name, still_refused_by }: Decl
 }
 
 export function describeReason(decline: Decline, standing?: Standing | null): string {
-  const { message, periods, amount_minor, still_refused_by } = decline;
-  if (periods.length === 0) return message;
+  const { reason, message, periods, amount_minor, still_refused_by } = decline;
+  if (reason !== 'limit_exceeded') return message;
   if (standing && still_refused_by === 'limit_exceeded')
     return describeObstacle(still_refused_by, amount_minor, standing);
   return `It was over the ${listed(periods)} limit${periods.length > 1 ? 's' : ''}.`;
