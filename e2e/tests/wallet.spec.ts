@@ -202,7 +202,7 @@ test('a band whose PIN went with the old secret pays again once a guardian sets 
   await logIn(page, guardian);
   await expect(wardCard(page, ward)).toContainText('Band needs a new PIN');
   await expectAccessible(page);
-  await button(page, /^Set .+ band PIN$/).click();
+  await button(page, /^Set PIN: /).click();
   await expectAccessible(page);
   await button(page, 'Set a new PIN').click();
   await page.getByLabel('New band PIN', { exact: true }).fill('7305');
