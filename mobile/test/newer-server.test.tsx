@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { receiptHtml } from '@/services/receipt';
 import { goTo, openApp, press, restartApp, type } from './support/app';
-import { decline, openWard, serveWard, WARD, wardWith } from './support/limits';
+import { decline, limitChange, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { guardian, notification, page, topUp, transaction, uuid, ward } from './support/samples';
 import { noAnswer, outsideContract, server } from './support/server';
 
@@ -71,7 +71,7 @@ describe('a word added later', () => {
 
   test('a notification is listed', async () => {
     await openApp();
-    answerWith('GET /notifications', page([notification(2, { kind: 'low_balance' }), notification(1)]));
+    answerWith('GET /notifications', page([notification(2, { kind: 'term_report' }), notification(1)]));
     await goTo('Notifications');
 
     expect(await screen.findAllByText(/^News \d$/)).toHaveLength(2);
@@ -97,34 +97,23 @@ describe('a word added later', () => {
 
   test("a change of limits is told in the server's words", async () => {
     await openWard();
-    const change = {
-      id: uuid(600),
-      kind: 'hours',
-      period: null,
-      category: null,
-      from_minor: null,
-      to_minor: null,
-      blocked: null,
-      actor_name: 'Yaw Mensah',
-      summary: 'set spending hours',
-      created_at: new Date().toISOString(),
-    };
+    const change = limitChange({ kind: 'hours', summary: 'set spending hours' });
     answerWith(`GET ${WARD}/limits/history`, page([change]));
     await goTo('LimitHistory', { wardId: ward.id });
 
     await screen.findByText('Set spending hours');
-    expect(screen.queryByText('No limit')).toBeNull();
+    expect(screen.queryByText('Not set')).toBeNull();
   });
 
   test("a student's request is not said to be waiting", async () => {
     await openWard();
-    const later = { reason: 'outside_hours', message: MESSAGE, channel: 'card', request_status: 'withdrawn' };
+    const later = { reason: 'outside_hours', message: MESSAGE, channel: 'card', state: 'passed_on' };
     answerWith(`GET ${WARD}/declines`, page([decline({ ...later, can_allow: false })]));
     await goTo('Declines', { wardId: ward.id });
 
     await screen.findByText(MESSAGE);
     expect(screen.getByText(/· Card$/)).toBeOnTheScreen();
-    expect(screen.getByText('Asked')).toBeOnTheScreen();
+    expect(screen.getByText('Passed on')).toBeOnTheScreen();
   });
 
   test('a top-up is pending, and asks for no approval', async () => {
