@@ -170,7 +170,7 @@ test('staff help a parent whose phone is gone', async ({ page, school, backend }
   await expect(page.getByRole('table', { name: 'SMS' })).toContainText('Reset code');
   await expect(page.getByRole('main')).not.toContainText(code);
   await act(page, 'Change the number', { 'New number': '055 123 9876', identity: true });
-  await expect(page.getByText('055 123 9876')).toBeVisible();
+  await expect(page.getByRole('definition').getByText('055 123 9876')).toBeVisible();
   await expectAccessible(page);
   await act(page, 'Reissue the password', { identity: true });
   expect((await recovery.logIn((await takeSlip(page)).password)).status).toBe(200);

@@ -16,6 +16,3 @@ export function csvLines(rows: Cell[][]): string {
 
 /** Excel reads a file as UTF-8 only when it begins with the byte order mark. */
 export const csvHeading = (titles: string[]) => `\uFEFF${csvLines([titles])}`;
-
-/** Part of a line, for text that is written once and used in many. */
-export const csvCells = (cells: Cell[]) => csvLines([cells]).trimEnd();

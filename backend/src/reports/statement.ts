@@ -1,7 +1,7 @@
 import { NETWORKS, type TransactionType } from '@school-wallet/contract';
 import type { Statement } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
-import { within, type Scope } from '../domain/school/scope';
+import { within } from '../domain/school/scope';
 import { topUpsWithin } from '../domain/topup/desk';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/database/sql';

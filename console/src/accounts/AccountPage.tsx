@@ -44,10 +44,11 @@ function AccountActions({ account }: { account: AccountInFull }) {
           </p>
         )}
         <p>
-          This cannot be undone. Nobody can sign in to it again, its links are removed and its band stops
-          working. The wallet must be empty.
-          {!isStudent &&
-            " A ward who uses a number that only this guardian has is signed out, and gets another guardian's or none."}
+          This cannot be undone. Nobody can sign in to it again, and its links are removed. The wallet must be
+          empty.
+          {isStudent
+            ? ' The band stops working.'
+            : " A ward who uses a number that only this guardian has is signed out, and gets another guardian's or none."}
         </p>
       </Action>
     </>

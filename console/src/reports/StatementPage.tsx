@@ -64,12 +64,13 @@ function WalletSums({ wallets, range }: { wallets: Statement['wallets']; range: 
   };
   return (
     <div className="sums">
+      <p className="muted">Students&apos; and guardians&apos; wallets together.</p>
       <Table
         label="Wallets"
         rows={[opening, ...movements]}
         columns={[
           {
-            title: 'Students and guardians',
+            title: 'What',
             cell: (row) => row.what,
             total: `Held at the end of ${formatDate(range.to)}`,
           },

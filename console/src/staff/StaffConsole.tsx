@@ -1,7 +1,7 @@
 import { MINUTE_MS, SESSION_IDLE_MS, type ResponseOf } from '@school-wallet/contract';
 import { staffSessionApi } from '@school-wallet/contract/staff';
 import { useEffect } from 'react';
-import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
+import { Redirect, Route, Switch, useLocation } from 'wouter';
 import { call } from '../api/client';
 import { useRead } from '../api/queries';
 import { chosenSchoolId, staffToken, useStored } from '../api/stored';
