@@ -90,7 +90,9 @@ const rowXml = (cells, index) =>
     ? ''
     : `<row r="${index + 1}">${cells.map((value, column) => cellXml(value, column, index + 1)).join('')}</row>`;
 
-/** An xlsx file from sheets by name. A sheet is rows of cells, or its rows' XML. */
+export const CHART = [];
+
+/** An xlsx file from sheets by name. A sheet is rows of cells, its rows' XML, or `CHART`. */
 export function workbook(sheets, otherParts = {}) {
   const names = Object.keys(sheets);
   const each = (write) => names.map((name, index) => write(name, index + 1)).join('');
@@ -98,7 +100,7 @@ export function workbook(sheets, otherParts = {}) {
   const parts = {
     ...otherParts,
     'xl/workbook.xml': `<workbook xmlns:r="${office}"><sheets>${each((name, n) => `<sheet name="${name}" r:id="r${n}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, n) => `<Relationship Id="r${n}" Type="${office}/worksheet" Target="worksheets/${n}.xml"/>`)}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((name, n) => `<Relationship Id="r${n}" Type="${office}/${sheets[name] === CHART ? 'chart' : 'work'}sheet" Target="worksheets/${n}.xml"/>`)}</Relationships>`,
   };
   Object.values(sheets).forEach((rows, index) => {
     const xml = typeof rows === 'string' ? rows : rows.map(rowXml).join('');

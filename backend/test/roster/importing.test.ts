@@ -1,5 +1,5 @@
 import { accountApi, authApi, DAY_MS, MINUTE_MS, notificationApi } from '@school-wallet/contract';
-import { rosterApi } from '@school-wallet/contract/staff';
+import { rosterApi, staffAccountApi } from '@school-wallet/contract/staff';
 import { describe, expect, test } from 'vitest';
 import { pruneImports, startRecord } from '../../src/flows/roster/records';
 import { eventually, useBackend } from '../support/backend';
@@ -13,10 +13,11 @@ import {
   SAVED_BY_EXCEL,
   TYPED_WITH_SEMICOLONS,
   upload,
+  workbook,
 } from './files';
 
 const backend = useBackend();
-const NO_CHANGES = { students: 0, guardians: 0, links: 0, invitations: 0 };
+const NO_CHANGES = { students: 0, guardians: 0, links: 0, invitations: 0, classes: 0 };
 const AUNT = 'J201,Esi Quaye,,Araba Sam,0244100205,aunt';
 
 const everythingIn = (school) => backend.sql`
@@ -184,6 +185,91 @@ describe('importing again', () => {
   });
 });
 
+describe('a later file', () => {
+  const inClasses = (...classes) =>
+    [
+      'Adm No,Name,Parent,Contact,Class',
+      ...classes.map((name, n) => `J${n},Pupil ${n},Adwoa Quaye,0244100201,${name}`),
+    ].join('\n');
+  const note = (kind, words) => ({ kind, message: expect.stringContaining(words) });
+
+  test('says which classes change, then changes those and no others', async () => {
+    const { school, slips } = await imported(inClasses('JHS 1', 'BS 4', 'BS 2'));
+    expect(slips.map((slip) => slip.class)).toEqual(['JHS 1', 'JHS 1', 'BS 4', 'BS 2']);
+    const file = inClasses('JHS 2', 'BS 4', '');
+    expect(await expectNoChange(school, file, { dry_run: true })).toMatchObject({
+      changes: { ...NO_CHANGES, classes: 1 },
+      notes: [note('new_class', 'Pupil 0 moves from JHS 1 to JHS 2')],
+    });
+    await upload(school, file);
+    const stored =
+      await backend.sql`select class from users where school_id = ${school.id} and class is not null order by admission_number`;
+    expect(stored.map((user) => user.class)).toEqual(['JHS 2', 'BS 4', 'BS 2']);
+  });
+
+  test("gives a sibling the guardian's account under another spelling, but not his wife's", async () => {
+    const { school, slips } = await imported(csv('J1,Esi,,John Quaye,0244100201,father'));
+    const wife = await upload(school, csv('J2,Ato,,Mrs John Quaye,0244100201,'), { dry_run: true });
+    expect(wife.body).toMatchObject({ changes: { guardians: 1 }, notes: [] });
+    const { body } = await upload(school, csv('J3,Aba,,Mr QUAYE JOHN,0244100201,'));
+    expect(body.notes).toMatchObject([note('merge', slips[1].account_id)]);
+    expect(await wardsOf(userAt(backend.url, slips[1]))).toEqual(['Aba', 'Esi']);
+  });
+
+  test('issues nobody twice who has no phone or guardian, and matches nobody by name alone', async () => {
+    const file = csv('J1,Esi,,Adwoa Quaye,,', 'J2,Ato,,Yaw Sam,+44 7700 900123,', 'J3,Aba,,,,');
+    const { school, slips } = await imported(file);
+    expect(slips).toHaveLength(5);
+    expect((await expectNoChange(school, file)).imported).toBe(true);
+    expect((await upload(school, csv('J4,Ebo,,Adwoa Quaye,,'))).body.slips).toHaveLength(2);
+    expect((await upload(school, csv('J5,Efua,,,,'))).body.slips).toHaveLength(1);
+  });
+
+  test('knows accounts that 0.1.0 made with half a name, a landline or one spelling each', async () => {
+    const { school, slips } = await imported(
+      csv('J1,Esi,,Adwoa Quaye,0244100201,', 'J2,Ato,,Mrs Adwoa Quaye,0244100202,'),
+    );
+    await backend.sql`update users set phone = '0302100201' where id in (${slips[1].id}, ${slips[3].id})`;
+    const file = csv('J1,Esi Quaye,,Adwoa Quaye,0302100201,', 'J2,Ato,,Mrs Adwoa Quaye,0302100201,');
+    const again = await expectNoChange(school, file);
+    expect(again.imported).toBe(true);
+    expect(again.notes).toContainEqual({ row: 2, ...note('kept', 'keeps the name Esi') });
+    expect((await upload(school, csv('J3,Aba,,Adwoa Quaye,0302100201,'))).body.changes.guardians).toBe(0);
+  });
+
+  test.each([null, 'J-0201'])(
+    'points out an account issued by hand with the number %s',
+    async (admission_number) => {
+      const school = await backend.school();
+      const body = { role: 'student', full_name: 'QUAYE Esi Nhyira', admission_number };
+      const { id, account_id } = await school.staff.ok(staffAccountApi.issue, {
+        params: { id: school.id },
+        body,
+      });
+      const check = async () => (await upload(school, CLEAN, { dry_run: true })).body;
+      expect((await check()).notes).toMatchObject([note('second_account', account_id)]);
+      await school.staff.ok(staffAccountApi.correct, {
+        params: { id },
+        body: { full_name: body.full_name, admission_number: 'J201' },
+      });
+      expect(await check()).toMatchObject({ problems: [], changes: { students: 2 } });
+    },
+  );
+
+  test("imports with the clerk's columns, from a sheet whose name cannot be stored", async () => {
+    const { school } = await imported();
+    const rows = [
+      ['Adm No', 'Name', 'Sponsor', 'Tel'],
+      ['J201', 'Esi Quaye', 'Araba Sam', 244100205],
+    ];
+    const file = workbook({ 'A&#0;&#xD800;': rows, Notes: [['None']] });
+    const columns = '1C:guardian_name';
+    const { additions_token } = await expectNoChange(school, file, { columns, dry_run: true });
+    const { body } = await upload(school, file, { columns, add_guardians: additions_token });
+    expect(body.slips).toMatchObject([{ full_name: 'Araba Sam' }]);
+  });
+});
+
 describe('a guardian given by account ID', () => {
   const withId = (...rows) => [`${HEADINGS},guardian_account_id`, ...rows].join('\n');
 
@@ -193,7 +279,7 @@ describe('a guardian given by account ID', () => {
     const school = await backend.school();
     const file = withId(`J1,Esi Quaye,,,,mother,${guardian.account_id.toLowerCase()}`);
     const { body } = await upload(school, file);
-    expect(body.changes).toEqual({ students: 1, guardians: 0, links: 0, invitations: 1 });
+    expect(body.changes).toEqual({ students: 1, guardians: 0, links: 0, invitations: 1, classes: 0 });
     for (const secret of [full_name, phone]) expect(JSON.stringify(body)).not.toContain(secret);
 
     await expectNoChange(school, file);

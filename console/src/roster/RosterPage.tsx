@@ -9,21 +9,32 @@ import { Card, Page } from '../parts/Layout';
 import { Loaded, Problem } from '../parts/Loaded';
 import { showSlips } from '../parts/ShownOnce';
 import { useSchool } from '../staff/school';
+import { Columns } from './Columns';
 import { Progress, RecentImports } from './RecentImports';
 import { Review } from './Review';
-import { checkRoster, importRoster, type Checked } from './upload';
+import { checkRoster, importRoster, openRoster, type Checked, type Chosen } from './upload';
 
 const BLANK_ROSTER = `data:text/csv;charset=utf-8,${encodeURIComponent(
-  '\ufeffAdmission number,Student name,Student phone,Guardian name,Guardian phone,Relationship,Guardian account ID\r\n',
+  '\ufeffAdmission number,Student name,Class,Student phone,Guardian name,Guardian phone,Relationship,Guardian account ID\r\n',
 )}`;
 
 export function RosterPage() {
   const { params } = useSchool();
+  const [chosen, setChosen] = useState<Chosen>();
   const [checked, setChecked] = useState<Checked>();
-  const checking = useMutation({
-    mutationFn: (file: File) => checkRoster(params.id, file),
-    onMutate: () => setChecked(undefined),
-    onSuccess: (fresh) => setChecked(fresh),
+  const checking = useMutation({ mutationFn: (roster: Chosen) => checkRoster(params.id, roster) });
+  function check(roster: Chosen) {
+    setChosen(roster);
+    // Given here, the callback runs only for the latest check.
+    checking.mutate(roster, { onSuccess: (fresh) => setChecked(fresh) });
+  }
+  const opening = useMutation({
+    mutationFn: openRoster,
+    onMutate() {
+      setChecked(undefined);
+      checking.reset();
+    },
+    onSuccess: (roster) => check(roster),
   });
   const importing = useMutation({
     async mutationFn({ roster, addGuardians }: { roster: Checked; addGuardians?: string }) {
@@ -49,8 +60,8 @@ export function RosterPage() {
     <Page title="Roster">
       <Card>
         <p>
-          Give each student a row with their admission number and name, and their guardian&apos;s name and
-          phone. A second guardian is a second row.{' '}
+          Choose the school&apos;s own list. It needs each student&apos;s admission number and name, and their
+          guardians&apos; names and phones.{' '}
           <a href={BLANK_ROSTER} download="roster.csv">
             Download a blank roster
           </a>
@@ -65,21 +76,28 @@ export function RosterPage() {
           disabled={checking.isPending || importing.isPending}
           // Otherwise choosing the same file again, once it is corrected, would not count as a change.
           onClick={({ currentTarget }) => (currentTarget.value = '')}
-          onChange={({ target }) => target.files?.[0] && checking.mutate(target.files[0])}
+          onChange={({ target }) => target.files?.[0] && opening.mutate(target.files[0])}
         />
-        {checking.isPending && <p aria-busy="true">Checking…</p>}
-        <Problem error={checking.error} />
+        {checking.isPending && !checked && <p aria-busy="true">Checking…</p>}
+        <Problem error={opening.error} />
+        <Problem error={checking.error} retry={checked && chosen && (() => check(chosen))} />
       </Card>
       {underWay.map((record) => (
         <Progress key={record.id} of={record} />
       ))}
-      {checked && (
+      {checked && chosen && (
         <Review
-          key={checked.key}
-          fileName={checked.name}
-          result={checked.result}
+          checked={checked}
+          outdated={checked.chosen !== chosen}
           onImport={(addGuardians) => importing.mutateAsync({ roster: checked, addGuardians })}
-        />
+        >
+          <Columns
+            sheets={checked.result.columns ?? []}
+            choices={chosen.choices}
+            disabled={importing.isPending}
+            onChange={(choices) => check({ ...chosen, choices })}
+          />
+        </Review>
       )}
       <Loaded query={recent}>
         {({ items }) => <RecentImports imports={items.filter(({ status }) => status !== 'running')} />}

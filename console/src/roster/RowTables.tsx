@@ -1,5 +1,5 @@
 import { formatPhone } from '@school-wallet/contract';
-import type { RosterResult, RowMessage } from '@school-wallet/contract/staff';
+import type { RosterNote, RosterResult, RowMessage } from '@school-wallet/contract/staff';
 import { useState } from 'react';
 import { Table, type Column } from '../parts/Table';
 
@@ -7,9 +7,20 @@ const FIRST_ROWS = 20;
 
 const unbroken = (phone: string) => formatPhone(phone).replaceAll(' ', '\u00a0');
 
+interface ListProps<Row> {
+  label: string;
+  rows: Row[];
+  startsWhole?: boolean;
+}
+
 /** A roster may have ten thousand rows, so the rest are drawn only when asked for. */
-function ShortTable<Row>({ label, rows, columns }: { label: string; rows: Row[]; columns: Column<Row>[] }) {
-  const [whole, setWhole] = useState(false);
+function ShortTable<Row>({
+  label,
+  rows,
+  columns,
+  startsWhole = false,
+}: ListProps<Row> & { columns: Column<Row>[] }) {
+  const [whole, setWhole] = useState(startsWhole);
   return (
     <>
       <Table label={label} rows={whole ? rows : rows.slice(0, FIRST_ROWS)} columns={columns} empty="None." />
@@ -24,17 +35,45 @@ function ShortTable<Row>({ label, rows, columns }: { label: string; rows: Row[];
   );
 }
 
-export function RowMessages({ label, rows }: { label: string; rows: RowMessage[] }) {
+export function RowMessages(list: ListProps<RowMessage>) {
   return (
     <ShortTable
-      label={label}
-      rows={rows}
+      {...list}
       columns={[
         { title: 'Row', cell: ({ row, sheet }) => (sheet ? `${sheet}: ${row}` : row) },
-        { title: label, cell: ({ message }) => message },
+        { title: list.label, cell: ({ message }) => message },
       ]}
     />
   );
+}
+
+const NOTE_TITLES: Record<NonNullable<RosterNote['kind']>, string> = {
+  left_out: 'Left out',
+  second_account: 'May have an account already',
+  merge: 'Taken as one guardian',
+  new_class: 'Changes of class',
+  contact: 'Phones and guardians to check',
+  reading: 'How it was read',
+  kept: 'Left as it is',
+};
+
+export function Notes({ notes }: { notes: RosterNote[] }) {
+  return Object.entries(NOTE_TITLES).map(([kind, label]) => {
+    const rows = notes.filter((note) => (note.kind ?? 'kept') === kind);
+    return (
+      rows.length > 0 && (
+        <div key={kind}>
+          <RowMessages label={label} rows={rows} startsWhole={kind === 'merge'} />
+          {kind === 'merge' && (
+            <p className="muted">
+              One account sees all these rows&apos; students. If two people are meant, tell their names apart
+              in the file before importing.
+            </p>
+          )}
+        </div>
+      )
+    );
+  });
 }
 
 export function Students({ rows }: { rows: RosterResult['students'] }) {
@@ -45,6 +84,7 @@ export function Students({ rows }: { rows: RosterResult['students'] }) {
       columns={[
         { title: 'Admission number', cell: (student) => student.admission_number },
         { title: 'Student', cell: (student) => student.full_name },
+        { title: 'Class', cell: (student) => student.class },
         { title: 'Phone', cell: ({ phone }) => (phone ? unbroken(phone) : 'None') },
         {
           title: 'Guardians',

@@ -2,18 +2,25 @@ import { MINUTE_MS } from '@school-wallet/contract';
 import { ROSTER_MAX_BYTES, rosterApi, XLSX_TYPE, type RosterResult } from '@school-wallet/contract/staff';
 import { call, Failure, newKey } from '../api/client';
 
+const CHECK_PATIENCE_MS = 2 * MINUTE_MS;
 /** The largest roster needs 20,000 passwords hashed. */
 const IMPORT_PATIENCE_MS = 20 * MINUTE_MS;
 
-/** A file that has been checked. Its key makes a second try at importing it fetch the first one's answer. */
-export interface Checked {
+/** A file, and what the clerk has said about its sheets and columns, by their keys. */
+export interface Chosen {
   name: string;
   file: Blob;
+  choices: Record<string, string>;
+}
+
+/** A file that has been checked. Its key makes a second try at importing it fetch the first one's answer. */
+export interface Checked {
+  chosen: Chosen;
   key: string;
   result: RosterResult;
 }
 
-export async function checkRoster(schoolId: string, chosen: File): Promise<Checked> {
+export async function openRoster(chosen: File): Promise<Chosen> {
   if (chosen.size > ROSTER_MAX_BYTES) {
     throw new Failure(
       `A roster can be at most ${ROSTER_MAX_BYTES / 1024 ** 2} MB. Split it into smaller files.`,
@@ -24,18 +31,27 @@ export async function checkRoster(schoolId: string, chosen: File): Promise<Check
   const file = new Blob([await chosen.arrayBuffer()], {
     type: /\.xlsx$/i.test(chosen.name) ? XLSX_TYPE : 'text/csv',
   });
-  const result = await call(
-    rosterApi.upload,
-    { params: { id: schoolId }, query: { dry_run: 'true' } },
-    { file },
-  );
-  return { name: chosen.name, file, key: newKey(), result };
+  return { name: chosen.name, file, choices: {} };
 }
 
-export function importRoster(schoolId: string, { file, key }: Checked, add_guardians: string | undefined) {
+const columnsOf = ({ choices }: Chosen) =>
+  Object.entries(choices)
+    .map((choice) => choice.join(':'))
+    .join() || undefined;
+
+export async function checkRoster(schoolId: string, chosen: Chosen): Promise<Checked> {
+  const result = await call(
+    rosterApi.upload,
+    { params: { id: schoolId }, query: { dry_run: 'true', columns: columnsOf(chosen) } },
+    { file: chosen.file, patienceMs: CHECK_PATIENCE_MS },
+  );
+  return { chosen, key: newKey(), result };
+}
+
+export function importRoster(schoolId: string, { chosen, key }: Checked, add_guardians: string | undefined) {
   return call(
     rosterApi.upload,
-    { params: { id: schoolId }, query: { add_guardians } },
-    { file, key, patienceMs: IMPORT_PATIENCE_MS },
+    { params: { id: schoolId }, query: { add_guardians, columns: columnsOf(chosen) } },
+    { file: chosen.file, key, patienceMs: IMPORT_PATIENCE_MS },
   );
 }

@@ -14,6 +14,21 @@
 .slip small {
   display: block;
 }
+.slip .school {
+  margin-bottom: 0.25rem;
+  font-weight: 600;
+}
+.slip .get-app {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
+  overflow-wrap: anywhere;
+}
+.slip img {
+  flex: none;
+  width: 20mm;
+}
 .slip-sheet {
   display: none;
 }
@@ -28,10 +43,24 @@
     display: none;
   }
   .slip-sheet {
+    display: block;
+  }
+  .slip-sheet section {
     display: grid;
     grid-template-columns: 1fr 1fr;
   }
+  .slip-sheet section + section {
+    break-before: page;
+  }
+  .slip-sheet h2 {
+    grid-column: 1 / -1;
+    margin: 0 0 0.5rem;
+  }
+  .slip-sheet * {
+    color: black !important;
+  }
   .slip {
     margin: 0;
+    font-size: 10pt;
   }
 }

@@ -1,7 +1,17 @@
-import { fields, normalisePhone } from '@school-wallet/contract';
+import { fields } from '@school-wallet/contract';
 
 /** What is wrong with a cell, in words for whoever keeps the spreadsheet. */
 export class CellProblem extends Error {}
+
+/** Answers what is wrong with a cell instead of throwing it. */
+export function attempt<Value>(read: () => Value): Value | CellProblem {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof CellProblem) return error;
+    throw error;
+  }
+}
 
 const NOTHING = /^([^\p{L}\p{N}?#]+|n\/?a|nil|none|null)$/iu;
 const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
@@ -9,6 +19,7 @@ const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
 const ROUNDED_OUT = /^233\d{3}0{6}$/;
 const WORKBOOK_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|#+)$/;
+const DITTO = /^([-–—]{0,3} ?(do|ditto)\.? ?[-–—]{0,3}|same|(same )?as above|["“”〃]{1,2}|''|,,)$/i;
 const AS_TEXT = 'Format the column as Text and type it again.';
 const LONGEST_QUOTE = 40;
 
@@ -23,14 +34,12 @@ export function tidy(cell: string): string {
   return NOTHING.test(text) ? '' : text;
 }
 
-/** Names are the same whatever their case, and whichever apostrophe a keyboard gave. */
-export const nameKey = (name: string) =>
-  tidy(name)
-    .toLowerCase()
-    .replace(/[‘’ʼ`]/g, "'");
+/** A clerk's mark for "the same as above". */
+export const isDitto = (cell: string) => DITTO.test(cell.trim());
 
-const quoted = (text: string) =>
-  `"${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}"`;
+export const shortened = (text: string) =>
+  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE).toWellFormed()}…` : text;
+export const quoted = (text: string) => `"${shortened(text)}"`;
 
 /** Answers a reader of cells of at most `max` characters, which may be empty. */
 function textOf(max: number) {
@@ -59,7 +68,8 @@ export function readName(what: string, text: string): string {
   return readLongText(what, text);
 }
 
-export function readAdmissionNumber(what: string, text: string): string {
+/** An admission number or a class, either of which a spreadsheet may take for a number or a date. */
+export function readCode(what: string, text: string): string {
   if (ROUNDED.test(text))
     throw new CellProblem(`${what} was rounded to ${text} by the spreadsheet. ${AS_TEXT}`);
   if (WORKBOOK_DATE.test(text))
@@ -67,16 +77,9 @@ export function readAdmissionNumber(what: string, text: string): string {
   return readLabel(what, text);
 }
 
-export function readPhone(what: string, text: string): string {
-  if (!text) return '';
-  if (ROUNDED.test(text) || ROUNDED_OUT.test(text)) {
+export function refuseRoundedPhone(what: string, text: string): void {
+  if (ROUNDED.test(text) || ROUNDED_OUT.test(text))
     throw new CellProblem(`${what} was rounded to ${text} by the spreadsheet. ${AS_TEXT}`);
-  }
-  // A column formatted as numbers may add decimals and thousands separators.
-  const phone = normalisePhone(text.replace(/^(\d[\d,.]{7,}?)[.,]00?$/, '$1').replace(/,(?=\d{3})/g, ''));
-  if (!phone)
-    throw new CellProblem(`${what} ${quoted(text)} is not one Ghana number. Write it like 024 123 4567.`);
-  return phone;
 }
 
 export function readAccountId(what: string, text: string): string {

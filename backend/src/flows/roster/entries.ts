@@ -1,107 +1,159 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { ROSTER_MAX_ROWS, type RowMessage } from '@school-wallet/contract/staff';
-import {
-  CellProblem,
-  readAccountId,
-  readAdmissionNumber,
-  readLabel,
-  readName,
-  readPhone,
-  tidy,
-} from './cells';
-import { findHeadings, type Column, type Headings } from './columns';
-import { tooManyRows, type Sheet } from './sheet';
+import { ROSTER_GUARDIANS, type RosterColumn } from '@school-wallet/contract/staff';
+import { isDitto, quoted, tidy } from './cells';
+import { classInTitle, classNamedBy } from './classes';
+import { guardianOf } from './columns';
+import { reportOn, type Findings, type Report } from './findings';
+import { countHeadings } from './heading-row';
+import { readHeading } from './headings';
+import type { Layout } from './layout';
+import { readRow, type Entry } from './row';
+import { MAX_COLUMNS, type SheetRow } from './sheet';
+import { eachInTurns } from './turns';
 
-export type Place = Omit<RowMessage, 'message'>;
+const TOTAL = /^(grand |sub ?)?total\b/i;
+const COUNT = /^\d{1,5}\.?$/;
+const SPILL_HINT = 'The row has more cells than there are headings: put a name that holds a comma in quotes.';
+const FEWEST_CELLS_OF_A_STUDENT = 3;
 
-/** One row's cells, each valid by itself. An empty cell is ''. */
-export type Entry = Record<Column, string> & { place: Place };
+const filledIn = (cells: string[]) => cells.slice(0, MAX_COLUMNS).filter(Boolean).map(tidy).filter(Boolean);
 
-const READERS: Record<Column, [what: string, read: (what: string, text: string) => string]> = {
-  admission_number: ['The admission number', readAdmissionNumber],
-  student_name: ["The student's name", readName],
-  student_phone: ["The student's phone", readPhone],
-  guardian_name: ["The guardian's name", readName],
-  guardian_phone: ["The guardian's phone", readPhone],
-  guardian_account_id: ["The guardian's account ID", readAccountId],
-  relationship: ['The relationship', readLabel],
-};
-const COLUMNS = Object.keys(READERS) as Column[];
-const ROWS_PER_TURN = 100;
-const TOTAL = /^(grand )?total\b/i;
+/** Reads one sheet from the top down, since a row may lean on those above it. */
+class SheetReader {
+  private above: SheetRow | undefined;
+  /** From the tab's name, a title or a row between students, on a sheet with no column for the class. */
+  private classOfSection: string | undefined;
+  private readonly owners;
+  private readonly guardians;
 
-/** The row's values, or what is wrong with it. Undefined for a row that is not about anyone. */
-function readRow(headings: Headings, cells: string[]): Record<Column, string> | string[] | undefined {
-  const cellsOf = (row: string[]) =>
-    COLUMNS.map((column) => tidy(row[headings.positions[column] ?? -1] ?? ''));
-  const texts = cellsOf(cells);
-  const filled = texts.filter(Boolean);
-  const isTotal = TOTAL.test(filled[0] ?? '') && filled.slice(1).every((text) => /^\d{1,5}$/.test(text));
-  if (filled.length === 0 || isTotal || texts.join() === cellsOf(headings.cells).join()) return undefined;
-
-  const problems: string[] = [];
-  const values = {} as Record<Column, string>;
-  COLUMNS.forEach((column, index) => {
-    const [what, read] = READERS[column];
-    try {
-      values[column] = read(what, texts[index] ?? '');
-    } catch (error) {
-      if (!(error instanceof CellProblem)) throw error;
-      problems.push(error.message);
-    }
-  });
-  const required: Column[] = ['admission_number', 'student_name'];
-  if (values.guardian_account_id === '') required.push('guardian_name', 'guardian_phone');
-  const missing = required.filter((column) => values[column] === '');
-  if (filled.length === 1 && missing.length > 1)
-    return ['This row has only one cell filled in. Complete it or delete it.'];
-  problems.push(...missing.map((column) => `${READERS[column][0]} is missing.`));
-  return problems.length > 0 ? problems : values;
-}
-
-/**
- * Every sheet that looks like a roster, since a workbook may have one for each class. If none does, the
- * closest, so that its problems can be reported.
- */
-function rostersAmong(sheets: Sheet[]) {
-  const headed = sheets.flatMap((sheet) => {
-    const headings = findHeadings(sheet.rows);
-    return headings ? [{ ...sheet, headings, rows: sheet.rows.filter(({ row }) => row > headings.row) }] : [];
-  });
-  const rosters = headed.filter(({ headings }) => headings.recognised >= 3);
-  return rosters.length > 0
-    ? rosters
-    : headed.sort((a, b) => b.headings.recognised - a.headings.recognised).slice(0, 1);
-}
-
-export async function readEntries(sheets: Sheet[]): Promise<{ entries: Entry[]; problems: RowMessage[] }> {
-  const rosters = rostersAmong(sheets);
-  if (rosters.reduce((count, { rows }) => count + rows.length, 0) > ROSTER_MAX_ROWS) throw tooManyRows();
-  const entries: Entry[] = [];
-  const problems: RowMessage[] = [];
-
-  for (const { name, headings, rows } of rosters) {
-    const placeOf = (row: number): Place => (rosters.length > 1 ? { row, sheet: name } : { row });
-    problems.push(...headings.problems.map((message) => ({ ...placeOf(headings.row), message })));
-    if (headings.problems.length > 0) continue;
-    for (const [index, { row, cells }] of rows.entries()) {
-      if (index % ROWS_PER_TURN === 0) await nextTurn();
-      const read = readRow(headings, cells);
-      if (!Array.isArray(read)) {
-        if (read) entries.push({ ...read, place: placeOf(row) });
-        continue;
-      }
-      const spills = name === undefined && cells.slice(headings.cells.length).some(tidy);
-      const hint = spills
-        ? ' The row has more cells than there are headings: put a name that holds a comma in quotes.'
-        : '';
-      problems.push({ ...placeOf(row), message: read.join(' ') + hint });
-    }
+  constructor(
+    private readonly layout: Layout,
+    private readonly findings: Findings,
+  ) {
+    this.owners = layout.columns.map(guardianOf);
+    this.guardians = ROSTER_GUARDIANS.filter((guardian) => this.owners.includes(guardian));
   }
 
-  const row = sheets[0]?.brokenAt;
-  if (row) problems.push({ row, message: 'A quotation mark opens in this row and is never closed.' });
-  if (entries.length + problems.length === 0)
-    problems.push({ row: 1, message: 'This file lists no students.' });
-  return { entries, problems };
+  readTitles(): void {
+    const { sheet, headings } = this.layout;
+    let name = classNamedBy(tidy(sheet.name ?? ''));
+    for (const { row, cells } of sheet.rows.filter((title) => title.row < headings.firstRow)) {
+      const texts = filledIn(cells);
+      if (texts.length < FEWEST_CELLS_OF_A_STUDENT) name = texts.map(classInTitle).find(Boolean) ?? name;
+      else
+        this.reportOn(row).note(
+          'left_out',
+          `${quoted(texts.join(', '))} is above the headings, and is skipped.`,
+        );
+    }
+    this.enterClass(name, headings.row || 1);
+  }
+
+  read({ row, cells }: SheetRow): Entry | undefined {
+    const { sheet, headings, columns, placeOf } = this.layout;
+    const place = placeOf(row);
+    const own: Findings = { problems: [], notes: [] };
+    const report = reportOn(own, place);
+    const texts = this.withDittos(cells, report);
+    const hasNumber = /\d/.test(texts[columns.indexOf('admission_number')] ?? '');
+    this.above = undefined;
+    if (!hasNumber && this.isHeadings(cells)) return this.skipHeadings(row, cells);
+    if (own.problems.length === 0 && this.isAboutNobody(texts)) return this.skip(row, cells);
+    this.above = { row, cells: texts };
+
+    const spills = sheet.name === undefined && cells.length > headings.cells.length;
+    const textsOf = (column: RosterColumn) => texts.filter((_, index) => columns[index] === column);
+    const entry = readRow({ place, report, textsOf, spills }, this.guardians, this.classOfSection);
+    if (own.problems.length > 0) {
+      const messages = own.problems.map(({ message }) => message);
+      return this.reportOn(row).problem([...messages, ...(spills ? [SPILL_HINT] : [])].join(' '));
+    }
+    this.findings.notes.push(...own.notes);
+    return entry;
+  }
+
+  private reportOn(row: number): Report {
+    return reportOn(this.findings, this.layout.placeOf(row));
+  }
+
+  private enterClass(name: string | undefined, row: number): boolean {
+    if (!name || this.layout.columns.includes('class')) return false;
+    this.classOfSection = name;
+    this.reportOn(row).note('reading', `${quoted(name)} is taken as the class of the students below.`);
+    return true;
+  }
+
+  /** The tidied cells of the columns that are read, with what each ditto mark stands for. */
+  private withDittos(cells: string[], report: Report): string[] {
+    const copied: string[] = [];
+    const texts = this.layout.columns.map((column, index) => {
+      const cell = column === 'ignored' ? '' : (cells[index] ?? '');
+      if (!isDitto(cell)) return cell && tidy(cell);
+      const text = this.above?.cells[index] ?? '';
+      copied.push(text ? quoted(text) : 'an empty cell');
+      return text;
+    });
+    if (copied.length === 0) return texts;
+    if (this.above)
+      report.note('reading', `Ditto is read as ${copied.join(', ')}, from row ${this.above.row}.`);
+    else report.problem('A ditto mark has no student just above it. Type the value in.');
+    return texts;
+  }
+
+  private isHeadings(cells: string[]): boolean {
+    const { columns, headings } = this.layout;
+    const repeats = columns.every(
+      (column, index) => column === 'ignored' || cells[index] === headings.cells[index],
+    );
+    return repeats || countHeadings(cells) >= FEWEST_CELLS_OF_A_STUDENT;
+  }
+
+  private skipHeadings(row: number, cells: string[]): undefined {
+    const { columns, headings } = this.layout;
+    const meaningOf = (cell = '') => {
+      const heading = readHeading(cell);
+      return heading && `${heading.person ?? 'student'} ${heading.field}`;
+    };
+    const differ = columns.some(
+      (column, index) => column !== 'ignored' && meaningOf(cells[index]) !== meaningOf(headings.cells[index]),
+    );
+    const report = this.reportOn(row);
+    return differ
+      ? report.problem(
+          'These headings differ from the first ones. Move this list to a sheet or file of its own.',
+        )
+      : report.note('reading', 'The headings are repeated here, and skipped.');
+  }
+
+  /** A divider such as "GIRLS", a total, or a line such as "Signed, Mr Mensah". */
+  private isAboutNobody(texts: string[]): boolean {
+    const [first = '', ...rest] = texts.filter(Boolean);
+    if (rest.length === 0 || (TOTAL.test(first) && rest.every((text) => COUNT.test(text)))) return true;
+    const hasGuardian = texts.some((text, index) => text && this.owners[index]);
+    return !hasGuardian && /^\D+$/.test(texts[this.layout.columns.indexOf('admission_number')] ?? '');
+  }
+
+  private skip(row: number, cells: string[]): undefined {
+    const text = filledIn(cells).join(' ');
+    // Lists are often numbered beyond their last student.
+    const isOnlyNumbered =
+      COUNT.test(text) && !cells[this.layout.columns.indexOf('admission_number')]?.trim();
+    if (!text || isOnlyNumbered || this.enterClass(classNamedBy(text), row)) return;
+    this.reportOn(row).note(
+      'left_out',
+      `${quoted(text)} is skipped: it is not a student with a number and a name.`,
+    );
+  }
+}
+
+export async function readEntries(layouts: Layout[], findings: Findings): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  for (const layout of layouts) {
+    const reader = new SheetReader(layout, findings);
+    reader.readTitles();
+    await eachInTurns(layout.rows, (row) => {
+      const entry = reader.read(row);
+      if (entry) entries.push(entry);
+    });
+  }
+  return entries;
 }

@@ -1,103 +1,104 @@
-import type { RowMessage } from '@school-wallet/contract/staff';
-import { nameKey } from './cells';
-import type { Entry, Place } from './entries';
+import { isMobile } from '@school-wallet/contract';
+import { found } from '../../platform/errors';
+import { classKey } from './classes';
+import { describePlace, reportOn, type Findings, type Place } from './findings';
+import { gatherGuardians, type Guardian } from './guardians';
+import { couldBeOnePerson, nameKey, spellingKey } from './names';
+import type { Entry, Mention } from './row';
+import { eachInTurns } from './turns';
 
-/** One object for each person, shared by all their rows. */
-export interface Guardian {
-  place: Place;
-  full_name: string;
-  phone: string | null;
-  accountId: string | null;
-}
+/** More guardians than any child has. It bounds the work on a file that gives every row one number. */
+const MOST_COMPARED = 10;
 
 export interface Tie {
   place: Place;
   guardian: Guardian;
+  /** The guardian's name as this row spells it. */
+  written: string;
   relationship: string;
 }
 
-export interface Student {
-  place: Place;
-  admission_number: string;
-  full_name: string;
-  phone: string | null;
+export interface Student extends Omit<Entry, 'guardians'> {
   ties: Tie[];
 }
 
-export const personKey = (name: string, phone: string | null) => `${phone} ${nameKey(name)}`;
-
-const describePlace = ({ row, sheet }: Place) => (sheet ? `row ${row} of "${sheet}"` : `row ${row}`);
-
-/** Answers each row's guardian. An account ID on one of a person's rows holds for their other rows too. */
-function gatherGuardians(entries: Entry[], problems: RowMessage[]): Map<Entry, Guardian> {
-  const known = new Map<string, Guardian>();
-  const guardians = new Map<Entry, Guardian>();
-  const withIdsFirst = entries.toSorted(
-    (a, b) => Number(!a.guardian_account_id) - Number(!b.guardian_account_id),
-  );
-  for (const entry of withIdsFirst) {
-    const { place, guardian_name: full_name } = entry;
-    const [phone, accountId] = [entry.guardian_phone || null, entry.guardian_account_id || null];
-    const person = full_name && phone ? personKey(full_name, phone) : undefined;
-    const guardian = known.get(accountId ?? person ?? '') ?? { place, full_name, phone, accountId };
-    const namesake = person && known.get(person);
-    const differs =
-      guardian.phone &&
-      phone &&
-      guardian.phone !== phone &&
-      full_name &&
-      guardian.full_name &&
-      nameKey(guardian.full_name) !== nameKey(full_name);
-    if (namesake && namesake !== guardian) {
-      problems.push({
-        ...place,
-        message: `${full_name} has another account ID in ${describePlace(namesake.place)}.`,
-      });
-    } else if (differs) {
-      problems.push({
-        ...place,
-        message: `Account ID ${accountId} is given for ${guardian.full_name} in ${describePlace(guardian.place)}.`,
-      });
-    }
-    for (const key of [accountId, person]) if (key) known.set(key, guardian);
-    guardians.set(entry, guardian);
+function clashWith(student: Entry, entry: Entry): string | undefined {
+  const earlier = describePlace(student.place);
+  if (nameKey(student.full_name) !== nameKey(entry.full_name)) {
+    return `Admission number ${entry.admission_number} has two names: ${entry.full_name} here, and ${student.full_name} in ${earlier}.`;
   }
-  return guardians;
+  if (student.phone && entry.phone && student.phone !== entry.phone) {
+    return `${student.full_name} has two phone numbers: ${entry.phone} here, and ${student.phone} in an earlier row.`;
+  }
 }
 
-const relationshipIn = (entry: Entry) => entry.relationship.toLowerCase().replace(/\.$/, '') || 'guardian';
+/** One entry for each admission number, with the guardians of all its rows and one spelling of each class. */
+async function joinRows(entries: Entry[], findings: Findings): Promise<Iterable<Entry>> {
+  const students = new Map<string, Entry>();
+  const classes = new Map<string, string>();
+  await eachInTurns(entries, (entry) => {
+    const className = entry.class && (classes.get(classKey(entry.class)) ?? entry.class);
+    if (className) classes.set(classKey(className), className);
 
-function clashWith(student: Student, entry: Entry): string | undefined {
-  const earlier = describePlace(student.place);
-  if (nameKey(student.full_name) !== nameKey(entry.student_name)) {
-    return `Admission number ${entry.admission_number} has two names: ${entry.student_name} here, and ${student.full_name} in ${earlier}.`;
+    const key = entry.admission_number.toUpperCase();
+    const student = students.get(key);
+    if (!student)
+      return void students.set(key, { ...entry, class: className, guardians: [...entry.guardians] });
+    const report = reportOn(findings, entry.place);
+    const clash = clashWith(student, entry);
+    if (clash) return report.problem(clash);
+    student.phone ??= entry.phone;
+    student.class ??= className;
+    student.guardians.push(...entry.guardians);
+    if (className && className !== student.class)
+      report.note(
+        'reading',
+        `${student.full_name} is in ${className} here. The earlier ${student.class} is used.`,
+      );
+  });
+  return students.values();
+}
+
+const isReachable = ({ number, accountId }: Mention) => Boolean(number ?? accountId);
+
+function tiesOf(mentions: Mention[], guardians: Map<Mention, Guardian>, findings: Findings): Tie[] {
+  const ties = new Map<Guardian, Tie>();
+  const compared = mentions.filter(isReachable).map((mention) => found(guardians.get(mention)));
+  for (const mention of mentions) {
+    const { place, full_name: written, relationship } = mention;
+    const guardian = found(guardians.get(mention));
+    if (ties.has(guardian)) continue;
+    const report = reportOn(findings, place);
+    // As when a father is named again as the guardian, and only there with his phone.
+    const isSame = (other: Guardian) =>
+      nameKey(other.full_name) === nameKey(written) && couldBeOnePerson([...other.sexes, ...guardian.sexes]);
+    const same = !isReachable(mention) && compared.slice(0, MOST_COMPARED).find(isSame);
+    if (same) {
+      if (!same.spellings.has(spellingKey(written)))
+        report.note('merge', `"${written}" is taken to be this student's guardian "${same.full_name}".`);
+      continue;
+    }
+    compared.push(guardian);
+    ties.set(guardian, { place, guardian, written, relationship });
+    const remark = mention.remark ?? (!isReachable(mention) && 'has no phone number.');
+    if (remark && !guardian.accountId) report.note('contact', `${written} ${remark}`);
   }
-  if (student.phone && entry.student_phone && student.phone !== entry.student_phone) {
-    return `${student.full_name} has two phone numbers: ${entry.student_phone} here, and ${student.phone} in an earlier row.`;
-  }
+  return [...ties.values()];
 }
 
 /** Joins rows into students with their guardians, and finds the rows that contradict one another. */
-export function gatherFamilies(entries: Entry[]): { students: Student[]; problems: RowMessage[] } {
-  const problems: RowMessage[] = [];
-  const guardians = gatherGuardians(entries, problems);
-  const students = new Map<string, Student>();
-
-  for (const entry of entries) {
-    const { place, admission_number, student_name: full_name } = entry;
-    const key = admission_number.toUpperCase();
-    const student = students.get(key) ?? { place, admission_number, full_name, phone: null, ties: [] };
-    students.set(key, student);
-    const message = clashWith(student, entry);
-    const guardian = guardians.get(entry);
-    if (message) problems.push({ ...place, message });
-    if (message || !guardian) continue;
-    student.phone ??= entry.student_phone || null;
-    if (student.ties.some((tie) => tie.guardian === guardian)) continue;
-    student.ties.push({ place, guardian, relationship: relationshipIn(entry) });
-  }
-  for (const student of students.values()) {
-    student.phone ??= student.ties.find(({ guardian }) => guardian.phone)?.guardian.phone ?? null;
-  }
-  return { students: [...students.values()], problems };
+export async function gatherFamilies(entries: Entry[], findings: Findings): Promise<Student[]> {
+  const guardians = await gatherGuardians(
+    entries.flatMap((entry) => entry.guardians),
+    findings,
+  );
+  const students: Student[] = [];
+  await eachInTurns(await joinRows(entries, findings), ({ guardians: mentions, ...student }) => {
+    const ties = tiesOf(mentions, guardians, findings);
+    if (ties.length === 0)
+      reportOn(findings, student.place).note('contact', `${student.full_name} has no guardian in this file.`);
+    const phones = ties.flatMap(({ guardian }) => guardian.phone ?? []);
+    students.push({ ...student, phone: student.phone ?? phones.find(isMobile) ?? phones[0] ?? null, ties });
+  });
+  return students;
 }

@@ -1,5 +1,6 @@
 import type { School } from '@school-wallet/contract';
 import { rosterApi, type RosterResult } from '@school-wallet/contract/staff';
+import { setClasses } from '../../domain/account/classes';
 import { audit, staffActor } from '../../domain/audit/events';
 import { issuePassword, type IssuedPassword } from '../../domain/auth/passwords';
 import type { StaffCaller } from '../../platform/callers';
@@ -46,10 +47,12 @@ async function commit(
   await lockName(context.db, `roster ${school.id}`);
   const { plan, result } = await reviewRoster(context, school.id, roster, wishes);
   if (result.problems.length > 0) return result;
-  if (plan.links.length === 0) return { ...result, imported: true };
+  if (plan.students.length + plan.links.length + plan.classes.length === 0)
+    return { ...result, imported: true };
 
   const issued = await issuePlan(context, school, plan, passwords);
   if (issued.length > 0) await recordSlips(context, recordId, issued);
+  await setClasses(context, plan.classes);
   await audit(context, {
     actor: staffActor(staff),
     action: `${rosterApi.upload.method} ${rosterApi.upload.path}`,

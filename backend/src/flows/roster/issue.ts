@@ -6,7 +6,8 @@ import { notify } from '../../domain/notification/notify';
 import type { TransactionContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { issueAccounts } from '../issuing/issue';
-import type { Guardian, Student } from './families';
+import type { Student } from './families';
+import type { Guardian } from './guardians';
 import { newGuardiansOf, type Plan } from './plan';
 
 /** A slip and its password's hash. Comparing that with the account's later shows whether the slip still works. */
@@ -44,6 +45,7 @@ export async function issuePlan(
         admission_number,
         full_name: person.full_name,
         phone: person.phone,
+        class: 'class' in person ? person.class : null,
         temporary,
         hash: temporary.hash,
       };
@@ -51,7 +53,7 @@ export async function issuePlan(
   );
   const accounts = await issueAccounts(context, school.id, drafts);
   const issued = new Map(
-    accounts.map((account) => [account.person, { id: account.id, wards: [] as string[] }]),
+    accounts.map((account) => [account.person, { id: account.id, wards: [] as Student[] }]),
   );
 
   const links = plan.links.map(({ student, guardian, studentId, guardianId, relationship, status }) => ({
@@ -68,17 +70,10 @@ export async function issuePlan(
     invited.map((link) => invitationNotice(link.guardian_id, link.ward, school.name)),
   );
 
-  for (const { guardian, student } of plan.links) issued.get(guardian)?.wards.push(student.full_name);
-  return accounts.map(({ person, hash, id, account_id, password, role, full_name, admission_number }) => ({
-    slip: {
-      id,
-      account_id,
-      password,
-      role,
-      full_name,
-      admission_number,
-      wards: found(issued.get(person)).wards,
-    },
-    hash,
-  }));
+  for (const { guardian, student } of plan.links) issued.get(guardian)?.wards.push(student);
+  return accounts.map(({ person, hash, wallet_id, phone, ...account }) => {
+    const { wards } = found(issued.get(person));
+    const names = wards.map((ward) => ward.full_name);
+    return { slip: { ...account, class: (wards[0] ?? account).class, wards: names }, hash };
+  });
 }

@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ROSTER_MAX_ROWS } from '@school-wallet/contract/staff';
 import { CsvError, parse } from 'csv-parse';
 import { ApiError } from '../../platform/errors';
-import { findHeadings } from './columns';
+import { findHeadings } from './heading-row';
 import { MAX_ROWS_ABOVE_HEADINGS, tooManyRows, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -58,12 +58,13 @@ async function split(bytes: Buffer, delimiter: string): Promise<Sheet> {
 
 export async function readCsv(file: Buffer): Promise<Sheet> {
   const bytes = Buffer.from(decode(file));
-  // Each separator is tried on the top of the file. The one that yields the most known headings wins.
-  let best = { delimiter: ',', recognised: 0 };
+  // Each separator is tried on the top of the file. The most known headings win, and then the most columns.
+  let best = { delimiter: ',', recognised: 0, width: 0 };
   for (const delimiter of DELIMITERS) {
     const top = await split(bytes.subarray(0, CHUNK_BYTES), delimiter);
-    const recognised = findHeadings(top.rows)?.recognised ?? 0;
-    if (recognised > best.recognised) best = { delimiter, recognised };
+    const { recognised, cells } = findHeadings(top.rows);
+    const width = cells.length;
+    if ((recognised - best.recognised || width - best.width) > 0) best = { delimiter, recognised, width };
   }
   return split(bytes, best.delimiter);
 }

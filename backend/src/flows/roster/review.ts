@@ -1,15 +1,19 @@
-import type { RosterResult, RowMessage } from '@school-wallet/contract/staff';
+import type { RosterResult, RosterSheet, RowMessage } from '@school-wallet/contract/staff';
 import type { Context } from '../../platform/context';
+import { readChoices } from './choices';
 import { readEntries } from './entries';
 import { gatherFamilies, type Student } from './families';
+import type { Findings } from './findings';
 import { loadKnown } from './known';
+import { layOut } from './layout';
 import { additionsOf, nameOf, newGuardiansOf, planImport, withoutAdditions, type Plan } from './plan';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
+import { eachInTurns } from './turns';
 
-export interface Roster {
+export interface Roster extends Findings {
   students: Student[];
-  problems: RowMessage[];
+  columns: RosterSheet[];
 }
 
 export interface Wishes {
@@ -17,22 +21,33 @@ export interface Wishes {
   add_guardians?: string;
 }
 
-export async function readRoster(bytes: Buffer, format: 'csv' | 'xlsx'): Promise<Roster> {
-  const read = await readEntries(format === 'xlsx' ? await readXlsx(bytes) : [await readCsv(bytes)]);
-  const { students, problems } = gatherFamilies(read.entries);
-  return { students, problems: [...read.problems, ...problems] };
+export async function readRoster(bytes: Buffer, format: 'csv' | 'xlsx', chosen = ''): Promise<Roster> {
+  const sheets = format === 'xlsx' ? await readXlsx(bytes) : [await readCsv(bytes)];
+  const findings: Findings = { problems: [], notes: [] };
+  const { layouts, columns } = await layOut(sheets, readChoices(chosen, sheets), findings);
+  const students = await gatherFamilies(await readEntries(layouts, findings), findings);
+
+  const row = sheets[0]?.brokenAt;
+  if (row)
+    findings.problems.push({ row, message: 'A quotation mark opens in this row and is never closed.' });
+  if (students.length + findings.problems.length === 0)
+    findings.problems.push({ row: 1, message: 'This file lists no students.' });
+  return { students, columns, ...findings };
 }
 
-const inRowOrder = (messages: RowMessage[]) =>
-  messages.toSorted((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row);
+function inFileOrder<Message extends RowMessage>({ columns }: Roster, messages: Message[]): Message[] {
+  const positions = new Map(columns.map(({ sheet }, position) => [sheet, position]));
+  const sheetOf = ({ sheet }: Message) => positions.get(sheet ?? null) ?? 0;
+  return messages.toSorted((a, b) => sheetOf(a) - sheetOf(b) || a.row - b.row);
+}
 
-function describeStudent({ admission_number, full_name, phone, ties }: Student) {
+function describeStudent({ place, ties, ...student }: Student) {
   const guardians = ties.map(({ guardian, relationship }) => ({
     full_name: nameOf(guardian),
     phone: guardian.phone,
     relationship,
   }));
-  return { admission_number, full_name, phone, guardians };
+  return { ...student, guardians };
 }
 
 /** Compares the roster with the school's accounts, and says what importing it would do. It writes nothing. */
@@ -42,9 +57,13 @@ export async function reviewRoster(
   roster: Roster,
   wishes: Wishes,
 ): Promise<{ plan: Plan; result: RosterResult }> {
-  const whole = planImport(await loadKnown(context, schoolId, roster.students), schoolId, roster.students);
+  const whole = await planImport(
+    await loadKnown(context, schoolId, roster.students),
+    schoolId,
+    roster.students,
+  );
   const additions = additionsOf(whole).map(({ place, guardian, student }) => {
-    const contact = guardian.full_name ? ` (${guardian.accountId ?? guardian.phone})` : '';
+    const contact = guardian.full_name ? ` (${guardian.accountId ?? guardian.phone ?? 'no phone'})` : '';
     return {
       ...place,
       message: `${nameOf(guardian)}${contact} would become a guardian of ${student.full_name} (${student.admission_number}).`,
@@ -63,21 +82,25 @@ export async function reviewRoster(
   }));
   const plan = declined ? withoutAdditions(whole) : whole;
   const invitations = plan.links.filter((link) => link.status === 'invited').length;
+  const students: RosterResult['students'] = [];
+  await eachInTurns(roster.students, (student) => students.push(describeStudent(student)));
 
   return {
     plan,
     result: {
       imported: false,
-      students: roster.students.map(describeStudent),
-      problems: inRowOrder([...roster.problems, ...plan.problems, ...unanswered]),
-      notes: inRowOrder(plan.notes),
-      additions: inRowOrder(additions),
+      students,
+      problems: inFileOrder(roster, [...roster.problems, ...plan.problems, ...unanswered]),
+      notes: inFileOrder(roster, [...roster.notes, ...plan.notes]),
+      columns: roster.columns,
+      additions: inFileOrder(roster, additions),
       additions_token: token,
       changes: {
         students: plan.students.length,
         guardians: newGuardiansOf(plan).length,
         links: plan.links.length - invitations,
         invitations,
+        classes: plan.classes.length,
       },
       slips: [],
     },

@@ -34,7 +34,7 @@ export function rosterRoutes(router: Router): void {
       const repeat = claim && (await findReplay(context, claim));
       if (repeat) return repeat;
       const file = call.request.body as RosterFile;
-      const roster = await readRoster(file.bytes, file.format);
+      const roster = await readRoster(file.bytes, file.format, wishes.columns);
       return importRoster(context, { school, staff, roster, wishes, claim });
     },
     { bodyLimit: ROSTER_MAX_BYTES, bodyReader: readFile },

@@ -17,6 +17,9 @@ export interface Sheet {
 /** Room for a title and notes above the headings. */
 export const MAX_ROWS_ABOVE_HEADINGS = 50;
 
+/** Columns beyond these are not looked at. */
+export const MAX_COLUMNS = 500;
+
 export const tooManyRows = () =>
   new ApiError(
     'too_large',
