@@ -84,7 +84,7 @@ test('a clerk says what an unknown heading is, sees each merge, and prints by cl
   await choose(page, 'pupils.xlsx', workbook(sheets));
   await expect(page.getByRole('table', { name: 'Problems' })).toContainText('"Guardian name"');
   await expect(page.getByLabel('Read the sheet Staff')).not.toBeChecked();
-  await page.getByLabel('Sponsor is taken for').first().selectOption('Guardian name');
+  await page.getByLabel('Sponsor').first().selectOption('Guardian name');
   await expect(page.getByRole('table', { name: 'Taken as one guardian' })).toContainText('QUAYE ADWOA');
   await expect(page.getByRole('table', { name: 'Left out' })).toContainText('Staff');
   await expectAccessible(page);

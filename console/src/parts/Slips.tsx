@@ -24,10 +24,12 @@ function PrintedSlip({ slip, school }: { slip: Slip; school: School | undefined 
       <strong>{slip.full_name}</strong>
       <small>{about.filter(Boolean).join(' · ')}</small>
       <Facts of={{ 'Account ID': slip.account_id, 'Temporary password': slip.password }} />
+      <small>
+        Get the School Wallet app at <b>{APP_ADDRESS}</b>
+      </small>
       <div className="get-app">
         <small>
-          Get the School Wallet app at <b>{APP_ADDRESS}</b>. Log in within 30 days and choose your own
-          password. Keep this slip for your account ID.
+          Log in within 30 days and choose your own password. Keep this slip for your account ID.
           {school?.phone &&
             ` For help, call the school on ${formatPhone(school.phone).replaceAll(' ', '\u00a0')}.`}
         </small>

@@ -1,7 +1,6 @@
 import { ROSTER_COLUMNS, type RosterSheet } from '@school-wallet/contract/staff';
-import { Tick } from '../parts/Form';
+import { Choice, Tick } from '../parts/Form';
 import { Card } from '../parts/Layout';
-import { Table } from '../parts/Table';
 import type { Chosen } from './upload';
 
 type Heading = RosterSheet['headings'][number];
@@ -14,7 +13,6 @@ interface Props {
 }
 
 const letterOf = ({ key }: Heading) => key.replace(/^\d+/, '');
-const titleOf = (column: Heading) => column.heading || `Column ${letterOf(column)}`;
 const titlesOf = ({ headings }: RosterSheet) =>
   headings.map((column) => letterOf(column) + column.heading).join();
 
@@ -29,22 +27,6 @@ export function Columns({ sheets, choices, disabled, onChange }: Props) {
       ...Object.fromEntries(alike.map(({ key }) => [key + letterOf(column), meaning])),
     });
   }
-
-  const chooser = (sheet: RosterSheet, column: Heading) => (
-    <select
-      aria-label={`${titleOf(column)} is taken for`}
-      style={{ minWidth: '12rem', margin: 0 }}
-      value={choices[column.key] ?? column.taken_for}
-      disabled={disabled}
-      onChange={({ target }) => choose(sheet, column, target.value)}
-    >
-      {Object.entries(ROSTER_COLUMNS).map(([meaning, title]) => (
-        <option key={meaning} value={meaning}>
-          {title}
-        </option>
-      ))}
-    </select>
-  );
 
   return sheets.map((sheet) => {
     const title = sheets.length > 1 ? `Columns of ${sheet.sheet}` : 'Columns';
@@ -61,15 +43,20 @@ export function Columns({ sheets, choices, disabled, onChange }: Props) {
           />
         )}
         {isRead(sheet) && (
-          <Table
-            label={title}
-            rows={sheet.headings}
-            empty="This sheet has no columns."
-            columns={[
-              { title: 'Heading and first value', cell: titleOf, note: ({ example }) => example },
-              { title: 'Taken for', cell: (column) => chooser(sheet, column) },
-            ]}
-          />
+          <div className="roster-columns">
+            {sheet.headings.map((column) => (
+              <Choice
+                key={column.key}
+                name={column.key}
+                label={column.heading || `Column ${letterOf(column)}`}
+                hint={column.example ? `First value: ${column.example}` : 'Empty'}
+                options={ROSTER_COLUMNS}
+                value={choices[column.key] ?? column.taken_for}
+                disabled={disabled}
+                onChange={({ target }) => choose(sheet, column, target.value)}
+              />
+            ))}
+          </div>
         )}
       </Card>
     );

@@ -70,7 +70,7 @@ export function Review({ checked: { chosen, key, result }, outdated, onImport, c
   return (
     <>
       <Card title={chosen.name} actions={outdated && <span className="muted">Not checked yet</span>}>
-        <fieldset disabled={outdated} style={{ minWidth: 0, margin: 0 }}>
+        <fieldset disabled={outdated} className="roster-review">
           <Verdict key={key} result={result} onImport={onImport} />
         </fieldset>
       </Card>

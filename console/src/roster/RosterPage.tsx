@@ -13,6 +13,7 @@ import { Columns } from './Columns';
 import { Progress, RecentImports } from './RecentImports';
 import { Review } from './Review';
 import { checkRoster, importRoster, openRoster, type Checked, type Chosen } from './upload';
+import './roster.css';
 
 const BLANK_ROSTER = `data:text/csv;charset=utf-8,${encodeURIComponent(
   '\ufeffAdmission number,Student name,Class,Student phone,Guardian name,Guardian phone,Relationship,Guardian account ID\r\n',

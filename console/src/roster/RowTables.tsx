@@ -66,8 +66,8 @@ export function Notes({ notes }: { notes: RosterNote[] }) {
           <RowMessages label={label} rows={rows} startsWhole={kind === 'merge'} />
           {kind === 'merge' && (
             <p className="muted">
-              One account sees all these rows&apos; students. If two people are meant, tell their names apart
-              in the file before importing.
+              Each of these shares an account, and so sees the other row&apos;s student. If two people are
+              meant, tell their names apart in the file before importing.
             </p>
           )}
         </div>

@@ -23,6 +23,9 @@
   align-items: center;
   justify-content: space-between;
   gap: 0.75rem;
+}
+.slip b {
+  display: block;
   overflow-wrap: anywhere;
 }
 .slip img {

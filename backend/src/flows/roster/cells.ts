@@ -61,11 +61,11 @@ function textOf(max: number) {
 }
 
 export const readLabel = textOf(fields.TEXT_LIMITS.label);
-const readLongText = textOf(fields.TEXT_LIMITS.name);
+export const readText = textOf(fields.TEXT_LIMITS.name);
 
 export function readName(what: string, text: string): string {
   if (text && !/\p{L}/u.test(text)) throw new CellProblem(`${what} ${quoted(text)} is not a name.`);
-  return readLongText(what, text);
+  return readText(what, text);
 }
 
 /** An admission number or a class, either of which a spreadsheet may take for a number or a date. */

@@ -5,11 +5,13 @@ const CLASS = `(${LEVEL}[ .-]{0,2}${YEAR}( ?[a-h])?|[1-9] ?[a-h]|cr[eè]che|nurs
 
 const ONLY_A_CLASS = new RegExp(`^${CLASS}$`, 'i');
 const WITH_A_STREAM = new RegExp(`^${CLASS}( \\p{L}+( ?\\d)?){0,2}$`, 'iu');
+const LONGEST_TITLE = 60;
 const LABEL = /^(class|form) ?: ?/i;
 const WHO_IS_LISTED = /( -)?( (boys|girls|pupils|students|class|list|register|roster|admissions))+$/i;
 
 /** The class that a tab or a row between students is named after, such as "JHS 2 Gold". */
 export function classNamedBy(text: string): string | undefined {
+  if (text.length > LONGEST_TITLE) return undefined;
   const name = text.replace(LABEL, '').replace(WHO_IS_LISTED, '');
   return LABEL.test(text) || WITH_A_STREAM.test(name) ? name : undefined;
 }

@@ -27,9 +27,10 @@ function numberGuardians(headings: Heading[]): Map<Heading, RosterGuardian | und
   const leastDoubt = Math.min(...names.map(({ doubt }) => doubt));
   const hasPhone = (name: Heading) =>
     theirs.some(({ person, field, doubt }) => person === name.person && field === 'phone' && doubt === 0);
+  const allHavePhones = names.every(hasPhone);
   const called = [
     ...new Set(
-      names.filter((name) => name.doubt === leastDoubt || names.every(hasPhone)).map(({ person }) => person),
+      names.filter((name) => name.doubt === leastDoubt || allHavePhones).map(({ person }) => person),
     ),
   ];
   const numberOf = ({ personNumber, lastNumber }: Heading) => personNumber ?? lastNumber ?? 1;

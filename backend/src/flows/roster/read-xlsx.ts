@@ -61,7 +61,9 @@ async function runReader(file: Buffer): Promise<Sheet[]> {
   // Writing fails if the reader has already died. The reason is in its exit, which is handled below.
   reading.child.stdin?.on('error', () => undefined).end(file);
   const { stdout } = await reading.catch((error: ExecFileException) => {
-    throw error.signal || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER' ? tooLarge() : error;
+    if (error.signal || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') throw tooLarge();
+    // An exit status means that the reader ran, and this file broke it.
+    throw typeof error.code === 'number' ? unreadable() : error;
   });
   const sheets = JSON.parse(stdout) as Sheet[] | null;
   if (!sheets) throw unreadable();

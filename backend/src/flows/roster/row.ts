@@ -1,5 +1,14 @@
 import { ROSTER_COLUMNS, type RosterColumn, type RosterGuardian } from '@school-wallet/contract/staff';
-import { attempt, CellProblem, quoted, readAccountId, readCode, readLabel, readName } from './cells';
+import {
+  attempt,
+  CellProblem,
+  quoted,
+  readAccountId,
+  readCode,
+  readLabel,
+  readName,
+  readText,
+} from './cells';
 import { withStream } from './classes';
 import { isParent, NAME_PARTS, type Owner } from './columns';
 import type { Place, Report } from './findings';
@@ -40,7 +49,6 @@ const NOBODY =
 const whose = (owner: Owner) =>
   /\d/.test(owner) ? ROSTER_COLUMNS[`${owner}_name`].replace(' name', "'s") : `The ${owner}'s`;
 const textOf = (row: Row, column: RosterColumn) => row.textsOf(column).filter(Boolean).join(' ');
-const namePartsOf = (row: Row, owner: Owner) => NAME_PARTS.map((part) => textOf(row, `${owner}_${part}`));
 
 function checked<Value>({ report }: Row, read: () => Value): Value | undefined {
   const value = attempt(read);
@@ -48,9 +56,11 @@ function checked<Value>({ report }: Row, read: () => Value): Value | undefined {
 }
 
 function nameOf(row: Row, owner: Owner): string {
-  const name = joinName(namePartsOf(row, owner));
-  checked(row, () => readName(`${whose(owner)} name`, name));
-  return name;
+  const [what, parts] = [`${whose(owner)} name`, NAME_PARTS.map((part) => textOf(row, `${owner}_${part}`))];
+  const name = checked(row, () =>
+    readName(what, joinName(parts.map((part) => part && readText(what, part)))),
+  );
+  return name ?? parts.join('');
 }
 
 function contactOf(row: Row, owner: Owner): Contact {
