@@ -1,6 +1,5 @@
 import type { Slip } from '@school-wallet/contract/staff';
 import { useEffect, useState, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
 import { Dialog } from './Dialog';
 import { Slips } from './Slips';
 

@@ -3,7 +3,7 @@
   margin: 0;
 }
 /* These tables hold sentences, which wrap on a phone instead of scrolling. */
-.roster-review .overflow-auto table {
+.shell .roster-review .overflow-auto table {
   min-width: 0;
   table-layout: fixed;
   overflow-wrap: anywhere;
@@ -12,11 +12,12 @@
   white-space: normal;
 }
 .roster-review th:first-child {
-  width: min(25%, 8rem);
+  width: 5.5rem;
 }
 .roster-columns {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(15rem, 100%), 1fr));
   column-gap: 1rem;
+  margin-top: 0.75rem;
   overflow-wrap: anywhere;
 }

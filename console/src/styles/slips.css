@@ -64,6 +64,7 @@
   }
   .slip {
     margin: 0;
+    padding-block: 0.4rem;
     font-size: 10pt;
   }
 }
