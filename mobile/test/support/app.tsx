@@ -17,6 +17,7 @@ export function serve(user = guardian) {
   server.on('POST /auth/login', {
     ...tokens(1),
     device_key: 'device-key',
+    known_device_token: `known-${user.role}`,
     user_id: user.id,
     role: user.role,
     must_change_password: user.must_change_password,

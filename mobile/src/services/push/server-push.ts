@@ -1,7 +1,6 @@
 import { SECOND_MS, type Notification } from '@school-wallet/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { accountCalls } from '@/api/account';
 import { notificationCalls } from '@/api/notifications';
 import { notificationPermission } from '@/device/notification-permission';
 import { tray } from '@/device/tray';
@@ -59,11 +58,7 @@ export function createServerPush(userId: string): PushService {
   return {
     async register() {
       if (!(await notificationPermission.isGranted())) return null;
-      if (!token) {
-        token = randomUUID();
-        // Delivery does not depend on the server having it.
-        accountCalls.setPushToken(token).catch(() => {});
-      }
+      token ??= randomUUID();
       return token;
     },
     onMessage: pollInbox,
