@@ -16,7 +16,7 @@ export const isColumn = (text: string): text is RosterColumn => Object.hasOwn(RO
 export const guardianOf = (column?: RosterColumn) =>
   ROSTER_GUARDIANS.find((guardian) => column?.startsWith(`${guardian}_`));
 /** A person may have several phones and several middle names. */
-export const mayRepeat = (column: RosterColumn) => /^ignored$|_phone$|_other_names$/.test(column);
+const mayRepeat = (column: RosterColumn) => /^ignored$|_phone$|_other_names$/.test(column);
 
 const isName = ({ field }: Heading) => NAME_PARTS.some((part) => part === field);
 
@@ -143,13 +143,19 @@ export function problemsWithColumns(columns: RosterColumn[]): string[] {
   if (!present.some((guardian) => has(`${guardian}_phone`) || has(`${guardian}_account_id`)))
     missing.push(`${first}_phone`);
 
+  const otherWay = (column: RosterColumn) => {
+    const orphan = columns.find((other) => other === `${guardianOf(column)}_phone`);
+    return orphan && column === `${guardianOf(column)}_name`
+      ? `change the column taken for "${ROSTER_COLUMNS[orphan]}"`
+      : 'add it to the file';
+  };
   const doubled = new Set(
     columns.filter((column, index) => !mayRepeat(column) && columns.indexOf(column) < index),
   );
   return [
     ...missing.map(
       (column) =>
-        `There is no column headed "${ROSTER_COLUMNS[column]}". Choose one under Columns, or add it to the file.`,
+        `There is no column headed "${ROSTER_COLUMNS[column]}". Choose one under Columns, or ${otherWay(column)}.`,
     ),
     ...[...doubled].map(
       (column) => `Two columns could be "${ROSTER_COLUMNS[column]}". Change one under Columns.`,

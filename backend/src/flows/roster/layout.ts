@@ -19,6 +19,8 @@ export interface Layout {
   columns: RosterColumn[];
   /** Each column's first value. */
   examples: string[];
+  /** Columns of fathers or mothers are not read, because of `namesEveryGuardian`. */
+  skipsParents: boolean;
   placeOf(row: number): Place;
 }
 
@@ -61,7 +63,7 @@ async function layoutOf(sheet: Sheet, chosen: Choices['columns'], isOneOfSeveral
     ? taken.map((column) => (isOnRecord(column) ? 'ignored' : column))
     : taken;
   const placeOf = (row: number) => (isOneOfSeveral ? { row, sheet: sheet.name } : { row });
-  return { sheet, headings, rows, columns, examples, placeOf };
+  return { sheet, headings, rows, columns, examples, placeOf, skipsParents: columns.join() !== taken.join() };
 }
 
 /** A list of fees has students but no guardians, and a list of staff has neither. */
@@ -91,10 +93,13 @@ function noteUnreadPeople(layout: Layout, report: Report): void {
     .filter(({ taken_for, example }) => taken_for === 'ignored' && example)
     .filter(({ heading, example }) => !heading || mayNamePeople(heading) || looksLikePhone(example))
     .map(({ letter, heading }) => (heading ? quoted(heading) : `column ${letter}`));
+  const why = layout.skipsParents
+    ? ' Every student has a guardian named, so fathers and mothers are not added.'
+    : '';
   if (unread.length > 0)
     report.note(
       'left_out',
-      `Not read: ${unread.join(', ')}. To read a column, say what it is under Columns.`,
+      `Not read: ${unread.join(', ')}.${why} To read a column, say what it is under Columns.`,
     );
 }
 

@@ -7,7 +7,7 @@ import { earlierLink, findAccount } from './matching';
 import { nameKey, oneHoldsTheOther, ownWords, spellingKey } from './names';
 import { eachInTurns } from './turns';
 
-export interface NewLink extends Tie {
+interface NewLink extends Tie {
   student: Student;
   /** Absent for someone whose account is yet to be issued. */
   studentId?: string;
