@@ -16,6 +16,7 @@ import {
   spendingUnder,
   spendingWithExtra,
   usualSpending,
+  withExtrasKept,
 } from '../src';
 
 /** A Wednesday. The last 30 days begin on Tuesday 2 March. */
@@ -231,4 +232,18 @@ test('the running total is net of refunds, keeps to its period and stops at toda
   const totals = (period) => cumulativeSpending(days, period, NOW).map((point) => point.spentMinor);
   expect(totals('weekly')).toEqual([100, 100, 1100, null, null, null, null]);
   expect(totals('monthly')).toEqual([...Array(27).fill(0), 800, 900, 900, 1900]);
+});
+
+test.each([
+  ['raising a limit keeps both', { daily: 2000, weekly: 5000 }, ['daily'], [300, 700]],
+  ['clearing a limit withdraws its own', { daily: null, weekly: 5000 }, ['daily'], [0, 700]],
+  ['a new zero withdraws both', { daily: 0, weekly: 5000 }, ['daily'], [0, 0]],
+  ['a zero left alone withdraws neither', { daily: 0, weekly: 6000 }, ['weekly'], [300, 700]],
+])('of a daily and a weekly extra, %s', (_, draft, changed, kept) => {
+  const spending = spendingWith({
+    daily: { limitMinor: 1000, extraMinor: 300 },
+    weekly: { limitMinor: 5000, extraMinor: 700 },
+  });
+  const { daily, weekly } = withExtrasKept(spending, { ...NONE, ...draft }, changed);
+  expect([daily.extra_minor, weekly.extra_minor]).toEqual(kept);
 });

@@ -228,6 +228,22 @@ describe('the ending', () => {
     expect(server.requests(DISMISS)).toEqual([]);
   });
 
+  test.each([
+    [3, 3],
+    [5, 2],
+  ])('of %i rows on Home, %i show at first', async (count, atFirst) => {
+    const rows = Array.from({ length: count }, (_, n) => ({
+      ...topUp,
+      id: uuid(310 + n),
+      status: 'expired',
+    }));
+    await openApp(guardian, () => server.on('GET /topups', page(rows)));
+    expect(await screen.findAllByText(ROW)).toHaveLength(atFirst);
+    if (atFirst < count) await press(`Show ${count - atFirst} more top-ups`);
+    expect(screen.getAllByText(ROW)).toHaveLength(count);
+    expect(screen.queryByText(/more top-ups/)).toBeNull();
+  });
+
   test('an expired row can be dismissed', async () => {
     await openHome({ status: 'expired' });
     await press('Dismiss GHS 50.00 top-up for Kofi');

@@ -95,6 +95,20 @@ test('the history of changes names exemptions, approvals and the warning', async
   for (const title of Object.keys(changes)) expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
+test('the history of changes marks one made soon after a password reset', async () => {
+  const raised = { kind: 'limit', period: 'daily', from_minor: 1000, to_minor: 9000 };
+  const rows = [limitChange({ ...raised, after_reset: true }), limitChange({ ...raised, id: uuid(601) })];
+  await openWard('LimitHistory', wardWith(), { 'limits/history': rows });
+  expect(await screen.findAllByText("Made within a day of a reset of Yaw Mensah's password.")).toHaveLength(
+    1,
+  );
+});
+
+test("Ward detail gives the ward's account ID", async () => {
+  await openWard('WardDetail');
+  expect(await screen.findByText('STUDE2345')).toBeOnTheScreen();
+});
+
 test('an extra whose reply is lost is granted once, though a retry gets 429', async () => {
   server.on(`POST ${WARD}/extras`, noAnswer);
   await openWard('WardDetail');

@@ -43,6 +43,18 @@ export function spendingUnder(
   );
 }
 
+/** Saving a zero withdraws every extra, and clearing a limit withdraws its own. */
+export function withExtrasKept(spending: Spending, draft: DraftLimits, changed: readonly Period[]): Spending {
+  const hasZero = changed.some((period) => draft[period] === 0);
+  const isWithdrawn = (period: Period) => hasZero || (changed.includes(period) && draft[period] === null);
+  return {
+    ...spending,
+    ...forEachPeriod((period) =>
+      isWithdrawn(period) ? { ...spending[period], extra_minor: 0 } : spending[period],
+    ),
+  };
+}
+
 /** Today's figures as they would be with one more extra. */
 export function spendingWithExtra(
   extra: Pick<Extra, 'period' | 'amount_minor'>,

@@ -1,4 +1,4 @@
-import { firstName } from '@school-wallet/contract';
+import { shortName } from '@school-wallet/contract';
 import { QueryView, Screen } from '@/components/common';
 import { HomeSection } from '@/components/home/HomeSection';
 import { InvitationCard } from '@/components/home/InvitationCard';
@@ -20,7 +20,7 @@ export function GuardianHomeScreen() {
 
   return (
     <Screen
-      title={me.data ? `Hello, ${firstName(me.data.full_name)}` : 'Hello'}
+      title={me.data ? `Hello, ${shortName(me.data.full_name, [])}` : 'Hello'}
       action={<Bell />}
       queries={[me, wards, topUps]}
     >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CATEGORY_NAMES, firstName, nameOf } from '@school-wallet/contract';
+import { CATEGORY_NAMES, nameOf, shortName } from '@school-wallet/contract';
 import { Button, Notice, QueryView, Screen } from '@/components/common';
 import { leadingDeclines, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
 import { CanSpendCard } from '@/components/limits/CanSpendCard';
@@ -27,7 +27,7 @@ export function StudentHomeScreen() {
 
   return (
     <Screen
-      title={me.data ? `Hello, ${firstName(me.data.full_name)}` : 'Hello'}
+      title={me.data ? `Hello, ${shortName(me.data.full_name, [])}` : 'Hello'}
       action={<Bell />}
       queries={[me, recent, declines, extras, blocked]}
     >

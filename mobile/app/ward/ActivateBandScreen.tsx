@@ -1,4 +1,3 @@
-import { firstName } from '@school-wallet/contract';
 import { Screen } from '@/components/common';
 import { WithWard } from '@/components/ward/WithWard';
 import { ActivateForm } from '@/components/wristband/ActivateForm';
@@ -6,7 +5,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function ActivateBandScreen({ route: { params } }: ScreenProps<'ActivateBand'>) {
   return (
-    <WithWard wardId={params.wardId} title={(ward) => `New band for ${firstName(ward.full_name)}`}>
+    <WithWard wardId={params.wardId} title={(name) => `New band for ${name}`}>
       {(ward, query) => (
         <Screen queries={[query]}>
           <ActivateForm ward={ward} />

@@ -1,4 +1,3 @@
-import { firstName } from '@school-wallet/contract';
 import { QueryView, Screen } from '@/components/common';
 import { CategorySettings } from '@/components/limits/CategorySettings';
 import { LimitsForm } from '@/components/limits/LimitsForm';
@@ -11,7 +10,7 @@ export function LimitsEditorScreen({ route }: ScreenProps<'LimitsEditor'>) {
   const limits = useLimits(wardId);
   const events = useSpendEvents(wardId);
   return (
-    <WithWard wardId={wardId} title={(ward) => `${firstName(ward.full_name)}'s limits`}>
+    <WithWard wardId={wardId} title={(name) => `${name}'s limits`}>
       {(ward, query) => (
         <Screen queries={[query, limits, events]}>
           <QueryView query={limits}>

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function WardDetailScreen({ route: { params } }: ScreenProps<'WardDetail'>) {
   return (
-    <WithWard wardId={params.wardId} title={(ward) => ward.full_name}>
+    <WithWard wardId={params.wardId}>
       {(ward, query) => <WardOverview key={ward.id} ward={ward} query={query} />}
     </WithWard>
   );

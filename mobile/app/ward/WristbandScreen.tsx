@@ -1,4 +1,3 @@
-import { firstName } from '@school-wallet/contract';
 import { Screen } from '@/components/common';
 import { WithWard } from '@/components/ward/WithWard';
 import { BandActions } from '@/components/wristband/BandActions';
@@ -7,7 +6,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function WristbandScreen({ route: { params } }: ScreenProps<'Wristband'>) {
   return (
-    <WithWard wardId={params.wardId} title={(ward) => `${firstName(ward.full_name)}'s wristband`}>
+    <WithWard wardId={params.wardId} title={(name) => `${name}'s wristband`}>
       {(ward, query) => (
         <Screen queries={[query]}>
           <BandCard ward={ward} />

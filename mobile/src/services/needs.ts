@@ -1,9 +1,9 @@
 // What Home puts before a guardian. It all comes from the list of wards, so it costs no request.
 import {
   describeDaysLeft,
-  firstName,
   formatMoney,
   isSpendingCurrent,
+  shortName,
   type Decline,
   type Instant,
   type Ward,
@@ -29,9 +29,8 @@ export const isBalanceLow = ({ wallet, low_balance_minor }: Ward) =>
 export const describeLasting = ({ wallet, days_left }: Ward) =>
   days_left === null || wallet.balance_minor === 0 ? null : `Lasts ${describeDaysLeft(days_left)}`;
 
-function matterNeed(ward: Ward, decline: Decline): Need | undefined {
+function matterNeed(ward: Ward, name: string, decline: Decline): Need | undefined {
   const { matter_id: id, state, still_refused_by, amount_minor, reason } = decline;
-  const name = firstName(ward.full_name);
   const purchase = `${formatMoney(amount_minor)} at ${decline.merchant}`;
   // The server cannot know whether the student has remembered the PIN since.
   const obstacle = still_refused_by ?? (reason === 'wrong_pin' ? reason : null);
@@ -57,8 +56,7 @@ function matterNeed(ward: Ward, decline: Decline): Need | undefined {
   };
 }
 
-function bandNeed(ward: Ward): Need | undefined {
-  const name = firstName(ward.full_name);
+function bandNeed(ward: Ward, name: string): Need | undefined {
   const need = {
     id: `band ${ward.id}`,
     kind: 'band',
@@ -76,7 +74,7 @@ function bandNeed(ward: Ward): Need | undefined {
   };
 }
 
-function balanceNeed(ward: Ward): Need | undefined {
+function balanceNeed(ward: Ward, name: string): Need | undefined {
   const { balance_minor, status } = ward.wallet;
   // A frozen wallet takes no top-up.
   if (!isBalanceLow(ward) || status === 'frozen') return undefined;
@@ -86,16 +84,22 @@ function balanceNeed(ward: Ward): Need | undefined {
     id: `balance ${ward.id}`,
     kind: 'balance',
     ward,
-    title: `${firstName(ward.full_name)}'s ${balance_minor === 0 ? 'wallet is empty' : 'balance is low'}`,
+    title: `${name}'s ${balance_minor === 0 ? 'wallet is empty' : 'balance is low'}`,
     detail: balance_minor === 0 ? 'Nothing can be bought.' : left,
     action: remedyFor('insufficient_balance', ward),
   };
 }
 
 export function needsOf(wards: readonly Ward[], now: Instant): Need[] {
+  const names = wards.map(({ full_name }) => full_name);
   const needs = wards.flatMap((ward) => {
+    const name = shortName(ward.full_name, names);
     const matters = isSpendingCurrent(ward.spending, now) ? ward.refusals_today : [];
-    return [...matters.map((decline) => matterNeed(ward, decline)), bandNeed(ward), balanceNeed(ward)];
+    return [
+      ...matters.map((decline) => matterNeed(ward, name, decline)),
+      bandNeed(ward, name),
+      balanceNeed(ward, name),
+    ];
   });
   return MOST_URGENT_FIRST.flatMap((kind) => needs.filter((need): need is Need => need?.kind === kind));
 }

@@ -1,4 +1,4 @@
-import { firstName, type Invitation } from '@school-wallet/contract';
+import type { Invitation } from '@school-wallet/contract';
 import { Card, Column, ErrorNotice, Text, WriteButton } from '@/components/common';
 import { useAnswerInvitation } from '@/hooks/account/account';
 import { confirm } from '@/store/dialog';
@@ -13,7 +13,7 @@ export function InvitationCard({
 
   async function decline() {
     const sure = await confirm({
-      title: `Decline the link to ${firstName(ward_name)}?`,
+      title: `Decline the link to ${ward_name}?`,
       message: `Only ${school_name} can offer it again.`,
       confirmLabel: 'Decline link',
       destructive: true,

@@ -1,7 +1,8 @@
-import { firstName, formatMoney, type Decline, type Ward } from '@school-wallet/contract';
+import { formatMoney, type Decline, type Ward } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Inline, Text } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
+import { useWardName } from '@/hooks/account/wallets';
 import { useAllowDecline, useRefuseRequest, useWithdrawApproval } from '@/hooks/limits/declines';
 import { useOnline } from '@/store/connection';
 
@@ -13,12 +14,13 @@ const ALLOW_LABELS: Partial<Record<Decline['state'], string>> = {
 /** A guardian's one-tap answer to a purchase that a limit refused today, or the way to take it back. */
 export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
   const { id, state, amount_minor, merchant, still_refused_by } = decline;
+  const name = useWardName(ward);
   const online = useOnline();
   const allow = useAllowDecline(ward, id);
   const refuse = useRefuseRequest(ward, id);
   const withdraw = useWithdrawApproval(ward, id);
   const short = amount_minor - ward.wallet.balance_minor;
-  const purchase = `${firstName(ward.full_name)}'s ${formatMoney(amount_minor)} at ${merchant}`;
+  const purchase = `${name}'s ${formatMoney(amount_minor)} at ${merchant}`;
   const allowLabel = ALLOW_LABELS[state] ?? 'Allow';
   const choice = {
     compact: true,

@@ -3,7 +3,6 @@ import {
   CATEGORIES,
   CATEGORY_NAMES,
   CATEGORY_SETTINGS,
-  firstName,
   type Category,
   type CategorySetting,
   type Limits,
@@ -24,6 +23,7 @@ import {
 import { lookOfCategory } from '@/components/transaction/icons';
 import { MESSAGES } from '@/constants/messages';
 import { space } from '@/constants/theme';
+import { useWardName } from '@/hooks/account/wallets';
 import type { Read } from '@/hooks/common/reads';
 import { useSetCategory } from '@/hooks/limits/limits';
 import { useOnline } from '@/store/connection';
@@ -47,6 +47,7 @@ function settingOf(category: Category, limits: Limits): CategorySetting {
 }
 
 export function CategorySettings({ ward, query }: { ward: Ward; query: Read<Limits> }) {
+  const name = useWardName(ward);
   const online = useOnline();
   const save = useSetCategory(ward.id);
 
@@ -55,7 +56,7 @@ export function CategorySettings({ ward, query }: { ward: Ward; query: Read<Limi
       !(setting === 'blocked' && category === 'meals') ||
       (await confirm({
         title: 'Block meals?',
-        message: `${firstName(ward.full_name)} will not be able to buy food at school until you unblock it.`,
+        message: `${name} will not be able to buy food at school until you unblock it.`,
         confirmLabel: 'Block meals',
         destructive: true,
       }));

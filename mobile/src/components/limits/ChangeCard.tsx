@@ -8,7 +8,7 @@ import {
   type LimitChange,
 } from '@school-wallet/contract';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, IconDisc, Inline, Text, type IconName } from '@/components/common';
+import { Card, Icon, IconDisc, Inline, Notice, Text, type IconName } from '@/components/common';
 import type { Tone } from '@/constants/theme';
 import { useLargeText } from '@/hooks/common/theme';
 
@@ -81,6 +81,9 @@ export function ChangeCard({ change }: { change: LimitChange }) {
           </Text>
         </View>
       </Inline>
+      {change.after_reset && (
+        <Notice tone="warning" message={`Made within a day of a reset of ${actor_name}'s password.`} />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import {
   CURRENT_PERIOD_NAMES,
-  firstName,
   formatMoney,
   spendingWithExtra,
   type Period,
@@ -21,6 +20,7 @@ import {
 } from '@/components/common';
 import { QuickAmounts } from '@/components/payments/QuickAmounts';
 import { AS_TYPED, withAmount } from '@/components/payments/wording';
+import { useWardName } from '@/hooks/account/wallets';
 import { typedPayment, useZodForm } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useGrantExtra } from '@/hooks/limits/limits';
@@ -34,7 +34,7 @@ const schema = z.object({ amount_minor: typedPayment });
 /** Allows more for one period without touching its limit. Mount it to open it. */
 export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) {
   const { spending, wallet } = ward;
-  const name = firstName(ward.full_name);
+  const name = useWardName(ward);
   const now = useServerNow();
   const isToday = useIsToday(spending);
   const periods = limitedPeriods(spending);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  firstName,
   overshadowedLimits,
   PERIODS,
   spendingUnder,
@@ -14,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { hasCode } from '@/api/errors';
 import { Button, ErrorNotice, Group, Notice, Text, WriteButton } from '@/components/common';
 import { space } from '@/constants/theme';
+import { useWardName } from '@/hooks/account/wallets';
 import { useLeaveGuard } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
@@ -28,7 +28,7 @@ import { listed } from './wording';
 
 export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limits; events?: SpendEvent[] }) {
   const navigation = useNavigation();
-  const name = firstName(ward.full_name);
+  const name = useWardName(ward);
   const now = useServerNow();
   const isToday = useIsToday(limits.spending);
   const editor = useLimitsEditor(ward.id, limits);

@@ -1,14 +1,9 @@
-import {
-  DEFAULT_LOW_BALANCE_MINOR,
-  firstName,
-  formatMoney,
-  toDecimal,
-  type Ward,
-} from '@school-wallet/contract';
+import { DEFAULT_LOW_BALANCE_MINOR, formatMoney, toDecimal, type Ward } from '@school-wallet/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { AmountField, ErrorNotice, Row, Sheet, Text, WriteButton } from '@/components/common';
+import { useWardName } from '@/hooks/account/wallets';
 import { typedPayment, useZodForm } from '@/hooks/common/forms';
 import { useSaveLowBalance } from '@/hooks/limits/limits';
 
@@ -31,6 +26,7 @@ export function LowBalanceRow({ ward }: { ward: Ward }) {
 }
 
 function ThresholdSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) {
+  const name = useWardName(ward);
   const form = useZodForm(schema, {
     threshold: toDecimal(ward.low_balance_minor || DEFAULT_LOW_BALANCE_MINOR),
   });
@@ -40,7 +36,7 @@ function ThresholdSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) 
   return (
     <Sheet visible title={TITLE} busy={isPending} onClose={onClose}>
       <Text variant="small" color="muted">
-        {`All of ${firstName(ward.full_name)}'s guardians are told when a purchase leaves less than this, and not again until money has come in.`}
+        {`All of ${name}'s guardians are told when a purchase leaves less than this, and not again until money has come in.`}
       </Text>
       <AmountField large selectTextOnFocus control={form.control} name="threshold" label="Warn below" />
       <ErrorNotice error={error} />

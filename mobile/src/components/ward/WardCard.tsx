@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, formatMoney, type Ward } from '@school-wallet/contract';
+import { formatMoney, type Ward } from '@school-wallet/contract';
 import { Pressable, View } from 'react-native';
 import { Card, Icon, Inline, Text, type IconName } from '@/components/common';
 import { lookOf } from '@/components/wristband/BandBadge';
 import { size, space, type Hue } from '@/constants/theme';
+import { useWardName } from '@/hooks/account/wallets';
 import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
 import { describeLasting, isBalanceLow } from '@/services/needs';
 import { SpentToday } from './SpentToday';
@@ -14,6 +15,7 @@ export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
   const { tones } = useColors();
   const largeText = useLargeText();
   const { id: wardId, wallet, full_name } = ward;
+  const name = useWardName(ward);
   const band = lookOf(ward.wristband);
   const lasting = describeLasting(ward);
 
@@ -66,7 +68,7 @@ export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
         </Inline>
       </Pressable>
       <View style={[{ backgroundColor: tones[hue].ground }, largeText && styles.sideBySide]}>
-        {shortcut('plus', 'Top up', `Top up ${firstName(full_name)}`, 'TopUp')}
+        {shortcut('plus', 'Top up', `Top up ${name}`, 'TopUp')}
         {shortcut('sliders', 'Limits', `Edit limits for ${full_name}`, 'LimitsEditor')}
       </View>
     </Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ward } from '@school-wallet/contract';
 import { useState } from 'react';
-import { Group, Screen, Section } from '@/components/common';
+import { DetailRow, Group, Screen, Section, Text } from '@/components/common';
 import { QuickActions } from '@/components/home/QuickActions';
 import { leadingDeclines, RecentDeclines, RecentTransactions } from '@/components/limits/Activity';
 import { CanSpendCard } from '@/components/limits/CanSpendCard';
@@ -13,6 +13,7 @@ import { LowBalanceRow } from '@/components/limits/LowBalanceRow';
 import { limitedPeriods } from '@/components/limits/wording';
 import { SpendingReport } from '@/components/report/SpendingReport';
 import { BandRow } from '@/components/wristband/BandBadge';
+import { useWardName } from '@/hooks/account/wallets';
 import type { Read } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
 import { useRecentTransactions } from '@/hooks/history/transactions';
@@ -25,6 +26,7 @@ import { describeLasting } from '@/services/needs';
 export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
   const { navigate } = useNavigation();
   const { id: wardId, wallet, spending } = ward;
+  const name = useWardName(ward);
   const recent = useRecentTransactions({ wallet: wallet.id });
   const declines = useDeclines(wardId);
   const extras = useExtras(wardId);
@@ -72,6 +74,18 @@ export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
           <BandRow band={ward.wristband} onPress={openBand} />
         </Group>
       </Section>
+      {/* What version 0.1.0 saved for offline use has no ID. */}
+      {!!ward.account_id && (
+        <Section title="Account">
+          <Group>
+            <DetailRow label="Account ID" value={ward.account_id} />
+            <DetailRow label="School" value={ward.school.name} />
+          </Group>
+          <Text variant="small" color="muted">
+            {name} logs in with this ID, and needs it to reset a forgotten password.
+          </Text>
+        </Section>
+      )}
       {granting && <ExtraSheet ward={ward} onClose={() => setGranting(false)} />}
     </Screen>
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ward } from '@school-wallet/contract';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { useKnownWallets } from '@/hooks/account/wallets';
 import type { Read } from '@/hooks/common/reads';
 import { useWard } from '@/hooks/limits/ward';
 
 interface Props {
   wardId: string;
-  /** The navigation bar's title, once the ward is known. */
-  title: (ward: Ward) => string;
+  /** Makes the navigation bar's title from the ward's short name. Without it, the title is their whole name. */
+  title?: (name: string) => string;
   /** Draws the Screen, which should count `query` among its reads. */
   children: (ward: Ward, query: Read) => ReactNode;
 }
@@ -17,7 +18,8 @@ interface Props {
 export function WithWard({ wardId, title, children }: Props) {
   const navigation = useNavigation();
   const query = useWard(wardId);
-  const heading = query.data && title(query.data);
+  const named = useKnownWallets().all.find((each) => each.wardId === wardId);
+  const heading = named && (title?.(named.shortName) ?? named.name);
   useLayoutEffect(() => {
     if (heading) navigation.setOptions({ title: heading });
   }, [navigation, heading]);

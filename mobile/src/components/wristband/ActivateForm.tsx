@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, wristbandApi, type Ward } from '@school-wallet/contract';
+import { wristbandApi, type Ward } from '@school-wallet/contract';
 import { hasCode } from '@/api/errors';
 import { ErrorNotice, Notice, TextField, WriteButton } from '@/components/common';
+import { useWardName } from '@/hooks/account/wallets';
 import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useActivateBand } from '@/hooks/wristband/wristband';
 import { closeOwnScreen } from '@/navigation/own-screen';
@@ -11,7 +12,7 @@ import { PinField } from './PinField';
 
 export function ActivateForm({ ward }: { ward: Ward }) {
   const navigation = useNavigation();
-  const name = firstName(ward.full_name);
+  const name = useWardName(ward);
   const form = useZodForm(wristbandApi.activate.body, { serial: '', pin: '' });
   const release = useLeaveGuard(form.formState.isDirty);
   const activate = useActivateBand(ward.id);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, type Ward } from '@school-wallet/contract';
+import type { Ward } from '@school-wallet/contract';
 import { useState } from 'react';
 import { ErrorNotice, Group, Row, WriteButton } from '@/components/common';
+import { useWardName } from '@/hooks/account/wallets';
 import { useBandAction } from '@/hooks/wristband/wristband';
 import { useOnline } from '@/store/connection';
 import { confirm } from '@/store/dialog';
@@ -10,6 +11,7 @@ import { PinSheet } from './PinSheet';
 
 export function BandActions({ ward }: { ward: Ward }) {
   const { navigate } = useNavigation();
+  const name = useWardName(ward);
   const band = ward.wristband;
   const action = useBandAction(ward.id);
   const disabled = !useOnline() || action.isPending;
@@ -20,7 +22,7 @@ export function BandActions({ ward }: { ward: Ward }) {
   async function reportLost() {
     const agreed = await confirm({
       title: 'Report this band lost?',
-      message: `This cannot be undone: ${firstName(ward.full_name)} will need a new band, even if this one turns up. If it might, suspend it instead.`,
+      message: `This cannot be undone: ${name} will need a new band, even if this one turns up. If it might, suspend it instead.`,
       confirmLabel: 'Report lost',
       destructive: true,
     });

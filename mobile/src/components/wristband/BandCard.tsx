@@ -1,8 +1,9 @@
-import { firstName, type Ward, type Wristband } from '@school-wallet/contract';
+import type { Ward, Wristband } from '@school-wallet/contract';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Card, Text } from '@/components/common';
 import { space } from '@/constants/theme';
+import { useWardName } from '@/hooks/account/wallets';
 import { useColors } from '@/hooks/common/theme';
 import { BandBadge, lookOf } from './BandBadge';
 
@@ -23,7 +24,9 @@ function meaningOf(band: Wristband | null, name: string) {
   return MEANINGS[band?.status ?? 'unassigned']?.(name);
 }
 
-export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward }) {
+export function BandCard({ ward }: { ward: Ward }) {
+  const band = ward.wristband;
+  const name = useWardName(ward);
   const colors = useColors();
   const { ground, ink } = colors.tones[lookOf(band).tone];
   return (
@@ -52,7 +55,7 @@ export function BandCard({ ward: { wristband: band, full_name } }: { ward: Ward 
         <BandBadge band={band} />
       </View>
       <Text variant="small" color="muted" center>
-        {meaningOf(band, firstName(full_name))}
+        {meaningOf(band, name)}
       </Text>
     </Card>
   );

@@ -1,12 +1,13 @@
-import { firstName, wristbandApi, type Ward } from '@school-wallet/contract';
+import { wristbandApi, type Ward } from '@school-wallet/contract';
 import { ErrorNotice, Sheet, WriteButton } from '@/components/common';
+import { useWardName } from '@/hooks/account/wallets';
 import { useZodForm } from '@/hooks/common/forms';
 import { useSetBandPin } from '@/hooks/wristband/wristband';
 import { toast } from '@/store/toast';
 import { PinField } from './PinField';
 
 export function PinSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) {
-  const name = firstName(ward.full_name);
+  const name = useWardName(ward);
   const form = useZodForm(wristbandApi.setPin.body, { pin: '' });
   const setPin = useSetBandPin(ward.id);
   const onSuccess = () => {

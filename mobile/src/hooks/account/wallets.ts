@@ -1,4 +1,4 @@
-import { firstName, type Me, type Wallet, type Ward } from '@school-wallet/contract';
+import { shortName, type Me, type Wallet, type Ward } from '@school-wallet/contract';
 import { useQuery } from '@tanstack/react-query';
 import { accountCalls } from '@/api/account';
 import { queryKeys } from '@/api/query-keys';
@@ -14,16 +14,14 @@ export interface NamedWallet {
 }
 
 export function wardWallets(wards: readonly Ward[]): NamedWallet[] {
-  return wards.map(({ id, wallet, full_name }) => {
-    const namesakes = wards.filter((other) => firstName(other.full_name) === firstName(full_name));
-    return {
-      wallet,
-      wardId: id,
-      name: full_name,
-      ownerName: full_name,
-      shortName: namesakes.length > 1 ? full_name : firstName(full_name),
-    };
-  });
+  const names = wards.map(({ full_name }) => full_name);
+  return wards.map(({ id, wallet, full_name }) => ({
+    wallet,
+    wardId: id,
+    name: full_name,
+    ownerName: full_name,
+    shortName: shortName(full_name, names),
+  }));
 }
 
 export const ownWallet = ({ wallet, full_name }: Me): NamedWallet => ({
@@ -33,19 +31,28 @@ export const ownWallet = ({ wallet, full_name }: Me): NamedWallet => ({
   ownerName: full_name,
 });
 
+function useKnownWards() {
+  const isGuardian = useIsGuardian();
+  return useQuery({
+    queryKey: queryKeys.wards,
+    queryFn: accountCalls.wards,
+    enabled: ({ state }) => isGuardian && !state.data,
+  }).data;
+}
+
+/** What to call a ward, so that the guardian cannot take them for another of theirs. */
+export function useWardName({ full_name }: Ward): string {
+  const names = useKnownWards()?.map((ward) => ward.full_name);
+  return names ? shortName(full_name, names) : full_name;
+}
+
 /** The wallets the user may see, for naming them. It asks the server only if Home has not done so yet. */
 export function useKnownWallets() {
-  const isGuardian = useIsGuardian();
   const me = useQuery({
     queryKey: queryKeys.me,
     queryFn: accountCalls.me,
     enabled: ({ state }) => !state.data,
   }).data;
-  const wards = useQuery({
-    queryKey: queryKeys.wards,
-    queryFn: accountCalls.wards,
-    enabled: ({ state }) => isGuardian && !state.data,
-  }).data;
-  const all = [...(me ? [ownWallet(me)] : []), ...wardWallets(wards ?? [])];
+  const all = [...(me ? [ownWallet(me)] : []), ...wardWallets(useKnownWards() ?? [])];
   return { all, find: (id: string) => all.find(({ wallet }) => wallet.id === id) };
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { firstName, type Decline, type Me, type Page, type Ward } from '@school-wallet/contract';
+import type { Decline, Me, Page, Ward } from '@school-wallet/contract';
 import { useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { hasCode, messageOf } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { haptics } from '@/device/haptics';
+import { useWardName } from '@/hooks/account/wallets';
 import { usePagedRead } from '@/hooks/common/reads';
 import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
@@ -53,14 +54,15 @@ function useMatterChange<Input = void>(
 
 export function useAllowDecline(ward: Ward, declineId: string) {
   const navigation = useNavigation();
+  const name = useWardName(ward);
 
   async function tellOutcome(decline: Decline) {
     haptics.success();
     const obstacle = decline.still_refused_by;
-    if (!obstacle) return toast(`Allowed. ${firstName(ward.full_name)} can pay now.`);
+    if (!obstacle) return toast(`Allowed. ${name} can pay now.`);
     const remedy = remedyFor(obstacle, ward);
     const agreed = await confirm({
-      title: `Allowed, but ${firstName(ward.full_name)} cannot pay yet`,
+      title: `Allowed, but ${name} cannot pay yet`,
       message: describeObstacle(obstacle, decline.amount_minor, ward),
       confirmLabel: remedy.label,
       cancelLabel: 'Later',
@@ -91,7 +93,7 @@ export function useAllowDecline(ward: Ward, declineId: string) {
 
 export function useRefuseRequest(ward: Ward, declineId: string) {
   const withdraw = useWithdrawApproval(ward, declineId);
-  const name = firstName(ward.full_name);
+  const name = useWardName(ward);
 
   async function tellOutcome({ state, answered_by_name }: Decline) {
     if (state !== 'allowed') return toast(`We told ${name} the answer is no.`);

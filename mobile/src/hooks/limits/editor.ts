@@ -4,10 +4,9 @@ import {
   limitInForce,
   PERIODS,
   toDecimal,
+  withExtrasKept,
   type DraftLimits,
   type Limits,
-  type Period,
-  type Spending,
 } from '@school-wallet/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
@@ -27,18 +26,6 @@ const schema = z.object(forEachPeriod(() => typedLimit));
 
 const asTyped = (minor: number | null) => (minor === null ? '' : toDecimal(minor));
 const savedIn = (limits: Limits): DraftLimits => forEachPeriod((period) => limits[`${period}_minor`]);
-
-/** Saving a zero withdraws every extra, and clearing a limit withdraws its own. */
-function withExtrasKept(spending: Spending, draft: DraftLimits, changed: Period[]): Spending {
-  const hasZero = changed.some((period) => draft[period] === 0);
-  const isWithdrawn = (period: Period) => hasZero || (changed.includes(period) && draft[period] === null);
-  return {
-    ...spending,
-    ...forEachPeriod((period) =>
-      isWithdrawn(period) ? { ...spending[period], extra_minor: 0 } : spending[period],
-    ),
-  };
-}
 
 /** A draft of a ward's limits. Fields left alone follow the server; typed ones are never overwritten. */
 export function useLimitsEditor(wardId: string, limits: Limits) {
