@@ -2,7 +2,7 @@ import { TRANSACTION_SIGNS, type Transaction } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
 import { sendAhead } from '../../platform/database/driver';
-import { asJson } from '../../platform/database/sql';
+import { defineRows } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
 import { newReference, timeOrderedId } from '../../platform/random';
 import type { LockedWallets } from './wallet-locks';
@@ -29,6 +29,31 @@ export interface Movement {
 }
 
 type TransactionRow = Omit<Tables['transactions'], 'seq'>;
+
+const TRANSACTIONS = defineRows<keyof TransactionRow>({
+  id: 'uuid',
+  wallet_id: 'uuid',
+  type: 'text',
+  amount_minor: 'bigint',
+  fee_minor: 'bigint',
+  balance_after_minor: 'bigint',
+  status: 'text',
+  counterparty: 'text',
+  merchant_id: 'uuid',
+  channel: 'text',
+  reference: 'text',
+  note: 'text',
+  original_id: 'uuid',
+  is_payout: 'boolean',
+  outside_limits: 'text',
+  created_at: 'timestamptz',
+});
+const ENTRIES = defineRows<keyof Entry>({
+  reference: 'text',
+  account_type: 'text',
+  account_id: 'text',
+  amount_minor: 'bigint',
+});
 
 /** The one place that moves money. Lock the wallets, add movements, then post them. */
 export class Ledger {
@@ -69,7 +94,7 @@ export class Ledger {
       wallet.balance_minor += change;
       enter('wallet', wallet.id, change);
       if (outside) enter(outside.type, outside.id, -change);
-      const transaction = {
+      const transaction: TransactionRow = {
         id: timeOrderedId(this.wallets.now),
         wallet_id: wallet.id,
         type,
@@ -84,12 +109,10 @@ export class Ledger {
         reference,
         note: note || null,
         created_at: this.wallets.now,
-      } satisfies Transaction;
-      this.transactions.push({
-        ...transaction,
         original_id: originalId ?? null,
         is_payout: isPayout,
-      });
+      };
+      this.transactions.push(transaction);
       return transaction;
     });
   }
@@ -102,15 +125,11 @@ export class Ledger {
     const others = alongside.map((write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`);
     const statement = sql`
       with ${sql.join(others, sql``)} written as (
-        insert into transactions (id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, is_payout, outside_limits, created_at)
-        select id, wallet_id, type, amount_minor, fee_minor, balance_after_minor, status,
-          counterparty, merchant_id, channel, reference, note, original_id, is_payout, outside_limits, created_at
-        from json_populate_recordset(null::transactions, ${asJson(this.transactions.splice(0))})
+        insert into transactions (${TRANSACTIONS.names})
+        select ${TRANSACTIONS.names} from ${TRANSACTIONS.of(this.transactions.splice(0))}
       ), entered as (
-        insert into ledger_entries (reference, account_type, account_id, amount_minor, created_at)
-        select reference, account_type, account_id, amount_minor, ${this.wallets.now}
-        from json_populate_recordset(null::ledger_entries, ${asJson(this.entries.splice(0))})
+        insert into ledger_entries (${ENTRIES.names}, created_at)
+        select ${ENTRIES.names}, ${this.wallets.now} from ${ENTRIES.of(this.entries.splice(0))}
         returning account_type, account_id, amount_minor
       ), changes as materialized (
         select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id

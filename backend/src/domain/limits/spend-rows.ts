@@ -10,7 +10,7 @@ import {
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { asJson } from '../../platform/database/sql';
+import { defineRows } from '../../platform/database/sql';
 
 export type SpendChange = Partial<SpendDay> & { wallet_id: string };
 
@@ -30,12 +30,20 @@ export function spendChange(
   return change;
 }
 
+const CHANGES = defineRows<keyof SpendChange>({
+  wallet_id: 'uuid',
+  day: 'date',
+  purchases_minor: 'integer',
+  refunds_minor: 'integer',
+  outside_minor: 'integer',
+});
+
 /** A statement for `Ledger.post`, which keeps the per-day totals in step with the money. */
 export function addingToSpend(changes: readonly SpendChange[]) {
   return sql`
     insert into daily_spend (wallet_id, day, purchases_minor, refunds_minor, outside_minor)
     select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0), coalesce(sum(outside_minor), 0)
-    from json_populate_recordset(null::daily_spend, ${asJson(changes)}) group by wallet_id, day
+    from ${CHANGES.of(changes)} group by wallet_id, day
     on conflict (wallet_id, day) do update set
       purchases_minor = daily_spend.purchases_minor + excluded.purchases_minor,
       refunds_minor = daily_spend.refunds_minor + excluded.refunds_minor,

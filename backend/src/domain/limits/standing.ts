@@ -59,64 +59,73 @@ export function attemptBy(
   };
 }
 
-type StandingRow = Omit<Wallet, 'id'> & {
-  wallet_id: string;
-  full_name: string;
-  school_id: string;
-  version: number | null;
-  blocked: Category[];
-  exempt_categories: Category[] | null;
-  threshold_minor: number | null;
-  warned: boolean | null;
-} & Record<`allow_${Period}`, boolean> &
-  Record<
-    `${Period}_${'minor' | 'purchases' | 'refunds' | 'outside' | 'extra'}` | `default_${Period}_minor`,
-    number | null
-  >;
+/** A list rather than named columns, because every sale reads three of these. */
+type PeriodRow = [
+  allowed: 0 | 1,
+  own: Sum,
+  byDefault: Sum,
+  extra: Sum,
+  purchases: Sum,
+  refunds: Sum,
+  outside: Sum,
+];
+type Sum = number | null;
+
+type StandingRow = Omit<Wallet, 'id'> &
+  Record<Period, PeriodRow> & {
+    wallet_id: string;
+    full_name: string;
+    school_id: string;
+    version: number | null;
+    blocked: Category[];
+    exempt: Category[] | null;
+    threshold: number | null;
+    warned: boolean | null;
+  };
 
 const perPeriod = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
 // The sums include the period's days still to come. Around midnight, another backend whose clock is slightly ahead
 // may already have recorded purchases under tomorrow's date.
 const SPEND_SUMS = perPeriod((period) =>
   ['purchases', 'refunds', 'outside']
-    .map((figure) => `sum(${figure}_minor) filter (where day <@ ${period}_days) as ${period}_${figure}`)
+    .map(
+      (figure) =>
+        `sum(${figure}_minor) filter (where day between ${period}_first and ${period}_last) as ${period}_${figure}`,
+    )
     .join(', '),
 );
 const EXTRA_SUMS = perPeriod(
   (period) =>
     `sum(amount_minor) filter (where period = '${period}' and lapses_at = ${period}_end) as ${period}_extra`,
 );
-const BOUND_NAMES = perPeriod((period) => `${period}_days, ${period}_end`);
-const PERIOD_COLUMNS = perPeriod(
-  (period) => `allow_${period}, ${period}_minor, default_${period}_minor,
-    ${period}_purchases, ${period}_refunds, ${period}_outside, ${period}_extra`,
+const BOUND_NAMES = perPeriod((period) => `${period}_first, ${period}_last, ${period}_end`);
+const PERIOD_ROWS = perPeriod(
+  (period) => `array[allow_${period}::integer, ${period}_minor, default_${period}_minor,
+    ${period}_extra, ${period}_purchases, ${period}_refunds, ${period}_outside]::bigint[] as ${period}`,
 );
 
+const toFacts = ([allowed, own, byDefault, extra, purchases, refunds, outside]: PeriodRow): PeriodFacts => ({
+  allowed: allowed === 1,
+  limitMinor: own,
+  defaultMinor: byDefault,
+  extraMinor: extra ?? 0,
+  purchasesMinor: purchases ?? 0,
+  refundsMinor: refunds ?? 0,
+  outsideMinor: outside ?? 0,
+});
+
 function toStanding(row: StandingRow): Standing {
+  const { wallet_id, owner_id, balance_minor, currency, status } = row;
   return {
-    id: row.owner_id,
+    id: owner_id,
     fullName: row.full_name,
     schoolId: row.school_id,
-    wallet: {
-      id: row.wallet_id,
-      owner_id: row.owner_id,
-      balance_minor: row.balance_minor,
-      currency: row.currency,
-      status: row.status,
-    },
+    wallet: { id: wallet_id, owner_id, balance_minor, currency, status },
     version: row.version ?? 0,
     blockedCategories: row.blocked,
-    exemptCategories: row.exempt_categories ?? [],
-    lowBalance: { thresholdMinor: row.threshold_minor, warned: row.warned ?? false },
-    periods: forEachPeriod((period) => ({
-      allowed: row[`allow_${period}`],
-      limitMinor: row[`${period}_minor`],
-      defaultMinor: row[`default_${period}_minor`],
-      extraMinor: row[`${period}_extra`] ?? 0,
-      purchasesMinor: row[`${period}_purchases`] ?? 0,
-      refundsMinor: row[`${period}_refunds`] ?? 0,
-      outsideMinor: row[`${period}_outside`] ?? 0,
-    })),
+    exemptCategories: row.exempt ?? [],
+    lowBalance: { thresholdMinor: row.threshold, warned: row.warned ?? false },
+    periods: forEachPeriod((period) => toFacts(row[period])),
   };
 }
 
@@ -124,12 +133,12 @@ function toStanding(row: StandingRow): Standing {
 export function standingsOf(ids: readonly string[] | Expression<string[]>, now: Instant) {
   const bounds = PERIODS.map((period) => {
     const { firstDay, lastDay, resetsAt } = periodsAt(now)[period];
-    return sql`${`[${firstDay},${lastDay}]`}::daterange, ${resetsAt}::timestamptz`;
+    return sql`${firstDay}::date, ${lastDay}::date, ${resetsAt}::timestamptz`;
   });
   const query = sql<StandingRow>`
     select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
-      version, exempt_categories, ${PERIOD_COLUMNS}, warned_at_credit = credits as warned,
-      case when low.student_id is null then ${sql.lit(DEFAULT_LOW_BALANCE_MINOR)} else threshold_minor end as threshold_minor,
+      version, exempt_categories as exempt, ${PERIOD_ROWS}, warned_at_credit = credits as warned,
+      case when low.student_id is null then ${sql.lit(DEFAULT_LOW_BALANCE_MINOR)} else threshold_minor end as threshold,
       array(select category from blocked_categories where student_id = users.id order by category) as blocked
     from users
     join wallets on owner_id = users.id
@@ -138,8 +147,7 @@ export function standingsOf(ids: readonly string[] | Expression<string[]>, now: 
     left join low_balance_alerts low on low.student_id = users.id
     cross join (values (${sql.join(bounds)})) as bounds(${BOUND_NAMES})
     cross join lateral (
-      select ${SPEND_SUMS} from daily_spend
-      where wallet_id = wallets.id and day >= least(lower(weekly_days), lower(monthly_days))) spend
+      select ${SPEND_SUMS} from daily_spend where wallet_id = wallets.id and day >= least(weekly_first, monthly_first)) spend
     cross join lateral (
       select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
     where users.id = any(${ids}) and role = 'student'`;

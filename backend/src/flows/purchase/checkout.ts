@@ -123,7 +123,7 @@ class Checkout {
     for (const period of PERIODS) student.periods[period][figure] += amountMinor;
     this.spend.push(spendChange(transaction, 'purchase', amountMinor));
     this.alerts.notePaid(student, transaction, attempt);
-    return { ...transaction, category: merchant.category, student_name: student.fullName };
+    return Object.assign(transaction, { category: merchant.category, student_name: student.fullName });
   }
 
   async write(): Promise<void> {

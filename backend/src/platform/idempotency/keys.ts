@@ -2,7 +2,7 @@ import { DAY_MS, ERRORS, plus } from '@school-wallet/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { inTransaction, type Context, type TransactionContext } from '../context';
 import { defineRead, readTogether, type Read } from '../database/reads';
-import { asJson } from '../database/sql';
+import { defineRows } from '../database/sql';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../errors';
 import { Answer, errorAnswer, type Presenter } from '../http/answer';
@@ -10,6 +10,17 @@ import { Answer, errorAnswer, type Presenter } from '../http/answer';
 const KEEP_MS = 7 * DAY_MS;
 
 type KeyRow = Tables['idempotency_keys'];
+
+const KEYS = defineRows({ caller: 'text', key: 'text' });
+const ANSWERS = defineRows({
+  caller: 'text',
+  key: 'text',
+  fingerprint: 'text',
+  outline: 'text',
+  status: 'smallint',
+  body: 'text',
+  prune_at: 'timestamptz',
+});
 
 /** A request's claim on an Idempotency-Key. */
 export interface Claim {
@@ -52,10 +63,10 @@ export function storedAnswers(
 ): Read<Map<string, StoredAnswer>> {
   const query = sql<Omit<Selectable<KeyRow>, 'prune_at'>>`
     select caller, key, fingerprint, outline, sealed, status, body
-    from json_to_recordset(${asJson(claims.map(({ caller, key }) => ({ caller, key })))}) as wanted(caller text, key text),
+    from ${KEYS.of(claims)},
     lateral (
       select fingerprint, outline, sealed, status, body from idempotency_keys
-      where caller = wanted.caller and key = wanted.key limit 1) as stored`;
+      where caller = given.caller and key = given.key limit 1) as stored`;
   return defineRead(
     query,
     (rows) =>
@@ -97,10 +108,7 @@ function toRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answ
  */
 export function storingAnswers(context: Context, answered: readonly { claim: Claim; answer: Answer }[]) {
   const rows = answered.map(({ claim, answer }) => toRow(context, claim, answer));
-  return sql`
-    insert into idempotency_keys (caller, key, fingerprint, outline, status, body, prune_at)
-    select caller, key, fingerprint, outline, status, body, prune_at
-    from json_populate_recordset(null::idempotency_keys, ${asJson(rows)})`;
+  return sql`insert into idempotency_keys (${ANSWERS.names}) select ${ANSWERS.names} from ${ANSWERS.of(rows)}`;
 }
 
 /**
