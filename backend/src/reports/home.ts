@@ -1,18 +1,18 @@
 import {
   daysMoneyLasts,
+  type Instant,
   type Invitation,
   type Me,
   type School,
-  type Wallet,
   type Ward,
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
-import { visibleOwnerIds } from '../domain/account/access';
+import { wardLinksOf } from '../domain/account/access';
 import { isOpenMatter, refusalsToday } from '../domain/limits/refusals';
 import { spentByDay } from '../domain/limits/spend-rows';
-import { spendingOf, standingAt, standingsOf } from '../domain/limits/standing';
+import { spendingOf, standingsOf } from '../domain/limits/standing';
 import { currentBandOf } from '../domain/wristband/bands';
-import type { UserCaller } from '../platform/callers';
+import { createBatcher } from '../platform/batcher';
 import type { Context } from '../platform/context';
 import { defineRead, readTogether } from '../platform/database/reads';
 import { found } from '../platform/errors';
@@ -26,58 +26,77 @@ const INVITATIONS = sql<Invitation[]>`(
   from guardian_links join users ward on ward.id = student_id join schools on schools.id = ward.school_id
   where guardian_id = users.id and status = 'invited')`;
 
-export async function describeMe(context: Context, user: UserCaller): Promise<Me> {
-  const { rows } = await sql<Me & { wallet: Wallet }>`
-    select id, account_id, role, full_name, phone, must_change_password, sms_alerts, sms_over_half, created_at, ${SCHOOL} as school,
-      (select to_json(wallets) from wallets where owner_id = users.id) as wallet,
-      ${user.role === 'student' ? sql`${BAND} as wristband` : sql`${INVITATIONS} as invitations`}
-    from users where id = ${user.id}`.execute(context.db);
-  const me = found(rows[0]);
-  if (user.role === 'guardian') return me;
+const wasRefused = (now: Instant) =>
+  sql`exists (select from matters where student_id = users.id and ${isOpenMatter(now)})`;
 
+async function describeUsers(context: Context, userIds: string[]): Promise<Me[]> {
+  const { rows } = await sql<Me>`
+    select id, account_id, role, full_name, phone, must_change_password, sms_alerts, sms_over_half, created_at,
+      ${SCHOOL} as school, (select to_json(wallets) from wallets where owner_id = users.id) as wallet,
+      case when role = 'student' then ${BAND} end as wristband, case when role = 'guardian' then ${INVITATIONS} end as invitations
+    from users where id = any(${userIds})`.execute(context.db);
   const now = context.clock.now();
-  const { standing } = await standingAt(context, user.id, now);
-  // The wallet is taken from the standing, so that the balance and what can be spent were read at the same moment.
-  return {
-    ...me,
-    wallet: standing.wallet,
-    spending: spendingOf(standing, now),
-    refusals_today: await refusalsToday(context, { standing, now }),
-  };
+  const studentIds = rows.filter(({ role }) => role === 'student').map(({ id }) => id);
+  const [standings] =
+    studentIds.length > 0 ? await readTogether(context.db, standingsOf(studentIds, now)) : [];
+  const refusalsOf = await refusalsToday(context, studentIds, now);
+  return userIds.map((userId) => {
+    const { wristband, invitations, ...me } = found(rows.find(({ id }) => id === userId));
+    const standing = standings?.get(userId);
+    if (!standing) return { ...me, invitations };
+    // The wallet is taken from the standing, so that the balance and what can be spent were read at the same moment.
+    return {
+      ...me,
+      wristband,
+      wallet: standing.wallet,
+      spending: spendingOf(standing, now),
+      refusals_today: refusalsOf(standing),
+    };
+  });
 }
 
 type WardRow = Pick<Ward, 'id' | 'account_id' | 'full_name' | 'school' | 'wristband'> & {
+  guardian_id: string;
   was_refused: boolean;
   spent: number[];
 };
 
-/** One statement, however many wards there are, and one more for each who was refused today. */
-export async function listWards(context: Context, guardian: UserCaller): Promise<Ward[]> {
-  const now = context.clock.now();
-  const ids = visibleOwnerIds(guardian);
+async function listWards(context: Context, guardianIds: string[]): Promise<Ward[][]> {
+  const [now, links] = [context.clock.now(), wardLinksOf(guardianIds)];
   const query = sql<WardRow>`
-    select users.id, account_id, full_name, ${SCHOOL} as school, ${BAND} as wristband, ${spentByDay(now)} as spent,
-      exists (select from matters where student_id = users.id and ${isOpenMatter(now)}) as was_refused
-    from users join wallets on owner_id = users.id
-    where users.id = any(${ids}) and role = 'student' order by full_name, users.id`;
+    select guardian_id, users.id, account_id, full_name, ${SCHOOL} as school, ${BAND} as wristband,
+      ${spentByDay(now)} as spent, ${wasRefused(now)} as was_refused
+    from ${links} join users on users.id = student_id join wallets on owner_id = users.id order by full_name, users.id`;
   const [rows, standings] = await readTogether(
     context.db,
     defineRead(query, (all) => all),
-    standingsOf(ids, now),
+    standingsOf(sql`array(select student_id from ${links})`, now),
   );
-  const wards = rows.map(async ({ was_refused, spent, ...ward }): Promise<Ward> => {
-    const standing = found(standings.get(ward.id));
-    const refusals = was_refused ? await refusalsToday(context, { standing, now }) : [];
+  const refusalsOf = await refusalsToday(
+    context,
+    rows.filter((row) => row.was_refused).map(({ id }) => id),
+    now,
+  );
+  const describe = (row: WardRow): Ward => {
+    const standing = found(standings.get(row.id));
+    const refusals = refusalsOf(standing);
     const request = refusals.find(({ state }) => state === 'asked');
     return {
-      ...ward,
+      ...row,
       wallet: standing.wallet,
       spending: spendingOf(standing, now),
       low_balance_minor: standing.lowBalance.thresholdMinor,
-      days_left: daysMoneyLasts(standing.wallet.balance_minor, spent),
+      days_left: daysMoneyLasts(standing.wallet.balance_minor, row.spent),
       refusals_today: refusals,
       open_request: request ? { ...request, decline_id: request.id } : null,
     };
-  });
-  return Promise.all(wards);
+  };
+  return guardianIds.map((id) => rows.filter(({ guardian_id }) => guardian_id === id).map(describe));
+}
+
+/** Each takes a user's id. Every Home asks for these, so requests that arrive together share their statements. */
+export function createHomeReads(context: Context) {
+  const batched = <Answer>(read: (context: Context, ids: string[]) => Promise<Answer[]>) =>
+    createBatcher({ lanes: 2, maxSize: 50, run: (ids: string[]) => read(context, ids) });
+  return { me: batched(describeUsers), wards: batched(listWards) };
 }

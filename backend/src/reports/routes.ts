@@ -5,27 +5,36 @@ import {
   staffSchoolApi,
   staffSignInApi,
 } from '@school-wallet/contract/staff';
+import type { FastifyRequest } from 'fastify';
 import { visibleStudent } from '../domain/account/access';
 import { managedAccount } from '../domain/account/managed';
 import { managedSchool } from '../domain/school/schools';
 import { scopeOf } from '../domain/school/scope';
 import { forLongWork } from '../platform/context';
+import { createReportLine } from '../platform/database/reporting';
 import { StreamedAnswer } from '../platform/http/answer';
 import type { Router } from '../platform/http/router';
 import { wholeList } from '../platform/paging';
 import { auditTrail } from './audit-trail';
 import { categorySplit } from './category-split';
 import { describeAccount, describePhone, findAccounts, listClasses } from './directory';
-import { describeMe, listWards } from './home';
+import { createHomeReads } from './home';
 import { reconcile } from './reconciliation';
 import { statement } from './statement';
 import { CSV_FILES } from './statement-csv';
 import { todaysSales } from './till-sales';
 import { countWaiting } from './waiting';
 
+/** Fastify's own signal misses a caller who left before it was first read. */
+const callerLeft = (request: FastifyRequest) =>
+  request.socket.destroyed ? AbortSignal.abort() : request.signal;
+
 export function reportRoutes(router: Router): void {
-  router.handle(accountApi.me, (context, { caller }) => describeMe(context, caller));
-  router.handle(accountApi.wards, async (context, { caller }) => wholeList(await listWards(context, caller)));
+  const home = createHomeReads(router.context);
+  const statementInTurn = createReportLine();
+
+  router.handle(accountApi.me, (_, { caller }) => home.me(caller.id));
+  router.handle(accountApi.wards, async (_, { caller }) => wholeList(await home.wards(caller.id)));
   router.handle(limitApi.categorySplit, async (context, { caller, params, query }) =>
     categorySplit(context, (await visibleStudent(context, caller, params.id)).wallet_id, query),
   );
@@ -50,9 +59,10 @@ export function reportRoutes(router: Router): void {
     auditTrail(context, await scopeOf(context, caller, query.school), query),
   );
 
-  router.handle(staffReportApi.statement, async (context, { caller, query }) =>
-    statement(forLongWork(context), { ...query, scope: await scopeOf(context, caller, query.school) }),
-  );
+  router.handle(staffReportApi.statement, async (context, { caller, query, request }) => {
+    const coverage = { ...query, scope: await scopeOf(context, caller, query.school) };
+    return statementInTurn(context, callerLeft(request), (own) => statement(own, coverage));
+  });
   router.handle(staffReportApi.statementCsv, async (context, { caller, params, query }) => {
     const coverage = { ...query, scope: await scopeOf(context, caller, query.school) };
     return new StreamedAnswer(
@@ -60,8 +70,10 @@ export function reportRoutes(router: Router): void {
       CSV_FILES[params.sheet](forLongWork(context), coverage),
     );
   });
-  router.handle(staffSchoolApi.reconcile, async (context, { caller, params }) =>
-    reconcile(context, (await managedSchool(context, caller, params.id)).id),
+  router.handle(staffSchoolApi.reconcile, async (context, { caller, params, request }) =>
+    reconcile(context, (await managedSchool(context, caller, params.id)).id, callerLeft(request)),
   );
-  router.handle(staffSchoolApi.reconcileAll, (context) => reconcile(context, null));
+  router.handle(staffSchoolApi.reconcileAll, (context, { request }) =>
+    reconcile(context, null, callerLeft(request)),
+  );
 }

@@ -6,6 +6,7 @@ export const ATTENTION_NAMES = {
   conflict: 'Conflict',
   mismatch: 'Mismatch',
   set_up: 'Set-up fault',
+  closed: 'Account closed',
 };
 
 /** The amount that this person may credit, if any. */
@@ -43,6 +44,8 @@ export function adviceOn(topUp: StaffTopUp, isSupport: boolean): string {
         : "The network's answers disagree, and nothing was credited. Read the timeline, and take it up with the network.";
     case 'mismatch':
       return mismatchAdvice(topUp, isSupport);
+    case 'closed':
+      return 'This was paid after the account had been closed, so nobody can spend it. Hand it back to the payer, record a payout on the account, and mark this as looked into.';
     case 'set_up':
       return setUpAdvice(topUp);
     default:

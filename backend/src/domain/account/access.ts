@@ -4,10 +4,14 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
 
 /** The one rule for who sees what: users see their own, and a guardian also sees each actively linked ward's. */
-export function visibleOwnerIds(user: Pick<UserCaller, 'id'>) {
+function visibleOwnerIds(user: Pick<UserCaller, 'id'>) {
   return sql<string[]>`array(
     select student_id from guardian_links where guardian_id = ${user.id} and active union all select ${user.id}::uuid)`;
 }
+
+/** The same rule for several guardians at once: a table of `guardian_id` and `student_id`. */
+export const wardLinksOf = (guardianIds: string[]) =>
+  sql`(select guardian_id, student_id from guardian_links where guardian_id = any(${guardianIds}) and active) links`;
 
 export function visibleWallets({ db }: Context, user: Pick<UserCaller, 'id'>) {
   return db.selectFrom('wallets').where('wallets.owner_id', '=', sql<string>`any(${visibleOwnerIds(user)})`);

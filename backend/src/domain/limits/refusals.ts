@@ -8,16 +8,17 @@ import {
 } from '@school-wallet/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/database/sql';
 import { found } from '../../platform/errors';
 import { mapPage, pageBySeq } from '../../platform/paging';
-import { attemptBy, type StandingNow } from './standing';
+import { attemptBy, type Standing, type StandingNow } from './standing';
 
 const MOST_ON_HOME = 10;
 
 const BAND_WORKS = sql<boolean>`exists (
   select from wristbands where wristbands.student_id = matters.student_id and status = 'active' and pin_hash is not null)`;
 
-const declinesOf = ({ db }: Context, { standing }: StandingNow) =>
+const selectDeclines = ({ db }: Context) =>
   db
     .selectFrom('declines')
     .innerJoin('matters', 'matters.id', 'matter_id')
@@ -26,11 +27,12 @@ const declinesOf = ({ db }: Context, { standing }: StandingNow) =>
     .select(['declines.id', 'reason', 'message', 'periods', 'channel', 'declines.created_at', 'matter_id'])
     .select(['matters.amount_minor', 'matters.merchant_id', 'day', 'over_limit', 'times', 'paid', 'asked_at'])
     .select(['answer', 'answered_by', 'users.full_name as answered_by_name', BAND_WORKS.as('band_works')])
-    .select(['merchants.name as merchant', 'category', 'approved', 'merchants.school_id'])
-    .where('declines.student_id', '=', standing.id)
-    .where('matters.student_id', '=', standing.id);
+    .select(['merchants.name as merchant', 'category', 'approved', 'merchants.school_id']);
 
-type DeclineRow = InferResult<ReturnType<typeof declinesOf>>[number];
+const declinesOf = (context: Context, { standing }: StandingNow) =>
+  selectDeclines(context).where('declines.student_id', '=', standing.id);
+
+type DeclineRow = InferResult<ReturnType<typeof selectDeclines>>[number];
 
 /** The verdict if the student tried again now. */
 function verdictNow(row: DeclineRow, { standing, now }: StandingNow): RefusalReason | null {
@@ -88,14 +90,23 @@ export async function getDecline(context: Context, current: StandingNow, id: str
 /** The condition on `matters` for one of today's that is not paid. */
 export const isOpenMatter = (now: Instant) => sql<boolean>`(day = ${dayOf(now)} and not paid)`;
 
-/** Newest first. If there are too many, those that were asked about or answered are kept. */
-export async function refusalsToday(context: Context, current: StandingNow): Promise<Decline[]> {
-  const rows = await declinesOf(context, current)
-    .select('declines.seq')
-    .where(IS_LATEST)
-    .where(isOpenMatter(current.now))
-    .orderBy(sql`coalesce(answered_at, asked_at) desc nulls last, declines.seq desc`)
-    .limit(MOST_ON_HOME)
-    .execute();
-  return rows.sort((first, second) => second.seq - first.seq).map((row) => describe(row, current));
+/**
+ * Reads these students' open matters, and answers a function that lists one student's, newest first. If there are too
+ * many, those that were asked about or answered are kept.
+ */
+export async function refusalsToday(context: Context, studentIds: string[], now: Instant) {
+  const query = () =>
+    selectDeclines(context)
+      .select(['declines.seq', 'matters.student_id'])
+      .where('matters.student_id', '=', anyOf(studentIds))
+      .where(IS_LATEST)
+      .where(isOpenMatter(now))
+      .orderBy(sql`coalesce(answered_at, asked_at) desc nulls last, declines.seq desc`);
+  const rows = studentIds.length > 0 ? await query().execute() : [];
+  return (standing: Standing): Decline[] =>
+    rows
+      .filter(({ student_id }) => student_id === standing.id)
+      .slice(0, MOST_ON_HOME)
+      .sort((first, second) => second.seq - first.seq)
+      .map((row) => describe(row, { standing, now }));
 }

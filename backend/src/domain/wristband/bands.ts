@@ -57,7 +57,7 @@ export async function requireBandShown(
     throw new ApiError('band_changed');
 }
 
-export async function requireBandInUse(context: TransactionContext, student: BandOwner): Promise<Wristband> {
+export async function requireBandInUse(context: TransactionContext, student: BandOwner) {
   const band = await lockBand(context, student);
   if (!band) throw new ApiError('band_not_active', 'No band has been activated yet.');
   if (band.status === 'lost') throw new ApiError('band_lost');

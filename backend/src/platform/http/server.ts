@@ -67,7 +67,12 @@ export async function createServer(context: Context, options: ServerOptions): Pr
       done();
     });
     const gate = await createGate(api, options.rateLimitPerMinute, options.hooks);
-    await api.register(compress, { threshold: 1024, encodings: ['gzip'], globalDecompression: false });
+    await api.register(compress, {
+      threshold: 1024,
+      encodings: ['gzip'],
+      zlibOptions: { level: 3 },
+      globalDecompression: false,
+    });
     const router = new Router(api, context, { ...options.hooks, gate });
     for (const addRoutes of options.routes) addRoutes(router);
   });
