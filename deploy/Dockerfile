@@ -1,10 +1,10 @@
 # Built from the repository's root: docker build -f deploy/Dockerfile .
-FROM node:22-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp
 
-FROM node:22-bookworm-slim
+FROM node:24-bookworm-slim
 RUN --mount=from=build,source=/tmp,target=/packed \
     npm install --global /packed/school-wallet-*.tgz && npm cache clean --force
 USER node

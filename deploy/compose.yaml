@@ -43,6 +43,7 @@ services:
       # Passed on from .env when they are set there.
       LOG_LEVEL:
       RATE_LIMIT_PER_MINUTE:
+      APP_LINK:
       MTN_ENVIRONMENT:
       MTN_URL:
       MTN_SUBSCRIPTION_KEY:
