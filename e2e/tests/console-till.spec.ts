@@ -308,3 +308,57 @@ test.describe('on a small phone', () => {
     await expectAccessible(page);
   });
 });
+
+test("a till is set up from the Merchants page's QR code, and the key is in no address", async ({
+  page,
+  context,
+  school,
+}) => {
+  const addresses = [];
+  context.on('request', (request) => addresses.push(request.url()));
+  page.on('framenavigated', (frame) => addresses.push(frame.url()));
+  const office = await context.newPage();
+  await logIn(office, school.staff);
+  await follow(office, 'Merchants');
+  const bookshop = office.getByRole('article').filter({ hasText: 'Bookshop' });
+
+  for (const [action, values] of [
+    ['Replace key', {}],
+    ['New till key', { 'Which till is it for?': 'Back door' }],
+  ]) {
+    await act(office, action, values, bookshop);
+    const key = await office.getByLabel('Till key', { exact: true }).inputValue();
+    const picture = await office.getByRole('img', { name: 'QR code' }).screenshot();
+    await press(office, 'Done');
+
+    await act(page, 'Change till key');
+    // A stand-in camera, which films that picture.
+    await page.evaluate(
+      async (bytes) => {
+        const code = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+        const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+        setInterval(() => canvas.getContext('2d').drawImage(code, 170, 90, 300, 300), 100);
+        navigator.mediaDevices.getUserMedia = async () => (globalThis.film = canvas.captureStream());
+      },
+      [...picture],
+    );
+    await press(page, 'Scan the QR code');
+    await expect(page.getByRole('heading', { name: 'Bookshop' })).toBeVisible();
+    expect(await page.evaluate(() => [localStorage['till-key'], globalThis.film.active])).toEqual([
+      key,
+      false,
+    ]);
+    expect(addresses.filter((address) => address.includes(key))).toEqual([]);
+  }
+});
+
+test("editing a merchant leaves a colleague's changes alone", async ({ page, school }) => {
+  await logIn(page, school.staff);
+  await follow(page, 'Merchants');
+  const canteen = page.getByRole('article').filter({ hasText: 'Canteen' });
+  await expect(canteen).toContainText('Approved');
+  const body = { approved: false, category: 'other' };
+  await school.staff.ok(staffMerchantApi.change, { params: { id: school.canteen.id }, body });
+  await act(page, 'Edit', { Name: 'Main Canteen' }, canteen);
+  await expect(canteen.first()).toContainText(/Main Canteen.*Other.*Not approved/);
+});

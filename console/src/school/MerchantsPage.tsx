@@ -1,13 +1,15 @@
 import { CATEGORY_NAMES, formatDate, nameOf, type Category } from '@school-wallet/contract';
 import { staffMerchantApi, type MerchantWithKeys } from '@school-wallet/contract/staff';
+import { useState } from 'react';
 import { change, useRead } from '../api/queries';
 import { Action } from '../parts/Dialog';
-import { Choice, Field, LongField, Tick, type Typed } from '../parts/Form';
+import { Choice, Field, Tick, type Typed } from '../parts/Form';
 import { Badge, Card, Page } from '../parts/Layout';
 import { Loaded } from '../parts/Loaded';
 import { showOnce } from '../parts/ShownOnce';
 import { Table } from '../parts/Table';
 import { useSchool } from '../staff/school';
+import { TillKey } from './TillKey';
 
 const readMerchant = (typed: Typed) => ({
   name: typed.text('name'),
@@ -15,9 +17,18 @@ const readMerchant = (typed: Typed) => ({
   approved: typed.checked('approved'),
 });
 
-function MerchantFields({ merchant }: { merchant?: MerchantWithKeys }) {
+/** Sending the rest too would undo what a colleague has changed meanwhile. */
+function readChanges(typed: Typed) {
+  const { category, ...inputs } = readMerchant(typed);
+  return { ...typed.onlyChanged(inputs), ...(category !== typed.text('shown_category') && { category }) };
+}
+
+function MerchantFields(props: { merchant?: MerchantWithKeys }) {
+  // As it was when the form opened, even if the list is read again.
+  const [merchant] = useState(props.merchant);
   return (
     <>
+      <input type="hidden" name="shown_category" value={merchant?.category ?? ''} />
       <Field name="name" label="Name" defaultValue={merchant?.name} />
       <Choice
         name="category"
@@ -36,19 +47,7 @@ function MerchantFields({ merchant }: { merchant?: MerchantWithKeys }) {
 }
 
 function showKey(merchant: MerchantWithKeys, { key }: { key: string }): void {
-  showOnce(
-    `Till key for ${merchant.name}`,
-    <LongField
-      className="secret"
-      rows={2}
-      name="key"
-      label="Till key"
-      hint={`It is shown only now. Enter it at ${location.origin}/console/till on the till's own device.`}
-      value={key}
-      readOnly
-      onFocus={(event) => event.currentTarget.select()}
-    />,
-  );
+  showOnce(`Till key for ${merchant.name}`, <TillKey tillKey={key} />);
 }
 
 function IssueKey({ merchant }: { merchant: MerchantWithKeys }) {
@@ -117,7 +116,7 @@ function MerchantCard({ merchant }: { merchant: MerchantWithKeys }) {
             title={`Edit ${merchant.name}`}
             submit="Save"
             look="row"
-            onSubmit={(typed) => change(staffMerchantApi.change, { params, body: readMerchant(typed) })}
+            onSubmit={(typed) => change(staffMerchantApi.change, { params, body: readChanges(typed) })}
           >
             <MerchantFields merchant={merchant} />
           </Action>
