@@ -18,6 +18,9 @@ export const text = (page: Page, words: string | RegExp) => page.getByText(words
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export async function submitLogin(page: Page, user: User) {
+  await expect(field(page, 'Password')).toBeVisible();
+  if (await field(page, 'Account ID').isHidden())
+    await page.getByRole('radio', { name: 'Another account' }).click();
   await field(page, 'Account ID').fill(user.account_id);
   await field(page, 'Password').fill(user.password);
   await button(page, 'Log in').click();

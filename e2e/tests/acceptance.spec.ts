@@ -43,26 +43,24 @@ test('2. Password reset: a code works within 10 minutes and not after', async ({
   await page.goto('/app/');
   await field(page, 'Account ID').fill(account_id);
 
-  async function resetAfter(minutes, password) {
+  async function enterCodeAfter(minutes) {
     await button(page, 'Forgot password').click();
     const code = await recovery.codeAfter(() => button(page, 'Send code').click());
     await backend.clock.advance(minutes * MINUTE_MS);
     await field(page, '6-digit code').fill(code);
-    await button(page, 'Continue').click();
-    await field(page, 'New password').fill(password);
-    await button(page, 'Save password').click();
   }
 
-  await resetAfter(9, NEW_PASSWORD);
+  await enterCodeAfter(9);
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await button(page, 'Save password').click();
   await expect(text(page, 'Your password was changed')).toBeVisible();
   await submitLogin(page, { account_id, password: NEW_PASSWORD });
   await expect(heading(page, /^Hello, /)).toBeVisible();
 
   await logOut(page);
-  await field(page, 'Account ID').fill(account_id);
-  await resetAfter(10, OWN_PASSWORD);
-  await expect(text(page, 'That code has expired')).toBeVisible();
-  expect((await recovery.logIn(OWN_PASSWORD)).code).toBe('invalid_credentials');
+  await enterCodeAfter(10);
+  await expect(text(page, 'No code works for this account now')).toBeVisible();
+  await expect(field(page, 'New password')).toHaveCount(0);
 });
 
 test('3. Top-up success: GHS 50 by MTN gives GHS 50 and one transaction', async ({ page, school }) => {

@@ -1,8 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
+import { demoApi } from '@school-wallet/contract/demo';
+import { createClient } from '../../backend/test/support/client';
 import { NEW_PASSWORD, otherThan, recoveryOf } from '../../backend/test/support/recovery';
-import { button, field, submitLogin, text } from '../support/app';
+import { button, field, heading, logIn, logOut, submitLogin, text } from '../support/app';
 import { expect, expectAccessible, test as base } from '../support/fixtures';
 
+const NO_CODE = 'No code works for this account now';
 const codeField = (page) => field(page, '6-digit code');
 
 /** A guardian's way through the screens, with the demo phone beside them. */
@@ -22,12 +25,7 @@ const test = base.extend({
       },
       async enter(code, password = NEW_PASSWORD) {
         await codeField(page).fill(code);
-        await button(page, 'Continue').click();
         await field(page, 'New password').fill(password);
-        await button(page, 'Save password').click();
-      },
-      async retryWith(code) {
-        await codeField(page).fill(code);
         await button(page, 'Save password').click();
       },
       async expectReset() {
@@ -44,6 +42,48 @@ async function expectSays(page, words) {
   await expectAccessible(page);
 }
 
+test('a parent who has only their phone reaches Home', async ({ page, backend, school, parent }) => {
+  const { phone } = school.guardian;
+  const textedId = async () => {
+    const { items } = await createClient(backend.url).ok(demoApi.sms, { query: { to: phone } });
+    return /account ID\. [^:]+: (\w+)\./.exec(JSON.stringify(items))?.[1];
+  };
+  await page.goto('/app/');
+  await field(page, 'Account ID').fill(phone);
+  await expectSays(page, 'That looks like a phone number.');
+  await button(page, /^Text my ID to /).click();
+  await expectSays(page, 'What is your phone number?');
+  await button(page, 'Send my ID').click();
+  await expectSays(page, 'Enter the ID from the SMS');
+  expect(page.url()).not.toContain(phone);
+
+  await expect.poll(textedId).toBeTruthy();
+  await field(page, 'Account ID').fill(await textedId());
+  await parent.enter(await parent.codeAfterPressing('Send code'));
+  await field(page, 'Password').fill(NEW_PASSWORD);
+  await button(page, 'Log in').click();
+  await expect(heading(page, /^Hello, /)).toBeVisible();
+});
+
+test("a stranger's wrong passwords do not keep a parent out of a phone they have used", async ({
+  page,
+  school: { guardian },
+  parent,
+}) => {
+  await logIn(page, guardian);
+  await logOut(page);
+  for (let tries = 0; tries < 5; tries++) await parent.api.logIn('wrong-password-1');
+  expect((await parent.api.logIn(guardian.password)).code).toBe('locked');
+
+  await page.reload();
+  await page.getByRole('radio', { name: guardian.full_name }).click();
+  await expectAccessible(page);
+  await expect(field(page, 'Password')).toBeFocused();
+  await page.keyboard.type(guardian.password);
+  await page.keyboard.press('Enter');
+  await expect(heading(page, /^Hello, /)).toBeVisible();
+});
+
 test('a locked-out parent resets from the lock message and logs in at once', async ({ page, parent }) => {
   for (let tries = 0; tries < 5; tries++) await parent.api.logIn('wrong-password-1');
   await page.goto('/app/login');
@@ -56,7 +96,6 @@ test('a locked-out parent resets from the lock message and logs in at once', asy
   await expectSays(page, /^Expires in (10:00|9:\d\d)$/);
   await expect(codeField(page)).toBeFocused();
   await page.keyboard.type(code);
-  await page.keyboard.press('Enter');
   await expectSays(page, 'Choose a new password');
   await page.keyboard.type(NEW_PASSWORD);
   await page.keyboard.press('Enter');
@@ -82,21 +121,17 @@ test('the boxes take a paste whole, and edit from the end', async ({ page, conte
     await page.evaluate((words) => navigator.clipboard.writeText(words), pasted);
     await codeField(page).press('ControlOrMeta+V');
     await expect(codeField(page)).toHaveValue(held);
+    await expect(text(page, NO_CODE)).toBeVisible();
   }
   await codeField(page).click({ position: { x: 20, y: 30 } });
   await page.keyboard.press('Backspace');
   await expect(codeField(page)).toHaveValue('90807');
-  await button(page, 'Continue').click();
-  await expectSays(page, 'The code has 6 digits.');
 });
 
-test('a wrong or replaced code leads back to the boxes, and the password is typed once', async ({
-  page,
-  parent,
-}) => {
+test('a wrong or replaced code is refused before a password is asked for', async ({ page, parent }) => {
   await parent.open();
   const first = await parent.codeAfterPressing('Send code');
-  await parent.enter(otherThan(first));
+  await codeField(page).fill(otherThan(first));
   await expectSays(page, 'That code is not right. 4 tries left.');
   await expect(codeField(page)).toHaveValue(otherThan(first));
 
@@ -104,9 +139,9 @@ test('a wrong or replaced code leads back to the boxes, and the password is type
   await parent.wait(MINUTE_MS);
   const second = await parent.codeAfterPressing('Resend');
   await expectSays(page, 'A new code is on its way');
-  await parent.retryWith(first);
+  await codeField(page).fill(first);
   await expectSays(page, 'replaced by a newer one');
-  await parent.retryWith(second);
+  await parent.enter(second);
   await parent.expectReset();
 });
 
@@ -114,14 +149,14 @@ test('an expired code offers a new one, whichever clock notices', async ({ page,
   await parent.open();
   await parent.codeAfterPressing('Send code');
   await parent.wait(10 * MINUTE_MS);
-  await expectSays(page, 'That code has expired');
+  await expectSays(page, NO_CODE);
 
   const late = await parent.codeAfterPressing('Send a new code');
   await backend.clock.advance(10 * MINUTE_MS);
-  await parent.enter(late);
-  await expect(text(page, 'That code has expired')).toBeVisible();
+  await codeField(page).fill(late);
+  await expect(text(page, NO_CODE)).toBeVisible();
   await parent.wait(MINUTE_MS);
-  await parent.retryWith(await parent.codeAfterPressing('Send a new code'));
+  await parent.enter(await parent.codeAfterPressing('Send a new code'));
   await parent.expectReset();
 });
 
@@ -129,13 +164,13 @@ test("the last try offers a new code, and the day's last try offers the school",
   await parent.open();
   const first = await parent.codeAfterPressing('Send code');
   await parent.api.guessWrong(4, first);
-  await parent.enter(otherThan(first));
+  await codeField(page).fill(otherThan(first));
   await expectSays(page, 'no tries are left. Ask for a new code.');
 
   await parent.wait(MINUTE_MS);
   const second = await parent.codeAfterPressing('Send a new code');
   await parent.api.guessWrong(4, second);
-  await parent.retryWith(otherThan(second));
+  await codeField(page).fill(otherThan(second));
   await expectSays(page, 'no tries are left. Try again in 24 hours');
   await button(page, 'What the school can do').click();
   await expectSays(page, 'give you a temporary password');
@@ -206,7 +241,6 @@ test('a restart reopens at the code step, having saved neither code nor password
   await parent.open();
   const code = await parent.codeAfterPressing('Send code');
   await codeField(page).fill(code);
-  await button(page, 'Continue').click();
   await field(page, 'New password').fill(NEW_PASSWORD);
   expect(page.url() + (await stored())).not.toMatch(new RegExp(`\\b${code}\\b|${NEW_PASSWORD}`));
 
@@ -214,23 +248,23 @@ test('a restart reopens at the code step, having saved neither code nor password
   await page.goto('/app/');
   await expect(text(page, /^Expires in [45]:\d\d$/)).toBeVisible();
   await button(page, 'No code?').click();
-  await expectSays(page, 'on the slip from your school, and under Profile');
+  await expectSays(page, 'A mistyped ID gets no code');
   await button(page, 'Got it').click();
   await parent.enter(code);
   await parent.expectReset();
   expect(await stored()).not.toContain(parent.accountId);
+
+  await page.reload();
+  await expect(button(page, 'Log in')).toBeVisible();
+  await expect(text(page, 'Your password was changed')).toHaveCount(0);
 });
 
 test("the browser's Back goes one step at a time", async ({ page, parent }) => {
   await page.goto('/app/forgot/reset');
   await field(page, 'Account ID').fill(parent.accountId);
   await button(page, 'I already have a code').click();
-  await codeField(page).fill('123456');
-  await button(page, 'Continue').click();
-  await expect(field(page, 'New password')).toBeVisible();
+  await expect(codeField(page)).toBeVisible();
 
-  await page.goBack();
-  await expect(codeField(page)).toHaveValue('123456');
   await page.goBack();
   await expect(text(page, 'Which account?')).toBeVisible();
 });

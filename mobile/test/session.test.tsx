@@ -12,8 +12,10 @@ import { noAnswer, refusal, server } from './support/server';
 
 const BALANCE = 'GHS 731.00';
 
+/** All but Login's list of accounts, whose exact content login.test.tsx checks. */
 async function everythingStored() {
-  const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const keys = await AsyncStorage.getAllKeys();
+  const pairs = await AsyncStorage.multiGet(keys.filter((key) => key !== 'known_accounts'));
   return JSON.stringify([pairs, [...phone.keychain]]);
 }
 const untilSaved = (words) =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forEachPeriod, MINUTE_MS } from '@school-wallet/contract';
 import { screen } from '@testing-library/react-native';
 import { upgradeRead } from '@/services/saved/upgrade-read';
-import { goTo, press, startApp, type } from './support/app';
+import { goTo, press, startApp, submitLogin, type } from './support/app';
 import { phone } from './support/phone';
 import { queryClient } from './support/process';
 import { install, paymentSlotOf, readsOf, recorded, serveAsRecorded, userOf } from './support/released';
@@ -25,9 +25,7 @@ const offline = () => phone.setOnline(false);
 
 async function logInAs(saved) {
   serveAsRecorded(saved);
-  await type('Account ID', userOf(saved).account_id);
-  await type('Password', 'secret123');
-  await press('Log in');
+  await submitLogin(userOf(saved).account_id);
 }
 
 const withTopUpFields = (topUp) => ({ ...topUp, paid_minor: null, left_to_staff: false });

@@ -8,7 +8,7 @@ export function SetupNotificationsScreen() {
   return (
     <Screen
       title="Allow notifications?"
-      subtitle="Step 2 of 2"
+      subtitle="Last step"
       footer={
         <>
           <Button

@@ -1,10 +1,12 @@
 import { NewPasswordForm } from '@/components/auth/NewPasswordForm';
 import { Button, Screen, Text } from '@/components/common';
+import { useSkipSavedPassword } from '@/hooks/auth/session';
 import { advanceSetup, endSession } from '@/services/session';
 import { useSession } from '@/store/session';
 
 export function SetupPasswordScreen() {
   const temporaryPassword = useSession((session) => session.temporaryPassword);
+  useSkipSavedPassword();
   return (
     <Screen
       title="Choose your password"

@@ -1,13 +1,15 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { fields } from '@school-wallet/contract';
 import { useEffect } from 'react';
 import { Screen } from '@/components/common';
 import { CodeStep } from '@/components/recovery/CodeStep';
+import { HelpButton } from '@/components/recovery/Help';
 import { PasswordStep } from '@/components/recovery/PasswordStep';
 import { haptics } from '@/device/haptics';
 import { useReset } from '@/hooks/recovery/reset';
 import type { ScreenProps } from '@/navigation/routes';
 import { stopAwaitingCode } from '@/services/recovery';
+import { useSession } from '@/store/session';
 
 type Props = ScreenProps<'ResetPassword'>;
 
@@ -24,23 +26,16 @@ function Steps({ accountId }: { accountId: string }) {
   const navigation = useNavigation<Props['navigation']>();
   const reset = useReset(accountId, () => {
     haptics.success();
-    navigation.popTo('Login', { accountId, notice: 'password_reset' });
+    useSession.setState({ ended: { reason: 'reset', accountId } });
+    navigation.popTo('Login', { accountId });
   });
 
-  // Back goes one step. Leaving for good also forgets the account, since the next person may share this phone.
-  usePreventRemove(reset.step === 'password', ({ data: { action } }) => {
-    if (action.type === 'POP_TO') navigation.dispatch(action);
-    else reset.backToCode();
-  });
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', ({ data: { action } }) => {
-        if (reset.step === 'code' || action.type === 'POP_TO') stopAwaitingCode();
-      }),
-    [navigation, reset.step],
-  );
+  // Leaving forgets the account, since the next person may share this phone.
+  useEffect(() => navigation.addListener('beforeRemove', stopAwaitingCode), [navigation]);
 
   return (
-    <Screen>{reset.step === 'code' ? <CodeStep reset={reset} /> : <PasswordStep reset={reset} />}</Screen>
+    <Screen footer={!reset.codeAccepted && <HelpButton label="No code?" />}>
+      {reset.codeAccepted ? <PasswordStep reset={reset} /> : <CodeStep reset={reset} />}
+    </Screen>
   );
 }

@@ -11,10 +11,12 @@ export type TabParams = {
 
 /** Params show in the web build's address bar, so they hold ids and never a code or password. */
 export type StackParams = {
-  Login: { accountId?: string; notice?: 'password_reset' } | undefined;
+  Login: { accountId?: string } | undefined;
   SetupPassword: undefined;
   SetupNotifications: undefined;
 
+  FindId: undefined;
+  EnterId: undefined;
   ForgotPassword: { accountId?: string } | undefined;
   ResetPassword: { accountId: string } | undefined;
 
@@ -45,6 +47,8 @@ export const PATHS: Required<PathConfigMap<StackParams>> = {
   SetupPassword: 'setup/password',
   SetupNotifications: 'setup/notifications',
 
+  FindId: 'find-id',
+  EnterId: 'find-id/sent',
   ForgotPassword: 'forgot',
   ResetPassword: 'forgot/reset',
 

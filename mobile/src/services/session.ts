@@ -1,9 +1,12 @@
 import { authCalls } from '@/api/auth';
 import { Credentials } from '@/api/credentials';
 import { answerDialog } from '@/store/dialog';
+import { useKnownAccounts } from '@/store/known-accounts';
 import { useSession, type Account, type Ending } from '@/store/session';
 import { activity } from './activity';
 import { deviceKey } from './device-key';
+import { knownAccounts } from './known-accounts';
+import { notificationQuestion } from './notification-question';
 import { closeReads, openReads } from './reads';
 import { saved } from './saved/saved';
 
@@ -20,6 +23,7 @@ export async function restoreSession(): Promise<void> {
       saved.account.read(),
       saved.refreshToken.read(),
       activity.load(),
+      knownAccounts.load(),
     ]);
     if (!account || !refreshToken) return;
     Credentials.current = credentialsFrom(refreshToken);
@@ -34,24 +38,35 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
+async function firstSetupStep(mustChangePassword: boolean): Promise<Account['setup']> {
+  if (!mustChangePassword) return (await notificationQuestion.isDue()) ? 'notifications' : null;
+  await notificationQuestion.raise();
+  return 'password';
+}
+
 export async function logIn(accountId: string, password: string): Promise<void> {
-  const answer = await authCalls.login({ account_id: accountId, password });
+  const answer = await authCalls.login(accountId, password);
   const account: Account = {
     userId: answer.user_id,
     accountId,
     role: answer.role,
-    setup: answer.must_change_password ? 'password' : null,
+    setup: await firstSetupStep(answer.must_change_password),
     hasDeviceKey: await deviceKey.keep(answer.device_key),
   };
   await Promise.all([
     saved.account.write(account),
     saved.refreshToken.write(answer.refresh_token),
+    knownAccounts.remember({ userId: account.userId, accountId, deviceToken: answer.known_device_token }),
     openReads(account.userId),
   ]);
   Credentials.current = credentialsFrom(answer.refresh_token);
   Credentials.current.accept(answer);
   activity.touch();
-  useSession.setState({ account, ended: null, temporaryPassword: account.setup ? password : null });
+  useSession.setState({
+    account,
+    ended: null,
+    temporaryPassword: account.setup === 'password' ? password : null,
+  });
 }
 
 export async function advanceSetup(setup: Account['setup']): Promise<void> {
@@ -79,6 +94,12 @@ export async function endSession(reason: Ending, account = useSession.getState()
     deviceKey.forget(),
     reason === 'logout' && saved.reads.remove(),
   ]);
+}
+
+/** Takes an account off Login's list, with whatever its lapsed session left on the phone. */
+export async function forgetAccount(userId: string): Promise<void> {
+  const usedLast = useKnownAccounts.getState()[0]?.userId === userId;
+  await Promise.all([knownAccounts.remove(userId), usedLast && saved.reads.remove()]);
 }
 
 export function endSessionIfIdle(): void {

@@ -11,3 +11,6 @@ export interface AwaitedCode {
 }
 
 export const useAwaitedCode = create<AwaitedCode | null>(() => null);
+
+/** The number that "Text me my ID" is about. It is no route param, since those show in a browser's address bar. */
+export const useIdText = create<{ phone: string | null; resendAt?: number }>(() => ({ phone: null }));

@@ -5,7 +5,7 @@ export interface Account {
   userId: string;
   accountId: string;
   role: Role;
-  /** The step of first-login setup that is still to do. */
+  /** The step of setup that is still to do. */
   setup: 'password' | 'notifications' | null;
   hasDeviceKey: boolean;
 }
@@ -18,8 +18,8 @@ interface Session {
   account: Account | null;
   /** Held in memory between Login and setup, so that it is typed once. */
   temporaryPassword: string | null;
-  /** Why the last session ended, when it was not the user's choice. */
-  ended: { reason: Exclude<Ending, 'logout'>; accountId: string } | null;
+  /** Why the last session ended, unless by logging out. Login says so, until the app is closed. */
+  ended: { reason: Exclude<Ending, 'logout'> | 'reset'; accountId: string } | null;
 }
 
 export const useSession = create<Session>(() => ({

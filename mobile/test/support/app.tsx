@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { logIn } from '@/services/session';
 import { App } from '../../app/App';
+import { phone } from './phone';
 import { killApp } from './process';
 import { guardian, page, policy, ward } from './samples';
 import { server } from './server';
@@ -66,4 +67,20 @@ export async function press(name, role = 'button') {
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Types an ID at Login, whether or not the phone has accounts to list. */
+export async function submitLogin(accountId = guardian.account_id) {
+  await screen.findByLabelText('Password');
+  if (!screen.queryByLabelText('Account ID')) await press('Another account', 'radio');
+  await type('Account ID', accountId);
+  await type('Password', 'secret123');
+  await press('Log in');
+}
+
+/** Time passes in the background, where no timer fires. */
+export async function leaveFor(seconds) {
+  await act(async () => phone.setAppState('background'));
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  await act(async () => phone.setAppState('active'));
 }

@@ -5,7 +5,8 @@ import { useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { useDialog } from '@/store/dialog';
 import { useEarlierPaymentStore } from '@/store/earlier-payment';
-import { useAwaitedCode } from '@/store/recovery';
+import { useKnownAccounts } from '@/store/known-accounts';
+import { useAwaitedCode, useIdText } from '@/store/recovery';
 import { useSession } from '@/store/session';
 
 /** The query client that the app is using now. */
@@ -26,7 +27,9 @@ export function killApp() {
     useDialog,
     useClock,
     useAwaitedCode,
+    useIdText,
+    useKnownAccounts,
     useEarlierPaymentStore,
   ])
-    store.setState(store.getInitialState());
+    store.setState(store.getInitialState(), true);
 }

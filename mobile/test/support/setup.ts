@@ -37,6 +37,8 @@ beforeEach(async () => {
   server.reset();
   phone.reset();
   await AsyncStorage.clear();
+  // So that a login leads to Home. A test of a new install clears the storage again.
+  await require('@/services/notification-question').notificationQuestion.answer(false);
   await require('@/services/activity').activity.load();
 });
 

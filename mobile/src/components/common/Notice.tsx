@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { messageOf } from '@/api/errors';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
+import { useErrorMessage } from '@/hooks/common/time';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -50,8 +50,13 @@ export function Notice({ tone = 'info', icon = ICONS[tone], title, message, chil
 }
 
 /** Shows why a write failed, or nothing. */
-export function ErrorNotice({ error }: { error: unknown }) {
-  return error ? <Notice tone="danger" message={messageOf(error)} /> : null;
+export function ErrorNotice({ error, children }: { error: unknown; children?: ReactNode }) {
+  const message = useErrorMessage(error);
+  return message ? (
+    <Notice tone="danger" message={message}>
+      {children}
+    </Notice>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/components/common';
-import { Field, useFieldStyles, type FieldProps } from '@/components/common/Field';
+import { Field, useFieldStyles } from '@/components/common/Field';
 import { size, space, typography } from '@/constants/theme';
 
-export const CODE_LENGTH = 6;
+const LABEL = '6-digit code';
+const CODE_LENGTH = 6;
 const BOXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
 /**
@@ -20,32 +20,22 @@ function codeFrom(typed: string, before: string, refused: boolean): string {
   return (startsOver ? added : digits).slice(0, CODE_LENGTH);
 }
 
-type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
-  autoFocus: boolean;
-  onTyped: () => void;
-  onSubmit: () => void;
-};
+interface Props {
+  code: string;
+  error: string | undefined;
+  /** The code in the boxes did not get through. */
+  refused: boolean;
+  onChange: (code: string) => void;
+}
 
 /** One real input lies over six drawn boxes, so paste, autofill and screen readers meet an ordinary field. */
-export function CodeField<Values extends FieldValues, Parsed>({
-  control,
-  name,
-  label,
-  autoFocus,
-  onTyped,
-  onSubmit,
-}: Props<Values, Parsed>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const code: string = value;
+export function CodeField({ code, error, refused, onChange }: Props) {
   const [focused, setFocused] = useState(false);
   const look = useFieldStyles();
   const current = focused ? Math.min(code.length, CODE_LENGTH - 1) : undefined;
 
   return (
-    <Field label={label} error={error?.message}>
+    <Field label={LABEL} error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {BOXES.map((index) => (
@@ -54,7 +44,7 @@ export function CodeField<Values extends FieldValues, Parsed>({
               style={[
                 look.box,
                 styles.box,
-                error && look.invalid,
+                !!error && look.invalid,
                 index === current && !error && look.focused,
                 index === current && styles.current,
               ]}
@@ -65,22 +55,20 @@ export function CodeField<Values extends FieldValues, Parsed>({
         </View>
         {/* No maxLength: it would cut "004 217" short before the space is dropped. */}
         <TextInput
-          ref={ref}
-          aria-label={label}
+          aria-label={LABEL}
           aria-invalid={Boolean(error)}
           value={code}
           onChangeText={(typed) => {
-            onTyped();
-            onChange(codeFrom(typed, code, Boolean(error)));
+            const next = codeFrom(typed, code, refused);
+            // A stray key must not spend a second guess on the same digits.
+            if (next !== code) onChange(next);
           }}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          onSubmitEditing={() => onSubmit()}
-          autoFocus={autoFocus}
+          autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
           autoCorrect={false}
-          returnKeyType="done"
           selectionColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
         />

@@ -1,32 +1,29 @@
 import { ERRORS, RESEND_GAP_MS, SECOND_MS } from '@school-wallet/contract';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Button, Column, ErrorNotice, Icon, Inline, Notice, Text, WriteButton } from '@/components/common';
+import { hasCode, isTemporary } from '@/api/errors';
+import { Button, Column, Icon, Inline, Notice, Text, WriteButton } from '@/components/common';
 import { formatCountdown, useCountdown } from '@/hooks/common/time';
-import type { Reset } from '@/hooks/recovery/reset';
-import { useOnline } from '@/store/connection';
+import { isWrongGuess, type Reset } from '@/hooks/recovery/reset';
 import { useAwaitedCode } from '@/store/recovery';
-import { CODE_LENGTH, CodeField } from './CodeField';
-import { HelpSheet } from './HelpSheet';
+import { CodeField } from './CodeField';
+import { RecoveryError } from './Help';
 import { Question } from './Question';
 
 export function CodeStep({ reset }: { reset: Reset }) {
-  const { accountId, form, deadEnd, sending, saving, passwordChosen } = reset;
-  const [helpOpen, setHelpOpen] = useState(false);
-  const online = useOnline();
-  const code = useWatch({ control: form.control, name: 'code' });
+  const { accountId, code, error, sending, checking } = reset;
   const awaited = useAwaitedCode((saved) => (saved?.accountId === accountId ? saved : null));
   const secondsLeft = useCountdown(awaited?.expiresAt);
   const resendIn = useCountdown(awaited?.resendAt);
 
-  const expired = awaited?.expiresAt !== undefined && secondsLeft === 0;
-  // A whole code may still be tried: the server's clock decides, and a newer one may have been asked for elsewhere.
-  const needsNewCode = expired && (code.length < CODE_LENGTH || code === deadEnd?.code);
+  // The boxes stay even then: the server's clock decides, and a newer code may have been asked for elsewhere.
+  const lapsed = awaited?.expiresAt !== undefined && secondsLeft === 0;
   const capped = resendIn > RESEND_GAP_MS / SECOND_MS;
-  const resend = { onPress: reset.resend, loading: sending.isPending, disabled: resendIn > 0 || !online };
+  const resend = {
+    onPress: reset.resend,
+    loading: sending.isPending,
+    disabled: resendIn > 0 || checking.isPending,
+  };
   const wait = resendIn > 0 && !capped ? ` in ${formatCountdown(resendIn)}` : '';
-  // Offline, one of the two says so.
-  const [CodeButton, ResendButton] = passwordChosen ? [WriteButton, Button] : [Button, WriteButton];
+  const unchecked = isTemporary(checking.error) || hasCode(checking.error, 'rate_limited');
 
   return (
     <>
@@ -35,71 +32,51 @@ export function CodeStep({ reset }: { reset: Reset }) {
       </Question>
       <Column gap="xs">
         <CodeField
-          control={form.control}
-          name="code"
-          label="6-digit code"
-          autoFocus={!needsNewCode}
-          onTyped={reset.onCodeTyped}
-          onSubmit={needsNewCode ? () => {} : reset.submitCode}
+          code={code}
+          error={isWrongGuess(error) ? error?.message : undefined}
+          refused={!!error}
+          onChange={reset.enterCode}
         />
-        {!needsNewCode && (
+        {!lapsed && (
           <Inline spread>
-            <TimeLeft seconds={awaited?.expiresAt === undefined ? undefined : secondsLeft} />
-            <ResendButton label={`Resend${wait}`} variant="link" compact {...resend} />
+            <TimeLeft seconds={secondsLeft} />
+            <WriteButton label={`Resend${wait}`} variant="link" compact {...resend} />
           </Inline>
         )}
       </Column>
-      <CodeNotice reset={reset} lapsed={needsNewCode} />
-      {passwordChosen && !needsNewCode && (
-        <Text variant="small" color="muted">
-          No need to type your new password again.
-        </Text>
+      {checking.isPending ? (
+        <Notice icon="loader" message="Checking the code…" />
+      ) : (
+        <CodeNotice reset={reset} lapsed={lapsed} />
       )}
-      <Column gap="sm">
-        {!needsNewCode && (
-          <CodeButton
-            label={passwordChosen ? 'Save password' : 'Continue'}
-            loading={saving.isPending}
-            onPress={reset.submitCode}
-          />
-        )}
-        {needsNewCode && !capped && <WriteButton label={`Send a new code${wait}`} {...resend} />}
-        {needsNewCode && capped ? (
-          <Button label="What the school can do" onPress={() => setHelpOpen(true)} />
-        ) : (
-          <Button label="No code?" variant="link" onPress={() => setHelpOpen(true)} />
-        )}
-      </Column>
-      <HelpSheet visible={helpOpen} onClose={() => setHelpOpen(false)} />
+      {unchecked && <Button label="Check the code" onPress={() => reset.enterCode(code)} />}
+      {lapsed && !capped && (
+        <WriteButton
+          label={`Send a new code${wait}`}
+          variant={unchecked ? 'secondary' : 'primary'}
+          {...resend}
+        />
+      )}
     </>
   );
 }
 
-function TimeLeft({ seconds }: { seconds: number | undefined }) {
-  const counted = seconds ? `Expires in ${formatCountdown(seconds)}` : 'The last code has expired';
+/** With no seconds, the code was asked for elsewhere and its age is not known. */
+function TimeLeft({ seconds }: { seconds: number }) {
   return (
     <Inline gap="xs">
       <Icon name="clock" size={16} />
       <Text variant="small" color="muted" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
-        {seconds === undefined ? 'A code works for 10 minutes' : counted}
+        {seconds ? `Expires in ${formatCountdown(seconds)}` : 'A code works for 10 minutes'}
       </Text>
     </Inline>
   );
 }
 
-/** The one thing most worth saying. A wrong code is not among them: it shows under the boxes. */
-function CodeNotice({ reset, lapsed }: { reset: Reset; lapsed: boolean }) {
-  const { deadEnd, maybeSaved, sending, saving } = reset;
-  const failure = saving.error ?? sending.error;
-  if (failure) return <ErrorNotice error={failure} />;
-  if (!lapsed) {
-    return (
-      sending.isSuccess && (
-        <Notice tone="success" message="A new code is on its way. Earlier ones no longer work." />
-      )
-    );
-  }
-  if (deadEnd?.error.code === 'code_expired' && maybeSaved) {
+/** The one thing most worth saying. A wrong guess is not among them: it shows under the boxes. */
+function CodeNotice({ reset: { error, maybeSaved, sending }, lapsed }: { reset: Reset; lapsed: boolean }) {
+  if (isWrongGuess(error)) return null;
+  if (maybeSaved && hasCode(error, 'code_expired')) {
     return (
       <Notice
         tone="warning"
@@ -108,6 +85,12 @@ function CodeNotice({ reset, lapsed }: { reset: Reset; lapsed: boolean }) {
       />
     );
   }
-  if (deadEnd) return <ErrorNotice error={deadEnd.error} />;
-  return <Notice tone="danger" message={ERRORS.code_expired.message} />;
+  if (error) return <RecoveryError error={error} />;
+  if (lapsed) return <Notice tone="danger" message={ERRORS.code_expired.message} />;
+  if (!sending.data) return null;
+  return sending.data.isNew ? (
+    <Notice tone="success" message="A new code is on its way. Earlier ones no longer work." />
+  ) : (
+    <Notice message="A code was sent a moment ago. Use the latest SMS." />
+  );
 }

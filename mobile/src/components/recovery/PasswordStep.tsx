@@ -1,13 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import {
-  Button,
-  Column,
-  ErrorNotice,
-  PasswordChecklist,
-  PasswordField,
-  Text,
-  WriteButton,
-} from '@/components/common';
+import { hasCode } from '@/api/errors';
+import { ErrorNotice, PasswordChecklist, PasswordField, Text, WriteButton } from '@/components/common';
 import type { Reset } from '@/hooks/recovery/reset';
 import { Question } from './Question';
 
@@ -17,7 +10,8 @@ export function PasswordStep({ reset }: { reset: Reset }) {
   return (
     <>
       <Question title="Choose a new password">
-        Saving it logs <Text variant="strong">{accountId}</Text> out on every phone.
+        The code is right. Saving a new password logs <Text variant="strong">{accountId}</Text> out on every
+        phone.
       </Question>
       <PasswordField
         control={form.control}
@@ -29,11 +23,8 @@ export function PasswordStep({ reset }: { reset: Reset }) {
         onSubmitEditing={save}
       />
       <PasswordChecklist password={password} />
-      <ErrorNotice error={saving.error} />
-      <Column gap="sm">
-        <WriteButton label="Save password" loading={saving.isPending} onPress={save} />
-        <Button label="Change the code" variant="link" onPress={reset.backToCode} />
-      </Column>
+      {!hasCode(saving.error, 'weak_password') && <ErrorNotice error={saving.error} />}
+      <WriteButton label="Save password" loading={saving.isPending} onPress={save} />
     </>
   );
 }

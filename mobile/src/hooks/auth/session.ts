@@ -1,25 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { authCalls } from '@/api/auth';
-import { notificationPermission } from '@/device/notification-permission';
-import { advanceSetup, endSession, logIn } from '@/services/session';
+import { useMe } from '@/hooks/account/account';
+import { notificationQuestion } from '@/services/notification-question';
+import { advanceSetup, endSession } from '@/services/session';
 import { confirm } from '@/store/dialog';
+import { toast } from '@/store/toast';
 
-const meta = { refreshes: false } as const;
+export const useChangePassword = () => useMutation({ mutationFn: authCalls.changePassword });
 
-export const useLogIn = () =>
-  useMutation({
-    meta,
-    mutationFn: ({ account_id, password }: { account_id: string; password: string }) =>
-      logIn(account_id, password),
-  });
+/** Moves setup on when the server already has the user's own password, as after a save whose reply was lost. */
+export function useSkipSavedPassword(): void {
+  const me = useMe();
+  // A profile saved on the phone may be older than the temporary password.
+  const alreadySaved = me.isSuccess && me.isFetchedAfterMount && !me.data.must_change_password;
+  useEffect(() => {
+    if (!alreadySaved) return;
+    toast('Your earlier try went through. Use the password you chose then.');
+    void advanceSetup('notifications');
+  }, [alreadySaved]);
+}
 
-export const useChangePassword = () => useMutation({ meta, mutationFn: authCalls.changePassword });
-
-/** Ends first-login setup, whatever the phone's own prompt is answered. */
+/** Ends setup, whatever the phone's own prompt is answered. */
 export const useAnswerNotificationQuestion = () =>
   useMutation({
-    meta,
-    mutationFn: async (allow: boolean) => allow && notificationPermission.request(),
+    meta: { refreshes: false },
+    mutationFn: notificationQuestion.answer,
     onSettled: () => advanceSetup(null),
   });
 

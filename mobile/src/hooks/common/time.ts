@@ -1,6 +1,7 @@
-import { MINUTE_MS, SECOND_MS, type Instant } from '@school-wallet/contract';
+import { describeWait, MINUTE_MS, SECOND_MS, type Instant } from '@school-wallet/contract';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { ApiError, messageOf } from '@/api/errors';
 import { toServerTime, useClock } from '@/store/clock';
 
 /** Reads a value from the clock twice a second and on return from the background; renders only on a change. */
@@ -33,6 +34,17 @@ export function useCountdown(deadline: number | null | undefined): number {
     () => Math.max(0, Math.ceil(((deadline ?? 0) - Date.now()) / SECOND_MS)),
     Boolean(deadline),
   );
+}
+
+/** An error's words. A wait that they name runs down, and once it is over there is nothing left to say. */
+export function useErrorMessage(error: unknown): string | undefined {
+  const refusal = error instanceof ApiError ? error : undefined;
+  const secondsLeft = useCountdown(refusal?.retryAt);
+  if (!error) return undefined;
+  const message = messageOf(error);
+  const firstWait = refusal?.details.retry_after_s;
+  if (!firstWait || !message.includes(describeWait(firstWait))) return message;
+  return secondsLeft > 0 ? message.replace(describeWait(firstWait), describeWait(secondsLeft)) : undefined;
 }
 
 /** True once `condition` has held for this long without a break. */

@@ -10,94 +10,85 @@ import { awaitCode, noteCodeDead } from '@/services/recovery';
 import { whenOnline } from '@/store/connection';
 import { useSendCode } from './send-code';
 
-const schemaFor = (accountId: string) =>
-  z.object({
-    code: fields.resetCode,
-    new_password: typedNewPassword(accountId),
-  });
+const meta = { refreshes: false } as const;
 
-const CODE_REFUSALS = ['invalid_code', 'code_replaced', 'code_expired', 'too_many_tries'] as const;
+const refusesCode = (error: unknown): error is ApiError =>
+  hasCode(error, 'invalid_code', 'code_replaced', 'code_expired', 'too_many_tries');
 
-const endsTheCode = ({ code, details }: ApiError) =>
-  code === 'code_expired' || code === 'too_many_tries' || details.tries_left === 0;
+/** The digits were wrong, but the live code can still be tried. */
+export const isWrongGuess = (error: unknown): boolean =>
+  hasCode(error, 'invalid_code', 'code_replaced') && error.details.tries_left !== 0;
 
-/**
- * The code and the new password are asked one at a time but checked in one call. So they share a form, and a
- * refusal leads back to the step at fault with both still filled in.
- */
+/** The password is asked for once the server has accepted the code. It is kept if that code lapses meanwhile. */
 export function useReset(accountId: string, onReset: () => void) {
-  const form = useZodForm(schemaFor(accountId), { code: '', new_password: '' });
-  const [step, setStep] = useState<'code' | 'password'>('code');
-  /** The password was sent once and only the code was refused, so the next code can go straight out. */
-  const [passwordChosen, setPasswordChosen] = useState(false);
-  /** Why a new code is needed, and what the boxes held then. */
-  const [deadEnd, setDeadEnd] = useState<{ error: ApiError; code: string } | null>(null);
+  const [code, setCode] = useState('');
+  const form = useZodForm(z.object({ new_password: typedNewPassword(accountId) }), { new_password: '' });
   /** A save got no answer, so the password may have changed. */
   const [maybeSaved, setMaybeSaved] = useState(false);
   const sending = useSendCode();
-  const saving = useMutation({ meta: { refreshes: false }, mutationFn: recoveryCalls.reset });
+  const checking = useMutation({
+    meta,
+    mutationFn: (typed: string) => recoveryCalls.checkCode(accountId, typed),
+  });
+  const saving = useMutation({
+    meta,
+    mutationFn: (password: string) => recoveryCalls.reset(accountId, code, password),
+  });
 
-  function giveUpCode(error: ApiError) {
-    setDeadEnd({ error, code: form.getValues('code') });
-    noteCodeDead(accountId, error.retryAt);
+  function noteRefusal(error: unknown) {
+    if (hasCode(error, 'too_many_codes')) awaitCode(accountId, { resendAt: error.retryAt });
+    else if (refusesCode(error) && !isWrongGuess(error)) noteCodeDead(accountId, error.retryAt);
   }
 
-  function onRefused(error: Error) {
-    if (!isRefusal(error)) return setMaybeSaved(true);
-    if (!hasCode(error, 'weak_password', ...CODE_REFUSALS)) return;
-    // From here on the refusal is shown beside what caused it.
-    saving.reset();
-    const weak = error.code === 'weak_password';
-    setStep(weak ? 'password' : 'code');
-    setPasswordChosen(!weak);
-    if (endsTheCode(error)) giveUpCode(error);
-    else form.setError(weak ? 'new_password' : 'code', { message: error.message });
-  }
+  /** So that the screen speaks only of the latest thing done. */
+  const forgetAnswers = () => [sending, checking, saving].forEach((call) => call.isPending || call.reset());
 
-  const save = whenOnline(
-    form.handleSubmit((values) => {
-      if (saving.isPending) return;
-      sending.reset();
-      saving.mutate({ account_id: accountId, ...values }, { onSuccess: onReset, onError: onRefused });
-    }),
-  );
-
-  async function submitCode() {
-    if (!(await form.trigger('code', { shouldFocus: true }))) return;
-    if (passwordChosen) save();
-    else setStep('password');
+  function enterCode(typed: string) {
+    if (checking.isPending) return;
+    setCode(typed);
+    forgetAnswers();
+    if (fields.resetCode.safeParse(typed).success) checking.mutate(typed, { onError: noteRefusal });
   }
 
   function resend() {
-    saving.reset();
+    forgetAnswers();
     sending.mutate(accountId, {
-      onSuccess(deadlines) {
+      onSuccess({ deadlines }) {
         awaitCode(accountId, deadlines);
-        setDeadEnd(null);
-        form.resetField('code');
-        form.setFocus('code');
+        checking.reset();
+        setCode('');
       },
-      onError(error) {
-        if (hasCode(error, 'too_many_codes')) awaitCode(accountId, { resendAt: error.retryAt });
-        else if (hasCode(error, 'too_many_tries')) giveUpCode(error);
-      },
+      onError: noteRefusal,
     });
   }
 
+  const save = whenOnline(
+    form.handleSubmit(({ new_password }) => {
+      if (saving.isPending) return;
+      saving.mutate(new_password, {
+        onSuccess: onReset,
+        onError(error) {
+          if (!isRefusal(error)) setMaybeSaved(true);
+          if (hasCode(error, 'weak_password')) form.setError('new_password', { message: error.message });
+          noteRefusal(error);
+        },
+      });
+    }),
+  );
+
   return {
     accountId,
+    code,
     form,
-    step,
-    passwordChosen,
-    deadEnd,
+    codeAccepted: checking.isSuccess && !refusesCode(saving.error),
+    error: saving.error ?? checking.error ?? sending.error,
     maybeSaved,
     sending,
+    checking,
     saving,
-    submitCode,
-    save,
+    enterCode,
     resend,
-    backToCode: () => setStep('code'),
-    onCodeTyped: () => form.clearErrors('code'),
+    save,
   };
 }
 

@@ -1,12 +1,13 @@
 // Everything the app keeps on the phone. Installed phones hold values under these keys and in these formats, so a
 // change here must still read the old ones. test/upgrade.test.tsx checks that.
-import { authApi, DAY_MS, idempotencyKey } from '@school-wallet/contract';
+import { accountApi, authApi, DAY_MS, idempotencyKey } from '@school-wallet/contract';
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { isAnswerTo } from '@/api/query-shapes';
 import { plainStorage } from '@/device/plain-storage';
 import { secureStorage } from '@/device/secure-storage';
 import type { SavedPayment } from '@/store/earlier-payment';
+import type { KnownAccount } from '@/store/known-accounts';
 import type { AwaitedCode } from '@/store/recovery';
 import type { Account } from '@/store/session';
 import { cacheEntry, entry, essentialEntry, json, text } from './entry';
@@ -22,6 +23,14 @@ const account: z.ZodType<Account> = z.object({
   role: authApi.login.response.shape.role,
   setup: z.enum(['password', 'notifications']).nullable(),
   hasDeviceKey: z.boolean(),
+});
+
+const knownAccount: z.ZodType<KnownAccount> = z.object({
+  userId: z.string(),
+  accountId: z.string(),
+  deviceToken: z.string().optional(),
+  name: z.string().optional(),
+  school: accountApi.me.response.shape.school.optional(),
 });
 
 const awaitedCode: z.ZodType<AwaitedCode> = z.object({
@@ -84,6 +93,8 @@ export const saved = {
 
   lastTouch: entry(plainStorage, 'last_touch', json(milliseconds)),
   clock: entry(plainStorage, 'clock', json(clock)),
+  knownAccounts: entry(plainStorage, 'known_accounts', json(z.array(knownAccount))),
+  notificationQuestion: entry(plainStorage, 'notification_question', z.enum(['due', 'answered'])),
   awaitedCode: entry(plainStorage, 'awaited_code', json(awaitedCode)),
   reads: cacheEntry(plainStorage, 'reads', json(reads)),
 
