@@ -49,7 +49,7 @@ test('a ticket is opened, answered by banner, closed and reopened, with its word
   await expect(text(page, /^Open$/)).toBeVisible();
 });
 
-test('Profile saves and deletes a number, and turns SMS alerts off', async ({
+test('Profile saves, chooses and deletes a number, and turns SMS alerts off', async ({
   page,
   school: { guardian },
 }) => {
@@ -75,10 +75,14 @@ test('Profile saves and deletes a number, and turns SMS alerts off', async ({
   await expect(text(page, `MTN · ${ODD}`)).toBeVisible();
   await expectAccessible(page);
 
+  const saved = async () => (await guardian.ok(topUpApi.savedNumbers)).items.map(({ msisdn }) => msisdn);
+  expect(await saved()).toEqual([guardian.phone, '0205550101']);
+  await button(page, 'Make default: 020 555 0101').click();
+  await expect.poll(saved).toEqual(['0205550101', guardian.phone]);
   await button(page, 'Delete 020 555 0101').click();
   await answerDialog(page, 'Delete');
-  await expect(text(page, 'No saved numbers yet.')).toBeVisible();
-  expect((await guardian.ok(topUpApi.savedNumbers)).items).toEqual([]);
+  await expect(text(page, '020 555 0101')).toHaveCount(0);
+  expect(await saved()).toEqual([guardian.phone]);
 });
 
 test("a guardian's alerts open their screens, and the next user of the phone gets only their own", async ({

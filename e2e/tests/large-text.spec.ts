@@ -1,4 +1,5 @@
-import { button, logIn, setTextSize, wardCard } from '../support/app';
+import { walletApi } from '@school-wallet/contract';
+import { button, logIn, setTextSize, text, wardCard } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -38,4 +39,24 @@ test('the main screens fit a small phone at 200% text', async ({ page, school })
     await expect(landmark.first()).toBeVisible();
     expect(await page.evaluate(overflowingWords), path).toEqual([]);
   }
+});
+
+test('a long unbroken word stays inside the receipt and its PDF', async ({ page, school }) => {
+  const { guardian, ward } = school;
+  const note = 'W'.repeat(140);
+  await school.fund(guardian, 2000);
+  const body = { ward_id: ward.id, amount_minor: 500, note, password: guardian.password };
+  const { id } = await guardian.ok(walletApi.transfer, { body });
+  await page.addInitScript(() => {
+    window.print = () => (top.printed = document.documentElement.outerHTML);
+  });
+  await logIn(page, guardian);
+  await page.goto(`/app/receipts/${id}`);
+  await expect(text(page, note)).toBeVisible();
+  expect(await page.evaluate(overflowingWords)).toEqual([]);
+
+  await button(page, 'Share as PDF').click();
+  await page.setContent(await (await page.waitForFunction(() => window.printed)).jsonValue());
+  await expect(text(page, note)).toBeVisible();
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
 });

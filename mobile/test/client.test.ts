@@ -13,7 +13,7 @@ import { noAnswer, outsideContract, refusal, server } from './support/server';
 const SUSPEND = `POST /wards/${ward.id}/wristband/suspend`;
 const SETTLE = 'POST /payments/settle';
 const band = (status) => ({ serial: 'BAND234567', status });
-const suspend = () => wristbandCalls.suspend(ward.id).catch(() => {});
+const suspend = () => wristbandCalls.act(ward.id, 'suspend', 'BAND234567').catch(() => {});
 const keys = () => server.requests(SUSPEND).map(({ key }) => key);
 
 beforeEach(async () => {
@@ -37,7 +37,7 @@ test('the same write after a different one is new, not a retry', async () => {
   server.on(`POST /wards/${ward.id}/wristband/resume`, band('active'));
   await suspend();
   server.on(SETTLE, { status: 200, body: band('suspended') });
-  await wristbandCalls.resume(ward.id);
+  await wristbandCalls.act(ward.id, 'resume', 'BAND234567');
   await suspend();
 
   const writes = server.requests().filter(({ route }) => route.includes('wristband'));
@@ -46,7 +46,9 @@ test('the same write after a different one is new, not a retry', async () => {
 
 test('a write that never arrived is not called a payment', async () => {
   server.on(SETTLE, { ...refusal('payment_cancelled') });
-  await expect(wristbandCalls.suspend(ward.id)).rejects.toThrow("Can't connect, try again");
+  await expect(wristbandCalls.act(ward.id, 'suspend', 'BAND234567')).rejects.toThrow(
+    'That did not reach us, so nothing changed. Try again.',
+  );
 });
 
 test('a write that hangs holds up neither background writes, logout nor the next session', async () => {

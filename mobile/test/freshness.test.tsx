@@ -6,10 +6,10 @@ import { goTo, openApp } from './support/app';
 import { openWard, serveWard, wardWith } from './support/limits';
 import { netInfo, phone } from './support/phone';
 import { queryClient } from './support/process';
-import { guardian } from './support/samples';
-import { server } from './support/server';
+import { guardian, page } from './support/samples';
+import { noAnswer, server } from './support/server';
+import { wait } from './support/weak-signal';
 
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const wardReads = () => server.requests('GET /wards').length;
 
 test('old figures say their age while a refresh hangs', async () => {
@@ -35,6 +35,32 @@ test('an open Home learns of a purchase within a minute, and asks nothing in the
   const before = wardReads();
   await wait(130);
   expect(wardReads()).toBe(before);
+});
+
+test("offline, Home gives its balances' time, and not that of a list read earlier", async () => {
+  await openApp();
+  await wait(1);
+  await wait(130);
+  await act(async () => phone.setOnline(false));
+  expect(screen.getByText('Last updated 10:02')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Home', 'GET /topups'],
+  ['History', 'GET /transactions'],
+])("%s's banner clears by itself after requests fail for a moment", async (tab, route) => {
+  await openApp();
+  for (const name of [tab, 'Profile']) {
+    await goTo('Tabs', { screen: name });
+    await wait(1);
+  }
+  server.on(route, noAnswer);
+  await goTo('Tabs', { screen: tab });
+  await wait(6);
+  expect(screen.getByText("Can't connect, try again")).toBeOnTheScreen();
+  server.on(route, page([]));
+  await wait(10);
+  expect(screen.queryByText("Can't connect, try again")).toBeNull();
 });
 
 test("yesterday's card on a hidden screen asks for nothing", async () => {

@@ -1,12 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { goTo, openApp, press } from './support/app';
+import { pick } from './support/forms';
+import { serveWard } from './support/limits';
 import { phone } from './support/phone';
-import { guardian, page, transaction, ward } from './support/samples';
+import { guardian, page, topUp, transaction, uuid, ward } from './support/samples';
 import { server } from './support/server';
 
 jest.mock('expo-print', () => ({
@@ -51,9 +52,7 @@ describe('filters', () => {
   test('by wallet, type and the days picked, whatever the hour on the phone', async () => {
     await press('Kofi', 'radio');
     await press('Filter');
-    if (Platform.OS === 'ios') await press('Type: All types');
-    await act(async () => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'purchase'));
-    if (Platform.OS === 'ios') await press('Done');
+    await pick('Type', 'purchase');
     await pickDate('From', new Date(2021, 0, 31, 23, 30));
     await pickDate('To', new Date(2021, 1, 1, 0, 5));
     await press('Show results');
@@ -65,6 +64,20 @@ describe('filters', () => {
       from: '2021-01-31',
       to: '2021-02-01',
     });
+  });
+
+  test('stay when a wallet is chosen, and go for "See all" on a ward', async () => {
+    await press('Filter');
+    await pick('Type', 'refund');
+    await press('Show results');
+    await press('Kofi', 'radio');
+    expect(lastQuery()).toEqual({ wallet: ward.wallet.id, type: 'refund' });
+
+    serveWard(ward);
+    await goTo('WardDetail', { wardId: ward.id });
+    await press('See all transactions');
+    expect(lastQuery()).toEqual({ wallet: ward.wallet.id });
+    expect(screen.queryByLabelText('Clear filters')).toBeNull();
   });
 
   test('a range that ends before it starts is refused', async () => {
@@ -104,6 +117,19 @@ describe('a receipt', () => {
       expect(screen.getByText(fact)).toBeOnTheScreen();
       expect(html).toContain(`<td>${fact}</td>`);
     }
+  });
+
+  test("of a top-up for a ward who is no longer linked proves the payment, without the ward's balance", async () => {
+    const proof = transaction({ id: uuid(201), type: 'topup', balance_after_minor: null });
+    server.on(`GET /topups/${topUp.id}`, { ...topUp, status: 'success', transaction_id: proof.id });
+    server.on(`GET /transactions/${proof.id}`, proof);
+    await goTo('TopUpStatus', { topUpId: topUp.id });
+    await press('View receipt');
+    await press('Share as PDF');
+
+    expect(screen.getByText(proof.reference)).toBeOnTheScreen();
+    expect(screen.queryByText('Balance after')).toBeNull();
+    expect(printToFileAsync.mock.lastCall[0].html).not.toContain('Balance after');
   });
 
   test('says so when the PDF cannot be made', async () => {

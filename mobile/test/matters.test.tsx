@@ -1,9 +1,11 @@
 // A refused purchase, from the refusal to its answer, as each person's screens show it.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { goTo, press, type } from './support/app';
+import { pick } from './support/forms';
 import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { notification, page, student } from './support/samples';
 import { refusal, server } from './support/server';
+import { wait } from './support/weak-signal';
 
 const ALLOW = `${WARD}/declines/${decline().id}/allow`;
 const PURCHASE = "Kofi's GHS 5.00 at Canteen";
@@ -15,7 +17,6 @@ const denied = decline({ ...answered, state: 'denied' });
 
 const wardIn = (matter, facts) => ({ ...wardWith(facts), refusals_today: [matter] });
 const open = (name, matter, facts) => openWard(name, wardIn(matter, facts), { declines: [matter] });
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
 function becomes(matter) {
   serveWard(wardIn(matter), { declines: [matter] });
@@ -92,6 +93,7 @@ test('an approval is withdrawn and given again, though no refresh arrives betwee
   await press(`Withdraw the approval of ${PURCHASE}`);
   await screen.findByText('Approval withdrawn by Yaw Mensah');
   expect(screen.queryByText(/^Allowed by/)).toBeNull();
+  await wait(1);
   await press(`Allow again ${PURCHASE}`);
   expect(await screen.findByText('Allowed by Yaw Mensah')).toBeOnTheScreen();
 });
@@ -111,9 +113,8 @@ test('Pay takes an approval for exactly its amount, though the band is stopped',
   server.on('GET /merchants', page([{ id: allowed.merchant_id, name: 'Canteen', category: 'meals' }]));
   await openAsStudent(wardIn({ ...allowed, still_refused_by: 'band_not_active' }));
   await press('Pay');
-  const picker = await screen.findByLabelText('Pay to');
-  await act(async () => fireEvent(picker, 'valueChange', allowed.merchant_id));
   await type('Amount', '5');
+  await pick('Pay to', allowed.merchant_id);
   expect(screen.getByText('It can be paid once, until midnight.')).toBeOnTheScreen();
   expect(screen.queryByText('This will be declined')).toBeNull();
   await type('Amount', '5.01');

@@ -3,6 +3,7 @@ import { goTo, openApp, press, type } from './support/app';
 import { decline, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { guardian, notification, page, uuid, ward } from './support/samples';
 import { server } from './support/server';
+import { wait } from './support/weak-signal';
 
 const missingBand = { serial: 'BAND234567', status: 'active', reported_missing: true };
 const matter = (n, changes) => decline({ id: uuid(n), matter_id: uuid(n), amount_minor: n, ...changes });
@@ -62,6 +63,7 @@ test('the threshold is changed and turned off', async () => {
   await type('Warn below', '35');
   await press('Warn below GHS 35.00');
   await press(/Below GHS 35.00/);
+  await wait(1);
   await press('Turn the warning off');
   expect(await screen.findByText('Off')).toBeOnTheScreen();
 });

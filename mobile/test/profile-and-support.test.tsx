@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { goTo, openApp, press, type } from './support/app';
+import { auntsNumber, fill, ownNumber, pick, ticket } from './support/forms';
 import { notifications, phone } from './support/phone';
 import { guardian, page, student, uuid, ward } from './support/samples';
 import { noAnswer, refusal, server } from './support/server';
@@ -80,4 +81,63 @@ test('a ticket whose answer was lost stays as typed, and is sent again only once
     txn_reference: 'SW7K2M9QX4',
   });
   expect(second.body).toEqual(first.body);
+});
+
+test('a guardian with a ward at a second school says who a ticket is about', async () => {
+  const school = { id: uuid(10), name: 'Lakeside High', phone: null };
+  server.on('POST /tickets', ticket);
+  await openApp(guardian, () => server.on('GET /wards', page([ward, { ...ward, id: uuid(3), school }])));
+  await goTo('NewTicket');
+  await screen.findByText('Who is it about?');
+  await fill({ Subject: 'No lunch', Message: 'Please look.' });
+  await press('Send ticket');
+  expect(screen.getByText('Choose who it is about.')).toBeOnTheScreen();
+  await pick('Who is it about?', uuid(3));
+  await press('Send ticket');
+  expect(server.requests('POST /tickets')).toMatchObject([{ body: { ward_id: uuid(3) } }]);
+});
+
+test('a ticket that turns out to have been sent does not take away what was typed since', async () => {
+  await openApp(guardian, () => server.on('POST /tickets', noAnswer));
+  await goTo('NewTicket');
+  await fill({ Subject: 'No lunch', Message: 'Please look.' });
+  await press('Send ticket');
+  await screen.findByText("Can't connect, try again");
+  await act(async () => phone.setOnline(false));
+  await type('Message', 'Please look. It was on Monday.');
+  server.on('POST /payments/settle', { status: 200, body: ticket });
+  await act(async () => phone.setOnline(true));
+
+  await screen.findByText(/^What you sent earlier went through/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Please look. It was on Monday.');
+});
+
+describe('saving a MoMo number', () => {
+  const saves = () => server.requests('POST /momo-numbers').map(({ body }) => body.msisdn);
+
+  async function save(typed, saved) {
+    server.on('GET /momo-numbers', page(saved));
+    server.on('POST /momo-numbers', auntsNumber);
+    await openApp();
+    await goTo('SavedNumbers');
+    await press('Add a number');
+    await type('MoMo number', typed);
+    await press('Save number');
+  }
+
+  test('that is already saved asks first', async () => {
+    await save('+233 24 123 4567', [ownNumber]);
+    await screen.findByText(/^It is on MTN, as "Mine"/);
+    await press('Keep editing');
+    expect(saves()).toEqual([]);
+    await press('Save number');
+    await press('Replace');
+    expect(saves()).toEqual([ownNumber.msisdn]);
+  });
+
+  test("of a relative's keeps the account's own as the default, though that was never saved", async () => {
+    await save(auntsNumber.msisdn, []);
+    await screen.findByText('Number saved');
+    expect(saves()).toEqual([guardian.phone, auntsNumber.msisdn]);
+  });
 });

@@ -169,6 +169,25 @@ describe('a lost reply', () => {
     expect(screen.getByText(WENT_THROUGH)).toBeOnTheScreen();
   });
 
+  test('is not offered to be discarded when the form is left', async () => {
+    await press('Close');
+    await act(async () => navigationRef.goBack());
+    expect(screen.queryByText('Discard')).toBeNull();
+    expect(screen.getByText('Hello, Akosua')).toBeOnTheScreen();
+    expect(screen.getByText(MAY_HAVE_BEEN_SENT)).toBeOnTheScreen();
+  });
+
+  test('typed again and then opened, it leaves an empty form after Done', async () => {
+    server.on(SETTLE, { status: 200, body: sent });
+    await restartApp();
+    await screen.findByText(WENT_THROUGH);
+    await press('Send');
+    await type('Amount', '12,50');
+    await press('View it');
+    await press('Done');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
   test('trying again finds the first payment and sends no second', async () => {
     expect(keyWhenSent).toBe(server.requests(TRANSFER)[0].key);
     server.on(SETTLE, { status: 200, body: sent });

@@ -193,7 +193,7 @@ describe('waiting for approval', () => {
     expect(polls()).toBe(5);
   });
 
-  test('says pending, and stops asking, when three minutes pass with no answer', async () => {
+  test('says pending when three minutes pass with no answer, and stops asking once one comes', async () => {
     await wait(1);
     server.on(POLL, noAnswer);
     await wait(170);
@@ -201,6 +201,9 @@ describe('waiting for approval', () => {
 
     await wait(20);
     expect(screen.getByText('Top-up pending')).toBeOnTheScreen();
+    server.on(POLL, { ...topUp, status: 'expired' });
+    await wait(11);
+    expect(screen.getByText('Top-up expired')).toBeOnTheScreen();
     const asked = polls();
     await wait(20);
     expect(polls()).toBe(asked);

@@ -196,37 +196,3 @@ describe('a student', () => {
     expect(await screen.findByText(/You have already asked/)).toBeTruthy();
   });
 });
-
-describe('the wristband', () => {
-  test('is reported lost only after a warning that it is for good', async () => {
-    server.on(`POST ${WARD}/wristband/lost`, { serial: 'BAND234567', status: 'lost' });
-    await openWard('Wristband');
-    await press('Report lost');
-    await screen.findByText(/This cannot be undone/);
-    await press('Cancel');
-    expect(server.requests(`POST ${WARD}/wristband/lost`)).toEqual([]);
-  });
-
-  test('is activated with the serial as printed and a PIN of exactly four digits', async () => {
-    const ACTIVATE = `POST ${WARD}/wristband/activate`;
-    server.on(ACTIVATE, refusal('band_unavailable'));
-    await openWard('ActivateBand');
-    await type('Band serial', 'ab12c-d34ef ');
-    await type('Band PIN', '00421');
-    await press('Activate');
-    expect(screen.getByText('A band PIN has 4 digits.')).toBeTruthy();
-    await type('Band PIN', '0042');
-    await press('Activate');
-    await screen.findByText('Band already in use or not recognised');
-    expect(server.requests(ACTIVATE).map(({ body }) => body)).toEqual([
-      { serial: 'AB12CD34EF', pin: '0042' },
-    ]);
-  });
-
-  test('cannot be changed offline', async () => {
-    await openWard('Wristband');
-    await act(async () => phone.setOnline(false));
-    for (const name of ['Suspend', 'Set a new PIN', 'Activate a new band', 'Report lost'])
-      expect(screen.getByRole('button', { name })).toBeDisabled();
-  });
-});

@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { dayOf, type Transaction } from '@school-wallet/contract';
 import { useState } from 'react';
 import { Button, Chips, EmptyState, IconButton, Inline, PagedList, Text } from '@/components/common';
@@ -11,9 +12,21 @@ import type { TabParams } from '@/navigation/routes';
 
 const dayOfRow = (transaction?: Transaction) => transaction && dayOf(transaction.created_at);
 
+/** A filter lasts until another screen opens History on a wallet, which is a request for all of its transactions. */
+function useFilter(params: TabParams['History']) {
+  const [filter, setFilter] = useState<Filter>({});
+  const isShown = useIsFocused();
+  const [last, setLast] = useState({ params, isShown });
+  if (last.params !== params || last.isShown !== isShown) {
+    if (last.params !== params && !last.isShown) setFilter({});
+    setLast({ params, isShown });
+  }
+  return [filter, setFilter] as const;
+}
+
 export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'History'>) {
   const wallet = route.params?.walletId;
-  const [filter, setFilter] = useState<Filter>({});
+  const [filter, setFilter] = useFilter(route.params);
   const [filtering, setFiltering] = useState(false);
   const history = useHistory({ ...filter, wallet });
   const wallets = useKnownWallets();

@@ -1,4 +1,4 @@
-import { nameOf, TRANSACTION_TYPE_NAMES, type Transaction } from '@school-wallet/contract';
+import { nameOf, TRANSACTION_TYPE_NAMES, type Receipt } from '@school-wallet/contract';
 import {
   Badge,
   Button,
@@ -31,7 +31,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const justPaid = route.params.after === 'paying';
   const share = useShareReceipt();
 
-  function show(transaction: Transaction) {
+  function show(transaction: Receipt) {
     const { type, status, reference, wallet_id } = transaction;
     const owner = wallets.find(wallet_id)?.ownerName;
     const { icon, tone } = lookOfTransaction(transaction);

@@ -23,6 +23,7 @@ export function GuardianHomeScreen() {
       title={me.data ? `Hello, ${shortName(me.data.full_name, [])}` : 'Hello'}
       action={<Bell />}
       queries={[me, wards, topUps]}
+      balances={[me, wards]}
     >
       <EarlierPaymentNotice listed={topUps.data} />
       <QueryView query={me}>

@@ -30,6 +30,7 @@ export function StudentHomeScreen() {
       title={me.data ? `Hello, ${shortName(me.data.full_name, [])}` : 'Hello'}
       action={<Bell />}
       queries={[me, recent, declines, extras, blocked]}
+      balances={[me]}
     >
       <EarlierPaymentNotice />
       <QueryView query={me}>

@@ -1,33 +1,31 @@
-import { supportApi, TICKET_CATEGORIES, TICKET_CATEGORY_NAMES } from '@school-wallet/contract';
+import { TICKET_CATEGORIES, TICKET_CATEGORY_NAMES } from '@school-wallet/contract';
 import { ErrorNotice, PickerField, Screen, TextField, WriteButton } from '@/components/common';
-import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { unlessEdited, useLeaveGuard } from '@/hooks/common/forms';
+import { useTicketForm } from '@/hooks/support/ticket-form';
 import { useOpenTicket } from '@/hooks/support/tickets';
+import { closeOwnScreen } from '@/navigation/own-screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { toast } from '@/store/toast';
 
 const CATEGORY_OPTIONS = TICKET_CATEGORIES.map((value) => ({ value, label: TICKET_CATEGORY_NAMES[value] }));
 
 export function NewTicketScreen({ navigation, route: { params } }: ScreenProps<'NewTicket'>) {
-  const form = useZodForm(supportApi.open.body, {
-    subject: '',
-    category: TICKET_CATEGORIES.find((category) => category === params?.category) ?? 'payment',
-    message: '',
-    txn_reference: params?.reference ?? '',
-  });
+  const { form, people } = useTicketForm(params);
   const { control } = form;
   const open = useOpenTicket();
   const release = useLeaveGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit((draft) => {
-    if (open.isPending) return;
+  const submit = form.handleSubmit((draft) =>
     open.mutate(draft, {
-      onSuccess() {
+      onSuccess: unlessEdited(form, () => {
         release();
         toast('Ticket sent');
-        navigation.popTo('Tabs', { screen: 'Support' });
-      },
-    });
-  });
+        // A screen that a notification has opened meanwhile stays.
+        if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Support' });
+        else closeOwnScreen(navigation);
+      }),
+    }),
+  );
 
   return (
     <Screen
@@ -38,6 +36,15 @@ export function NewTicketScreen({ navigation, route: { params } }: ScreenProps<'
         </>
       }
     >
+      {people && (
+        <PickerField
+          control={control}
+          name="ward_id"
+          label="Who is it about?"
+          hint="It goes to their school."
+          options={people}
+        />
+      )}
       <TextField
         control={control}
         name="subject"

@@ -9,7 +9,7 @@ export function PayScreen() {
   const merchants = useMerchants();
   const limits = useLimits(id);
   return (
-    <Screen queries={[me, merchants, limits]}>
+    <Screen queries={[me, merchants, limits]} balances={[me]}>
       <QueryView query={me}>
         {(student) => (
           <QueryView query={merchants}>

@@ -9,5 +9,8 @@ export const topUpCalls = {
   networks: async () => (await call(topUpApi.networks)).available,
   savedNumbers: async () => (await call(topUpApi.savedNumbers)).items,
   saveNumber: (body: BodyOf<typeof topUpApi.saveNumber>) => call(topUpApi.saveNumber, { body }),
+  saveOwnNumber: (body: BodyOf<typeof topUpApi.saveNumber>) =>
+    call(topUpApi.saveNumber, { body }, inBackground()),
+  chooseNumber: (id: string) => call(topUpApi.chooseNumber, { params: { id } }),
   deleteNumber: (id: string) => call(topUpApi.deleteNumber, { params: { id } }),
 };

@@ -6,19 +6,19 @@ import {
   signOf,
   TRANSACTION_TYPE_NAMES,
   type OutsideReason,
-  type Transaction,
+  type Receipt,
   type TransactionType,
 } from '@school-wallet/contract';
 import { palettes } from '@/constants/theme';
 
-export const STATUS_NAMES: Record<Transaction['status'], string> = {
+export const STATUS_NAMES: Record<Receipt['status'], string> = {
   pending: 'Pending',
   success: 'Successful',
   failed: 'Failed',
   reversed: 'Reversed',
 };
 
-const CHANNEL_NAMES: Record<Transaction['channel'], string> = {
+const CHANNEL_NAMES: Record<Receipt['channel'], string> = {
   app: 'Wallet',
   wristband: 'Wristband',
   momo: 'Mobile Money',
@@ -38,12 +38,13 @@ const COUNTERPARTY_LABELS: Record<TransactionType, string> = {
   reversal: 'Merchant',
 };
 
-export function signedAmount({ type, amount_minor }: Transaction): string {
+export function signedAmount({ type, amount_minor }: Receipt): string {
   return signOf(type) + formatMoney(amount_minor);
 }
 
 /** The receipt's facts, for the screen and the PDF alike. */
-export function receiptLines(transaction: Transaction, owner?: string): { label: string; value: string }[] {
+export function receiptLines(transaction: Receipt, owner?: string): { label: string; value: string }[] {
+  const balance = transaction.balance_after_minor;
   const lines = {
     [COUNTERPARTY_LABELS[transaction.type] ?? 'With']: transaction.counterparty,
     Category: transaction.category && nameOf(transaction.category, CATEGORY_NAMES),
@@ -53,7 +54,7 @@ export function receiptLines(transaction: Transaction, owner?: string): { label:
     'Date and time': formatDateTime(transaction.created_at),
     Amount: formatMoney(transaction.amount_minor),
     Fee: formatMoney(transaction.fee_minor),
-    'Balance after': formatMoney(transaction.balance_after_minor),
+    'Balance after': balance === null ? null : formatMoney(balance),
     Channel: nameOf(transaction.channel, CHANNEL_NAMES),
     Reference: transaction.reference,
   };
@@ -63,7 +64,7 @@ export function receiptLines(transaction: Transaction, owner?: string): { label:
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** The page that becomes the PDF. */
-export function receiptHtml(transaction: Transaction, owner?: string): string {
+export function receiptHtml(transaction: Receipt, owner?: string): string {
   const { text, muted, border, primary } = palettes.light;
   const rows = [
     ...receiptLines(transaction, owner),

@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyl
 import { MESSAGES } from '@/constants/messages';
 import { radius, size, space, type Colors } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
+import { useIsAfterWrite } from '@/hooks/common/writes';
 import { useOnline } from '@/store/connection';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -76,9 +77,10 @@ export function Button({
 /** A button that changes something on the server: offline, it is disabled and says why. */
 export function WriteButton({ style, ...button }: Props) {
   const online = useOnline();
+  const isAfterWrite = useIsAfterWrite();
   return (
     <Column gap="xs" style={style}>
-      <Button {...button} disabled={button.disabled || !online} />
+      <Button {...button} disabled={button.disabled || !online || isAfterWrite} />
       {!online && (
         <Text variant="small" color="muted" center>
           {MESSAGES.offline}

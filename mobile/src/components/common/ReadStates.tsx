@@ -83,21 +83,30 @@ export function QueryView<Data>({
 /** A refresh that ends sooner says nothing, so that the screen does not jump at every visit. */
 const SLOW_REFRESH_MS = 2 * SECOND_MS;
 
+export interface FreshnessProps {
+  /** The reads on screen. Pulling refreshes them all. */
+  queries: readonly Read[];
+  /** Those of them that hold balances, whose age is then the one given. */
+  balances?: readonly Read[];
+}
+
 /** Says how old the figures on screen are, when a refresh fails or keeps old ones waiting. */
-export function Freshness({ queries }: { queries: readonly Read[] }) {
+export function Freshness({ queries, balances = [] }: FreshnessProps) {
   const online = useOnline();
   const now = useServerNow();
   const shown = queries.filter((query) => query.data !== undefined);
   const failed = shown.filter((query) => query.error && !hasCode(query.error, 'not_found', 'forbidden'));
+  const shownBalances = shown.filter((query) => balances.includes(query));
+  const dated = shownBalances.length > 0 ? shownBalances : shown;
   const isOld = (query: Read) => toServerTime(query.dataUpdatedAt + MINUTE_MS) < now;
   const slow = useLasting(
-    shown.some((query) => query.isFetching && isOld(query)),
+    dated.some((query) => query.isFetching && isOld(query)),
     SLOW_REFRESH_MS,
   );
   const stuck = !online || failed.length > 0;
   if (shown.length === 0 || !(stuck || slow)) return null;
 
-  const readAt = toServerTime(Math.min(...shown.map((query) => query.dataUpdatedAt)));
+  const readAt = toServerTime(Math.min(...dated.map((query) => query.dataUpdatedAt)));
   const day = dayOf(readAt) === dayOf(now) ? '' : ` on ${formatDate(readAt)}`;
   const updated = `Last updated ${formatTime(readAt)}${day}`;
   if (!stuck) return <Notice tone="neutral" icon="refresh-cw" title="Updating…" message={updated} />;

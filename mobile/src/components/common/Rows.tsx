@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { MESSAGES } from '@/constants/messages';
 import { radius, size, space, type Tint } from '@/constants/theme';
 import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
+import { useIsAfterWrite } from '@/hooks/common/writes';
 import { useOnline } from '@/store/connection';
 import { Card } from './Card';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -102,7 +103,7 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps) {
   const colors = useColors();
   const online = useOnline();
-  const off = disabled || !online;
+  const off = useIsAfterWrite() || disabled || !online;
   return (
     <Pressable
       role="switch"

@@ -8,7 +8,7 @@ import { makeStyles, useColors } from '@/hooks/common/theme';
 import { useOnline } from '@/store/connection';
 import { KeyboardAwareScrollView } from './keyboard';
 import { Column, Inline } from './Layout';
-import { Freshness } from './ReadStates';
+import { Freshness, type FreshnessProps } from './ReadStates';
 import { Text } from './Text';
 
 export interface HeadingProps {
@@ -19,11 +19,9 @@ export interface HeadingProps {
   action?: ReactNode;
 }
 
-interface Props extends HeadingProps {
+interface Props extends HeadingProps, Partial<FreshnessProps> {
   /** Has no navigation bar, though it gives no title. */
   bare?: boolean;
-  /** The reads on screen: pulling refreshes them, and their age shows when they cannot be refreshed. */
-  queries?: readonly Read[];
   /** The main action. It sits at the bottom, and scrolls when room is short. */
   footer?: ReactNode;
   children: ReactNode;
@@ -32,7 +30,7 @@ interface Props extends HeadingProps {
 /** Keeps the control under a focused field, usually the form's button, above the keyboard too. */
 const KEYBOARD_CLEARANCE = 96;
 
-export function Screen({ bare, queries = [], footer, children, ...heading }: Props) {
+export function Screen({ bare, queries = [], balances, footer, children, ...heading }: Props) {
   const styles = useStyles();
   const frame = useFrame(bare || heading.title !== undefined, queries);
   return (
@@ -40,7 +38,7 @@ export function Screen({ bare, queries = [], footer, children, ...heading }: Pro
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...frame.scroller}>
         <Column style={styles.body}>
           <Heading {...heading} />
-          <Freshness queries={queries} />
+          <Freshness queries={queries} balances={balances} />
           {children}
         </Column>
         {footer && (

@@ -18,7 +18,8 @@ export function Text({ variant = 'body', color = 'text', center, style, ...rest 
       {...rest}
       style={[
         typography[variant],
-        { color: colors[color], flexShrink: 1 },
+        // Without a greatest width, a browser lets one long word push past its card.
+        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
         center && { textAlign: 'center' },
         style,
       ]}

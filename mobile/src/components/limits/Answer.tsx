@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Inline, Text } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { useWardName } from '@/hooks/account/wallets';
+import { useIsAfterWrite } from '@/hooks/common/writes';
 import { useAllowDecline, useRefuseRequest, useWithdrawApproval } from '@/hooks/limits/declines';
 import { useOnline } from '@/store/connection';
 
@@ -16,6 +17,7 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
   const { id, state, amount_minor, merchant, still_refused_by } = decline;
   const name = useWardName(ward);
   const online = useOnline();
+  const isAfterWrite = useIsAfterWrite();
   const allow = useAllowDecline(ward, id);
   const refuse = useRefuseRequest(ward, id);
   const withdraw = useWithdrawApproval(ward, id);
@@ -25,7 +27,7 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
   const choice = {
     compact: true,
     style: styles.choice,
-    disabled: !online || allow.isPending || refuse.isPending || withdraw.isPending,
+    disabled: !online || isAfterWrite || allow.isPending || refuse.isPending || withdraw.isPending,
   };
   return (
     <Column gap="sm">

@@ -21,7 +21,7 @@ import {
 import { QuickAmounts } from '@/components/payments/QuickAmounts';
 import { AS_TYPED, withAmount } from '@/components/payments/wording';
 import { useWardName } from '@/hooks/account/wallets';
-import { typedPayment, useZodForm } from '@/hooks/common/forms';
+import { typedPayment, unlessEdited, useZodForm } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useGrantExtra } from '@/hooks/limits/limits';
 import { useIsToday } from '@/hooks/limits/ward';
@@ -49,11 +49,10 @@ export function ExtraSheet({ ward, onClose }: { ward: Ward; onClose: () => void 
   const grant = useGrantExtra(ward.id);
 
   const submit = form.handleSubmit(({ amount_minor }) => {
-    if (grant.isPending) return;
-    const onSuccess = () => {
+    const onSuccess = unlessEdited(form, () => {
       toast(`${name} has ${formatMoney(amount_minor)} extra ${CURRENT_PERIOD_NAMES[period]}.`);
       onClose();
-    };
+    });
     grant.mutate({ period, amount_minor }, { onSuccess });
   });
 

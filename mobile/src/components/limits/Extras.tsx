@@ -1,6 +1,7 @@
 import type { Extra } from '@school-wallet/contract';
 import { Button, ErrorNotice, Group, Row } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
+import { useIsAfterWrite } from '@/hooks/common/writes';
 import { useWithdrawExtra } from '@/hooks/limits/limits';
 import { useOnline } from '@/store/connection';
 import { useIsGuardian } from '@/store/session';
@@ -11,6 +12,7 @@ import { describeExtra } from './wording';
 export function Extras({ studentId, extras = [] }: { studentId: string; extras?: Extra[] }) {
   const isGuardian = useIsGuardian();
   const online = useOnline();
+  const isAfterWrite = useIsAfterWrite();
   const withdraw = useWithdrawExtra(studentId);
   if (extras.length === 0) return null;
   return (
@@ -32,7 +34,7 @@ export function Extras({ studentId, extras = [] }: { studentId: string; extras?:
                     variant="link"
                     label="Withdraw"
                     accessibilityLabel={`Withdraw ${title}`}
-                    disabled={!online}
+                    disabled={!online || isAfterWrite}
                     loading={withdraw.isPending && withdraw.variables === id}
                     onPress={() => withdraw.mutate(id, { onSuccess: () => toast('Extra withdrawn.') })}
                   />

@@ -14,7 +14,7 @@ import { hasCode } from '@/api/errors';
 import { Button, ErrorNotice, Group, Notice, Text, WriteButton } from '@/components/common';
 import { space } from '@/constants/theme';
 import { useWardName } from '@/hooks/account/wallets';
-import { useLeaveGuard } from '@/hooks/common/forms';
+import { unlessEdited, useLeaveGuard } from '@/hooks/common/forms';
 import { useServerNow } from '@/hooks/common/time';
 import { useLimitsEditor } from '@/hooks/limits/editor';
 import { useIsToday } from '@/hooks/limits/ward';
@@ -49,10 +49,10 @@ export function LimitsForm({ ward, limits, events }: { ward: Ward; limits: Limit
     if (changed.length === 0) return leave();
     if (!(await confirmDraft(name, editor, limits))) return;
     save.mutate(undefined, {
-      onSuccess: () => {
+      onSuccess: unlessEdited(form, () => {
         toast(`${name}'s limits are saved.`);
         leave();
-      },
+      }),
     });
   });
 

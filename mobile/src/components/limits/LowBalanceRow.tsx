@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { AmountField, ErrorNotice, Row, Sheet, Text, WriteButton } from '@/components/common';
 import { useWardName } from '@/hooks/account/wallets';
-import { typedPayment, useZodForm } from '@/hooks/common/forms';
+import { typedPayment, unlessEdited, useZodForm } from '@/hooks/common/forms';
 import { useSaveLowBalance } from '@/hooks/limits/limits';
 
 const TITLE = 'Low-balance warning';
@@ -32,7 +32,7 @@ function ThresholdSheet({ ward, onClose }: { ward: Ward; onClose: () => void }) 
   });
   const amount = typedPayment.safeParse(useWatch({ control: form.control, name: 'threshold' })).data;
   const { mutate, isPending, variables, error } = useSaveLowBalance(ward.id);
-  const save = (threshold: number | null) => isPending || mutate(threshold, { onSuccess: onClose });
+  const save = (threshold: number | null) => mutate(threshold, { onSuccess: unlessEdited(form, onClose) });
   return (
     <Sheet visible title={TITLE} busy={isPending} onClose={onClose}>
       <Text variant="small" color="muted">

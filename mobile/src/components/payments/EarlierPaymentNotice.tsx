@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { TopUp } from '@school-wallet/contract';
 import { useEffect } from 'react';
 import { Button, Inline, Notice } from '@/components/common';
-import { acknowledge, useEarlierPayment, useSettleOnFocus } from '@/hooks/payments/earlier-payment';
+import {
+  acknowledge,
+  useEarlierPayment,
+  useSettleOnFocus,
+  type SentPayment,
+} from '@/hooks/payments/earlier-payment';
 import { resultRoute } from '@/hooks/payments/payment';
 import { useOnline } from '@/store/connection';
 import { describeEarlier } from './wording';
 
 interface Props {
   /** Above a payment form's button. The form sends nothing until a payment that went through is dismissed. */
-  holdsForm?: boolean;
+  inForm?: SentPayment;
   /** The top-ups that have a row on this screen. A row tells more than the notice, and takes its place. */
   listed?: TopUp[];
 }
 
 /** Tells what is known of a payment whose answer was lost. */
-export function EarlierPaymentNotice({ holdsForm, listed }: Props) {
+export function EarlierPaymentNotice({ inForm, listed }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
   const { settle, isSettling } = useSettleOnFocus();
@@ -28,7 +33,7 @@ export function EarlierPaymentNotice({ holdsForm, listed }: Props) {
   if (!earlier || keyOfRow) return null;
 
   return (
-    <Notice {...describeEarlier(earlier, holdsForm)}>
+    <Notice {...describeEarlier(earlier, inForm !== undefined)}>
       <Inline gap="base" wrap>
         {payment && (
           <Button
@@ -36,6 +41,7 @@ export function EarlierPaymentNotice({ holdsForm, listed }: Props) {
             variant="link"
             compact
             onPress={() => {
+              inForm?.onOpened();
               acknowledge(earlier.key);
               navigation.navigate(...resultRoute(payment));
             }}

@@ -1,14 +1,15 @@
-import { CATEGORY_NAMES, nameOf, type Limits, type Merchant } from '@school-wallet/contract';
+import { CATEGORY_NAMES, nameOf, REFUSAL_REASONS, type Limits, type Merchant } from '@school-wallet/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import type { ApiError } from '@/api/errors';
+import { hasCode } from '@/api/errors';
 import { AmountField, ErrorNotice, Notice, PickerField, WriteButton } from '@/components/common';
 import { DeclineCard } from '@/components/limits/DeclineCard';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import type { Student } from '@/hooks/limits/ward';
-import { useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
+import { useSentPayment } from '@/hooks/payments/earlier-payment';
 import { useForecast } from '@/hooks/payments/forecast';
+import { useRefusal } from '@/hooks/payments/refusal';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
 import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { withAmount } from './wording';
@@ -26,19 +27,16 @@ export function PayForm({ student, merchants, limits }: Props) {
   const form = useZodForm(schema, { merchant_id: '', amount_minor: '' });
   const typed = useWatch({ control: form.control });
   const [purchase, setPurchase] = useState<Purchase | null>(null);
-  const [refused, setRefused] = useState<(Purchase & { error: ApiError }) | null>(null);
 
   const merchant = merchants.find(({ id }) => id === typed.merchant_id);
   const amount = typedPayment.safeParse(typed.amount_minor).data;
-  // A refusal is about one purchase, so it is hidden once the merchant or the amount changes.
-  const refusal =
-    refused?.merchant_id === merchant?.id && refused?.amount_minor === amount ? refused?.error : undefined;
-  const { hint, warning, matter } = useForecast(student, limits, merchant, amount);
-  useLeaveGuard(Boolean(typed.amount_minor) && !refusal);
-  useEmptyWhenPaid({ kind: 'purchase', amountMinor: amount, recipient: merchant?.name }, () => {
+  const { hint, warning, matter, obstacle } = useForecast(student, limits, merchant, amount);
+  const [refusal, setRefusal] = useRefusal([typed.merchant_id, amount], obstacle ? { [obstacle]: true } : {});
+  const sent = useSentPayment({ kind: 'purchase', amountMinor: amount, recipient: merchant?.name }, () => {
     setPurchase(null);
     form.reset();
   });
+  useLeaveGuard(Boolean(typed.amount_minor) && !refusal && !sent.isSent);
 
   const options = merchants.map(({ id, name, category }) => ({
     value: id,
@@ -61,11 +59,14 @@ export function PayForm({ student, merchants, limits }: Props) {
       {matter && (
         <DeclineCard key={matter.matter_id} studentId={student.id} decline={matter} standing={student} />
       )}
-      {!(matter && refusal?.details.decline_id) && <ErrorNotice error={refusal} />}
-      <EarlierPaymentNotice holdsForm />
+      {!(matter && hasCode(refusal, ...REFUSAL_REASONS)) && <ErrorNotice error={refusal} />}
+      <EarlierPaymentNotice inForm={sent} />
       <WriteButton
         label={withAmount('Pay', amount)}
-        onPress={form.handleSubmit((values) => setPurchase(values))}
+        onPress={form.handleSubmit((values) => {
+          setRefusal(null);
+          setPurchase(values);
+        })}
       />
       {purchase && merchant && (
         <ConfirmPaymentSheet
@@ -73,7 +74,7 @@ export function PayForm({ student, merchants, limits }: Props) {
           recipient={merchant.name}
           onClose={() => setPurchase(null)}
           onRefused={(error) => {
-            setRefused({ ...purchase, error });
+            setRefusal(error);
             setPurchase(null);
           }}
         />

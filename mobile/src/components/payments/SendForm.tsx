@@ -3,11 +3,11 @@ import { formatMoney, walletApi, type Me, type Ward } from '@school-wallet/contr
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import type { ApiError } from '@/api/errors';
 import { AmountField, Button, Column, ErrorNotice, TextField, WriteButton } from '@/components/common';
 import { wardWallets } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
-import { useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
+import { useSentPayment } from '@/hooks/payments/earlier-payment';
+import { useRefusal } from '@/hooks/payments/refusal';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
 import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { QuickAmounts } from './QuickAmounts';
@@ -30,19 +30,23 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
     control,
     formState: { dirtyFields },
   } = form;
-  useLeaveGuard(Boolean(dirtyFields.amount_minor ?? dirtyFields.note));
   const [transfer, setTransfer] = useState<z.output<typeof schema> | null>(null);
-  const [refusal, setRefusal] = useState<ApiError | null>(null);
 
   const amount = typedPayment.safeParse(useWatch({ control, name: 'amount_minor' })).data;
   const chosenId = useWatch({ control, name: 'ward_id' });
-  const recipient = wards.find(({ id }) => id === chosenId)?.full_name ?? 'your ward';
-  useEmptyWhenPaid({ kind: 'transfer', amountMinor: amount, recipient }, () => {
+  const chosen = wards.find(({ id }) => id === chosenId);
+  const recipient = chosen?.full_name ?? 'your ward';
+  const sent = useSentPayment({ kind: 'transfer', amountMinor: amount, recipient }, () => {
     setTransfer(null);
     form.reset();
   });
+  useLeaveGuard(Boolean(dirtyFields.amount_minor ?? dirtyFields.note) && !sent.isSent);
   const balance = formatMoney(me.wallet.balance_minor);
   const short = amount !== undefined && amount > me.wallet.balance_minor;
+  const [refusal, setRefusal] = useRefusal([chosenId, amount], {
+    insufficient_balance: short,
+    wallet_frozen: [me, chosen].some((owner) => owner?.wallet.status === 'frozen'),
+  });
   const review = form.handleSubmit((values) => {
     setRefusal(null);
     setTransfer(values);
@@ -80,7 +84,7 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
         returnKeyType="done"
       />
       <ErrorNotice error={refusal} />
-      <EarlierPaymentNotice holdsForm />
+      <EarlierPaymentNotice inForm={sent} />
       <Column gap="sm">
         <WriteButton label={withAmount('Send', amount)} onPress={review} />
         {short && (

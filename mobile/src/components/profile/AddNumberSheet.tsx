@@ -1,20 +1,38 @@
-import { NETWORK_NAMES, networkOfPrefix, NETWORKS, normalisePhone, topUpApi } from '@school-wallet/contract';
+import {
+  formatPhone,
+  nameOf,
+  NETWORK_NAMES,
+  networkOfPrefix,
+  NETWORKS,
+  normalisePhone,
+  topUpApi,
+  type SavedMomo,
+} from '@school-wallet/contract';
 import { useWatch } from 'react-hook-form';
 import { ErrorNotice, PickerField, Sheet, TextField, WriteButton } from '@/components/common';
 import { MomoNumberField } from '@/components/topup/MomoNumberField';
-import { askToDiscard, useZodForm } from '@/hooks/common/forms';
-import { useSaveNumber } from '@/hooks/profile/profile';
+import { askToDiscard, unlessEdited, useZodForm } from '@/hooks/common/forms';
+import { useSaveNumber } from '@/hooks/topup/saved-numbers';
 import { whenOnline } from '@/store/connection';
+import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
 
 const NETWORK_OPTIONS = NETWORKS.map((value) => ({ value, label: NETWORK_NAMES[value] }));
 
-export function AddNumberSheet({ onClose }: { onClose: () => void }) {
+const askToReplace = ({ msisdn, network, label }: SavedMomo) =>
+  confirm({
+    title: `${formatPhone(msisdn)} is already saved`,
+    message: `It is on ${nameOf(network, NETWORK_NAMES)}, ${label ? `as "${label}"` : 'with no label'}. Replace that with what you entered?`,
+    confirmLabel: 'Replace',
+    cancelLabel: 'Keep editing',
+  });
+
+export function AddNumberSheet({ saved, onClose }: { saved: SavedMomo[]; onClose: () => void }) {
   const form = useZodForm(topUpApi.saveNumber.body, { msisdn: '', network: 'mtn', label: '' });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const network = useWatch({ control, name: 'network' });
-  const save = useSaveNumber();
+  const save = useSaveNumber(saved);
 
   function suggestNetwork(text: string) {
     const likely = networkOfPrefix(normalisePhone(text) ?? '');
@@ -22,13 +40,17 @@ export function AddNumberSheet({ onClose }: { onClose: () => void }) {
   }
 
   const submit = whenOnline(
-    form.handleSubmit((body) => {
+    form.handleSubmit(async (body) => {
       if (save.isPending) return;
+      const same = saved.find(({ msisdn }) => msisdn === body.msisdn);
+      // After a lost reply, the saved one is this sheet's own.
+      const isRetry = save.variables?.msisdn === body.msisdn;
+      if (same && !isRetry && !(await askToReplace(same))) return;
       save.mutate(body, {
-        onSuccess() {
+        onSuccess: unlessEdited(form, () => {
           toast('Number saved');
           onClose();
-        },
+        }),
       });
     }),
   );

@@ -1,7 +1,7 @@
 import { supportApi, type Ticket } from '@school-wallet/contract';
 import { StyleSheet } from 'react-native';
 import { ErrorNotice, TextField, WriteButton } from '@/components/common';
-import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { unlessEdited, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useReply } from '@/hooks/support/tickets';
 
 const HINTS: Record<Ticket['status'], string | undefined> = {
@@ -15,9 +15,9 @@ export function ReplyForm({ ticket }: { ticket: Ticket }) {
   const reply = useReply(ticket.id);
   useLeaveGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit(({ body }) => {
-    if (!reply.isPending) reply.mutate(body, { onSuccess: () => form.reset() });
-  });
+  const submit = form.handleSubmit(({ body }) =>
+    reply.mutate(body, { onSuccess: unlessEdited(form, () => form.reset()) }),
+  );
 
   return (
     <>

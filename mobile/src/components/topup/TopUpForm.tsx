@@ -12,8 +12,9 @@ import { QuickAmounts } from '@/components/payments/QuickAmounts';
 import { WalletField } from '@/components/payments/WalletField';
 import { AS_TYPED, withAmount } from '@/components/payments/wording';
 import { ownWallet, wardWallets } from '@/hooks/account/wallets';
+import { useSavedNumbers } from '@/hooks/topup/saved-numbers';
 import { useTopUpForm } from '@/hooks/topup/topup-form';
-import { useNetworks, usePolicy, useSavedNumbers } from '@/hooks/topup/topups';
+import { useNetworks, usePolicy } from '@/hooks/topup/topups';
 import { MomoNumberField } from './MomoNumberField';
 
 const QUICK_AMOUNTS = [1000, 2000, 5000, 10_000];
@@ -33,7 +34,7 @@ export function TopUpForm({ me, wards, walletId, retryOf }: Props) {
     wallets.find(({ wallet }) => wallet.id === walletId) ?? (wards.length < 2 ? wallets[0] : undefined);
   const saved = useSavedNumbers().data;
   const available = useNetworks().data ?? NETWORKS;
-  const { form, typed, target, amount, number, submit, isPending, error } = useTopUpForm({
+  const { form, typed, target, amount, number, submit, isPending, error, sent } = useTopUpForm({
     walletId: preset?.wallet.id ?? '',
     me,
     saved,
@@ -98,7 +99,7 @@ export function TopUpForm({ me, wards, walletId, retryOf }: Props) {
         )}
       </Column>
       <ErrorNotice error={error} />
-      <EarlierPaymentNotice holdsForm />
+      <EarlierPaymentNotice inForm={sent} />
       <WriteButton
         label={withAmount('Top up', amount)}
         disabled={!networkUp}

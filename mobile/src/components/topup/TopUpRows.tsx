@@ -9,6 +9,7 @@ import { useKnownWallets } from '@/hooks/account/wallets';
 import type { Read } from '@/hooks/common/reads';
 import { makeStyles, useColors, useLargeText } from '@/hooks/common/theme';
 import { useCountdown } from '@/hooks/common/time';
+import { useIsAfterWrite } from '@/hooks/common/writes';
 import { approvalDeadline, stageOf, useDismissTopUp } from '@/hooks/topup/topups';
 import { useOnline } from '@/store/connection';
 import { toast } from '@/store/toast';
@@ -45,6 +46,7 @@ function TopUpRow({ topUp, readAt }: { topUp: TopUp; readAt: number }) {
   const styles = useStyles();
   const largeText = useLargeText();
   const online = useOnline();
+  const isAfterWrite = useIsAfterWrite();
   const dismiss = useDismissTopUp();
   const target = useKnownWallets().find(topUp.target_wallet_id);
   const stage = stageOf(topUp, { unheard: useCountdown(approvalDeadline(topUp, readAt)) === 0 });
@@ -78,7 +80,7 @@ function TopUpRow({ topUp, readAt }: { topUp: TopUp; readAt: number }) {
         <IconButton
           icon="x"
           label={`Dismiss ${title}`}
-          disabled={!online || dismiss.isPending}
+          disabled={!online || isAfterWrite || dismiss.isPending}
           onPress={() => dismiss.mutate(topUp.id, { onError: (error) => toast(messageOf(error), 'error') })}
         />
       )}

@@ -1,4 +1,4 @@
-import { signOf, type Category, type Transaction, type TransactionType } from '@school-wallet/contract';
+import { signOf, type Category, type Receipt, type TransactionType } from '@school-wallet/contract';
 import type { IconName } from '@/components/common';
 import type { Tint } from '@/constants/theme';
 
@@ -24,7 +24,7 @@ export const lookOfCategory = (category: Category): Look =>
   CATEGORY_LOOKS[category] ?? { icon: 'tag', tone: 'neutral' };
 
 /** A purchase looks like its category, and anything else like its type. */
-export function lookOfTransaction({ type, category }: Transaction): Look {
+export function lookOfTransaction({ type, category }: Receipt): Look {
   if (type === 'purchase' && category) return lookOfCategory(category);
   return { icon: TYPE_ICONS[type] ?? 'file-text', tone: signOf(type) === '+' ? 'success' : 'neutral' };
 }

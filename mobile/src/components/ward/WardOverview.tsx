@@ -39,7 +39,7 @@ export function WardOverview({ ward, query }: { ward: Ward; query: Read }) {
   const openBand = () => navigate('Wristband', { wardId });
 
   return (
-    <Screen queries={[query, recent, declines, extras, report.days, report.split, limits]}>
+    <Screen queries={[query, recent, declines, extras, report.days, report.split, limits]} balances={[query]}>
       <CanSpendCard student={ward} lasting={describeLasting(ward)} />
       {leading.map((decline) => (
         <DeclineCard key={decline.matter_id} studentId={wardId} ward={ward} decline={decline} />

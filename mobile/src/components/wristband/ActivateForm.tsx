@@ -3,7 +3,7 @@ import { wristbandApi, type Ward } from '@school-wallet/contract';
 import { hasCode } from '@/api/errors';
 import { ErrorNotice, Notice, TextField, WriteButton } from '@/components/common';
 import { useWardName } from '@/hooks/account/wallets';
-import { useLeaveGuard, useZodForm } from '@/hooks/common/forms';
+import { unlessEdited, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useActivateBand } from '@/hooks/wristband/wristband';
 import { closeOwnScreen } from '@/navigation/own-screen';
 import { toast } from '@/store/toast';
@@ -14,30 +14,38 @@ export function ActivateForm({ ward }: { ward: Ward }) {
   const navigation = useNavigation();
   const name = useWardName(ward);
   const form = useZodForm(wristbandApi.activate.body, { serial: '', pin: '' });
-  const release = useLeaveGuard(form.formState.isDirty);
   const activate = useActivateBand(ward.id);
-  const oldBand = activate.isSuccess ? null : ward.wristband;
+  const current = ward.wristband;
+  const sent = activate.variables;
+  // A refresh can show the new band before the answer does. Trying again must then repeat the same request.
+  const isActivated = sent && sent.serial === current?.serial && sent.replaces !== sent.serial;
+  const replaces = isActivated ? sent.replaces : (current?.serial ?? null);
+  const release = useLeaveGuard(form.formState.isDirty && !isActivated);
 
   const submit = form.handleSubmit((band) =>
-    activate.mutate(band, {
-      onSuccess: () => {
-        toast(`${name}'s band is ready to use.`);
-        release();
-        closeOwnScreen(navigation);
+    activate.mutate(
+      { ...band, replaces },
+      {
+        onSuccess: unlessEdited(form, () => {
+          toast(`${name}'s band is ready to use.`);
+          release();
+          closeOwnScreen(navigation);
+        }),
+        onError: (error) => {
+          if (hasCode(error, 'band_unavailable'))
+            form.setError('serial', { message: error.message }, { shouldFocus: true });
+        },
       },
-      onError: (error) => {
-        if (hasCode(error, 'band_unavailable'))
-          form.setError('serial', { message: error.message }, { shouldFocus: true });
-      },
-    }),
+    ),
   );
 
   return (
     <>
-      {isInUse(oldBand) && (
+      {isActivated && <Notice tone="success" title={`Band ${sent.serial} is active`} />}
+      {!isActivated && isInUse(current) && (
         <Notice
           tone="warning"
-          title={`This replaces band ${oldBand.serial}`}
+          title={`This replaces band ${current.serial}`}
           message="The old band is marked lost and can never be used again."
         />
       )}
@@ -54,7 +62,7 @@ export function ActivateForm({ ward }: { ward: Ward }) {
         onSubmitEditing={() => form.setFocus('pin')}
       />
       <PinField control={form.control} name="pin" label="Band PIN" wearer={name} />
-      {!hasCode(activate.error, 'band_unavailable') && <ErrorNotice error={activate.error} />}
+      {!isActivated && !hasCode(activate.error, 'band_unavailable') && <ErrorNotice error={activate.error} />}
       <WriteButton label="Activate" loading={activate.isPending} onPress={submit} />
     </>
   );

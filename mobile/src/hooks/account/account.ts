@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { accountCalls } from '@/api/account';
 import { queryKeys } from '@/api/query-keys';
 import { useLiveRead } from '@/hooks/common/reads';
+import { useWrite } from '@/hooks/common/writes';
 import { useIsGuardian } from '@/store/session';
 
 export const useMe = () => useLiveRead({ queryKey: queryKeys.me, queryFn: accountCalls.me });
@@ -11,4 +11,4 @@ export const useWards = () =>
   useLiveRead({ queryKey: queryKeys.wards, queryFn: accountCalls.wards, enabled: useIsGuardian() });
 
 export const useAnswerInvitation = (wardId: string) =>
-  useMutation({ mutationFn: (accept: boolean) => accountCalls.answerInvitation(wardId, accept) });
+  useWrite({ send: (accept: boolean) => accountCalls.answerInvitation(wardId, accept) });

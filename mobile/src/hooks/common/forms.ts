@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { confirm } from '@/store/dialog';
+import { toast } from '@/store/toast';
 
 export function useZodForm<Typed extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
@@ -22,6 +23,18 @@ export const typedAmount = z.string().transform((typed, context) => {
 });
 
 export const typedPayment = typedAmount.pipe(fields.amountMinor);
+
+/**
+ * Wraps what closes or empties a form once its write has gone through. After a lost reply that can be much later, and
+ * what has been typed since must stay.
+ */
+export function unlessEdited(form: { getValues: () => unknown }, finish: () => void): () => void {
+  const sent = JSON.stringify(form.getValues());
+  return () => {
+    if (JSON.stringify(form.getValues()) === sent) finish();
+    else toast('What you sent earlier went through. Your changes since then are not sent yet.');
+  };
+}
 
 export const askToDiscard = () =>
   confirm({

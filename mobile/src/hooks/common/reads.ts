@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { MINUTE_MS, type Page } from '@school-wallet/contract';
+import { MINUTE_MS, SECOND_MS, type Page } from '@school-wallet/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { hasCode, isTemporary } from '@/api/errors';
 
 /** What the kit needs of a query to show its state. */
 export type Read<Data = unknown> = Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'isFetching'> & {
@@ -15,9 +16,22 @@ export type Read<Data = unknown> = Pick<UseQueryResult, 'error' | 'dataUpdatedAt
   refetch: () => Promise<unknown>;
 };
 
+export const RETRY_MS = 10 * SECOND_MS;
+
+/** A read that failed is tried again by itself, so that its error does not outlast the cause. */
+function intervalAfter(error: Error | null, usual: number | false = false): number | false {
+  return isTemporary(error) || hasCode(error, 'rate_limited') ? Math.min(usual || RETRY_MS, RETRY_MS) : usual;
+}
+
 /** useQuery for a screen: it rests while the screen is hidden and refreshes when the screen is shown again. */
 export function useRead<Answer, Data = Answer>(options: UseQueryOptions<Answer, Error, Data>) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+  const usual = options.refetchInterval;
+  return useQuery({
+    ...options,
+    subscribed: useIsFocused(),
+    refetchInterval: (query) =>
+      intervalAfter(query.state.error, typeof usual === 'function' ? usual(query) : usual),
+  });
 }
 
 /** For figures that a till changes, since a small purchase sends no notification. It rests in the background. */
@@ -58,6 +72,7 @@ export function usePagedRead<Item>(
     initialPageParam: start ?? null,
     getNextPageParam: (page, pages) => (pages.length < PAGES_IN_MEMORY ? page.next_cursor : null),
     subscribed: useIsFocused(),
+    refetchInterval: ({ state }) => intervalAfter(state.error),
     ...(start && { gcTime: 0, meta: { saved: false } }),
   });
   const pages = query.data?.pages;

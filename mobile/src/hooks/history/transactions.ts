@@ -1,4 +1,4 @@
-import type { Page, Transaction } from '@school-wallet/contract';
+import type { Page, Receipt, Transaction } from '@school-wallet/contract';
 import { useMutation, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { walletCalls, type TransactionFilter } from '@/api/wallets';
@@ -20,7 +20,7 @@ export const useRecentTransactions = (filter: TransactionFilter = {}) =>
 /** Starts from the row that was tapped, so a receipt opens at once, and offline too. */
 export function useReceipt(id: string) {
   const queryClient = useQueryClient();
-  return useRead<Transaction>({
+  return useRead<Receipt>({
     queryKey: queryKeys.receipt(id),
     queryFn: () => walletCalls.transaction(id),
     initialData: () => findListed(queryClient, id)?.transaction,
@@ -31,7 +31,7 @@ export function useReceipt(id: string) {
 export const useShareReceipt = () =>
   useMutation({
     meta: { refreshes: false },
-    mutationFn: ({ transaction, owner }: { transaction: Transaction; owner?: string }) =>
+    mutationFn: ({ transaction, owner }: { transaction: Receipt; owner?: string }) =>
       sharePdf(receiptHtml(transaction, owner), `Receipt ${transaction.reference}`),
   });
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Decline, Me, Page, Ward } from '@school-wallet/contract';
-import { useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { hasCode, messageOf } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { haptics } from '@/device/haptics';
 import { useWardName } from '@/hooks/account/wallets';
 import { usePagedRead } from '@/hooks/common/reads';
+import { useWrite } from '@/hooks/common/writes';
 import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
@@ -29,8 +30,8 @@ function useMatterChange<Input = void>(
   { send, onChanged, onError = showError }: MatterChange<Input>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: send,
+  return useWrite({
+    send,
     onSuccess: (changed) => {
       const update = (declines: Decline[]) =>
         declines.map((decline) => (decline.matter_id === changed.matter_id ? changed : decline));

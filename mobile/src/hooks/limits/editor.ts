@@ -8,7 +8,7 @@ import {
   type DraftLimits,
   type Limits,
 } from '@school-wallet/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,6 +16,7 @@ import { hasCode } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { typedAmount, useZodForm } from '@/hooks/common/forms';
+import { useWrite } from '@/hooks/common/writes';
 
 /** Empty is no limit of the guardians' own, which is not the same as zero. */
 const typedLimit = z
@@ -63,8 +64,8 @@ export function useLimitsEditor(wardId: string, limits: Limits) {
   const amountsMoved = PERIODS.some((period) => base[`${period}_minor`] !== saved[period]);
   if (base.version < limits.version && (changed.length === 0 || !amountsMoved)) setBase(limits);
 
-  const save = useMutation({
-    mutationFn: () =>
+  const save = useWrite({
+    send: () =>
       limitCalls.save(wardId, {
         ...Object.fromEntries(changed.map((period) => [`${period}_minor`, draft[period]])),
         version: base.version,

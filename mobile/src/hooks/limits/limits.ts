@@ -1,9 +1,10 @@
 import { dayOf, type Category, type CategorySetting, type Extra, type Ward } from '@school-wallet/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
 import { useLiveRead, usePagedRead, useRead } from '@/hooks/common/reads';
 import { useServerNow } from '@/hooks/common/time';
+import { useWrite } from '@/hooks/common/writes';
 
 export const useLimits = (id: string) =>
   useRead({ queryKey: queryKeys.limits(id), queryFn: () => limitCalls.get(id) });
@@ -26,8 +27,8 @@ export const useBlockedCategories = (id: string) =>
 
 export function useSetCategory(id: string) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ category, setting }: { category: Category; setting: CategorySetting }) =>
+  return useWrite({
+    send: ({ category, setting }: { category: Category; setting: CategorySetting }) =>
       limitCalls.setCategory(id, category, setting),
     onSuccess: (limits) => queryClient.setQueryData(queryKeys.limits(id), limits),
   });
@@ -35,8 +36,8 @@ export function useSetCategory(id: string) {
 
 export function useSaveLowBalance(id: string) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (thresholdMinor: number | null) => limitCalls.saveLowBalance(id, thresholdMinor),
+  return useWrite({
+    send: (thresholdMinor: number | null) => limitCalls.saveLowBalance(id, thresholdMinor),
     onSuccess: ({ threshold_minor }) =>
       queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
         wards?.map((ward) => (ward.id === id ? { ...ward, low_balance_minor: threshold_minor } : ward)),
@@ -54,9 +55,17 @@ export function useExtras(id: string) {
 }
 
 export const useGrantExtra = (id: string) =>
-  useMutation({
-    mutationFn: (extra: Pick<Extra, 'period' | 'amount_minor'>) => limitCalls.grantExtra(id, extra),
+  useWrite({
+    send: (extra: Pick<Extra, 'period' | 'amount_minor'>) => limitCalls.grantExtra(id, extra),
   });
 
-export const useWithdrawExtra = (id: string) =>
-  useMutation({ mutationFn: (extraId: string) => limitCalls.withdrawExtra(id, extraId) });
+export function useWithdrawExtra(id: string) {
+  const queryClient = useQueryClient();
+  return useWrite({
+    send: (extraId: string) => limitCalls.withdrawExtra(id, extraId),
+    onSuccess: (_answer, extraId) =>
+      queryClient.setQueryData<Extra[]>(queryKeys.extras(id), (extras) =>
+        extras?.filter((extra) => extra.id !== extraId),
+      ),
+  });
+}

@@ -1,10 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
+import { useKeepAsking } from '@/hooks/common/writes';
 import { acknowledgeEarlierPayment, isFailedTopUp, settleEarlierPayment } from '@/services/payments';
 import { useOnline } from '@/store/connection';
-import { useEarlierPaymentStore, type PaymentNote } from '@/store/earlier-payment';
+import { useEarlierPaymentStore, type EarlierPayment, type PaymentNote } from '@/store/earlier-payment';
 import { useAccount } from '@/store/session';
 
 export function useEarlierPayment() {
@@ -15,7 +16,7 @@ export function useEarlierPayment() {
 /** If this fails the payment stays saved, and its notice comes back. */
 export const acknowledge = (key: string) => void acknowledgeEarlierPayment(key).catch(() => {});
 
-/** Looks for a saved payment and asks what became of it, when the screen is shown or the connection changes. */
+/** Looks for a saved payment and asks what became of it, when the screen is shown and until that is known. */
 export function useSettleOnFocus() {
   const queryClient = useQueryClient();
   const online = useOnline();
@@ -28,15 +29,28 @@ export function useSettleOnFocus() {
   });
   const settle = useCallback(() => mutate(online), [mutate, online]);
   useFocusEffect(settle);
+  const isUnknown = useEarlierPayment()?.state === 'unknown';
+  useKeepAsking(useIsFocused() && online && isUnknown && !isPending, settle);
   return { settle, isSettling: isPending };
 }
 
-/** Empties a form that still holds a payment when that one turns out to have gone through after all. */
-export function useEmptyWhenPaid(typed: Partial<PaymentNote>, empty: () => void): void {
+/**
+ * For a form that may still hold a payment whose answer was lost. It is emptied when that one turns out to have gone
+ * through, or is opened, so that it does not stand ready to be paid again.
+ */
+export function useSentPayment(typed: Partial<PaymentNote>, empty: () => void) {
+  const isTyped = (earlier: EarlierPayment | null) =>
+    earlier !== null && !hasFailed(earlier) && shallow(earlier.note, typed);
   useEffect(() =>
     useEarlierPaymentStore.subscribe(({ earlier }, before) => {
-      const justLearned = earlier?.state === 'done' && before.earlier?.state === 'unknown';
-      if (justLearned && !isFailedTopUp(earlier.payment) && shallow(earlier.note, typed)) empty();
+      if (earlier?.state === 'done' && before.earlier?.state === 'unknown' && isTyped(earlier)) empty();
     }),
   );
+  const isSent = isTyped(useEarlierPayment());
+  return { isSent, onOpened: () => isSent && empty() };
 }
+
+export type SentPayment = ReturnType<typeof useSentPayment>;
+
+const hasFailed = (earlier: EarlierPayment) =>
+  earlier.state === 'done' ? isFailedTopUp(earlier.payment) : earlier.state === 'refused';

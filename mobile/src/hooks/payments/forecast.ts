@@ -44,6 +44,7 @@ export function useForecast(student: Student, limits?: Limits, merchant?: Mercha
     // The server judged it for the way it was tried, and a stopped band is no obstacle here.
     matter: matter && { ...matter, still_refused_by: refusal?.reason ?? null },
     hint: outside ? `${OUTSIDE[outside]} ${balance}` : canSpend,
+    obstacle: refusal?.reason,
     warning: refusal && refusal.message + advice,
   };
 }

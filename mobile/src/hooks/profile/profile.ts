@@ -4,23 +4,20 @@ import { Linking } from 'react-native';
 import { accountCalls } from '@/api/account';
 import { messageOf } from '@/api/errors';
 import { queryKeys } from '@/api/query-keys';
-import { topUpCalls } from '@/api/topups';
 import { notificationPermission } from '@/device/notification-permission';
 import { useRead } from '@/hooks/common/reads';
+import { useWrite } from '@/hooks/common/writes';
 import { toast } from '@/store/toast';
-
-export const useSaveNumber = () => useMutation({ mutationFn: topUpCalls.saveNumber });
-
-export const useDeleteNumber = () => useMutation({ mutationFn: topUpCalls.deleteNumber });
 
 export function useSetSmsAlerts() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: accountCalls.setSmsAlerts,
+  const write = useWrite({
+    send: accountCalls.setSmsAlerts,
     onSuccess: (_answer, choice) =>
       queryClient.setQueryData<Me>(queryKeys.me, (me) => me && { ...me, ...choice }),
     onError: (error) => toast(messageOf(error), 'error'),
   });
+  return { ...write, variables: write.variables ?? {} };
 }
 
 /** Read again whenever the app returns, as it does from the phone's settings. */

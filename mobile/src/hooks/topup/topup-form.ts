@@ -19,11 +19,12 @@ import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
 import type { NamedWallet } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
-import { useEarlierPayment, useEmptyWhenPaid } from '@/hooks/payments/earlier-payment';
+import { useEarlierPayment, useSentPayment } from '@/hooks/payments/earlier-payment';
 import { usePayment } from '@/hooks/payments/payment';
+import { useRefusal } from '@/hooks/payments/refusal';
 import { isFailedTopUp, UnknownOutcome } from '@/services/payments';
 import { confirm } from '@/store/dialog';
-import { isOpen, useUndismissedTopUps } from './topups';
+import { awaitsApproval, isOpen, useUndismissedTopUps } from './topups';
 
 const schema = topUpApi.start.body.extend({
   target_wallet_id: z.string().min(1, 'Choose a wallet.'),
@@ -54,7 +55,6 @@ export function useTopUpForm({ walletId, me, saved, wallets, retryOf }: Start) {
     formState: { dirtyFields },
   } = form;
   const payment = usePayment();
-  useLeaveGuard(Boolean(dirtyFields.amount_minor ?? dirtyFields.msisdn));
 
   // The saved numbers may arrive after the form is drawn. They never replace what the user has chosen.
   const { getFieldState } = form;
@@ -69,9 +69,10 @@ export function useTopUpForm({ walletId, me, saved, wallets, retryOf }: Start) {
   const amount = typedPayment.safeParse(typed.amount_minor).data;
   const target = wallets.find(({ wallet }) => wallet.id === typed.target_wallet_id);
   const note = { kind: 'topup', recipient: target?.wardId ? target.shortName : null } as const;
-  useEmptyWhenPaid({ ...note, amountMinor: amount }, () =>
+  const sent = useSentPayment({ ...note, amountMinor: amount }, () =>
     form.reset({ ...form.getValues(), amount_minor: '' }),
   );
+  useLeaveGuard(Boolean(dirtyFields.amount_minor ?? dirtyFields.msisdn) && !sent.isSent);
 
   const listed = useUndismissedTopUps().data;
   const earlier = useEarlierPayment();
@@ -79,6 +80,14 @@ export function useTopUpForm({ walletId, me, saved, wallets, retryOf }: Start) {
   const open = listed?.find(
     (topUp) => isOpen(topUp) && topUp.target_wallet_id === typed.target_wallet_id && topUp.id !== retryOf,
   );
+  const [error, setRefusal] = useRefusal([typed], {
+    wallet_frozen: target?.wallet.status === 'frozen',
+    too_many_open: listed?.some(awaitsApproval),
+  });
+
+  // Each school has its own range of amounts.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('amount_minor'), [typed.target_wallet_id, clearErrors]);
 
   const submit = form.handleSubmit(async (body) => {
     if (payment.isPending) return;
@@ -86,26 +95,18 @@ export function useTopUpForm({ walletId, me, saved, wallets, retryOf }: Start) {
     const isRetry = earlier !== null && earlier.key === payment.keyOfTry(body);
     const isHeldBack = earlier?.state === 'done' && !isFailedTopUp(earlier.payment);
     if (open && !isRetry && !isHeldBack && !(await askToStartAnother(open))) return;
+    setRefusal(null);
     payment.start(body, { ...note, amountMinor: body.amount_minor }, (key) => topUpCalls.start(body, key), {
-      onError: (error) => {
-        if (hasCode(error, 'amount_out_of_range'))
-          form.setError('amount_minor', { message: error.message }, { shouldFocus: true });
+      onError: (failure) => {
+        if (hasCode(failure, 'amount_out_of_range'))
+          form.setError('amount_minor', { message: failure.message }, { shouldFocus: true });
+        // The earlier payment's notice tells of an outcome that is not known.
+        else if (!(failure instanceof UnknownOutcome)) setRefusal(failure);
       },
     });
   });
 
-  // The amount's field and the earlier payment's notice tell these.
-  const isTold = hasCode(payment.error, 'amount_out_of_range') || payment.error instanceof UnknownOutcome;
-  return {
-    form,
-    typed,
-    target,
-    amount,
-    number,
-    submit,
-    isPending: payment.isPending,
-    error: isTold ? null : payment.error,
-  };
+  return { form, typed, target, amount, number, submit, isPending: payment.isPending, error, sent };
 }
 
 const askToStartAnother = ({ amount_minor, reference, status }: TopUp) =>

@@ -1,11 +1,12 @@
 import { SECOND_MS, type TopUp } from '@school-wallet/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { queryKeys } from '@/api/query-keys';
 import { topUpCalls } from '@/api/topups';
 import { walletCalls } from '@/api/wallets';
 import { useRead } from '@/hooks/common/reads';
 import { useCountdown } from '@/hooks/common/time';
+import { useWrite } from '@/hooks/common/writes';
 import {
   listedTopUp,
   listReadAt,
@@ -14,12 +15,11 @@ import {
   unlistTopUp,
 } from '@/services/topup-cache';
 import { useOnline } from '@/store/connection';
-import { useIsGuardian } from '@/store/session';
 
 const POLL_MS = 5 * SECOND_MS;
 const LIST_POLL_MS = 15 * SECOND_MS;
 
-const awaitsApproval = ({ status }: TopUp) => status === 'initiated' || status === 'awaiting_approval';
+export const awaitsApproval = ({ status }: TopUp) => status === 'initiated' || status === 'awaiting_approval';
 
 /** It has no ending yet, so the payer could still be charged for it. */
 export const isOpen = ({ status, left_to_staff }: TopUp) =>
@@ -34,22 +34,20 @@ export const useUndismissedTopUps = () =>
 
 export function useDismissTopUp() {
   const queryClient = useQueryClient();
-  return useMutation({
+  const refreshList = () => void queryClient.invalidateQueries({ queryKey: queryKeys.undismissedTopUps });
+  return useWrite({
     meta: { refreshes: false },
-    mutationFn: topUpCalls.dismiss,
+    send: topUpCalls.dismiss,
     onSuccess: ({ id }) => {
       unlistTopUp(queryClient, id);
       // A list that was already on its way would bring the row back.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.undismissedTopUps });
+      refreshList();
     },
+    onError: refreshList,
   });
 }
 
 export const useNetworks = () => useRead({ queryKey: queryKeys.networks, queryFn: topUpCalls.networks });
-
-/** Never asks for a student, who has none. */
-export const useSavedNumbers = () =>
-  useRead({ queryKey: queryKeys.savedNumbers, queryFn: topUpCalls.savedNumbers, enabled: useIsGuardian() });
 
 export const usePolicy = (wardId?: string) =>
   useRead({ queryKey: queryKeys.policy(wardId), queryFn: () => walletCalls.policy(wardId) });
@@ -95,11 +93,11 @@ export function useTopUpProgress(id: string) {
   const stage = query.data ? stageOf(query.data, { unheard }) : 'waiting';
 
   // A failure that has been seen leaves Home. A saved one does not count, since it may have had news since.
-  const { mutate: dismiss } = useDismissTopUp();
+  const dismiss = useEffectEvent(useDismissTopUp().mutate);
   const sawFailure = stage === 'failed' && query.isFetchedAfterMount && query.isSuccess;
   useEffect(() => {
     if (sawFailure) dismiss(id);
-  }, [sawFailure, dismiss, id]);
+  }, [sawFailure, id]);
 
   return { query, stage, secondsLeft };
 }
