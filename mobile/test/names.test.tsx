@@ -25,3 +25,11 @@ test.each([
   await press('Report lost');
   expect(screen.getByText(new RegExp(`: ${otherName} will need a new band`))).toBeOnTheScreen();
 });
+
+test('two wards with the very same name are told apart by their schools', async () => {
+  const school = { id: uuid(10), name: 'Lakeside High', phone: null };
+  const cousin = { ...wardWith({ balanceMinor: 0 }), id: uuid(3), school };
+  await openApp(guardian, () => server.on('GET /wards', page([wardWith(), cousin])));
+  expect(await screen.findByText('Kofi Mensah (Hilltop Basic School)')).toBeOnTheScreen();
+  expect(screen.getByText("Kofi Mensah (Lakeside High)'s wallet is empty")).toBeOnTheScreen();
+});

@@ -3,12 +3,12 @@ import {
   describeDaysLeft,
   formatMoney,
   isSpendingCurrent,
-  shortName,
   type Decline,
   type Instant,
   type Ward,
 } from '@school-wallet/contract';
 import { describeObstacle, remedyFor, type Remedy } from './obstacles';
+import { namesOf } from './ward-names';
 
 const MOST_URGENT_FIRST = ['request', 'band', 'refusal', 'balance'] as const;
 
@@ -91,9 +91,8 @@ function balanceNeed(ward: Ward, name: string): Need | undefined {
 }
 
 export function needsOf(wards: readonly Ward[], now: Instant): Need[] {
-  const names = wards.map(({ full_name }) => full_name);
   const needs = wards.flatMap((ward) => {
-    const name = shortName(ward.full_name, names);
+    const name = namesOf(ward, wards).shortName;
     const matters = isSpendingCurrent(ward.spending, now) ? ward.refusals_today : [];
     return [
       ...matters.map((decline) => matterNeed(ward, name, decline)),

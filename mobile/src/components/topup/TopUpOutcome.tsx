@@ -1,5 +1,6 @@
 import { formatMoney, type TopUp } from '@school-wallet/contract';
 import { Column, IconDisc, Text } from '@/components/common';
+import { withWholeAmounts } from '@/components/limits/wording';
 import { formatCountdown } from '@/hooks/common/time';
 import type { TopUpStage } from '@/hooks/topup/topups';
 import { STAGES } from './stages';
@@ -24,7 +25,7 @@ export function TopUpOutcome({
         {formatMoney(topUp.paid_minor ?? topUp.amount_minor)}
       </Text>
       <Text color="muted" center>
-        {explain(topUp)}
+        {withWholeAmounts(explain(topUp))}
       </Text>
       {stage === 'waiting' && (
         <Text variant="label" color="primary" role="timer" center style={{ fontVariant: ['tabular-nums'] }}>

@@ -14,7 +14,8 @@ export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
   const styles = useStyles();
   const { tones } = useColors();
   const largeText = useLargeText();
-  const { id: wardId, wallet, full_name } = ward;
+  const { id: wardId, wallet } = ward;
+  const fullName = useWardName(ward, 'name');
   const name = useWardName(ward);
   const band = lookOf(ward.wristband);
   const lasting = describeLasting(ward);
@@ -42,7 +43,7 @@ export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
       >
         <Inline spread style={styles.line}>
           <Text variant="strong" style={!largeText && styles.grown}>
-            {full_name}
+            {fullName}
           </Text>
           <Text
             aria-label={`Balance ${formatMoney(wallet.balance_minor)}`}
@@ -69,7 +70,7 @@ export function WardCard({ ward, hue }: { ward: Ward; hue: Hue }) {
       </Pressable>
       <View style={[{ backgroundColor: tones[hue].ground }, largeText && styles.sideBySide]}>
         {shortcut('plus', 'Top up', `Top up ${name}`, 'TopUp')}
-        {shortcut('sliders', 'Limits', `Edit limits for ${full_name}`, 'LimitsEditor')}
+        {shortcut('sliders', 'Limits', `Edit limits for ${fullName}`, 'LimitsEditor')}
       </View>
     </Card>
   );

@@ -1,7 +1,8 @@
-import { shortName, type Me, type Wallet, type Ward } from '@school-wallet/contract';
+import type { Me, Wallet, Ward } from '@school-wallet/contract';
 import { useQuery } from '@tanstack/react-query';
 import { accountCalls } from '@/api/account';
 import { queryKeys } from '@/api/query-keys';
+import { namesOf } from '@/services/ward-names';
 import { useIsGuardian } from '@/store/session';
 
 export interface NamedWallet {
@@ -14,13 +15,11 @@ export interface NamedWallet {
 }
 
 export function wardWallets(wards: readonly Ward[]): NamedWallet[] {
-  const names = wards.map(({ full_name }) => full_name);
-  return wards.map(({ id, wallet, full_name }) => ({
-    wallet,
-    wardId: id,
-    name: full_name,
-    ownerName: full_name,
-    shortName: shortName(full_name, names),
+  return wards.map((ward) => ({
+    ...namesOf(ward, wards),
+    wallet: ward.wallet,
+    wardId: ward.id,
+    ownerName: ward.full_name,
   }));
 }
 
@@ -40,11 +39,8 @@ function useKnownWards() {
   }).data;
 }
 
-/** What to call a ward, so that the guardian cannot take them for another of theirs. */
-export function useWardName({ full_name }: Ward): string {
-  const names = useKnownWards()?.map((ward) => ward.full_name);
-  return names ? shortName(full_name, names) : full_name;
-}
+export const useWardName = (ward: Ward, form: 'name' | 'shortName' = 'shortName') =>
+  namesOf(ward, useKnownWards() ?? [])[form];
 
 /** The wallets the user may see, for naming them. It asks the server only if Home has not done so yet. */
 export function useKnownWallets() {
