@@ -89,7 +89,3 @@ export const TICKET_CATEGORY_NAMES: Record<TicketCategory, string> = {
 };
 
 export const ROLE_NAMES = { student: 'Student', guardian: 'Guardian' } as const;
-
-export function firstName(fullName: string): string {
-  return fullName.trim().split(/\s+/)[0] ?? fullName;
-}

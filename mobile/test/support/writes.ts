@@ -5,12 +5,15 @@
 // apply   changes what the server's reads answer, and gives the write's own answer
 // shows   words that are on screen only once it is done; or `hides`, words that then go; or `checks`, a choice then on
 // next    the control that then takes the place of the one tapped
-// isHarmlessTwice   for a write sent without waiting its turn, because a second changes nothing
-import { goTo, openApp, press } from './app';
+//
+// isHarmlessTwice  it keeps no key, because a second changes nothing that the user has
+// isSentAgain      its key cannot be settled, so the user learns the outcome by tapping again
+// needsNoAnswer    it is done on the phone, whatever becomes of the call
+import { goTo, openApp, press, serve, startApp, tokens } from './app';
 import { auntsNumber, canteen, fill, ownNumber, pick, review, ticket } from './forms';
 import { decline, limitsOf, openAsStudent, openWard, serveWard, WARD, wardWith } from './limits';
 import { guardian, notification, page, student, topUp, transaction, uuid, ward } from './samples';
-import { server } from './server';
+import { noAnswer, server } from './server';
 
 const serving = (reads) => Object.entries(reads).forEach(([path, body]) => server.on(`GET ${path}`, body));
 const changing =
@@ -303,4 +306,76 @@ const ACCOUNT = {
   },
 };
 
-export const WRITES = { ...PAYMENTS, ...LIMITS, ...MATTERS, ...BANDS, ...ACCOUNT };
+const signedOut = (name, params, fields) => async () => {
+  serve();
+  await startApp();
+  await goTo(name, params);
+  await fill(fields);
+};
+const ofAccount = { accountId: guardian.account_id };
+const CODE = { '6-digit code': '004217' };
+const NEW_PASSWORD = { 'New password': 'my own 77 words' };
+const resetting = (codeAnswer, fields) => () => {
+  server.on('POST /auth/check-code', codeAnswer);
+  return signedOut('ResetPassword', ofAccount, fields)();
+};
+const unsettled = { isSentAgain: true, apply: () => undefined };
+
+const ENTRY = {
+  'POST /auth/login': {
+    ...unsettled,
+    open: signedOut('Login', undefined, { 'Account ID': guardian.account_id, Password: 'secret123' }),
+    taps: ['Log in'],
+    apply: () => ({
+      ...tokens(1),
+      device_key: 'device-key',
+      known_device_token: 'known',
+      user_id: guardian.id,
+      role: guardian.role,
+      must_change_password: false,
+    }),
+    shows: 'Hello, Akosua',
+    isHarmlessTwice: true,
+  },
+  'POST /auth/account-ids': {
+    ...unsettled,
+    open: signedOut('FindId', undefined, { 'Phone number': guardian.phone }),
+    taps: ['Send my ID'],
+    apply: () => ({ resend_in_s: 60 }),
+    shows: 'Enter the ID from the SMS',
+  },
+  'POST /auth/forgot': {
+    ...unsettled,
+    open: signedOut('ForgotPassword', ofAccount, {}),
+    taps: ['Send code'],
+    apply: () => ({ expires_in_s: 600, resend_in_s: 60 }),
+    shows: 'Enter the code',
+  },
+  'POST /auth/check-code': {
+    ...unsettled,
+    open: resetting(noAnswer, CODE),
+    taps: ['Check the code'],
+    shows: 'Choose a new password',
+  },
+  'POST /auth/reset': {
+    ...unsettled,
+    open: resetting(undefined, { ...CODE, ...NEW_PASSWORD }),
+    taps: ['Save password'],
+    shows: /^Your password was changed/,
+  },
+  'POST /auth/change-password': {
+    ...unsettled,
+    open: opening('ChangePassword', undefined, {}, { 'Current password': 'secret123', ...NEW_PASSWORD }),
+    taps: ['Save password'],
+    shows: 'Password changed',
+  },
+  'POST /auth/logout': {
+    open: opening('Tabs', { screen: 'Profile' }),
+    taps: ['Log out', 'Log out'],
+    apply: () => undefined,
+    shows: 'Log in',
+    needsNoAnswer: true,
+  },
+};
+
+export const WRITES = { ...PAYMENTS, ...LIMITS, ...MATTERS, ...BANDS, ...ACCOUNT, ...ENTRY };
