@@ -20,17 +20,16 @@ const config: ExpoConfig = {
       backgroundColor: mark.ground,
     },
     // Expo's template and libraries ask for these, and the app uses none of them.
-    blockedPermissions: [
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'RECEIVE_BOOT_COMPLETED',
-    ]
+    // RECEIVE_BOOT_COMPLETED must stay: without it, the background task stops at the phone's next restart.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']
       .map((name) => `android.permission.${name}`)
       .concat('com.google.android.c2dm.permission.RECEIVE'),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // An app built with the iOS 27 SDK stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: mark.ground },

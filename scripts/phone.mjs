@@ -21,6 +21,15 @@ if (!process.env.LAN_ADDRESS && addresses.length > 1) {
   console.log(`If the phone cannot connect, set LAN_ADDRESS to one of: ${addresses.slice(1).join(', ')}`);
 }
 
+// On a real iPhone, Expo Go opens a project only if it and the CLI are signed in to one Expo account.
+const options = process.argv.slice(2);
+const forIphone = options.includes('--iphone');
+console.log(
+  forIphone
+    ? 'Expo Go and `npx expo login` must be signed in to the same Expo account.'
+    : 'This serves Expo Go on Android. For an iPhone, see docs/phone.md.',
+);
+
 const children = [];
 const stopAll = () => children.forEach((child) => child.kill());
 process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
@@ -43,9 +52,13 @@ backend.stdout.pipe(process.stdout);
 
 // The backend's first words are the sample sign-ins, printed once it is ready. Expo's QR code then comes last.
 backend.stdout.once('data', () =>
-  run(['scripts/expo.mjs', 'start', '--go', ...process.argv.slice(2)], {
+  run(['scripts/expo.mjs', 'start', '--go', ...options.filter((option) => option !== '--iphone')], {
     cwd: `${root}mobile`,
-    env: { EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address },
+    env: {
+      EXPO_PUBLIC_API_URL: url,
+      REACT_NATIVE_PACKAGER_HOSTNAME: address,
+      EXPO_OFFLINE: forIphone ? '0' : '1',
+    },
     stdio: 'inherit',
   }),
 );

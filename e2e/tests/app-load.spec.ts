@@ -17,7 +17,7 @@ test('Home paints from the cache, and asks in one round however many wards there
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route(
-    ({ pathname }) => !/^\/(app|auth|health|notifications)/.test(pathname),
+    ({ pathname }) => !/^\/(app|auth|health|notifications|push)/.test(pathname),
     async (route) => {
       if (route.request().method() === 'GET') asked.push(new URL(route.request().url()).pathname);
       await held;

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { createLocalPush } from '@/services/push/local-push';
 import { endSession } from '@/services/session';
@@ -103,6 +103,31 @@ test('a banner stands in when the tray fails', async () => {
   notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Unavailable'));
   await emit(notification(1));
   expect(screen.getByText('News 1')).toBeTruthy();
+});
+
+// The last is Jest's own text size.
+test.each([
+  [1, ['News 3', 'News 4']],
+  [2, ['News 4']],
+])('of four banners at text size %i, %j are seen and the rest lead to the list', async (fontScale, seen) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  await start(guardian, false);
+  const reads = server.requests('GET /me').length;
+  await act(async () => [1, 2, 3, 4].forEach((n) => mockPush.emit(notification(n))));
+  expect(screen.getAllByText(/^News/).map(({ props }) => props.children)).toEqual(seen);
+  expect(server.requests('GET /me')).toHaveLength(reads + 1);
+
+  await press(`${4 - seen.length} more in Notifications`);
+  expect(navigationRef.getCurrentRoute().name).toBe('Notifications');
+  expect(screen.queryByText(/^News/)).toBeNull();
+});
+
+test('a banner that has faded does not come back with the next', async () => {
+  await start(guardian, false);
+  await emit(notification(1));
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+  await emit(notification(2));
+  expect(screen.getByText(/^News/)).toHaveTextContent('News 2');
 });
 
 test('logging out clears the banner and the tray, and later events show nowhere', async () => {

@@ -145,7 +145,7 @@ describe('the idle rule', () => {
       expect(screen.queryByText(BALANCE)).toBeNull();
       await screen.findByText(/logged out after 30 minutes/);
       expect(server.requests('GET /me')).toHaveLength(reads);
-      expect(phone.keychain.size).toBe(0);
+      expect([...phone.keychain.keys()]).toEqual(['news_feed']);
     });
 
     test('29 minutes keep the session', async () => {

@@ -20,7 +20,7 @@ export function SetupNotificationsScreen() {
         </>
       }
     >
-      <Text color="muted">While the app is open, we can tell you when:</Text>
+      <Text color="muted">We can tell you when:</Text>
       <Group>
         <Row
           icon="plus"
@@ -31,7 +31,7 @@ export function SetupNotificationsScreen() {
         <Row icon="watch" tone="warning" title="A wristband is suspended" />
       </Group>
       <Text variant="small" color="muted">
-        If you say no, these show as banners inside the app.
+        While the app is closed, they can be hours late. If you say no, they show as banners inside the app.
       </Text>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { pathOf, SECOND_MS, type Endpoint, type ResponseOf } from '@school-walle
 import { create } from 'axios';
 import { apiUrl } from '@/constants/api-url';
 import { noteServerTime } from '@/store/clock';
+import { setOnline } from '@/store/connection';
 import { errorFromAnswer, unreachable } from './errors';
 
 export interface Input {
@@ -29,6 +30,8 @@ export async function send<E extends Endpoint>(
     })
     .catch(() => Promise.reject(unreachable()));
 
+  // Any answer proves a connection, whatever the phone last said.
+  setOnline(true);
   const serverTime: unknown = headers['x-server-time'];
   if (typeof serverTime === 'string') noteServerTime(serverTime);
   if (status < 200 || status >= 300) throw errorFromAnswer(status, data);

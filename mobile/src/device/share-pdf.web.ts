@@ -8,3 +8,6 @@ export async function sharePdf(html: string, title: string): Promise<void> {
   frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   frame.contentWindow?.print();
 }
+
+/** Printing leaves no file of the app's. */
+export function removeSharedPdfs(): void {}

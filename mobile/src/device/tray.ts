@@ -2,7 +2,7 @@ import type { Notification } from '@school-wallet/contract';
 import * as Notifications from 'expo-notifications';
 import { NOTIFICATION_CHANNEL, openNotificationChannel } from './notification-permission';
 
-// By default the phone hides an app's notifications while it is in front. Ours are only ever made then.
+// By default the phone hides an app's notifications while it is in front.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -24,10 +24,10 @@ export const tray = {
     });
   },
 
-  /** Also delivers a tap made before this call, such as the one that started the app. */
-  onTap(userId: string, handler: (event: Notification) => void): () => void {
+  /** Also delivers a tap made before this call, such as the one that started the app, or one left until `isReady`. */
+  onTap(userId: string, handler: (event: Notification) => void, isReady: () => boolean): () => void {
     function handle(response: Notifications.NotificationResponse | null) {
-      if (!response) return;
+      if (!response || !isReady()) return;
       Notifications.clearLastNotificationResponse();
       const { data } = response.notification.request.content;
       if (data?.userId === userId) handler(data.event as Notification);

@@ -20,6 +20,9 @@ export const activity = {
     saved.lastTouch.write(touchedAt).catch(() => {});
   },
 
+  /** Every login counts as a touch, so this is true only until the first one. */
+  isNewInstall: () => touchedAt === 0,
+
   /** Also true when the phone's clock was set far back. */
   isIdle: () => Math.abs(Date.now() - touchedAt) >= SESSION_IDLE_MS,
 };

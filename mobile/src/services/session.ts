@@ -1,5 +1,6 @@
 import { authCalls } from '@/api/auth';
 import { Credentials } from '@/api/credentials';
+import { removeSharedPdfs } from '@/device/share-pdf';
 import { answerDialog } from '@/store/dialog';
 import { useKnownAccounts } from '@/store/known-accounts';
 import { useSession, type Account, type Ending } from '@/store/session';
@@ -7,6 +8,7 @@ import { activity } from './activity';
 import { deviceKey } from './device-key';
 import { knownAccounts } from './known-accounts';
 import { notificationQuestion } from './notification-question';
+import { newsFeed } from './push/news-feed';
 import { closeReads, openReads } from './reads';
 import { saved } from './saved/saved';
 
@@ -15,6 +17,14 @@ const credentialsFrom = (refreshToken: string) =>
     saveRefreshToken: saved.refreshToken.write,
     onRefused: () => void endSession('refused'),
   });
+
+const eraseSession = () =>
+  Promise.all([saved.account.remove(), saved.refreshToken.remove(), deviceKey.forget()]);
+
+const eraseNewsAndReceipts = () => newsFeed.end().then(removeSharedPdfs);
+
+/** Erases what outlives a lapsed session. */
+const eraseLeftovers = () => Promise.all([eraseNewsAndReceipts(), saved.reads.remove()]);
 
 /** At a cold start: carries on with the saved session unless it has been idle too long. */
 export async function restoreSession(): Promise<void> {
@@ -25,6 +35,8 @@ export async function restoreSession(): Promise<void> {
       activity.load(),
       knownAccounts.load(),
     ]);
+    // iOS keeps the keychain after an uninstall.
+    if (activity.isNewInstall()) return void (await Promise.all([eraseSession(), newsFeed.end()]));
     if (!account || !refreshToken) return;
     Credentials.current = credentialsFrom(refreshToken);
     if (activity.isIdle()) return await endSession('idle', account);
@@ -46,6 +58,7 @@ async function firstSetupStep(mustChangePassword: boolean): Promise<Account['set
 
 export async function logIn(accountId: string, password: string): Promise<void> {
   const answer = await authCalls.login(accountId, password);
+  if ((await newsFeed.owner()) !== answer.user_id) await eraseNewsAndReceipts();
   const account: Account = {
     userId: answer.user_id,
     accountId,
@@ -86,20 +99,16 @@ export async function endSession(reason: Ending, account = useSession.getState()
   answerDialog(false);
   closeReads();
 
-  // If the server cannot be told, the session lapses there by itself.
-  if (reason !== 'refused') authCalls.logout(credentials).catch(() => {});
-  await Promise.all([
-    saved.account.remove(),
-    saved.refreshToken.remove(),
-    deviceKey.forget(),
-    reason === 'logout' && saved.reads.remove(),
-  ]);
+  // Logging out at the server would end the push token too, so an idle session is left to lapse there by itself.
+  if (reason === 'logout') authCalls.logout(credentials).catch(() => {});
+  await Promise.all([eraseSession(), reason === 'logout' && eraseLeftovers()]);
 }
 
 /** Takes an account off Login's list, with whatever its lapsed session left on the phone. */
 export async function forgetAccount(userId: string): Promise<void> {
-  const usedLast = useKnownAccounts.getState()[0]?.userId === userId;
-  await Promise.all([knownAccounts.remove(userId), usedLast && saved.reads.remove()]);
+  const [usedLast] = useKnownAccounts.getState();
+  if (usedLast?.userId === userId) await eraseLeftovers();
+  await knownAccounts.remove(userId);
 }
 
 export function endSessionIfIdle(): void {

@@ -10,11 +10,9 @@ interface Question {
 
 interface DialogState {
   open: (Question & { resolve: (confirmed: boolean) => void }) | null;
-  /** The mounted hosts, innermost last. */
-  hosts: string[];
 }
 
-export const useDialog = create<DialogState>(() => ({ open: null, hosts: [] }));
+export const useDialog = create<DialogState>(() => ({ open: null }));
 
 export function answerDialog(confirmed: boolean): void {
   const { open } = useDialog.getState();

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { logIn } from '@/services/session';
 import { App } from '../../app/App';
+import { news } from './news';
 import { phone } from './phone';
 import { killApp } from './process';
 import { guardian, page, policy, ward } from './samples';
@@ -24,7 +25,7 @@ export function serve(user = guardian) {
     must_change_password: user.must_change_password,
   });
   server.on('POST /auth/refresh', tokens(2));
-  server.on('POST /auth/logout', undefined);
+  server.on('POST /auth/logout', news.endToken);
   server.on('GET /me', user);
   server.on('PATCH /me', undefined);
   server.on('GET /wards', page([ward]));

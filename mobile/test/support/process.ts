@@ -8,6 +8,7 @@ import { useEarlierPaymentStore } from '@/store/earlier-payment';
 import { useKnownAccounts } from '@/store/known-accounts';
 import { useAwaitedCode, useIdText } from '@/store/recovery';
 import { useSession } from '@/store/session';
+import { useBanners } from '@/store/toast';
 
 /** The query client that the app is using now. */
 export const queryClient = () => useReads.getState().client;
@@ -25,6 +26,7 @@ export function killApp() {
     useSession,
     useConnection,
     useDialog,
+    useBanners,
     useClock,
     useAwaitedCode,
     useIdText,

@@ -1,4 +1,3 @@
-import { useEffect, useId } from 'react';
 import { ScrollView } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/common/theme';
@@ -8,17 +7,10 @@ import { Column } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** Draws `confirm()`'s question. The app has one host and each sheet another, as iOS shows a modal only from the top one. */
+/** Draws `confirm()`'s question. */
 export function DialogHost() {
-  const id = useId();
   const styles = useStyles();
-  const question = useDialog(({ open, hosts }) => (hosts.at(-1) === id ? open : null));
-
-  useEffect(() => {
-    useDialog.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useDialog.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
-
+  const question = useDialog(({ open }) => open);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
   return (

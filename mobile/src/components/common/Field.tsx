@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { radius, size, space, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/device/announce';
 import { makeStyles } from '@/hooks/common/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ interface Props {
 /** A control's label above it, and its error, warning or hint below. */
 export function Field({ label, hint, warning, error, children }: Props) {
   const note = error ?? warning ?? hint;
+  useAnnouncement(error ?? warning);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/device/announce';
 import { useColors } from '@/hooks/common/theme';
 import { useErrorMessage } from '@/hooks/common/time';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,8 @@ interface Props {
 
 export function Notice({ tone = 'info', icon = ICONS[tone], title, message, children }: Props) {
   const { ground, ink } = useColors().tones[tone];
+  // The plain tones describe a screen. The others report something that has happened.
+  useAnnouncement(...(tone === 'info' || tone === 'neutral' ? [] : [title, message]));
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,38 +1,24 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/common/theme';
 import { KeyboardAvoidingView } from './keyboard';
+import { Layer, type LayerProps } from './Layer';
 
-interface Props {
-  label: string;
-  /** Called for a tap outside, Escape and Android's back button. */
-  onDismiss: () => void;
-  style: ViewStyle;
-  children: ReactNode;
-}
-
-/** The dimmed layer under sheets and dialogs. */
-export function Overlay({ label, onDismiss, style, children }: Props) {
+/** The dimmed layer under sheets and dialogs. A tap on it dismisses them. */
+export function Overlay({ style, children, ...layer }: LayerProps & { style: ViewStyle }) {
   const { scrim } = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <Layer {...layer}>
       <Pressable
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={layer.onDismiss}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/common/theme';
 import { IconButton } from './Button';
-import { DialogHost } from './DialogHost';
 import { Inline } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -26,6 +26,7 @@ export function Sheet({ visible, ...sheet }: Props) {
 function OpenSheet({ title, busy, onClose, children }: Omit<Props, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const onTopScreen = useIsFocused();
   const [translateY] = useState(() => new Animated.Value(120));
   useEffect(() => {
     const rise = Animated.timing(translateY, {
@@ -40,6 +41,7 @@ function OpenSheet({ title, busy, onClose, children }: Omit<Props, 'visible'>) {
   return (
     <Overlay
       label={title}
+      hidden={!onTopScreen}
       onDismiss={() => busy || onClose()}
       style={{ justifyContent: 'flex-end', paddingTop: insets.top + space.lg }}
     >
@@ -57,7 +59,6 @@ function OpenSheet({ title, busy, onClose, children }: Omit<Props, 'visible'>) {
           {children}
         </ScrollView>
       </Animated.View>
-      <DialogHost />
     </Overlay>
   );
 }

@@ -12,7 +12,11 @@ function PermissionRow() {
     <Row
       icon={granted ? 'bell' : 'bell-off'}
       title={granted ? 'Notifications are on' : 'Turn on notifications'}
-      subtitle={granted ? 'They arrive while the app is open' : 'For now, they show as banners in the app'}
+      subtitle={
+        granted
+          ? 'While the app is closed, they can be hours late'
+          : 'For now, they show as banners in the app'
+      }
       onPress={change}
     />
   );

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Notification } from '@school-wallet/contract';
-import { useMutation } from '@tanstack/react-query';
+import { MINUTE_MS, type Notification } from '@school-wallet/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { notificationCalls } from '@/api/notifications';
 import { queryKeys } from '@/api/query-keys';
@@ -11,8 +11,13 @@ import { useIsGuardian } from '@/store/session';
 
 export const useNotifications = () => usePagedRead(queryKeys.notifications, notificationCalls.list);
 
-export const useUnreadCount = () =>
-  useRead({ queryKey: queryKeys.unreadNotifications, queryFn: notificationCalls.unread }).data?.count ?? 0;
+const UNREAD = { queryKey: queryKeys.unreadNotifications, queryFn: notificationCalls.unread };
+
+export const useUnreadCount = () => useRead(UNREAD).data?.count ?? 0;
+
+/** Fetching news is no use of the session, so this is also what keeps it open at the server during a long form. */
+export const useKeepUnreadFresh = () =>
+  void useQuery({ ...UNREAD, refetchInterval: MINUTE_MS, notifyOnChangeProps: [] });
 
 export const useMarkAllRead = () => useMutation({ mutationFn: () => notificationCalls.markRead() });
 

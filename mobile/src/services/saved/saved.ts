@@ -5,7 +5,7 @@ import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { isAnswerTo } from '@/api/query-shapes';
 import { plainStorage } from '@/device/plain-storage';
-import { secureStorage } from '@/device/secure-storage';
+import { backgroundSecureStorage, secureStorage } from '@/device/secure-storage';
 import type { SavedPayment } from '@/store/earlier-payment';
 import type { KnownAccount } from '@/store/known-accounts';
 import type { AwaitedCode } from '@/store/recovery';
@@ -32,6 +32,9 @@ const knownAccount: z.ZodType<KnownAccount> = z.object({
   name: z.string().optional(),
   school: accountApi.me.response.shape.school.optional(),
 });
+
+/** The token is null once the server has refused it. */
+const newsFeed = z.object({ userId: z.string(), token: z.string().nullable(), after: z.string() });
 
 const awaitedCode: z.ZodType<AwaitedCode> = z.object({
   accountId: z.string(),
@@ -90,6 +93,7 @@ export const saved = {
   account: entry(secureStorage, 'account', json(account)),
   refreshToken: entry(secureStorage, 'refresh_token', text),
   deviceKey: entry(secureStorage, 'device_key', text),
+  newsFeed: entry(backgroundSecureStorage, 'news_feed', json(newsFeed)),
 
   lastTouch: entry(plainStorage, 'last_touch', json(milliseconds)),
   clock: entry(plainStorage, 'clock', json(clock)),
