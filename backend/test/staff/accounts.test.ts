@@ -193,7 +193,13 @@ describe('bands', () => {
     await school.giveBand(school.ward);
     for (const query of [{ search: 'cde-234' }, { status: 'active' }]) {
       expect((await school.staff.ok(staffBandApi.list, about(school, undefined, { query }))).items).toEqual([
-        { serial: 'ABCDE23456', status: 'active', student_id: school.ward.id, student_name: 'Ama Sample' },
+        {
+          serial: 'ABCDE23456',
+          status: 'active',
+          needs_pin: false,
+          student_id: school.ward.id,
+          student_name: 'Ama Sample',
+        },
       ]);
     }
   });

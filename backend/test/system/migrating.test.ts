@@ -81,13 +81,15 @@ test('reconciliations that are stuck leave a connection for a statement', async 
   await reconciliations;
 });
 
-test('reports that are stuck take no connection from the tills', async () => {
+test('reports that are stuck take no connection from tills or parents', async () => {
   await school.staff.session();
   // Statements read the top-ups, and a sale does not.
   const release = await hold('lock table topups');
   const query = { from: '2027-03-01', to: '2027-03-01' };
   const reports = times(20, () => school.staff.call(staffReportApi.statement, { query }));
-  await eventually(async () => expect(await waitingFor('topups')).toBeGreaterThanOrEqual(6));
+  // One statement, and the job that polls each of the three networks.
+  await eventually(async () => expect(await waitingFor('topups')).toBe(4));
+  await school.historyOf(school.ward);
   expect((await school.buy(school.ward, 100)).status).toBe(200);
   await release();
   expect(new Set((await reports).map(({ status }) => status))).toEqual(new Set([200]));
