@@ -44,9 +44,12 @@ test('from first login to the receipt of a lunch', async ({ page, school }) => {
   await school.giveBand(ward);
   const { body: lunch } = await school.buy(ward, 850);
   await logOut(page);
-  expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(
-    guardian.full_name,
+  // Only Login's list of accounts keeps the guardian's name, and nothing keeps a ward or a figure.
+  const stored = await page.evaluate(() =>
+    [localStorage, sessionStorage].flatMap((each) => Object.entries(each)),
   );
+  const holding = (words) => stored.filter(([, value]) => value.includes(words)).map(([key]) => key);
+  expect([guardian.full_name, ward.full_name, '_minor'].map(holding)).toEqual([['known_accounts'], [], []]);
 
   await logIn(page, ward);
   await openTab(page, 'History');
