@@ -113,7 +113,7 @@ test('two guardians disagree, and the till follows each answer', async ({ page, 
   await school.equip(ward, 9000, { daily_minor: 1000 });
   const params = { id: ward.id, decline_id: (await school.buy(ward, 3600)).body.error.details.decline_id };
   await ward.ok(limitApi.askToAllow, { params });
-  await page.route('**/notifications/unread', (route) => route.fulfill({ json: { count: 0, latest: [] } }));
+  await page.route('**/push/messages*', (route) => route.abort());
   await logIn(page, guardian);
   await expect(button(page, `Allow ${purchase}`)).toBeInViewport();
 

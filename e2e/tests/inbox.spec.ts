@@ -34,7 +34,7 @@ test('a ticket is opened, answered by banner, closed and reopened, with its word
   const [ticket] = (await school.guardian.ok(supportApi.list)).items;
   await school.staff.ok(staffTicketApi.answer, about(ticket, { body: `Ours: ${ODD}` }));
   await school.staff.ok(staffTicketApi.close, about(ticket));
-  await banner(page, /Kɔfi/).click();
+  await banner(page, /Kɔfi/).first().click();
   await expect(text(page, `Mine: ${ODD}`)).toBeVisible();
   await expect(text(page, `Ours: ${ODD}`)).toBeVisible();
   await expect(text(page, 'This ticket is closed.')).toBeVisible();

@@ -55,6 +55,9 @@ describe('confirming', () => {
     await screen.findByText(sent.reference);
     expect(localAuthentication.authenticateAsync).toHaveBeenCalledWith({
       promptMessage: 'Send GHS 12.50 to Kofi Mensah',
+      biometricsSecurityLevel: 'strong',
+      disableDeviceFallback: false,
+      cancelLabel: 'Cancel',
     });
     expect(server.requests(TRANSFER)[0].body).toEqual({
       ward_id: ward.id,
