@@ -81,6 +81,7 @@ export const manyRows = (count) =>
 function cellXml(value, column, row) {
   const r = `${String.fromCharCode(65 + column)}${row}`;
   if (value instanceof Date) return `<c r="${r}" t="d"><v>${value.toISOString()}</v></c>`;
+  if (/^#[A-Z]/.test(value)) return `<c r="${r}" t="e"><v>${value}</v></c>`;
   if (typeof value === 'number') return `<c r="${r}"><v>${value}</v></c>`;
   return `<c r="${r}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }

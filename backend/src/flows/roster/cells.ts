@@ -18,7 +18,7 @@ const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
 // What a rounded number becomes when the spreadsheet is then told to show all its digits.
 const ROUNDED_OUT = /^233\d{3}0{6}$/;
 const WORKBOOK_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|#+)$/;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!|CALC!|FIELD!|#+)$/;
 const DITTO = /^([-–—]{0,3} ?(do|ditto)\.? ?[-–—]{0,3}|same|(same )?as above|["“”〃]{1,2}|''|,,)$/i;
 const AS_TEXT = 'Format the column as Text and type it again.';
 const LONGEST_QUOTE = 40;
@@ -37,6 +37,8 @@ export function tidy(cell: string): string {
 /** A clerk's mark for "the same as above". */
 export const isDitto = (cell: string) => DITTO.test(cell.trim());
 
+export const isFormulaError = (text: string) => FORMULA_ERROR.test(text);
+
 export const shortened = (text: string) =>
   text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE).toWellFormed()}…` : text;
 export const quoted = (text: string) => `"${shortened(text)}"`;
@@ -48,7 +50,7 @@ function textOf(max: number) {
     const issue = schema.safeParse(text).error?.issues[0];
     if (issue) throw new CellProblem(`${what}${issue.message}`);
     if (/\p{Cc}/u.test(text)) throw new CellProblem(`${what} holds a hidden character. Type it again.`);
-    if (FORMULA_ERROR.test(text))
+    if (isFormulaError(text))
       throw new CellProblem(`${what} is the formula error ${text}. Type the value in.`);
     // Plain "CSV" stores a question mark for each letter that it lacks.
     if (/[?\ufffd]/.test(text)) {

@@ -4,7 +4,7 @@ import {
   type RosterColumn,
   type RosterGuardian,
 } from '@school-wallet/contract/staff';
-import { readHeading, type Heading } from './headings';
+import { namesAnOutsider, readHeading, type Heading } from './headings';
 
 export type Owner = 'student' | RosterGuardian;
 
@@ -19,6 +19,8 @@ export const guardianOf = (column?: RosterColumn) =>
 const mayRepeat = (column: RosterColumn) => /^ignored$|_phone$|_other_names$/.test(column);
 
 const isName = ({ field }: Heading) => NAME_PARTS.some((part) => part === field);
+const isBare = (heading?: Heading): heading is Heading & { field: 'phone' | 'relationship' } =>
+  (heading?.field === 'phone' || heading?.field === 'relationship') && !heading.person;
 
 /** Tells apart "Guardian 1" and "Guardian 2", or a "Parent" and a "Guardian" who each have a name. */
 function numberGuardians(headings: Heading[]): Map<Heading, RosterGuardian | undefined> {
@@ -70,13 +72,11 @@ function byPosition(headings: (Heading | undefined)[], worded: RosterColumn[]): 
   const guardiansIn = (some: RosterColumn[]) => [
     ...new Set(some.flatMap((column) => guardianOf(column) ?? [])),
   ];
-  const bare = headings.flatMap((heading, index) => {
-    const field = heading?.field;
-    const isBare = (field === 'phone' || field === 'relationship') && !heading?.person;
-    return isBare && worded[index] === 'ignored'
-      ? [{ field, index, before: guardiansIn(worded.slice(0, index)) }]
-      : [];
-  });
+  const bare = headings.flatMap((heading, index) =>
+    isBare(heading) && worded[index] === 'ignored'
+      ? [{ field: heading.field, index, before: guardiansIn(worded.slice(0, index)) }]
+      : [],
+  );
   const lacking = (field: 'phone' | 'relationship', guardians: RosterGuardian[]) =>
     guardians.filter(
       (guardian) => !columns.includes(`${guardian}_${field}`) && (field === 'phone' || !isParent(guardian)),
@@ -105,9 +105,20 @@ function byPosition(headings: (Heading | undefined)[], worded: RosterColumn[]): 
   return columns;
 }
 
+/** A bare "Phone" after "Emergency contact" or "Class teacher" may be theirs, so it is left for the clerk. */
+function readHeadings(cells: string[], chosen: Map<number, RosterColumn>): (Heading | undefined)[] {
+  let followsOutsider = false;
+  return cells.map((cell, index) => {
+    const heading = readHeading(cell);
+    if (heading?.person || guardianOf(chosen.get(index))) followsOutsider = false;
+    else if (namesAnOutsider(cell)) followsOutsider = true;
+    return followsOutsider && isBare(heading) ? undefined : heading;
+  });
+}
+
 /** What each column is taken for. `chosen` has the clerk's own choices, by position. */
 export function takeColumns(cells: string[], chosen: Map<number, RosterColumn>): RosterColumn[] {
-  const headings = cells.map(readHeading);
+  const headings = readHeadings(cells, chosen);
   // A name that the clerk leaves out still owns the phone beside it, which must not pass to someone else.
   const worded = byWords(headings).map((guess, index) => {
     const choice = chosen.get(index) ?? 'ignored';

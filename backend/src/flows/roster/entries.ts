@@ -1,16 +1,20 @@
 import { ROSTER_GUARDIANS, type RosterColumn } from '@school-wallet/contract/staff';
-import { isDitto, quoted, tidy } from './cells';
+import { isFormulaError, quoted, tidy } from './cells';
 import { classInTitle, classNamedBy } from './classes';
 import { guardianOf } from './columns';
+import { withDittos } from './dittos';
 import { reportOn, type Findings, type Report } from './findings';
 import { countHeadings } from './heading-row';
 import { readHeading } from './headings';
 import type { Layout } from './layout';
+import { looksLikePhone } from './phones';
 import { readRow, type Entry } from './row';
 import { MAX_COLUMNS, type SheetRow } from './sheet';
 import { eachInTurns } from './turns';
 
 const TOTAL = /^(grand |sub ?)?total\b/i;
+const WITHIN_A_CLASS = /^(boys|girls|(fe)?males?)$/i;
+const LABELLED = /^\D+:( |$)/;
 const COUNT = /^\d{1,5}\.?$/;
 const SPILL_HINT = 'The row has more cells than there are headings: put a name that holds a comma in quotes.';
 const FEWEST_CELLS_OF_A_STUDENT = 3;
@@ -22,6 +26,7 @@ class SheetReader {
   private above: SheetRow | undefined;
   /** From the tab's name, a title or a row between students, on a sheet with no column for the class. */
   private classOfSection: string | undefined;
+  private hasClassDividers = false;
   private readonly owners;
   private readonly guardians;
 
@@ -53,12 +58,13 @@ class SheetReader {
     const place = placeOf(row);
     const own: Findings = { problems: [], notes: [] };
     const report = reportOn(own, place);
-    const texts = this.withDittos(cells, report);
+    const known = withDittos(this.layout, cells, this.above, report);
+    const texts = known.map((text, index) => (columns[index] === 'ignored' ? '' : text));
     const hasNumber = /\d/.test(texts[columns.indexOf('admission_number')] ?? '');
     this.above = undefined;
     if (!hasNumber && this.isHeadings(cells)) return this.skipHeadings(row, cells);
     if (own.problems.length === 0 && this.isAboutNobody(texts)) return this.skip(row, cells);
-    this.above = { row, cells: texts };
+    this.above = { row, cells: known };
 
     const spills = sheet.name === undefined && cells.length > headings.cells.length;
     const textsOf = (column: RosterColumn) => texts.filter((_, index) => columns[index] === column);
@@ -80,23 +86,6 @@ class SheetReader {
     this.classOfSection = name;
     this.reportOn(row).note('reading', `${quoted(name)} is taken as the class of the students below.`);
     return true;
-  }
-
-  /** The tidied cells of the columns that are read, with what each ditto mark stands for. */
-  private withDittos(cells: string[], report: Report): string[] {
-    const copied: string[] = [];
-    const texts = this.layout.columns.map((column, index) => {
-      const cell = column === 'ignored' ? '' : (cells[index] ?? '');
-      if (!isDitto(cell)) return cell && tidy(cell);
-      const text = this.above?.cells[index] ?? '';
-      copied.push(text ? quoted(text) : 'an empty cell');
-      return text;
-    });
-    if (copied.length === 0) return texts;
-    if (this.above)
-      report.note('reading', `Ditto is read as ${copied.join(', ')}, from row ${this.above.row}.`);
-    else report.problem('A ditto mark has no student just above it. Type the value in.');
-    return texts;
   }
 
   private isHeadings(cells: string[]): boolean {
@@ -126,10 +115,17 @@ class SheetReader {
 
   /** A divider such as "GIRLS", a total, or a line such as "Signed, Mr Mensah". */
   private isAboutNobody(texts: string[]): boolean {
-    const [first = '', ...rest] = texts.filter(Boolean);
-    if (rest.length === 0 || (TOTAL.test(first) && rest.every((text) => COUNT.test(text)))) return true;
-    const hasGuardian = texts.some((text, index) => text && this.owners[index]);
-    return !hasGuardian && /^\D+$/.test(texts[this.layout.columns.indexOf('admission_number')] ?? '');
+    const filled = texts.filter(Boolean);
+    const [first = '', ...rest] = filled;
+    // Formulas are often copied down beyond the last student.
+    if (rest.length === 0 || filled.every(isFormulaError)) return true;
+    if (TOTAL.test(first) && rest.every((text) => COUNT.test(text))) return true;
+    const number = texts[this.layout.columns.indexOf('admission_number')] ?? '';
+    const ofGuardians = texts.filter((text, index) => text && this.owners[index]);
+    if (LABELLED.test(number) && !ofGuardians.some(looksLikePhone)) return true;
+    // Without its space, "P 1" could be an admission number.
+    const isClass = number.includes(' ') && classInTitle(number) !== undefined;
+    return ofGuardians.length === 0 && (isClass || /^\D+$/.test(number));
   }
 
   private skip(row: number, cells: string[]): undefined {
@@ -137,10 +133,22 @@ class SheetReader {
     // Lists are often numbered beyond their last student.
     const isOnlyNumbered =
       COUNT.test(text) && !cells[this.layout.columns.indexOf('admission_number')]?.trim();
-    if (!text || isOnlyNumbered || this.enterClass(classNamedBy(text), row)) return;
+    if (!text || isOnlyNumbered) return;
+    if (this.enterClass(classNamedBy(text), row)) {
+      this.hasClassDividers = true;
+      return;
+    }
+    // It may name a class in words unknown here, and no class is better than a wrong one.
+    const endsClass =
+      this.hasClassDividers &&
+      this.classOfSection &&
+      filledIn(cells).length === 1 &&
+      !WITHIN_A_CLASS.test(text);
+    const more = endsClass ? ` The class ${this.classOfSection} is taken to end here.` : '';
+    if (endsClass) this.classOfSection = undefined;
     this.reportOn(row).note(
       'left_out',
-      `${quoted(text)} is skipped: it is not a student with a number and a name.`,
+      `${quoted(text)} is skipped: it is not a student with a number and a name.${more}`,
     );
   }
 }

@@ -29,7 +29,7 @@ const FIELDS = {
   stream: ['(class)?(stream|arm|section)(name)?'],
   name: ['(full|official)?names?|namesinfull|nameinfull'],
   first_name: ['(first|given|fore|christian|f)names?'],
-  other_names: ['(middle|other|second|middleother|m)names?|middleinitials?'],
+  other_names: ['(middle|other|second|middleother|m)names?|middle(initials?)?'],
   surname: ['(sur|last|family|l)names?'],
   phone: [PHONE, `${WHICH_PHONE}${PHONE}|(whatsapp|momo)${NUMBER}?`],
   relationship: [`relation(ship)?(type)?((to|with)(the)?${PEOPLE.student})?`],
@@ -110,8 +110,14 @@ export function readHeading(cell: string): Heading | undefined {
 }
 
 const OF_PEOPLE = /name|guardian|parent|father|mother|sponsor|\bkin\b|phone|mobile|contact/i;
+const PART_OF_A_NAME = /^(first|last|others?|initials?|m\.?i\.?|suffix)$/i;
+const OF_OUTSIDERS = /emergency|\bkin\b|teacher|doctor|physician|sponsor|driver|contact person|pick.?up/i;
 const OF_OTHER_THINGS =
   /mail|address|occupation|profession|employ|school|house|teacher|user|tongue|town|religion|signature|education/i;
 
 /** Whether the clerk should hear that a column with this heading is not read. */
-export const mayNamePeople = (cell: string) => OF_PEOPLE.test(cell) && !OF_OTHER_THINGS.test(cell);
+export const mayNamePeople = (cell: string) =>
+  PART_OF_A_NAME.test(cell) || (OF_PEOPLE.test(cell) && !OF_OTHER_THINGS.test(cell));
+
+/** Whether the heading is about someone who is neither the student nor a guardian. */
+export const namesAnOutsider = (cell: string) => OF_OUTSIDERS.test(cell.slice(0, LONGEST_HEADING));

@@ -6,6 +6,7 @@ import { guardianOf, isParent, problemsWithColumns, takeColumns } from './column
 import { reportOn, type Findings, type Place, type Report } from './findings';
 import { findHeadings, type HeadingRow } from './heading-row';
 import { mayNamePeople } from './headings';
+import { namesNobody } from './names';
 import { looksLikePhone } from './phones';
 import { MAX_COLUMNS, tooManyRows, type Sheet, type SheetRow } from './sheet';
 import { eachInTurns } from './turns';
@@ -19,8 +20,8 @@ export interface Layout {
   columns: RosterColumn[];
   /** Each column's first value. */
   examples: string[];
-  /** Columns of fathers or mothers are not read, because of `namesEveryGuardian`. */
-  skipsParents: boolean;
+  /** As `columns`, with those of fathers and mothers that are not read because of `namesEveryGuardian`. */
+  known: RosterColumn[];
   placeOf(row: number): Place;
 }
 
@@ -41,7 +42,11 @@ async function namesEveryGuardian(columns: RosterColumn[], rows: SheetRow[]): Pr
   const ofGuardian = columns.map((column) => /^guardian_(name|surname|account_id)$/.test(column));
   let always = columns.includes('guardian_phone') && ofGuardian.includes(true) && ofParents.includes(true);
   await eachInTurns(always ? rows : [], ({ cells }) => {
-    const anyFilled = (wanted: boolean[]) => wanted.some((is, index) => is && tidy(cells[index] ?? ''));
+    const anyFilled = (wanted: boolean[]) =>
+      cells
+        .filter((_, index) => wanted[index])
+        .map(tidy)
+        .some((text) => text && !namesNobody(text));
     always &&= anyFilled(ofGuardian) || !anyFilled(ofParents);
   });
   return always;
@@ -63,7 +68,7 @@ async function layoutOf(sheet: Sheet, chosen: Choices['columns'], isOneOfSeveral
     ? taken.map((column) => (isOnRecord(column) ? 'ignored' : column))
     : taken;
   const placeOf = (row: number) => (isOneOfSeveral ? { row, sheet: sheet.name } : { row });
-  return { sheet, headings, rows, columns, examples, placeOf, skipsParents: columns.join() !== taken.join() };
+  return { sheet, headings, rows, columns, examples, placeOf, known: taken };
 }
 
 /** A list of fees has students but no guardians, and a list of staff has neither. */
@@ -93,9 +98,10 @@ function noteUnreadPeople(layout: Layout, report: Report): void {
     .filter(({ taken_for, example }) => taken_for === 'ignored' && example)
     .filter(({ heading, example }) => !heading || mayNamePeople(heading) || looksLikePhone(example))
     .map(({ letter, heading }) => (heading ? quoted(heading) : `column ${letter}`));
-  const why = layout.skipsParents
-    ? ' Every student has a guardian named, so fathers and mothers are not added.'
-    : '';
+  const why =
+    layout.columns.join() !== layout.known.join()
+      ? ' Every student has a guardian named, so fathers and mothers are not added.'
+      : '';
   if (unread.length > 0)
     report.note(
       'left_out',

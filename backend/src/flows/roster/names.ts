@@ -7,6 +7,12 @@ export const spellingKey = (name: string) =>
     .toLowerCase()
     .replace(/[‘’ʼ`]/g, "'");
 
+const NOBODY =
+  /^((same as |the )?(father|mother)|both|(both )?parents?|yes|no|self|other|unknown|not (known|available|applicable|provided))$/i;
+
+/** Words that stand where a guardian's name should, such as "Same as father". */
+export const namesNobody = (text: string) => NOBODY.test(text);
+
 const wordsIn = (text: string): string[] => toSearchForm(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 const holdsAll = (words: string[], wanted: string[]) => wanted.every((word) => words.includes(word));
 

@@ -2,6 +2,7 @@ import { ROSTER_COLUMNS, type RosterColumn, type RosterGuardian } from '@school-
 import {
   attempt,
   CellProblem,
+  isFormulaError,
   quoted,
   readAccountId,
   readCode,
@@ -12,7 +13,7 @@ import {
 import { withStream } from './classes';
 import { isParent, NAME_PARTS, type Owner } from './columns';
 import type { Place, Report } from './findings';
-import { joinName } from './names';
+import { joinName, namesNobody } from './names';
 import { readContact, type Contact } from './phones';
 
 /** A guardian as one row gives them. */
@@ -43,8 +44,8 @@ interface Row {
 }
 
 const DEAD = /^(the )?late\b|\(late\)|\b(deceased|dead)\b/i;
-const NOBODY =
-  /^((same as |the )?(father|mother)|both|(both )?parents?|yes|no|self|other|unknown|not (known|available|applicable|provided))$/i;
+/** What a formula gives when the cell that it copies is empty. */
+const COPIED_BLANK = '0';
 
 const whose = (owner: Owner) =>
   /\d/.test(owner) ? ROSTER_COLUMNS[`${owner}_name`].replace(' name', "'s") : `The ${owner}'s`;
@@ -55,10 +56,21 @@ function checked<Value>({ report }: Row, read: () => Value): Value | undefined {
   return value instanceof CellProblem ? report.problem(value.message) : value;
 }
 
+/** For a cell that an account can do without, which a failed look-up must not stop. */
+function optionalTextOf(row: Row, column: RosterColumn): string {
+  const text = textOf(row, column);
+  if (!isFormulaError(text)) return text;
+  row.report.note('left_out', `"${ROSTER_COLUMNS[column]}" is the formula error ${text}, and is left out.`);
+  return '';
+}
+
 function nameOf(row: Row, owner: Owner): string {
-  const [what, parts] = [`${whose(owner)} name`, NAME_PARTS.map((part) => textOf(row, `${owner}_${part}`))];
+  const what = `${whose(owner)} name`;
+  const parts = NAME_PARTS.map((part) =>
+    row.textsOf(`${owner}_${part}`).filter((text) => text && text !== COPIED_BLANK),
+  );
   const name = checked(row, () =>
-    readName(what, joinName(parts.map((part) => part && readText(what, part)))),
+    readName(what, joinName(parts.map((texts) => texts.map((text) => readText(what, text)).join(' ')))),
   );
   return name ?? parts.join('');
 }
@@ -75,8 +87,9 @@ function readGuardian(row: Row, owner: RosterGuardian): Mention | undefined {
   const full_name = nameOf(row, owner);
   const phoneText = textOf(row, `${owner}_phone`);
   const accountId =
-    checked(row, () => readAccountId(`${whose(owner)} account ID`, textOf(row, `${owner}_account_id`))) ||
-    null;
+    checked(row, () =>
+      readAccountId(`${whose(owner)} account ID`, optionalTextOf(row, `${owner}_account_id`)),
+    ) || null;
   if (!full_name && !accountId) {
     if (phoneText)
       report.note(
@@ -89,14 +102,29 @@ function readGuardian(row: Row, owner: RosterGuardian): Mention | undefined {
     return report.note('left_out', `${quoted(full_name)} is marked as deceased, and gets no account.`);
 
   const contact = contactOf(row, owner);
-  if (!contact.number && !accountId && NOBODY.test(full_name))
+  if (!contact.number && !accountId && namesNobody(full_name))
     return report.note(
       'left_out',
       `${whose(owner)} name ${quoted(full_name)} names nobody, so it gets no account.`,
     );
-  const given = checked(row, () => readLabel('The relationship', textOf(row, `${owner}_relationship`)));
+  const given = checked(row, () =>
+    readLabel('The relationship', optionalTextOf(row, `${owner}_relationship`)),
+  );
   const relationship = given?.toLowerCase().replace(/\.$/, '') || (isParent(owner) ? owner : 'guardian');
   return { place, full_name, accountId, relationship, ...contact };
+}
+
+/** "Father" under Guardian, beside the father's own phone, is not one more person. */
+function readGuardians(row: Row, owners: RosterGuardian[]): Mention[] {
+  const mentions = owners.flatMap((owner) => readGuardian(row, owner) ?? []);
+  return mentions.filter(({ full_name, number, accountId }) => {
+    if (accountId || !namesNobody(full_name)) return true;
+    const meant = mentions.find((other) => other.number === number && !namesNobody(other.full_name));
+    if (meant)
+      row.report.note('merge', `"${full_name}" is taken to be this student's guardian "${meant.full_name}".`);
+    else row.report.note('reading', `"${full_name}" is all that this row gives of a guardian's name.`);
+    return !meant;
+  });
 }
 
 /** An account works without a class, so a damaged one stops nothing. */
@@ -133,6 +161,6 @@ export function readRow(row: Row, guardians: RosterGuardian[], classOfSection?: 
     full_name,
     class: classOf(row, classOfSection),
     phone,
-    guardians: guardians.flatMap((owner) => readGuardian(row, owner) ?? []),
+    guardians: readGuardians(row, guardians),
   };
 }
