@@ -3,7 +3,7 @@ import type { Statement } from '@school-wallet/contract/staff';
 import { sql } from 'kysely';
 import { within } from '../domain/school/scope';
 import { topUpsWithin } from '../domain/topup/desk';
-import type { Context } from '../platform/context';
+import { inTransaction, type Context } from '../platform/context';
 import { anyOf } from '../platform/database/sql';
 import { inRange, type Coverage } from './coverage';
 import { walletTotals } from './holdings';
@@ -105,16 +105,13 @@ export function payouts({ db }: Context, coverage: Coverage): Promise<Statement[
 
 /** Every part is read at one moment, so they agree even while tills are selling. */
 export function statement(outer: Context, coverage: Coverage): Promise<Statement> {
-  return outer.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (db) => {
-      const context = { ...outer, db };
-      return {
-        wallets: await walletTotals(context, coverage),
-        merchants: await merchantTotals(context, coverage),
-        networks: await networkTotals(context, coverage),
-        payouts: await payouts(context, coverage),
-      };
-    });
+  return inTransaction(outer, async (context) => {
+    await sql`set transaction isolation level repeatable read`.execute(context.db);
+    return {
+      wallets: await walletTotals(context, coverage),
+      merchants: await merchantTotals(context, coverage),
+      networks: await networkTotals(context, coverage),
+      payouts: await payouts(context, coverage),
+    };
+  });
 }
