@@ -38,6 +38,8 @@ it.each([
 describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
   const piece = () => randomBytes(100_000).toString('base64');
 
+  const loggedErrors = () => backend.context.log.error.mock.calls.map(([, message]) => message);
+
   async function download(pieces) {
     vi.spyOn(backend.context.log, 'error').mockImplementation(() => undefined);
     vi.spyOn(CSV_FILES, 'sales').mockImplementation(pieces);
@@ -56,6 +58,7 @@ describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
     });
     fail(new Error('The database went away'));
     await expect(response.text()).rejects.toThrow();
+    expect(loggedErrors()).toEqual(['a download failed']);
   });
 
   it('waits for a caller who is not reading, and ends when they leave', async () => {
@@ -77,5 +80,6 @@ describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
     await response.body.cancel();
     await eventually(() => expect(ended).toBe(true));
     expect(made).toBeLessThan(1000);
+    expect(loggedErrors()).toEqual([]);
   });
 });

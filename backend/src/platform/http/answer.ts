@@ -36,6 +36,15 @@ async function* givingWay(pieces: AsyncIterable<string>) {
   }
 }
 
+/** The compressor logs an error whenever a caller leaves, so this reply's log is kept for failures of our own. */
+function streamTo(reply: FastifyReply, { pieces }: StreamedAnswer): Readable {
+  const { log } = reply;
+  reply.log = log.child({}, { level: 'silent' });
+  return Readable.from(givingWay(pieces), { objectMode: false }).on('error', (err) =>
+    log.error({ err }, 'a download failed'),
+  );
+}
+
 export function errorAnswer({ code, message, details }: ApiError): Answer {
   const body: ErrorBody = { error: { code, message, details } };
   const wait = details.retry_after_s;
@@ -65,8 +74,7 @@ export function presenterOf({ response }: Endpoint): Presenter {
 export function send(reply: FastifyReply, answer: Answer): void {
   const { status, text, headers } = answer;
   if (text !== null) void reply.type('application/json; charset=utf-8');
-  const body =
-    answer instanceof StreamedAnswer ? Readable.from(givingWay(answer.pieces), { objectMode: false }) : text;
+  const body = answer instanceof StreamedAnswer ? streamTo(reply, answer) : text;
   void reply
     .code(status)
     .headers(headers)
