@@ -71,6 +71,34 @@ test("a form left open does not undo a colleague's save", async ({ page, school 
   await expectAccessible(page);
 });
 
+test('closing a guardian warns of a ward whom a colleague has just left with no other', async ({
+  page,
+  school,
+}) => {
+  const { staff, ward, guardian, otherGuardian } = school;
+  await logIn(page, staff);
+  await follow(page, guardian.full_name);
+  await expect(table(page, 'Wards')).toBeVisible();
+  await staff.ok(staffAccountApi.unlink, { params: { id: ward.id, guardian_id: otherGuardian.id } });
+  await press(page, 'Close the account');
+  await expect(dialog(page)).toContainText(`is the only guardian of ${ward.full_name}.`);
+});
+
+test('an account and a statement fit a phone with text at twice the size', async ({ page, school }) => {
+  await school.equip(school.ward, 5000);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await logIn(page, school.staff);
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  for (const [link, name] of [
+    [school.ward.full_name, 'Limits'],
+    ['Statements', 'Wallets'],
+  ]) {
+    await follow(page, link);
+    await expect(table(page, name)).toBeVisible();
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
+  }
+});
+
 test("staff change their password, and a stranger's guesses do not lock their browser", async ({
   page,
   school,

@@ -78,13 +78,12 @@ const SINCE: Record<Refusal['state'], string> = {
 
 const REFUSAL_COLUMNS: Column<Refusal>[] = [
   {
-    title: 'When',
-    cell: ({ created_at }) => <time>{formatDateTime(created_at)}</time>,
-    note: ({ times }) => times > 1 && `The last of ${times} tries`,
+    title: 'Purchase',
+    cell: ({ amount_minor, merchant }) => `${formatMoney(amount_minor)} at ${merchant}`,
+    note: ({ created_at, times }) =>
+      formatDateTime(created_at) + (times > 1 ? `, the last of ${times} tries` : ''),
   },
-  { title: 'Merchant', cell: ({ merchant }) => merchant },
   { title: 'What they were told', cell: ({ message }) => message, note: ({ state }) => nameOf(state, SINCE) },
-  { title: 'Amount (GHS)', end: true, cell: ({ amount_minor }) => formatAmount(amount_minor) },
 ];
 
 export function RefusalsCard({ refusals }: { refusals: Refusal[] }) {

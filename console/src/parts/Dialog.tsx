@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { queryClient } from '../api/queries';
 import { Form, type FormProps, type Typed } from './Form';
 
 interface DialogProps {
@@ -60,6 +61,11 @@ export function Action({
   const [stage, setStage] = useState<'closed' | 'open' | 'sent' | 'too_late'>('closed');
   const isSent = stage === 'sent' || stage === 'too_late';
   const leave = () => setStage(isSent ? 'too_late' : 'closed');
+  function open() {
+    setStage('open');
+    // Its warnings must be true now, and a colleague may have changed things since the page was drawn.
+    if (form.danger) void queryClient.invalidateQueries();
+  }
   async function send(typed: Typed) {
     setStage('sent');
     try {
@@ -72,7 +78,7 @@ export function Action({
   }
   return (
     <>
-      <button type="button" className={LOOKS[look]} onClick={() => setStage('open')}>
+      <button type="button" className={LOOKS[look]} onClick={open}>
         {label}
       </button>
       {stage !== 'closed' && (

@@ -63,7 +63,7 @@ export function Slips({ slips }: { slips: Slip[] }) {
   const more = slips.length - SLIPS_PREVIEWED;
   return (
     <>
-      <p>Print now: a password cannot be shown again, only reissued.</p>
+      <p>Print now. Only a roster&apos;s slips can be printed again, for seven days.</p>
       {!school && account.isError && (
         <Problem
           error={new Error("The school's name and phone could not be fetched.")}

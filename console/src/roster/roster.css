@@ -12,7 +12,7 @@
   white-space: normal;
 }
 .roster-review th:first-child {
-  width: 5.5rem;
+  width: min(5.5rem, 24vw);
 }
 .roster-columns {
   display: grid;

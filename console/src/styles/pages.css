@@ -46,6 +46,7 @@ form.inline {
 }
 form.inline .field {
   flex: 0 1 14rem;
+  min-width: 0;
 }
 form.inline .field:has([name='search'], [name='to'][type='tel']) {
   flex: 1 1 10rem;
@@ -111,12 +112,24 @@ form.inline .notice {
   margin-top: 0.5rem;
 }
 
-.shell :not(.columns) > article table {
+.shell :not(.columns) > article table:where(:has(th:nth-child(5), time)) {
   min-width: 38rem;
 }
 .shell main article .sums table {
-  min-width: 0;
   max-width: 38rem;
+}
+/* A shadow at the edge shows that a table goes on. The card's colour covers it once the end is in sight. */
+.shell .overflow-auto {
+  background:
+    linear-gradient(var(--card), var(--card)) right / 1rem 100% no-repeat local,
+    linear-gradient(to left, color-mix(in srgb, var(--muted) 30%, transparent), transparent) right / 0.75rem
+      100% no-repeat;
+}
+@media (max-width: 30rem) {
+  .shell thead th,
+  .shell td > small {
+    white-space: normal;
+  }
 }
 .shell aside {
   display: flex;

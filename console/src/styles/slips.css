@@ -20,9 +20,13 @@
 }
 .slip .get-app {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 0.75rem;
+}
+.slip .get-app > :first-child {
+  flex: 1 1 8rem;
 }
 .slip b {
   display: block;

@@ -69,6 +69,8 @@ button:focus-visible {
 button.small {
   padding: 0.3rem 0.75rem;
   font-size: 0.875rem;
+}
+td button.small {
   white-space: nowrap;
 }
 a.button {
