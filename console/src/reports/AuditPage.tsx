@@ -6,12 +6,12 @@ import { PagedTable, type Column } from '../parts/Table';
 import { Filters, useFilters } from '../staff/Filters';
 import { useSchool } from '../staff/school';
 
-/** A staff change is recorded as its route, and shown as the contract describes that route. */
+/** A staff change is recorded as its route, and shown as that route's summary, less its advice for programmers. */
 const SUMMARIES = new Map(
   Object.entries(staffContract)
     .filter(([name]) => name.endsWith('Api'))
     .flatMap(([, table]) => Object.values(table) as Endpoint[])
-    .map(({ method, path, summary }) => [`${method} ${path}`, summary]),
+    .map(({ method, path, summary }) => [`${method} ${path}`, summary.split('. ')[0]]),
 );
 
 const ACTOR_NAMES: Record<string, string> = {
