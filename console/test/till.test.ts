@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { isMasked } from '../src/till/display';
 import { AMA, KOFI, openCounter, PIN } from './counter';
 
 const REFUND = { type: 'refund', sale: { reference: '2QNFFY9XSF8E', amount: '8.00', studentName: 'Ama' } };
@@ -138,4 +139,37 @@ test('a sale finished while the last is unknown is neither sent nor queued', asy
   expect(await till.charged()).toEqual([[800, AMA]]);
   await till.type('\n');
   expect((await till.charged())[1]).toEqual([300, KOFI]);
+});
+
+test.each(['Enter', '9'])('a double tap on Refund does not press the %s that comes under it', async (key) => {
+  await till.act(REFUND);
+  await till.act({ type: 'keypad', key }, 150);
+  expect([till.orders.size, till.entry().amount]).toEqual([0, '8.00']);
+  await till.act({ type: 'keypad', key: 'Enter' }, 800);
+  expect(till.orders.size).toBe(1);
+});
+
+test.each([
+  ['3\n', false],
+  ['3', false],
+  ['3\n', true],
+  ['3', true],
+])(
+  "the next child's %j is never charged as the 20 of one who walked off (scanned: %s)",
+  async (typed, hadScanned) => {
+    await till.type('20\n');
+    if (hadScanned) await till.scan(AMA);
+    await till.type(typed);
+    await till.scan(KOFI);
+    await till.type(`${PIN}\n3\n${PIN}\n`);
+    expect(await till.charged()).toEqual([[300, KOFI]]);
+  },
+);
+
+test('a PIN typed where the amount is due is masked', async () => {
+  await till.scan(AMA);
+  await till.type(PIN);
+  expect(isMasked(till.entry(), 'amount')).toBe(true);
+  await till.type('\n12.50');
+  expect(isMasked(till.entry(), 'amount')).toBe(false);
 });

@@ -64,9 +64,6 @@ form.inline .notice {
   word-break: break-all;
   resize: none;
 }
-.masked {
-  -webkit-text-security: disc;
-}
 
 .facts {
   display: flex;

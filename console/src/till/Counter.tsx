@@ -1,6 +1,6 @@
 import { formatMoney, parseAmount } from '@school-wallet/contract';
 import { useId, useLayoutEffect, useRef } from 'react';
-import { displayOf, promptFor } from './display';
+import { displayOf, isMasked, promptFor } from './display';
 import { Keypad } from './Keypad';
 import { FIELDS, type Entry } from './machine/entry';
 import type { TillState } from './machine/till';
@@ -49,6 +49,7 @@ export function Counter({ state, dispatch }: { state: TillState; dispatch: Dispa
             {INPUTS[field].label}
             <input
               value={entry[field]}
+              className={isMasked(entry, field) ? 'masked' : undefined}
               inputMode={INPUTS[field].inputMode}
               enterKeyHint="enter"
               autoComplete="off"

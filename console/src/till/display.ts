@@ -1,5 +1,5 @@
 import { formatMoney, parseAmount } from '@school-wallet/contract';
-import { isBlank, type Entry } from './machine/entry';
+import { isBlank, type Entry, type FieldName } from './machine/entry';
 import type { TillState } from './machine/till';
 import type { Outcome } from './outcomes';
 
@@ -12,6 +12,10 @@ const PROMPTS = {
 
 export const promptFor = ({ kind, field }: Entry) =>
   kind === 'refund' && field === 'amount' ? 'Refund all of the sale, or type a part.' : PROMPTS[field];
+
+/** A child types the PIN as soon as their band is scanned, even while the amount is still due. */
+export const isMasked = (entry: Entry, field: FieldName) =>
+  field === 'pin' || (field === entry.field && entry.serial !== '' && /^\d{3,4}$/.test(entry[field]));
 
 /** What the large panel says. The last customer's "Paid" must never read as the next one's. */
 export function displayOf({ entry, result }: TillState): Outcome & { caption?: string } {

@@ -99,7 +99,7 @@ main.till {
   text-transform: uppercase;
 }
 /* Masked by style: a browser would offer to remember a password field. */
-.entry .pin input {
+.entry .masked {
   -webkit-text-security: disc;
 }
 .entry input[aria-current] {

@@ -17,6 +17,8 @@ export interface Entry extends Record<FieldName, string> {
   problem?: string;
   /** A scan ended the amount, maybe while it was still being typed. */
   isAmountCut?: boolean;
+  /** What looked like another amount was typed where the band or PIN was due. */
+  hadStrayAmount?: boolean;
   /** After a wrong PIN, the amount is kept for this band alone. */
   keptFor?: string;
   /** Whose sale is being refunded. */
@@ -51,7 +53,7 @@ export const moveTo = (entry: Entry, field: FieldName): Entry => ({
 export function write(entry: Entry, text: string): Entry {
   return {
     ...entry,
-    ...(entry.field === 'amount' && { isAmountCut: false, keptFor: undefined }),
+    ...(entry.field === 'amount' && { isAmountCut: false, hadStrayAmount: false, keptFor: undefined }),
     ...(entry.field === 'reference' && { studentName: undefined }),
     [entry.field]: text,
     isSelected: false,
@@ -89,12 +91,21 @@ function askForNext(entry: Entry): Entry | undefined {
 
 const AMOUNT_CUT = 'A band was scanned during the amount. Type the amount again.';
 
+/** As when a child walks off, and the cashier begins the next sale without clearing theirs. */
+const hasStrayAmount = (entry: Entry) =>
+  entry.hadStrayAmount ||
+  (entry.field !== 'amount' &&
+    !problemWith({ ...entry, amount: keptText(entry) }, 'amount') &&
+    !!problemWith(entry, entry.field));
+
 export function takeBand(entry: Entry, serial: string): Entry {
   const afresh = { ...NEW_SALE, serial };
   // Left open, a refund would take the PIN that follows as its amount.
   if (entry.kind === 'refund') return { ...afresh, problem: 'A band was scanned, so no refund was made.' };
   if (entry.keptFor && entry.keptFor !== serial) return afresh;
   if (entry.isAmountCut && entry.pin) return { ...afresh, problem: AMOUNT_CUT };
+  if (hasStrayAmount(entry))
+    return { ...afresh, problem: 'The last sale was not finished. Type the amount again.' };
   const scanned = { ...entry, serial, pin: '', isAmountCut: entry.isAmountCut || entry.field === 'amount' };
   return askForNext(scanned) ?? scanned;
 }
@@ -114,7 +125,7 @@ export function confirm(entry: Entry): { entry: Entry; order?: Order } {
   if (field === 'pin' && entry.isAmountCut && problemWith(entry, 'pin'))
     return { entry: askAgain(entry, 'amount', AMOUNT_CUT) };
 
-  const unfinished = askForNext(entry);
+  const unfinished = askForNext({ ...entry, hadStrayAmount: hasStrayAmount(entry) });
   const amount = parseAmount(entry.amount);
   if (unfinished || !amount.ok) return { entry: unfinished ?? entry };
   if (field === 'reference') return { entry: moveTo(entry, 'amount') };

@@ -21,12 +21,15 @@ import { BURST_GAP_MS, extendLine, READER_TAIL_MS, scanIn, type Line, type Scan 
 
 /** For this long after its result, a band that has just paid is taken to be brushing the reader. */
 const BRUSH_MS = 10 * SECOND_MS;
+/** Refund scrolls the keypad under the finger, so a tap this soon after it is the second of a double tap. */
+const DOUBLE_TAP_MS = 500;
 
 export interface TillState {
   entry: Entry;
   /** Keys show at once. If they turn out to be a scan, the entry goes back to how it was `before` them. */
   line?: Line & { before: Entry };
   scannedAt?: number;
+  refundOpenedAt?: number;
   /** `isLate` if it came when the next sale had begun, so that nobody has read it yet. */
   result?: Outcome & { at: number; isLate?: boolean };
   lastSale?: Pick<Entry, 'amount' | 'serial'>;
@@ -132,13 +135,14 @@ function hearKey(state: TillState, key: string, at: number): Transition {
 function hearTap(state: TillState, tap: Tap, at: number): Transition {
   // In the middle of a burst, it would send the rest of the serial and its Enter somewhere else.
   if (state.line && at - state.line.lastKeyAt < BURST_GAP_MS) return { state };
+  const isDoubleTap = at - (state.refundOpenedAt ?? -Infinity) < DOUBLE_TAP_MS;
   switch (tap.type) {
     case 'keypad':
-      return press(state, tap.key, at);
+      return isDoubleTap && tap.key !== 'Escape' ? { state } : press(state, tap.key, at);
     case 'choose':
       return withEntry(state, moveTo(state.entry, tap.field));
     case 'refund':
-      return withEntry(state, newRefund(tap.sale));
+      return withEntry({ ...state, refundOpenedAt: at }, newRefund(tap.sale));
     case 'change_key':
       return withEntry({ ...state, isChangingKey: tap.isAsked }, state.entry);
   }
