@@ -14,6 +14,8 @@ async function visit(user, ending = 'logout') {
   serve(user);
   await submitLogin(user.account_id);
   await screen.findByText(/^Hello, /);
+  // Long enough for Home's reads to be saved.
+  await act(() => jest.advanceTimersByTimeAsync(2000));
   await act(() => endSession(ending));
 }
 
