@@ -1,14 +1,14 @@
 import { formatPhone, type School } from '@school-wallet/contract';
 import { staffAccountApi, staffSessionApi, type Slip } from '@school-wallet/contract/staff';
 import { createPortal } from 'react-dom';
-import { renderSVG } from 'uqr';
+import { encodeQR } from 'qr';
 import { useRead } from '../api/queries';
 import { Facts } from './Layout';
 import { Problem } from './Loaded';
 
 const SLIPS_PREVIEWED = 2;
 const APP_ADDRESS = `${location.origin}/get`;
-const APP_CODE = `data:image/svg+xml,${encodeURIComponent(renderSVG(APP_ADDRESS, { pixelSize: 1, border: 2 }))}`;
+const APP_CODE = `data:image/svg+xml,${encodeURIComponent(encodeQR(APP_ADDRESS, 'svg', { border: 2 }))}`;
 
 function PrintedSlip({ slip, school }: { slip: Slip; school: School | undefined }) {
   const about =

@@ -1,19 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { encodeQR } from 'qr';
 import { LongField } from '../parts/Form';
 
 /** The code holds the bare key and is no link, so no browser opens it and no history or log can record it. */
 function KeyCode({ tillKey }: { tillKey: string }) {
-  // Not React's `lazy`: a failed download would take down the page, and with it a key that is shown once.
-  const { data: encode, isError } = useQuery({
-    queryKey: ['qr encoder'],
-    queryFn: async () => (await import('qr')).encodeQR,
-    staleTime: 'static',
-  });
-  if (!encode)
-    return <p aria-busy={!isError}>{isError && 'The code could not be drawn. Use the key below.'}</p>;
   return (
     <p>
-      <img src={encode(tillKey, 'data-url', { scale: 6, border: 4 })} alt="QR code of the key" />
+      <img src={encodeQR(tillKey, 'data-url', { scale: 6, border: 4 })} alt="QR code of the key" />
     </p>
   );
 }

@@ -184,34 +184,3 @@ form.inline .notice {
     padding-inline: 2rem;
   }
 }
-
-.till {
-  max-width: 68rem;
-  margin-inline: auto;
-}
-.till input {
-  font-size: 1.375rem;
-  font-weight: 600;
-  height: auto;
-}
-.result {
-  min-height: 8.5rem;
-  margin-bottom: 1rem;
-  padding: 1rem 1.25rem;
-  border: 2px solid var(--tone);
-  border-radius: 1rem;
-}
-.result.quiet {
-  border-color: var(--line);
-}
-.result strong {
-  font-size: clamp(1.5rem, 6vw, 2.25rem);
-}
-.result p {
-  margin: 0;
-  color: var(--text);
-  font-size: 1.25rem;
-}
-.result button {
-  margin-top: 0.75rem;
-}

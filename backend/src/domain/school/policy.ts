@@ -1,4 +1,4 @@
-import type { School, SchoolPolicy } from '@school-wallet/contract';
+import { formatMoney, type School, type SchoolPolicy } from '@school-wallet/contract';
 import type { Context, TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 
@@ -53,9 +53,14 @@ export async function savePolicy(
   const before = await selectPolicy(context, school.id).forUpdate().executeTakeFirstOrThrow();
   const after = { ...before, ...changes };
   if (after.min_topup_minor > after.max_topup_minor) {
-    throw new ApiError('invalid_request', 'The smallest top-up cannot be more than the largest.', {
-      field: 'min_topup_minor',
-    });
+    const [smallest, largest] = [after.min_topup_minor, after.max_topup_minor].map(formatMoney);
+    throw new ApiError(
+      'invalid_request',
+      `The smallest top-up (${smallest}) cannot be more than the largest (${largest}).`,
+      {
+        field: 'min_topup_minor',
+      },
+    );
   }
   await context.db.updateTable('school_policies').set(after).where('school_id', '=', school.id).execute();
   return { before, after };

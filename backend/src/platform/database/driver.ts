@@ -6,6 +6,7 @@ import {
   type QueryResult,
   type RawBuilder,
   type Transaction,
+  type TransactionSettings,
 } from 'kysely';
 import type pg from 'pg';
 import { isTimeout } from './failures';
@@ -99,7 +100,10 @@ class Connection implements DatabaseConnection {
   }
 }
 
-const BEGIN: AheadQuery = { ...CompiledQuery.raw('begin'), receive: () => undefined };
+const begin = ({ isolationLevel = 'read committed', accessMode }: TransactionSettings): AheadQuery => ({
+  ...CompiledQuery.raw(`begin isolation level ${isolationLevel} ${accessMode ?? ''}`),
+  receive: () => undefined,
+});
 const COMMIT = CompiledQuery.raw('commit');
 
 export function createDriver(pool: pg.Pool): Driver {
@@ -116,7 +120,7 @@ export function createDriver(pool: pg.Pool): Driver {
       );
     },
     releaseConnection: async ({ client }: Connection) => client.release(client.connection.stream.destroyed),
-    beginTransaction: async (connection) => void (await connection.executeQuery(BEGIN)),
+    beginTransaction: async (connection, settings) => void (await connection.executeQuery(begin(settings))),
     commitTransaction: async (connection) => void (await connection.executeQuery(COMMIT)),
     rollbackTransaction: (connection: Connection) => connection.rollBack(),
   };
