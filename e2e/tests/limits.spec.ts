@@ -13,6 +13,8 @@ const test = base.extend({
 });
 
 const editLimits = (page, ward) => button(page, `Edit limits for ${ward.full_name}`).click();
+/** A banner can begin with the ward's name too. */
+const openWard = (page, ward) => wardCard(page.getByRole('main'), ward).click();
 const canSpendNow = (page) => text(page, 'Can spend now').locator('..');
 const inDialog = (page, name) => button(page.getByRole('dialog'), name);
 
@@ -53,7 +55,7 @@ test('a limit refuses lunch, the student asks, the guardian allows, and that one
   expect((await school.buy(ward, 500)).status).toBe(200);
   expect((await school.buy(ward, 500)).body.error.code).toBe('limit_exceeded');
 
-  await wardCard(page, ward).click();
+  await openWard(page, ward);
   await expect(text(page, 'GHS 8.00 / 10.00 spent')).toBeVisible();
   await expect(text(page, '+ GHS 5.00 outside the limits')).toHaveCount(4);
   await expect(page.getByRole('img', { name: /^Chart: GHS 8.00 spent this week/ })).toBeVisible();
@@ -94,7 +96,7 @@ test('two guardians edit at once, and neither change is lost', async ({ page, ot
   await expectAccessible(page);
   await button(page, 'Save limits').click();
 
-  await wardCard(page, ward).click();
+  await openWard(page, ward);
   await button(page, 'History of changes').click();
   await expect(
     page.getByRole('group', { name: /^Efua Sample lowered the daily limit from GHS 20.00 to GHS 15.00/ }),
@@ -117,7 +119,7 @@ test('an extra is granted and withdrawn, and the open screen rolls over at midni
   await school.equip(ward, 5000, { daily_minor: 1000 });
   await school.buy(ward, 400);
   await logIn(page, guardian);
-  await wardCard(page, ward).click();
+  await openWard(page, ward);
 
   await button(page, 'Allow extra').click();
   await field(page, 'Extra amount').fill('2.50');
@@ -189,7 +191,7 @@ test("a band's life, as the till sees it", async ({ page, otherPhone, school }) 
   await school.equip(ward, 5000);
   for (let tries = 0; tries < 5; tries += 1) await outcome('0000');
   await logIn(page, guardian);
-  await wardCard(page, ward).click();
+  await openWard(page, ward);
   await button(page, 'Wristband').click();
   await button(page, 'Resume').click();
   await expect(button(page, 'Suspend')).toBeVisible();
