@@ -139,6 +139,26 @@ test('an answer that arrives after logout is neither shown nor saved', async () 
   expect(phone.keychain.size).toBe(0);
 });
 
+test.each([
+  ['stays when Android closes the screen', () => screen.unmount(), 2],
+  ['stays when the session lapses', () => endSession('idle'), 2],
+  ['goes at logout', () => endSession('logout'), 0],
+])('news on its way to the tray, like what is there, %s', async (_, leave, left) => {
+  news.add(notification(1));
+  await poll();
+  let finish;
+  const schedule = notifications.scheduleNotificationAsync.getMockImplementation();
+  notifications.scheduleNotificationAsync.mockImplementationOnce((request) =>
+    new Promise((resolve) => (finish = resolve)).then(() => schedule(request)),
+  );
+  news.add(notification(2));
+  await poll();
+  await act(async () => leave());
+  await act(async () => finish());
+  await poll();
+  expect(phone.tray.size).toBe(left);
+});
+
 test('a tap that wakes an idle app is kept until after Login', async () => {
   await act(async () => phone.setAppState('background'));
   jest.setSystemTime(Date.now() + DAY_MS);

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { tray } from '@/device/tray';
 import { destinationOf } from '@/navigation/destinations';
+import { newsFeed } from '@/services/push/news-feed';
 import { createServerPush } from '@/services/push/server-push';
 import { useAccount } from '@/store/session';
 import { clearBanners, showBanner } from '@/store/toast';
@@ -18,7 +19,7 @@ export function usePush(): void {
   useEffect(() => {
     if (!userId || !role) return;
     const push = createServerPush(userId);
-    let signedIn = true;
+    let mounted = true;
     let refresh: Promise<void> | undefined;
 
     const announce = async (event: Notification) => {
@@ -33,17 +34,18 @@ export function usePush(): void {
       // Asked each time, since permission can change in the phone's settings.
       const inTray = await push
         .register()
-        .then((token) => token !== null && signedIn && tray.show(userId, event).then(() => true))
+        .then((token) => token !== null && tray.show(userId, event).then(() => true))
         .catch(() => false);
-      if (!signedIn) return tray.clear();
-      if (inTray) return;
+      // A logout meanwhile must leave the tray empty. A lapsed session or a closed app keeps its news.
+      if (!mounted && (await newsFeed.owner()) !== userId) tray.clear();
+      if (inTray || !mounted) return;
       const { id, title, body } = event;
       showBanner({ id, type: 'news', title, body, onPress: () => open(event) });
     };
 
     const subscriptions = [push.onMessage(announce), push.onOpen((event) => open(event))];
     return () => {
-      signedIn = false;
+      mounted = false;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clearBanners();
     };
