@@ -118,6 +118,16 @@ test("VoiceOver is told a field's error and a refusal", async () => {
   );
 });
 
+test('VoiceOver is told nothing by a screen that lies under another', async () => {
+  server.on('POST /auth/login', refusal('locked', { retry_after_s: 900 }));
+  await startApp();
+  await submitLogin();
+  await press('Reset your password now');
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  await wait(MINUTE_MS + 1000);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+});
+
 test('a new install takes nothing from the keychain that the last one left', async () => {
   await openApp();
   await wait(2000);
