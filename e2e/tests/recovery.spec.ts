@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@school-wallet/contract';
 import { demoApi } from '@school-wallet/contract/demo';
 import { createClient } from '../../backend/test/support/client';
 import { NEW_PASSWORD, otherThan, recoveryOf } from '../../backend/test/support/recovery';
-import { button, field, heading, logIn, logOut, submitLogin, text } from '../support/app';
+import { button, field, heading, logIn, logOut, setTextSize, submitLogin, text } from '../support/app';
 import { expect, expectAccessible, test as base } from '../support/fixtures';
 
 const NO_CODE = 'No code works for this account now';
@@ -82,6 +82,23 @@ test("a stranger's wrong passwords do not keep a parent out of a phone they have
   await page.keyboard.type(guardian.password);
   await page.keyboard.press('Enter');
   await expect(heading(page, /^Hello, /)).toBeVisible();
+});
+
+test('with large text on a shared phone, a reset ends with its notice in sight', async ({
+  page,
+  school,
+  parent,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await setTextSize(page, 200);
+  for (const user of [school.ward, school.guardian]) {
+    await logIn(page, user);
+    await logOut(page);
+  }
+  await button(page, 'Help logging in').scrollIntoViewIfNeeded();
+  await button(page, 'Forgot password').click();
+  await parent.enter(await parent.codeAfterPressing('Send code'));
+  await expect(text(page, 'Your password was changed')).toBeInViewport({ ratio: 1 });
 });
 
 test('a locked-out parent resets from the lock message and logs in at once', async ({ page, parent }) => {

@@ -122,6 +122,28 @@ describe('the accounts that have used this phone', () => {
     expect(lastBody(LOGIN).known_device_token).toBeUndefined();
   });
 
+  test('say whose password is asked for, since the ticked name may be out of sight', async () => {
+    await press(/^Akosua Mensah/, 'radio');
+    expect(screen.getByText('For Akosua Mensah')).toBeOnTheScreen();
+  });
+
+  test('offer to type a new ID when the listed one is refused', async () => {
+    server.on(LOGIN, refusal('invalid_credentials'));
+    await type('Password', 'secret123');
+    await press('Log in');
+    await press('The school gave me a new ID');
+    expect(screen.getByLabelText('Account ID')).toHaveDisplayValue('');
+  });
+
+  test('keep a new ID while only the profile saved under the old one can be read', async () => {
+    serve({ ...student, account_id: 'FRESH2345' });
+    server.on('GET /me', noAnswer);
+    await submitLogin('FRESH2345');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await act(() => endSession('logout'));
+    expect(screen.getByRole('radio', { name: /^Kofi Mensah/ })).toHaveTextContent(/FRESH2345/);
+  });
+
   test('are listed once after the school gives a new ID', async () => {
     await visit({ ...guardian, account_id: 'FRESH2345' });
     expect(screen.getByRole('radio', { name: /^Akosua Mensah/ })).toHaveTextContent(/FRESH2345/);

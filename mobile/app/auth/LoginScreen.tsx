@@ -27,7 +27,7 @@ const ENDINGS = {
 } as const;
 
 export function LoginScreen({ navigation, route: { params } }: ScreenProps<'Login'>) {
-  const login = useLoginForm(params);
+  const login = useLoginForm(params?.accountId);
   const { form, known, chosen, accountId, ending, error, submit } = login;
   const findId = useFindId();
   const recover = () => navigation.navigate('ForgotPassword', accountId ? { accountId } : undefined);
@@ -60,11 +60,15 @@ export function LoginScreen({ navigation, route: { params } }: ScreenProps<'Logi
         control={form.control}
         name="password"
         label="Password"
+        hint={known.length > 1 && chosen ? `For ${chosen.name ?? chosen.accountId}` : undefined}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
       <ErrorNotice error={error}>
         {hasCode(error, 'locked') && <NoticeAction label="Reset your password now" onPress={recover} />}
+        {chosen && hasCode(error, 'invalid_credentials', 'locked') && (
+          <NoticeAction label="The school gave me a new ID" onPress={() => login.choose()} />
+        )}
       </ErrorNotice>
       <Column gap="sm">
         <Button label="Log in" loading={login.isPending} onPress={submit} />

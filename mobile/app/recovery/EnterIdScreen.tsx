@@ -5,11 +5,11 @@ import { Question } from '@/components/recovery/Question';
 import { SendCodeForm } from '@/components/recovery/SendCodeForm';
 import { formatCountdown, useCountdown } from '@/hooks/common/time';
 import { useTextAccountIds } from '@/hooks/recovery/text-id';
-import type { ScreenProps } from '@/navigation/routes';
+import { returnToLogin } from '@/services/recovery';
 import { useOnline } from '@/store/connection';
 import { useIdText } from '@/store/recovery';
 
-export function EnterIdScreen({ navigation }: ScreenProps<'EnterId'>) {
+export function EnterIdScreen() {
   // A browser that reloads here has forgotten the number.
   const { phone } = useIdText();
   return (
@@ -20,10 +20,7 @@ export function EnterIdScreen({ navigation }: ScreenProps<'EnterId'>) {
       </Question>
       <SendCodeForm
         hint="It follows your name in the SMS."
-        otherWay={{
-          label: 'I know my password',
-          take: (accountId) => navigation.popTo('Login', { accountId }),
-        }}
+        otherWay={{ label: 'I know my password', take: returnToLogin }}
       >
         {() => phone !== null && <TextAgain phone={phone} />}
       </SendCodeForm>

@@ -8,7 +8,7 @@ import { PasswordStep } from '@/components/recovery/PasswordStep';
 import { haptics } from '@/device/haptics';
 import { useReset } from '@/hooks/recovery/reset';
 import type { ScreenProps } from '@/navigation/routes';
-import { stopAwaitingCode } from '@/services/recovery';
+import { returnToLogin, stopAwaitingCode } from '@/services/recovery';
 import { useSession } from '@/store/session';
 
 type Props = ScreenProps<'ResetPassword'>;
@@ -27,7 +27,7 @@ function Steps({ accountId }: { accountId: string }) {
   const reset = useReset(accountId, () => {
     haptics.success();
     useSession.setState({ ended: { reason: 'reset', accountId } });
-    navigation.popTo('Login', { accountId });
+    returnToLogin(accountId);
   });
 
   // Leaving forgets the account, since the next person may share this phone.

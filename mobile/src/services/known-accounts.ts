@@ -1,5 +1,5 @@
 import type { Me } from '@school-wallet/contract';
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { useKnownAccounts, type KnownAccount } from '@/store/known-accounts';
 import { saved } from './saved/saved';
@@ -31,6 +31,8 @@ export const knownAccounts = {
 export const keepRememberingProfile = (client: QueryClient) =>
   client.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
+    // Only when the profile itself is answered: a saved one may hold an ID that the school has replaced since.
+    if (event.query.queryHash !== hashKey(queryKeys.me)) return;
     const me = client.getQueryData<Me>(queryKeys.me);
     if (!me) return;
     const { id: userId, account_id: accountId, full_name: name, school } = me;

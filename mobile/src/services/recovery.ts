@@ -25,6 +25,11 @@ export function stopAwaitingCode(): void {
   saved.awaitedCode.remove().catch(ignore);
 }
 
+/** Opens a new Login. The earlier one may be scrolled down, and hold the old password and its lock. */
+export function returnToLogin(accountId: string): void {
+  navigationRef.reset({ routes: [{ name: 'Login', params: { accountId } }] });
+}
+
 /** Reopens the code step after a restart. A phone short of memory may close the app while the SMS is read. */
 export async function resumeRecovery(): Promise<void> {
   const awaited = await saved.awaitedCode.read();

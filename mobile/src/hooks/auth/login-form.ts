@@ -1,6 +1,5 @@
 import { fields } from '@school-wallet/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useZodForm } from '@/hooks/common/forms';
@@ -12,40 +11,24 @@ import { typedAccountId } from './account-id';
 
 const schema = z.object({ account_id: typedAccountId, password: fields.password });
 
-/** `arrival` is the route's params: a new object each time that recovery leads back here. */
-export function useLoginForm(arrival: { accountId?: string } | undefined) {
+export function useLoginForm(recoveredId: string | undefined) {
   const ended = useSession((session) => session.ended);
   const known = useKnownAccounts();
   const form = useZodForm(schema, {
-    account_id: arrival?.accountId ?? ended?.accountId ?? known[0]?.accountId ?? '',
+    account_id: recoveredId ?? ended?.accountId ?? known[0]?.accountId ?? '',
     password: '',
   });
-  const { reset: resetForm } = form;
-  const {
-    mutate,
-    reset: forgetAttempt,
-    error,
-    variables,
-    isPending,
-    isIdle,
-  } = useMutation({
+  const { mutate, error, variables, isPending, isIdle } = useMutation({
     meta: { refreshes: false },
     mutationFn: ({ account_id, password }: z.output<typeof schema>) => logIn(account_id, password),
   });
-
-  // Back from recovery, the old password and its lock no longer apply.
-  useEffect(() => {
-    if (!arrival?.accountId) return;
-    resetForm({ account_id: arrival.accountId, password: '' });
-    forgetAttempt();
-  }, [arrival, resetForm, forgetAttempt]);
 
   const typedId = useWatch({ control: form.control, name: 'account_id' });
   const accountId = typedAccountId.safeParse(typedId).data;
   // An ID that is being typed keeps its field, even if it turns out to be on the list.
   const isTyped = form.formState.dirtyFields.account_id;
   const choose = (account?: KnownAccount) =>
-    resetForm({ account_id: account?.accountId ?? '', password: '' }, { keepFieldsRef: true });
+    form.reset({ account_id: account?.accountId ?? '', password: '' }, { keepFieldsRef: true });
 
   async function askToRemove(account: KnownAccount) {
     const agreed = await confirm({
