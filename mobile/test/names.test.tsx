@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { goTo, openApp, press } from './support/app';
+import { goTo, openApp, press, type } from './support/app';
 import { decline, serveWard, wardWith } from './support/limits';
 import { guardian, page, uuid } from './support/samples';
 import { server } from './support/server';
@@ -32,4 +32,9 @@ test('two wards with the very same name are told apart by their schools', async 
   await openApp(guardian, () => server.on('GET /wards', page([wardWith(), cousin])));
   expect(await screen.findByText('Kofi Mensah (Hilltop Basic School)')).toBeOnTheScreen();
   expect(screen.getByText("Kofi Mensah (Lakeside High)'s wallet is empty")).toBeOnTheScreen();
+
+  await goTo('Send', { wardId: cousin.id });
+  await type('Amount', '5');
+  await press('Send GHS 5.00');
+  expect(await screen.findByText('to Kofi Mensah (Lakeside High)')).toBeOnTheScreen();
 });

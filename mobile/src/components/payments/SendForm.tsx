@@ -8,6 +8,7 @@ import { wardWallets } from '@/hooks/account/wallets';
 import { typedPayment, useLeaveGuard, useZodForm } from '@/hooks/common/forms';
 import { useSentPayment } from '@/hooks/payments/earlier-payment';
 import { useRefusal } from '@/hooks/payments/refusal';
+import { namesOf } from '@/services/ward-names';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
 import { EarlierPaymentNotice } from './EarlierPaymentNotice';
 import { QuickAmounts } from './QuickAmounts';
@@ -35,7 +36,7 @@ export function SendForm({ me, wards, wardId }: { me: Me; wards: Ward[]; wardId?
   const amount = typedPayment.safeParse(useWatch({ control, name: 'amount_minor' })).data;
   const chosenId = useWatch({ control, name: 'ward_id' });
   const chosen = wards.find(({ id }) => id === chosenId);
-  const recipient = chosen?.full_name ?? 'your ward';
+  const recipient = chosen ? namesOf(chosen, wards).name : 'your ward';
   const sent = useSentPayment({ kind: 'transfer', amountMinor: amount, recipient }, () => {
     setTransfer(null);
     form.reset();
