@@ -11,7 +11,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
 export const wardCard = (page: Page, ward: { full_name: string }) =>
-  button(page, new RegExp(`^${ward.full_name}`));
+  button(page, new RegExp(`^${ward.full_name} Balance`));
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 /** Screens further down the stack stay in the page, hidden, so only visible text counts. */
 export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });

@@ -128,6 +128,7 @@ test('two guardians disagree, and the till follows each answer', async ({ page, 
 
   await button(page, `Allow again ${purchase}`).click();
   await expect(text(page, /^Tried 2 times/)).toBeVisible();
+  await expect(button(page, `Withdraw the approval of ${purchase}`)).toBeEnabled();
   expect((await school.buy(ward, 3600)).status).toBe(200);
   await button(page, `Withdraw the approval of ${purchase}`).click();
   await expect(text(page, 'This purchase has already been paid for.')).toBeVisible();
