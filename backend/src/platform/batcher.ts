@@ -1,4 +1,4 @@
-const WORTH_A_LANE = 12;
+const WORTH_A_LANE = 18;
 
 interface Waiting<Item, Result> {
   item: Item;

@@ -13,7 +13,7 @@ import { isTimeout } from './failures';
 import type { Tables } from './tables';
 
 const MAX_PREPARED_STATEMENTS = 600;
-const MAX_PREPARED_PARAMETERS = 50;
+const MAX_PREPARED_PARAMETERS = 30;
 
 interface AheadQuery extends CompiledQuery {
   receive(rows: unknown[]): void;

@@ -12,21 +12,19 @@ export function asJson(rows: readonly unknown[]) {
 }
 
 /**
- * Passes a list of rows as one array for each column, which PostgreSQL reads much faster than JSON. Give each column's
- * SQL type. `names` lists the columns, and `of` stands where a table would.
+ * For a list of rows that every sale passes. Give each column's SQL type. `names` lists the columns, and `of` stands
+ * where a table would. PostgreSQL takes rows apart faster from jsonb than from json.
  */
 export function defineRows<Column extends string>(types: Record<Column, string>) {
-  const columns = (Object.keys(types) as Column[]).map((name) => ({
-    name,
-    type: sql.raw(`${types[name]}[]`),
-  }));
-  const names = sql.raw(Object.keys(types).join(', '));
+  const columns = sql.raw(
+    Object.entries<string>(types)
+      .map((column) => column.join(' '))
+      .join(', '),
+  );
   return {
-    names,
-    of(rows: readonly Partial<Record<Column, unknown>>[]) {
-      const arrays = columns.map(({ name, type }) => sql`${rows.map((row) => row[name])}::${type}`);
-      return sql`unnest(${sql.join(arrays)}) as given(${names})`;
-    },
+    names: sql.raw(Object.keys(types).join(', ')),
+    of: (rows: readonly Partial<Record<Column, unknown>>[]) =>
+      sql`jsonb_to_recordset(${JSON.stringify(rows)}) as given(${columns})`,
   };
 }
 

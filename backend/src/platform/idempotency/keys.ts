@@ -63,7 +63,7 @@ export function storedAnswers(
 ): Read<Map<string, StoredAnswer>> {
   const query = sql<Omit<Selectable<KeyRow>, 'prune_at'>>`
     select caller, key, fingerprint, outline, sealed, status, body
-    from ${KEYS.of(claims)},
+    from ${KEYS.of(claims.map(({ caller, key }) => ({ caller, key })))},
     lateral (
       select fingerprint, outline, sealed, status, body from idempotency_keys
       where caller = given.caller and key = given.key limit 1) as stored`;
