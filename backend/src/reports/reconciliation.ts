@@ -44,7 +44,8 @@ const mismatches = (schoolId: string | null) => sql<Mismatch>`
     from moves left join given_back using (id) where type = 'purchase' and status = 'success' group by 1, 2),
   spend_rows as (
     select wallet_id, day, purchases_minor, refunds_minor, outside_minor, purchases, refunds, outside
-    from (select daily_spend.* from daily_spend join scope on scope.id = wallet_id) kept
+    from (
+      select wallet_id, day, purchases_minor, refunds_minor, outside_minor from daily_spend join scope on scope.id = wallet_id) kept
     full join spend using (wallet_id, day)),
   pairs (kind, wallet_id, about, first, second) as (
     select 'entries', id, null, balance_minor, total from scope

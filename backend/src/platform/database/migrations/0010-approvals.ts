@@ -56,14 +56,14 @@ create index matters_unpaid on matters (student_id, day) where not paid;
 
 -- Refusals are grouped by the purchase that ended them, if one did. A matter takes the id of its first refusal.
 create temporary table grouped on commit drop as
-  select *, first_value(id) over (partition by student_id, merchant_id, amount_minor, day, paid_by order by seq) as matter_id
-  from (
-    select declines.*, (created_at at time zone 'Africa/Accra')::date as day, (
+  select id, seq, student_id, merchant_id, amount_minor, reason, asked_at, refused_at, allowed_by, day, paid_by,
+    first_value(id) over (partition by student_id, merchant_id, amount_minor, day, paid_by order by seq) as matter_id
+  from declines, lateral (
+    select (created_at at time zone 'Africa/Accra')::date as day, (
       select min(sale.seq) from wallets join transactions sale on sale.wallet_id = wallets.id
       where owner_id = student_id and type = 'purchase' and sale.merchant_id = declines.merchant_id
         and sale.amount_minor = declines.amount_minor and sale.created_at >= declines.created_at
-        and sale.created_at < date_trunc('day', declines.created_at, 'Africa/Accra') + interval '1 day') as paid_by
-    from declines) refusals;
+        and sale.created_at < date_trunc('day', declines.created_at, 'Africa/Accra') + interval '1 day') as paid_by) ending;
 insert into matters
   select matter_id, student_id, merchant_id, amount_minor, day, bool_or(reason = 'limit_exceeded'), count(*),
     (array_agg(id order by seq desc))[1], paid_by is not null, min(asked_at),
