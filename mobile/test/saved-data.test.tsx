@@ -93,6 +93,14 @@ test('a payment whose note is damaged is still settled', async () => {
   expect(await screen.findByText(WENT_THROUGH)).toBeOnTheScreen();
 });
 
+test('storage that cannot be read is not taken for a new install', async () => {
+  const keychain = new Map(phone.keychain);
+  failToRead(['last_touch']);
+  await restoreSession();
+
+  expect(phone.keychain).toEqual(keychain);
+});
+
 test('a read that does not fit the contract is dropped, and the others show', async () => {
   const [me, wards, ...others] = readsOf(guardian);
   delete wards.state.data[0].spending;

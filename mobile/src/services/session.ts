@@ -32,9 +32,9 @@ export async function restoreSession(): Promise<void> {
     const [account, refreshToken] = await Promise.all([
       saved.account.read(),
       saved.refreshToken.read(),
-      activity.load(),
       knownAccounts.load(),
     ]);
+    await activity.load();
     // iOS keeps the keychain after an uninstall.
     if (activity.isNewInstall()) return void (await Promise.all([eraseSession(), newsFeed.end()]));
     if (!account || !refreshToken) return;
@@ -43,7 +43,7 @@ export async function restoreSession(): Promise<void> {
     await openReads(account.userId);
     useSession.setState({ account });
   } catch {
-    // The phone's storage refused to erase something. The app starts at Login.
+    // The phone's storage refused to read or erase something. The app starts at Login.
     Credentials.current = null;
   } finally {
     useSession.setState({ restored: true });

@@ -95,7 +95,8 @@ export const saved = {
   deviceKey: entry(secureStorage, 'device_key', text),
   newsFeed: entry(backgroundSecureStorage, 'news_feed', json(newsFeed)),
 
-  lastTouch: entry(plainStorage, 'last_touch', json(milliseconds)),
+  /** Its absence is what marks a new install, so a failed read must not pass for that. */
+  lastTouch: essentialEntry(plainStorage, 'last_touch', json(milliseconds)),
   clock: entry(plainStorage, 'clock', json(clock)),
   knownAccounts: entry(plainStorage, 'known_accounts', json(z.array(knownAccount))),
   notificationQuestion: entry(plainStorage, 'notification_question', z.enum(['due', 'answered'])),
