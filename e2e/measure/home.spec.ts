@@ -1,4 +1,5 @@
 import { formatMoney } from '@school-wallet/contract';
+import { createSchool } from '../../backend/test/support/school';
 import { logIn, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
@@ -19,7 +20,8 @@ async function timeHome(figures) {
   return times;
 }
 
-test('Home on a slow phone and network, with the app loaded', async ({ page, school }) => {
+test('Home with three wards on a slow phone and network, with the app loaded', async ({ page, backend }) => {
+  const school = await createSchool(backend.url, { wards: 3 });
   for (const ward of school.wards) await school.equip(ward, 5000, { daily_minor: 2000 });
   let balance = 70_000;
   await school.fund(school.guardian, balance);

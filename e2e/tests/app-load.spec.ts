@@ -16,10 +16,12 @@ test('Home paints from the cache, and asks in one round however many wards there
   const asked = [];
   let release;
   const held = new Promise((resolve) => (release = resolve));
+  // News is held too: word of that top-up would rightly have Home read again.
   await page.route(
-    ({ pathname }) => !/^\/(app|auth|health|notifications|push)/.test(pathname),
+    ({ pathname }) => !/^\/(app|auth|health)/.test(pathname),
     async (route) => {
-      if (route.request().method() === 'GET') asked.push(new URL(route.request().url()).pathname);
+      const { pathname } = new URL(route.request().url());
+      if (!/^\/(notifications|push)/.test(pathname)) asked.push(pathname);
       await held;
       await route.continue();
     },
