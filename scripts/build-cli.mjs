@@ -17,6 +17,7 @@ await build({
   format: 'esm',
   target: 'node20',
   // The package's own dependencies are those with native code or data files, which cannot be bundled.
+  // @fastify/static is among them only to keep Swagger UI from installing a later one, which needs Node 22.
   external: [...Object.keys(dependencies), 'pg-native'],
   banner: {
     js: [
