@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import { Group, IconButton, IconDisc, Inline, Text, type IconName } from '@/components/common';
+import { Group, IconButton, IconDisc, Inline, RowWords, type IconName } from '@/components/common';
 import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/common/theme';
 import type { KnownAccount } from '@/store/known-accounts';
@@ -59,16 +59,7 @@ function Choice({ icon, title, subtitle, chosen, onPress }: ChoiceProps) {
       style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
     >
       <IconDisc name={chosen ? 'check' : icon} tone={chosen ? 'info' : 'neutral'} size={36} />
-      <View style={styles.words}>
-        <Text variant="strong" color={chosen ? 'primary' : 'text'}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" color="muted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <RowWords title={title} subtitle={subtitle} color={chosen ? 'primary' : 'text'} />
     </Pressable>
   );
 }
@@ -85,5 +76,4 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
   },
   pressed: { backgroundColor: colors.fill },
-  words: { flex: 1 },
 }));

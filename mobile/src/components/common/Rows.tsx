@@ -9,7 +9,7 @@ import { Card } from './Card';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { SwitchFace } from './SwitchFace';
-import { Text } from './Text';
+import { Text, type TextColor } from './Text';
 
 /** A card of rows with a line between each two. */
 export function Group({ children }: { children: ReactNode }) {
@@ -23,6 +23,30 @@ export function Group({ children }: { children: ReactNode }) {
         </Fragment>
       ))}
     </Card>
+  );
+}
+
+interface RowWordsProps {
+  title: string;
+  subtitle?: string;
+  color: TextColor;
+  children?: ReactNode;
+}
+
+export function RowWords({ title, subtitle, color, children }: RowWordsProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.words}>
+      <Text variant="strong" color={color}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="small" color="muted">
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </View>
   );
 }
 
@@ -53,17 +77,9 @@ export function Row({
   const content = (
     <>
       {icon && !stacked && <IconDisc name={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text variant="strong" color={disabled ? 'muted' : 'text'}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" color="muted">
-            {subtitle}
-          </Text>
-        )}
+      <RowWords title={title} subtitle={subtitle} color={disabled ? 'muted' : 'text'}>
         {stacked && trailing && <View style={styles.stacked}>{trailing}</View>}
-      </View>
+      </RowWords>
       {trailing ? !stacked && <View>{trailing}</View> : onPress && <Icon name="chevron-right" />}
     </>
   );

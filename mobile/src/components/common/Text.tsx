@@ -2,7 +2,8 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { DISPLAY_MAX_SCALE, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/common/theme';
 
-type TextColor = 'text' | 'muted' | 'primary' | 'success' | 'warning' | 'danger' | 'onFill' | 'onHeroMuted';
+export type TextColor =
+  'text' | 'muted' | 'primary' | 'success' | 'warning' | 'danger' | 'onFill' | 'onHeroMuted';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;

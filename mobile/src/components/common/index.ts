@@ -9,7 +9,7 @@ export { PagedList } from './PagedList';
 export { PasswordChecklist, PasswordField } from './PasswordField';
 export { PickerField } from './Picker';
 export { EmptyState, QueryView } from './ReadStates';
-export { DetailRow, Group, Row, SwitchRow } from './Rows';
+export { DetailRow, Group, Row, RowWords, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
