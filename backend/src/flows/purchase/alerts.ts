@@ -59,11 +59,9 @@ export class Alerts {
     if (needsWarning(student)) this.runningLow.add(student.id);
     if (!isOverHalfDailyLimit(spending, purchase.amount_minor)) return;
 
-    const [to, kind, name] = [
-      { guardiansOf: student.id },
-      'purchase_over_half_daily',
-      student.fullName,
-    ] as const;
+    const to = { guardiansOf: student.id };
+    const kind = 'purchase_over_half_daily';
+    const name = student.fullName;
     const spent = `spent ${formatMoney(purchase.amount_minor)}`;
     const leftMinor =
       (spending.daily.remaining_minor ?? 0) - (purchase.outside_limits ? 0 : purchase.amount_minor);
