@@ -67,3 +67,7 @@ export function createBatcher<Item, Result>(
       setImmediate(dispatch);
     });
 }
+
+/** For a read that every Home makes about its user: requests that arrive together share its statements. */
+export const shareRead = <Result>(read: (userIds: string[]) => Promise<Result[]>) =>
+  createBatcher({ lanes: 2, maxSize: 50, run: read });

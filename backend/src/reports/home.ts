@@ -1,4 +1,5 @@
 import {
+  dayOf,
   daysMoneyLasts,
   type Instant,
   type Invitation,
@@ -10,11 +11,12 @@ import { sql } from 'kysely';
 import { wardLinksOf } from '../domain/account/access';
 import { isOpenMatter, refusalsToday } from '../domain/limits/refusals';
 import { spentByDay } from '../domain/limits/spend-rows';
-import { spendingOf, standingsOf } from '../domain/limits/standing';
+import { readStandings, spendingOf, standingsOf } from '../domain/limits/standing';
 import { currentBandOf } from '../domain/wristband/bands';
-import { createBatcher } from '../platform/batcher';
+import { shareRead } from '../platform/batcher';
 import type { Context } from '../platform/context';
-import { defineRead, readTogether } from '../platform/database/reads';
+import { combineReads, defineRead } from '../platform/database/reads';
+import { defineStatement, type Placeholder } from '../platform/database/statements';
 import { found } from '../platform/errors';
 
 const SCHOOL = sql<School>`(
@@ -26,19 +28,22 @@ const INVITATIONS = sql<Invitation[]>`(
   from guardian_links join users ward on ward.id = student_id join schools on schools.id = ward.school_id
   where guardian_id = users.id and status = 'invited')`;
 
-const wasRefused = (now: Instant) =>
-  sql`exists (select from matters where student_id = users.id and ${isOpenMatter(now)})`;
+const wasRefused = (now: Placeholder<Instant>) =>
+  sql`exists (select from matters where student_id = users.id and ${isOpenMatter(now.map(dayOf))})`;
 
-async function describeUsers(context: Context, userIds: string[]): Promise<Me[]> {
-  const { rows } = await sql<Me>`
+const usersWithIds = defineStatement(
+  (userIds: Placeholder<string[]>) => sql<Me>`
     select id, account_id, role, full_name, phone, must_change_password, sms_alerts, sms_over_half, created_at,
       ${SCHOOL} as school, (select to_json(wallets) from wallets where owner_id = users.id) as wallet,
       case when role = 'student' then ${BAND} end as wristband, case when role = 'guardian' then ${INVITATIONS} end as invitations
-    from users where id = any(${userIds})`.execute(context.db);
+    from users where id = any(${userIds})`,
+);
+
+async function describeUsers(context: Context, userIds: string[]): Promise<Me[]> {
+  const { rows } = await context.db.executeQuery(usersWithIds(userIds));
   const now = context.clock.now();
   const studentIds = rows.filter(({ role }) => role === 'student').map(({ id }) => id);
-  const [standings] =
-    studentIds.length > 0 ? await readTogether(context.db, standingsOf(studentIds, now)) : [];
+  const [standings] = studentIds.length > 0 ? await readStandings(context.db, { ids: studentIds, now }) : [];
   const refusalsOf = await refusalsToday(context, studentIds, now);
   return userIds.map((userId) => {
     const { wristband, invitations, ...me } = found(rows.find(({ id }) => id === userId));
@@ -61,17 +66,18 @@ type WardRow = Pick<Ward, 'id' | 'account_id' | 'full_name' | 'school' | 'wristb
   spent: number[];
 };
 
-async function listWards(context: Context, guardianIds: string[]): Promise<Ward[][]> {
-  const [now, links] = [context.clock.now(), wardLinksOf(guardianIds)];
+const readWards = combineReads((input: Placeholder<{ guardianIds: string[]; now: Instant }>) => {
+  const [now, links] = [input.get('now'), wardLinksOf(input.get('guardianIds'))];
   const query = sql<WardRow>`
     select guardian_id, users.id, account_id, full_name, ${SCHOOL} as school, ${BAND} as wristband,
       ${spentByDay(now)} as spent, ${wasRefused(now)} as was_refused
     from ${links} join users on users.id = student_id join wallets on owner_id = users.id order by full_name, users.id`;
-  const [rows, standings] = await readTogether(
-    context.db,
-    defineRead(query, (all) => all),
-    standingsOf(sql`array(select student_id from ${links})`, now),
-  );
+  return [defineRead(query, (all) => all), standingsOf(sql`array(select student_id from ${links})`, now)];
+});
+
+async function listWards(context: Context, guardianIds: string[]): Promise<Ward[][]> {
+  const now = context.clock.now();
+  const [rows, standings] = await readWards(context.db, { guardianIds, now });
   const refusalsOf = await refusalsToday(
     context,
     rows.filter((row) => row.was_refused).map(({ id }) => id),
@@ -82,7 +88,11 @@ async function listWards(context: Context, guardianIds: string[]): Promise<Ward[
     const refusals = refusalsOf(standing);
     const request = refusals.find(({ state }) => state === 'asked');
     return {
-      ...row,
+      id: row.id,
+      account_id: row.account_id,
+      full_name: row.full_name,
+      school: row.school,
+      wristband: row.wristband,
       wallet: standing.wallet,
       spending: spendingOf(standing, now),
       low_balance_minor: standing.lowBalance.thresholdMinor,
@@ -94,9 +104,8 @@ async function listWards(context: Context, guardianIds: string[]): Promise<Ward[
   return guardianIds.map((id) => rows.filter(({ guardian_id }) => guardian_id === id).map(describe));
 }
 
-/** Each takes a user's id. Every Home asks for these, so requests that arrive together share their statements. */
-export function createHomeReads(context: Context) {
-  const batched = <Answer>(read: (context: Context, ids: string[]) => Promise<Answer[]>) =>
-    createBatcher({ lanes: 2, maxSize: 50, run: (ids: string[]) => read(context, ids) });
-  return { me: batched(describeUsers), wards: batched(listWards) };
-}
+/** Each takes a user's id. */
+export const createHomeReads = (context: Context) => ({
+  me: shareRead((ids) => describeUsers(context, ids)),
+  wards: shareRead((ids) => listWards(context, ids)),
+});

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
@@ -10,7 +10,7 @@ function visibleOwnerIds(user: Pick<UserCaller, 'id'>) {
 }
 
 /** The same rule for several guardians at once: a table of `guardian_id` and `student_id`. */
-export const wardLinksOf = (guardianIds: string[]) =>
+export const wardLinksOf = (guardianIds: Expression<string[]>) =>
   sql`(select guardian_id, student_id from guardian_links where guardian_id = any(${guardianIds}) and active) links`;
 
 export function visibleWallets({ db }: Context, user: Pick<UserCaller, 'id'>) {

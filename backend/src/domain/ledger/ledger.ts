@@ -1,8 +1,13 @@
-import { TRANSACTION_SIGNS, type Transaction } from '@school-wallet/contract';
+import { TRANSACTION_SIGNS, type Instant, type Transaction } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
 import { sendAhead } from '../../platform/database/driver';
-import { defineRows } from '../../platform/database/sql';
+import {
+  defineRows,
+  defineStatement,
+  type Placeholder,
+  type Statement,
+} from '../../platform/database/statements';
 import type { Tables } from '../../platform/database/tables';
 import { newReference, timeOrderedId } from '../../platform/random';
 import type { LockedWallets } from './wallet-locks';
@@ -30,7 +35,7 @@ export interface Movement {
 
 type TransactionRow = Omit<Tables['transactions'], 'seq'>;
 
-const TRANSACTIONS = defineRows<keyof TransactionRow>({
+const TRANSACTIONS = defineRows<Exclude<keyof TransactionRow, 'created_at'>>({
   id: 'uuid',
   wallet_id: 'uuid',
   type: 'text',
@@ -46,7 +51,6 @@ const TRANSACTIONS = defineRows<keyof TransactionRow>({
   original_id: 'uuid',
   is_payout: 'boolean',
   outside_limits: 'text',
-  created_at: 'timestamptz',
 });
 const ENTRIES = defineRows<keyof Entry>({
   reference: 'text',
@@ -54,6 +58,40 @@ const ENTRIES = defineRows<keyof Entry>({
   account_id: 'text',
   amount_minor: 'bigint',
 });
+
+interface Posted<Other> {
+  transactions: TransactionRow[];
+  entries: Entry[];
+  now: Instant;
+  other: Other;
+}
+
+/**
+ * The statement that writes movements, with other owners' writes as parts of it. The database refuses entries that
+ * do not add up to zero, and a balance below zero.
+ */
+export function definePosting<Other>(alongside: (other: Placeholder<Other>) => Expression<unknown>[]) {
+  return defineStatement((posted: Placeholder<Posted<Other>>) => {
+    const others = alongside(posted.get('other')).map(
+      (write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`,
+    );
+    return sql`
+      with ${sql.join(others, sql``)} written as (
+        insert into transactions (${TRANSACTIONS.names}, created_at)
+        select ${TRANSACTIONS.names}, ${posted.get('now')} from ${TRANSACTIONS.of(posted.get('transactions'))}
+      ), entered as (
+        insert into ledger_entries (${ENTRIES.names}, created_at)
+        select ${ENTRIES.names}, ${posted.get('now')} from ${ENTRIES.of(posted.get('entries'))}
+        returning account_type, account_id, amount_minor
+      ), changes as materialized (
+        select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id
+      )
+      update wallets set balance_minor = balance_minor + changes.amount, credits = credits + (changes.amount > 0)::integer
+      from changes where wallets.id = changes.id`;
+  });
+}
+
+const MOVEMENTS_ALONE = definePosting<undefined>(() => []);
 
 /** The one place that moves money. Lock the wallets, add movements, then post them. */
 export class Ledger {
@@ -117,25 +155,12 @@ export class Ledger {
     });
   }
 
-  /**
-   * Writes the movements. Other owners' statements, given as `alongside`, run in the same round trip. The
-   * database refuses entries that do not add up to zero, and a balance below zero.
-   */
-  async post(...alongside: Expression<unknown>[]): Promise<void> {
-    const others = alongside.map((write, index) => sql`${sql.id(`other_${index}`)} as (${write}),`);
-    const statement = sql`
-      with ${sql.join(others, sql``)} written as (
-        insert into transactions (${TRANSACTIONS.names})
-        select ${TRANSACTIONS.names} from ${TRANSACTIONS.of(this.transactions.splice(0))}
-      ), entered as (
-        insert into ledger_entries (${ENTRIES.names}, created_at)
-        select ${ENTRIES.names}, ${this.wallets.now} from ${ENTRIES.of(this.entries.splice(0))}
-        returning account_type, account_id, amount_minor
-      ), changes as materialized (
-        select account_id::uuid as id, sum(amount_minor) as amount from entered where account_type = 'wallet' group by account_id
-      )
-      update wallets set balance_minor = balance_minor + changes.amount, credits = credits + (changes.amount > 0)::integer
-      from changes where wallets.id = changes.id`;
-    await sendAhead(this.context.db, statement);
+  post(): Promise<void> {
+    return this.postWith(MOVEMENTS_ALONE, undefined);
+  }
+
+  postWith<Other>(posting: Statement<Posted<Other>>, other: Other): Promise<void> {
+    const [transactions, entries] = [this.transactions.splice(0), this.entries.splice(0)];
+    return sendAhead(this.context.db, posting({ transactions, entries, now: this.wallets.now, other }));
   }
 }

@@ -1,7 +1,6 @@
 import type { Instant, Wallet } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
-import { sendAhead } from '../../platform/database/driver';
 import { found } from '../../platform/errors';
 
 /** Wallets that this transaction has locked. Nobody else can change them until it ends. */
@@ -44,13 +43,12 @@ export async function lockWallets(
   return new LockedWallets((await locking(ownerIds).execute(db)).rows, clock.now());
 }
 
-/** Locks those that nobody else holds, without waiting, and then runs `read` in the same round trip. */
-export async function lockFreeWallets<Result>(
-  { db, clock }: TransactionContext,
-  ownerIds: OwnerIds,
-  read: () => Promise<Result>,
-) {
-  const rows = await sendAhead(db, sql<Wallet>`${locking(ownerIds)} skip locked`);
-  const result = await read();
-  return [new LockedWallets(rows, clock.now()), result] as const;
-}
+/**
+ * A statement that locks those wallets which nobody else holds, without waiting. It leaves their owners' ids in
+ * `LOCKED_OWNERS` until the transaction ends, so the statement that reads about them can be sent along with it.
+ */
+export const lockingFreeWallets = (ownerIds: OwnerIds) => sql`
+  select from set_config(
+    'wallets.locked_owners', array(select owner_id from (${locking(ownerIds)} skip locked) free)::text, true)`;
+
+export const LOCKED_OWNERS = sql<string[]>`current_setting('wallets.locked_owners')::uuid[]`;

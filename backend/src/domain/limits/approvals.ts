@@ -1,5 +1,5 @@
 // Asking about a purchase that a limit refused, and the guardians' answers to it.
-import { formatMoney, periodsAt, type Decline, type RefusalReason } from '@school-wallet/contract';
+import { dayOf, formatMoney, periodsAt, type Decline, type RefusalReason } from '@school-wallet/contract';
 import type { UserCaller } from '../../platform/callers';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -146,7 +146,7 @@ export async function withdrawAllApprovals(
     .set({ answer: 'withdrawn', answered_by: guardian.id, answered_at: now })
     .whereRef('merchants.id', '=', 'merchant_id')
     .where('student_id', '=', standing.id)
-    .where(isOpenMatter(now))
+    .where(isOpenMatter(dayOf(now)))
     .where('answer', '=', 'allowed')
     .returning(['name as merchant', 'amount_minor as from_minor'])
     .execute();
@@ -165,7 +165,7 @@ export async function askToAllow(
     .selectFrom('matters')
     .select('id')
     .where('student_id', '=', student.id)
-    .where(isOpenMatter(now))
+    .where(isOpenMatter(dayOf(now)))
     .where('asked_at', 'is not', null)
     .where('answer', 'is', null);
   if (await waiting.executeTakeFirst()) throw new ApiError('request_open');

@@ -7,6 +7,7 @@ import {
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
+import { defineStatement, type Placeholder } from '../../platform/database/statements';
 import type { Notice } from '../notification/notify';
 import type { SmsAlert } from '../notification/sms-alerts';
 import { smsName } from '../notification/sms-text';
@@ -40,6 +41,21 @@ export async function saveThreshold(
 export const needsWarning = ({ wallet, lowBalance }: Standing) =>
   !lowBalance.warned && wallet.balance_minor < (lowBalance.thresholdMinor ?? 0);
 
+const notingWarnings = defineStatement(
+  (input: Placeholder<{ studentIds: string[]; now: Instant }>) => sql<{
+    id: string;
+    full_name: string;
+    balance_minor: number;
+    spent: number[];
+  }>`
+    with noted as (
+      insert into low_balance_alerts (student_id, threshold_minor, warned_at_credit)
+      select owner_id, ${DEFAULT_LOW_BALANCE_MINOR}, credits from wallets where owner_id = any(${input.get('studentIds')})
+      on conflict (student_id) do update set warned_at_credit = excluded.warned_at_credit)
+    select users.id, full_name, balance_minor, ${spentByDay(input.get('now'))} as spent
+    from users join wallets on owner_id = users.id where users.id = any(${input.get('studentIds')})`,
+);
+
 /** Notes that these students' guardians are being warned, and answers what to tell them. Call it after the debit. */
 export async function lowBalanceWarnings(
   { db }: TransactionContext,
@@ -47,13 +63,7 @@ export async function lowBalanceWarnings(
   now: Instant,
 ): Promise<(Notice & SmsAlert)[]> {
   if (studentIds.length === 0) return [];
-  const { rows } = await sql<{ id: string; full_name: string; balance_minor: number; spent: number[] }>`
-    with noted as (
-      insert into low_balance_alerts (student_id, threshold_minor, warned_at_credit)
-      select owner_id, ${DEFAULT_LOW_BALANCE_MINOR}, credits from wallets where owner_id = any(${studentIds})
-      on conflict (student_id) do update set warned_at_credit = excluded.warned_at_credit)
-    select users.id, full_name, balance_minor, ${spentByDay(now)} as spent
-    from users join wallets on owner_id = users.id where users.id = any(${studentIds})`.execute(db);
+  const { rows } = await db.executeQuery(notingWarnings({ studentIds, now }));
   return rows.map(({ id, full_name, balance_minor, spent }) => {
     const days = balance_minor === 0 ? null : daysMoneyLasts(balance_minor, spent);
     const left = balance_minor === 0 ? 'no money left' : `${formatMoney(balance_minor)} left`;

@@ -1,7 +1,10 @@
 import { dayOf, type Instant, type Refusal } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
+import type { TransactionContext } from '../../platform/context';
+import { sendAhead } from '../../platform/database/driver';
 import { defineRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
+import type { Placeholder } from '../../platform/database/statements';
 import type { Tables } from '../../platform/database/tables';
 import { isOpenMatter } from './refusals';
 
@@ -17,16 +20,13 @@ export class OpenMatters {
   private readonly changed = new Set<Matter>();
   private readonly refusals: (RefusalRecord & { matter_id: string })[] = [];
 
-  private constructor(
-    private readonly open: Map<string, Matter>,
-    private readonly now: Instant,
-  ) {}
+  private constructor(private readonly open: Map<string, Matter>) {}
 
-  static read(studentIds: Expression<string[]>, now: Instant) {
+  static read(studentIds: Expression<string[]>, now: Placeholder<Instant>) {
     const query = sql<Matter>`
       select id, student_id, merchant_id, amount_minor, over_limit, times, latest_decline_id, paid, answer
-      from matters where student_id = any(${studentIds}) and ${isOpenMatter(now)}`;
-    return defineRead(query, (rows) => new OpenMatters(new Map(rows.map((row) => [keyOf(row), row])), now));
+      from matters where student_id = any(${studentIds}) and ${isOpenMatter(now.map(dayOf))}`;
+    return defineRead(query, (rows) => new OpenMatters(new Map(rows.map((row) => [keyOf(row), row]))));
   }
 
   hasApproval(wish: Wish): boolean {
@@ -53,20 +53,18 @@ export class OpenMatters {
     this.refusals.push({ ...refusal, matter_id: matter.id });
   }
 
-  /** Statements for `Ledger.post`. */
-  saving() {
-    if (this.changed.size === 0) return [];
-    return [
-      sql`
+  async save({ db }: TransactionContext, now: Instant): Promise<void> {
+    if (this.changed.size === 0) return;
+    const statement = sql`
+      with saved as (
         insert into matters (id, student_id, merchant_id, amount_minor, day, over_limit, times, latest_decline_id, paid)
-        select id, student_id, merchant_id, amount_minor, ${dayOf(this.now)}, over_limit, times, latest_decline_id, paid
+        select id, student_id, merchant_id, amount_minor, ${dayOf(now)}, over_limit, times, latest_decline_id, paid
         from json_populate_recordset(null::matters, ${asJson([...this.changed])})
         on conflict (id) do update set over_limit = excluded.over_limit, times = excluded.times,
-          latest_decline_id = excluded.latest_decline_id, paid = excluded.paid`,
-      sql`
-        insert into declines (id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, created_at)
-        select id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, ${this.now}
-        from json_populate_recordset(null::declines, ${asJson(this.refusals)})`,
-    ];
+          latest_decline_id = excluded.latest_decline_id, paid = excluded.paid)
+      insert into declines (id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, created_at)
+      select id, matter_id, student_id, merchant_id, channel, amount_minor, reason, message, periods, ${now}
+      from json_populate_recordset(null::declines, ${asJson(this.refusals)})`;
+    await sendAhead(db, statement.compile(db));
   }
 }

@@ -2,11 +2,12 @@
 import {
   dayOf,
   judgePurchase,
+  type Day,
   type Decline,
   type Instant,
   type RefusalReason,
 } from '@school-wallet/contract';
-import { sql, type InferResult } from 'kysely';
+import { sql, type Expression, type InferResult } from 'kysely';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
 import { found } from '../../platform/errors';
@@ -88,7 +89,7 @@ export async function getDecline(context: Context, current: StandingNow, id: str
 }
 
 /** The condition on `matters` for one of today's that is not paid. */
-export const isOpenMatter = (now: Instant) => sql<boolean>`(day = ${dayOf(now)} and not paid)`;
+export const isOpenMatter = (today: Day | Expression<Day>) => sql<boolean>`(day = ${today} and not paid)`;
 
 /**
  * Reads these students' open matters, and answers a function that lists one student's, newest first. If there are too
@@ -100,7 +101,7 @@ export async function refusalsToday(context: Context, studentIds: string[], now:
       .select(['declines.seq', 'matters.student_id'])
       .where('matters.student_id', '=', anyOf(studentIds))
       .where(IS_LATEST)
-      .where(isOpenMatter(now))
+      .where(isOpenMatter(dayOf(now)))
       .orderBy(sql`coalesce(answered_at, asked_at) desc nulls last, declines.seq desc`);
   const rows = studentIds.length > 0 ? await query().execute() : [];
   return (standing: Standing): Decline[] =>

@@ -10,7 +10,7 @@ import {
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { defineRows } from '../../platform/database/sql';
+import { defineRows, type Placeholder } from '../../platform/database/statements';
 
 export type SpendChange = Partial<SpendDay> & { wallet_id: string };
 
@@ -38,8 +38,8 @@ const CHANGES = defineRows<keyof SpendChange>({
   outside_minor: 'integer',
 });
 
-/** A statement for `Ledger.post`, which keeps the per-day totals in step with the money. */
-export function addingToSpend(changes: readonly SpendChange[]) {
+/** A statement for `definePosting`, which keeps the per-day totals in step with the money. */
+export function addingToSpend(changes: Placeholder<SpendChange[]>) {
   return sql`
     insert into daily_spend (wallet_id, day, purchases_minor, refunds_minor, outside_minor)
     select wallet_id, day, coalesce(sum(purchases_minor), 0), coalesce(sum(refunds_minor), 0), coalesce(sum(outside_minor), 0)
@@ -51,9 +51,9 @@ export function addingToSpend(changes: readonly SpendChange[]) {
 }
 
 /** A column for a query on `wallets`: what counted toward the limits on each recent, finished day. */
-export const spentByDay = (now: Instant) => sql<number[]>`to_json(array(
+export const spentByDay = (now: Placeholder<Instant>) => sql<number[]>`to_json(array(
   select purchases_minor - refunds_minor from daily_spend
-  where wallet_id = wallets.id and day >= ${previewFirstDay(now)} and day < ${dayOf(now)}))`;
+  where wallet_id = wallets.id and day >= ${now.map(previewFirstDay)} and day < ${now.map(dayOf)}))`;
 
 export function listSpendDays({ db, clock }: Context, walletId: string): Promise<SpendDay[]> {
   const { weekly, monthly } = periodsAt(clock.now());

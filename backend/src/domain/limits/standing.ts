@@ -15,7 +15,8 @@ import {
 import { sql, type Expression } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context, TransactionContext } from '../../platform/context';
-import { defineRead, readTogether } from '../../platform/database/reads';
+import { combineReads, defineRead } from '../../platform/database/reads';
+import type { Placeholder } from '../../platform/database/statements';
 import { found } from '../../platform/errors';
 import { visibleStudent } from '../account/access';
 import { lockWallets } from '../ledger/wallet-locks';
@@ -130,10 +131,10 @@ function toStanding(row: StandingRow): Standing {
 }
 
 /** Reads these students' standings. It adds up per-day totals, so a long history costs no more than a short one. */
-export function standingsOf(ids: readonly string[] | Expression<string[]>, now: Instant) {
+export function standingsOf(ids: Expression<string[]>, now: Placeholder<Instant>) {
   const bounds = PERIODS.map((period) => {
-    const { firstDay, lastDay, resetsAt } = periodsAt(now)[period];
-    return sql`${firstDay}::date, ${lastDay}::date, ${resetsAt}::timestamptz`;
+    const of = now.map(periodsAt).get(period);
+    return sql`${of.get('firstDay')}::date, ${of.get('lastDay')}::date, ${of.get('resetsAt')}::timestamptz`;
   });
   const query = sql<StandingRow>`
     select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
@@ -154,13 +155,17 @@ export function standingsOf(ids: readonly string[] | Expression<string[]>, now: 
   return defineRead(query, (rows) => new Map(rows.map((row) => [row.owner_id, toStanding(row)])));
 }
 
+export const readStandings = combineReads((input: Placeholder<{ ids: string[]; now: Instant }>) => [
+  standingsOf(input.get('ids'), input.get('now')),
+]);
+
 export interface StandingNow {
   standing: Standing;
   now: Instant;
 }
 
 export async function standingAt(context: Context, studentId: string, now: Instant): Promise<StandingNow> {
-  const [standings] = await readTogether(context.db, standingsOf([studentId], now));
+  const [standings] = await readStandings(context.db, { ids: [studentId], now });
   return { standing: found(standings.get(studentId)), now };
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { SchoolMerchant, TillCaller, TokenHolder } from '../../platform/callers';
 import type { Context } from '../../platform/context';
+import { defineStatement, type Placeholder } from '../../platform/database/statements';
 import { found } from '../../platform/errors';
 import { hashToken, newToken } from '../../platform/random';
 
@@ -51,11 +52,14 @@ export async function revokeTillKey(
   );
 }
 
-/** The till behind each key that has not been revoked. */
-export async function findTills({ db }: Context, hashes: string[]) {
-  const { rows } = await sql<TokenHolder<TillCaller>>`
+const tillsWithKeys = defineStatement(
+  (hashes: Placeholder<string[]>) => sql<TokenHolder<TillCaller>>`
     select key_hash as hash, json_build_object('kind', 'till', 'id', till_keys.id, 'merchant', merchants) as caller
     from till_keys join merchants on merchants.id = merchant_id
-    where key_hash = any(${hashes}) and revoked_at is null`.execute(db);
-  return rows;
+    where key_hash = any(${hashes}) and revoked_at is null`,
+);
+
+/** The till behind each key that has not been revoked. */
+export async function findTills({ db }: Context, hashes: string[]) {
+  return (await db.executeQuery(tillsWithKeys(hashes))).rows;
 }

@@ -1,7 +1,8 @@
-import { DAY_MS, plus } from '@school-wallet/contract';
+import { DAY_MS, plus, type Notification } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
+import { defineStatement, type Placeholder } from '../../platform/database/statements';
 import { pageBySeq } from '../../platform/paging';
 
 const KEEP_MS = 365 * DAY_MS;
@@ -20,16 +21,23 @@ export function listNotifications(context: Context, userId: string, cursor: stri
   return pageBySeq(inboxOf(context, userId), 'notifications', cursor);
 }
 
-export async function unreadNotifications(context: Context, userId: string) {
-  const newest = inboxOf(context, userId).where(UNREAD).orderBy('seq', 'desc').select('seq');
-  const rows = await context.db
-    .selectFrom(newest.limit(sql.lit(MAX_UNREAD_COUNTED)).as('newest'))
-    .select(COLUMNS)
-    .select(sql<number>`count(*) over ()`.as('count'))
-    .orderBy('seq', 'desc')
-    .limit(sql.lit(LATEST_UNREAD))
-    .execute();
-  return { count: rows[0]?.count ?? 0, latest: rows };
+const latestUnread = defineStatement((userIds: Placeholder<string[]>) => {
+  const columns = sql.raw(COLUMNS.join(', '));
+  return sql<Notification & { reader: string; count: number }>`
+    select reader, count, ${columns} from unnest(${userIds}::uuid[]) reader, lateral (
+      select ${columns}, seq, count(*) over () as count from (
+        select ${columns}, seq from notifications where user_id = reader and ${UNREAD}
+        order by seq desc limit ${sql.lit(MAX_UNREAD_COUNTED)}) counted
+      order by seq desc limit ${sql.lit(LATEST_UNREAD)}) latest
+    order by seq desc`;
+});
+
+export async function unreadNotifications({ db }: Context, userIds: string[]) {
+  const { rows } = await db.executeQuery(latestUnread([...new Set(userIds)]));
+  return userIds.map((userId) => {
+    const latest = rows.filter(({ reader }) => reader === userId);
+    return { count: latest[0]?.count ?? 0, latest };
+  });
 }
 
 /**

@@ -21,6 +21,7 @@ export async function notifyOfRefusals(
   notices: readonly RefusalNotice[],
   now: Instant,
 ): Promise<void> {
+  if (notices.length === 0) return;
   await sql`
     with wanted as (
       select name, body, subject, guardian_id, earlier.id as earlier_id, notice.times + coalesce(earlier.times, 0) as total

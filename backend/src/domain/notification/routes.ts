@@ -1,5 +1,6 @@
 import { fields, notificationApi, type Endpoint } from '@school-wallet/contract';
 import { z } from 'zod';
+import { shareRead } from '../../platform/batcher';
 import { Answer } from '../../platform/http/answer';
 import type { Router } from '../../platform/http/router';
 import { deliveryReportPath } from '../../platform/sms/gateway';
@@ -16,10 +17,12 @@ const deliveryReport = {
 } as const satisfies Endpoint;
 
 export function notificationRoutes(router: Router): void {
+  const unreadOf = shareRead((userIds) => unreadNotifications(router.context, userIds));
+
   router.handle(notificationApi.list, (context, { caller, query }) =>
     listNotifications(context, caller.id, query.cursor),
   );
-  router.handle(notificationApi.unread, (context, { caller }) => unreadNotifications(context, caller.id));
+  router.handle(notificationApi.unread, (_, { caller }) => unreadOf(caller.id));
   router.mutate(notificationApi.markRead, (context, { caller, body }) =>
     markRead(context, caller.id, body.ids),
   );

@@ -1,18 +1,14 @@
 import {
-  DAY_MS,
   plus,
   secondsUntil,
   TOPUP_APPROVAL_MS,
   TOPUP_FAILURES,
   type Instant,
-  type ParsedInputOf,
   type TopUp,
-  type topUpApi,
 } from '@school-wallet/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
-import { mapPage, pageBySeq } from '../../platform/paging';
 import { FOLLOW_UP_MS, statusAt } from './schedule';
 import type { TopUpRow } from './tables';
 
@@ -74,25 +70,6 @@ export async function getTopUp(context: Context, payerId: string, id: string): P
     found(await topUpsOf(context, payerId).where('id', '=', id).executeTakeFirst()),
     context.clock.now(),
   );
-}
-
-/** A failure that nobody has dismissed stops being news after this long. */
-const FAILURE_SHOWN_MS = 7 * DAY_MS;
-
-export async function listTopUps(
-  context: Context,
-  payerId: string,
-  { open, undismissed, cursor }: ParsedInputOf<typeof topUpApi.list>['query'],
-) {
-  const now = context.clock.now();
-  let wanted = topUpsOf(context, payerId);
-  if (open || undismissed) {
-    wanted = wanted.where(sql<boolean>`status <> 'success' and not dismissed
-      and (status <> 'failed' or left_to_staff or updated_at > ${plus(now, -FAILURE_SHOWN_MS)})`);
-  }
-  if (open)
-    wanted = wanted.where('status', '<>', 'failed').where('created_at', '>', plus(now, -FOLLOW_UP_MS));
-  return mapPage(await pageBySeq(wanted, 'topups', cursor), (row) => toTopUp(row, now));
 }
 
 /** One that is in its first day of polling or on the staff's list, so the wallet could yet be credited. */

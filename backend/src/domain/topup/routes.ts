@@ -9,13 +9,16 @@ import { scopeOf } from '../school/scope';
 import { advanceTopUp } from './advance';
 import { receiveCallback } from './callbacks';
 import { askAgain, creditAsPaid, findTopUps, markLookedInto, topUpStory } from './desk';
-import { getTopUp, listTopUps, toTopUp } from './records';
+import { createTopUpListing } from './listing';
+import { getTopUp, toTopUp } from './records';
 import { chooseNumber, deleteNumber, listSavedNumbers, saveNumber } from './saved-numbers';
 import { startTopUp } from './start';
 
 function payerRoutes(router: Router): void {
+  const listTopUps = createTopUpListing(router.context);
+
   router.mutate(topUpApi.start, (context, { caller, body }) => startTopUp(context, caller, body));
-  router.handle(topUpApi.list, (context, { caller, query }) => listTopUps(context, caller.id, query));
+  router.handle(topUpApi.list, (_, { caller, query }) => listTopUps(caller.id, query));
   router.handle(topUpApi.get, (context, { caller, params }) => getTopUp(context, caller.id, params.id));
   router.mutate(topUpApi.dismiss, async (context, { caller, params }) => {
     const { id } = await getTopUp(context, caller.id, params.id);

@@ -182,5 +182,5 @@ export async function retireBands({ db }: TransactionContext, studentId: string)
 }
 
 /** The students who wear these bands, as part of a statement. */
-export const wearersOf = (serials: readonly string[]) =>
+export const wearersOf = (serials: Expression<string[]>) =>
   sql<string[]>`array(select student_id from wristbands where serial = any(${serials}))`;

@@ -1,5 +1,5 @@
 import { plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context';
 import { defineRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
@@ -17,24 +17,22 @@ interface Band extends Wristband {
   wrong_pins: number;
 }
 
+/** Those of these bands that somebody wears, by serial. */
+export function wornBands(serials: Expression<string[]>) {
+  const query = sql<Band>`
+    select serial, status, student_id, pin_hash, wrong_pins from wristbands
+    where serial = any(${serials}) and student_id is not null`;
+  return defineRead(query, (bands) => new Map(bands.map((band) => [band.serial, band])));
+}
+
 /** The bands presented at tills in one transaction, with the wrong PINs counted against them so far. */
 export class PinChecks {
   private readonly changed = new Set<Band>();
 
-  private constructor(
+  constructor(
     private readonly context: TransactionContext,
     private readonly bands: ReadonlyMap<string, Band>,
   ) {}
-
-  static read(context: TransactionContext, serials: readonly string[]) {
-    const query = sql<Band>`
-      select serial, status, student_id, pin_hash, wrong_pins from wristbands
-      where serial = any(${serials}) and student_id is not null`;
-    return defineRead(
-      query,
-      (bands) => new PinChecks(context, new Map(bands.map((band) => [band.serial, band]))),
-    );
-  }
 
   studentOf(serial: string): string | undefined {
     return this.bands.get(serial)?.student_id;

@@ -111,7 +111,7 @@ export class Alerts {
   async send(context: TransactionContext, now: Instant): Promise<void> {
     const warnings = await lowBalanceWarnings(context, [...this.runningLow], now);
     await notify(context, [...this.notices, ...warnings]);
-    if (this.refusals.size > 0) await notifyOfRefusals(context, [...this.refusals.values()], now);
+    await notifyOfRefusals(context, [...this.refusals.values()], now);
     await queueSmsAlerts(context, ...this.texts, ...warnings);
   }
 }

@@ -1,33 +1,76 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf, judgePurchase, outsideLimits, PERIODS, type PurchaseAttempt } from '@school-wallet/contract';
+import {
+  dayOf,
+  judgePurchase,
+  outsideLimits,
+  PERIODS,
+  type Instant,
+  type PurchaseAttempt,
+} from '@school-wallet/contract';
 import { sql } from 'kysely';
-import { Ledger } from '../../domain/ledger/ledger';
-import { lockFreeWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
+import { definePosting, Ledger } from '../../domain/ledger/ledger';
+import { LOCKED_OWNERS, LockedWallets, lockingFreeWallets } from '../../domain/ledger/wallet-locks';
 import { OpenMatters, type Wish } from '../../domain/limits/open-matters';
 import { addingToSpend, spendChange, type SpendChange } from '../../domain/limits/spend-rows';
 import { attemptBy, standingsOf, type Standing } from '../../domain/limits/standing';
 import { wearersOf } from '../../domain/wristband/bands';
-import { PinChecks } from '../../domain/wristband/pin-checks';
+import { PinChecks, wornBands } from '../../domain/wristband/pin-checks';
 import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
-import { readTogether } from '../../platform/database/reads';
+import { sendAhead } from '../../platform/database/driver';
+import { combineReads } from '../../platform/database/reads';
+import { defineStatement, type Placeholder } from '../../platform/database/statements';
 import { ApiError, found } from '../../platform/errors';
 import {
   claimId,
   replay,
   storedAnswers,
   storingAnswers,
+  toKeyRow,
   type Claim,
-  type Repeat,
+  type KeyRow,
   type StoredAnswer,
 } from '../../platform/idempotency/keys';
 import { Alerts } from './alerts';
 import type { Order, Outcome, PaidPurchase } from './order';
 
+interface Batch {
+  serials: string[];
+  studentIds: string[];
+  claims: Claim[];
+  now: Instant;
+}
+
+function toBatch(orders: readonly Order[], now: Instant): Batch {
+  const batch: Batch = { serials: [], studentIds: [], claims: orders.map(({ claim }) => claim), now };
+  for (const { payer } of orders) {
+    if (payer.channel === 'wristband') batch.serials.push(payer.serial);
+    else batch.studentIds.push(payer.studentId);
+  }
+  return batch;
+}
+
+const lockingPayers = defineStatement((batch: Placeholder<Batch>) =>
+  lockingFreeWallets(sql<string[]>`${batch.get('studentIds')}::uuid[] || ${wearersOf(batch.get('serials'))}`),
+);
+
+const readFacts = combineReads((batch: Placeholder<Batch>) => [
+  wornBands(batch.get('serials')),
+  standingsOf(LOCKED_OWNERS, batch.get('now')),
+  OpenMatters.read(LOCKED_OWNERS, batch.get('now')),
+  // Read after the locks are won, so that a repeat sent while its original was running finds that one's answer.
+  storedAnswers(batch.get('claims')),
+]);
+
+const SALES_POSTING = definePosting<{ spend: SpendChange[]; answers: KeyRow[] }>((sales) => [
+  addingToSpend(sales.get('spend')),
+  storingAnswers(sales.get('answers')),
+]);
+
 /** Decides orders one after another against locked wallets, each seeing those before it, then writes them all. */
 class Checkout {
   private readonly spend: SpendChange[] = [];
   private readonly alerts = new Alerts();
-  private readonly answered: { claim: Claim; answer: Repeat }[] = [];
+  private readonly answers: KeyRow[] = [];
   private readonly ledger: Ledger;
 
   private constructor(
@@ -42,45 +85,34 @@ class Checkout {
   }
 
   static async open(context: TransactionContext, orders: readonly Order[]): Promise<Checkout> {
-    const serials = orders.flatMap(({ payer }) => (payer.channel === 'wristband' ? payer.serial : []));
-    const studentIds = orders.flatMap(({ payer }) => (payer.channel === 'app' ? payer.studentId : []));
-    const payers = sql<string[]>`${studentIds}::uuid[] || ${wearersOf(serials)}`;
-    const readAt = context.clock.now();
-    const [wallets, [pins, standings, matters, stored]] = await lockFreeWallets(context, payers, () =>
-      readTogether(
-        context.db,
-        PinChecks.read(context, serials),
-        standingsOf(payers, readAt),
-        OpenMatters.read(payers, readAt),
-        // Read after the locks are won, so that a repeat sent while its original was running finds that one's answer.
-        storedAnswers(
-          context,
-          orders.map((order) => order.claim),
-        ),
-      ),
+    const batch = toBatch(orders, context.clock.now());
+    await sendAhead(context.db, lockingPayers(batch));
+    const [bands, standings, matters, stored] = await readFacts(context.db, batch);
+    const now = context.clock.now();
+    // Past midnight these are yesterday's figures, so the orders wait for another batch.
+    if (dayOf(now) !== dayOf(batch.now)) standings.clear();
+    // Each standing shares its wallet with the ledger, so a later order sees the balance that an earlier one left.
+    const wallets = new LockedWallets(
+      Array.from(standings.values(), ({ wallet }) => wallet),
+      now,
     );
-    const midnightPassed = dayOf(wallets.now) !== dayOf(readAt);
-    for (const standing of standings.values()) {
-      // Each standing shares the locked wallet, so a later order sees the balance that an earlier one left.
-      if (wallets.has(standing.id) && !midnightPassed) standing.wallet = wallets.of(standing.id);
-      else standings.delete(standing.id);
-    }
-    return new Checkout(context, wallets, pins, standings, matters, stored);
+    return new Checkout(context, wallets, new PinChecks(context, bands), standings, matters, stored);
   }
 
   /** Undefined when the payer's wallet is not among those locked. */
   take(order: Order): Outcome | undefined {
     const { claim, payer } = order;
-    const earlier = this.stored.get(claimId(claim));
-    if (earlier) return replay(earlier, claim);
+    const id = claimId(claim);
+    const earlier = this.stored.get(id);
+    if (earlier) return replay(this.context, earlier, claim);
 
     const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
     const student = studentId === undefined ? undefined : this.standings.get(studentId);
     if (studentId !== undefined && !student) return undefined;
     const outcome = student ? this.decide(order, student) : new ApiError('band_not_active');
-    const answer = claim.present(outcome);
-    this.stored.set(claimId(claim), { fingerprint: claim.fingerprint, outline: claim.outline, answer });
-    this.answered.push({ claim, answer });
+    const answer = toKeyRow(this.context, claim, claim.present(outcome));
+    this.stored.set(id, answer);
+    this.answers.push(answer);
     return outcome;
   }
 
@@ -127,11 +159,8 @@ class Checkout {
   }
 
   async write(): Promise<void> {
-    await this.ledger.post(
-      addingToSpend(this.spend),
-      storingAnswers(this.context, this.answered),
-      ...this.matters.saving(),
-    );
+    await this.ledger.postWith(SALES_POSTING, { spend: this.spend, answers: this.answers });
+    await this.matters.save(this.context, this.wallets.now);
     await this.alerts.send(this.context, this.wallets.now);
     await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
   }

@@ -1,11 +1,13 @@
 import { formatMoney, type Transaction } from '@school-wallet/contract';
-import { Ledger } from '../../domain/ledger/ledger';
+import { definePosting, Ledger } from '../../domain/ledger/ledger';
 import { findPurchase, markReversed, type Purchase } from '../../domain/ledger/purchases';
 import { lockWallets, type LockedWallets } from '../../domain/ledger/wallet-locks';
-import { addingToSpend, spendChange } from '../../domain/limits/spend-rows';
+import { addingToSpend, spendChange, type SpendChange } from '../../domain/limits/spend-rows';
 import { notify } from '../../domain/notification/notify';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError, found } from '../../platform/errors';
+
+const WITH_SPEND = definePosting<SpendChange[]>((changes) => [addingToSpend(changes)]);
 
 /** Locks the wallet and reads the purchase again, so that two returns at once cannot give back too much. */
 async function lockPurchase(context: TransactionContext, { owner_id, reference }: Purchase) {
@@ -33,7 +35,7 @@ async function giveBack(
     sides: [{ ownerId: purchase.owner_id, type, counterparty: purchase.counterparty }],
     outside: { type: 'merchant', id: purchase.merchant_id },
   });
-  await ledger.post(addingToSpend([spendChange(purchase, type, amountMinor)]));
+  await ledger.postWith(WITH_SPEND, [spendChange(purchase, type, amountMinor)]);
   return transaction;
 }
 

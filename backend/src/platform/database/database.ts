@@ -1,6 +1,7 @@
-import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
+import { postgresDialect } from './dialect';
 import { createDriver } from './driver';
 import type { Tables } from './tables';
 
@@ -29,13 +30,5 @@ export function connect(config: pg.PoolConfig, log: Log): Pick<Database, 'db' | 
   // Without listeners, a dropped connection would end the process. The query in flight reports the error itself.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
-  const db = new Kysely<Tables>({
-    dialect: {
-      createDriver: () => createDriver(pool),
-      createAdapter: () => new PostgresAdapter(),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
-      createIntrospector: (kysely) => new PostgresIntrospector(kysely),
-    },
-  });
-  return { db, pool };
+  return { db: new Kysely<Tables>({ dialect: postgresDialect(createDriver(pool)) }), pool };
 }

@@ -4,7 +4,6 @@ import {
   type DatabaseConnection,
   type Driver,
   type QueryResult,
-  type RawBuilder,
   type Transaction,
   type TransactionSettings,
 } from 'kysely';
@@ -16,18 +15,23 @@ const MAX_PREPARED_STATEMENTS = 600;
 const MAX_PREPARED_PARAMETERS = 30;
 
 interface AheadQuery extends CompiledQuery {
-  receive(rows: unknown[]): void;
+  ahead: true;
 }
+
+const ahead = ({ sql, parameters, query, queryId }: CompiledQuery): AheadQuery => ({
+  sql,
+  parameters,
+  query,
+  queryId,
+  ahead: true,
+});
 
 /**
  * Sends a statement without waiting for its answer, so that it shares a round trip with the transaction's next
- * statement or its commit. If it fails, so does that one. The list that this answers is filled by then.
+ * statement or its commit. If it fails, so does that one.
  */
-export async function sendAhead<Row>(db: Transaction<Tables>, statement: RawBuilder<Row>): Promise<Row[]> {
-  const rows: Row[] = [];
-  const query: AheadQuery = { ...statement.compile(db), receive: (all) => rows.push(...(all as Row[])) };
-  await db.executeQuery(query);
-  return rows;
+export async function sendAhead(db: Transaction<Tables>, query: CompiledQuery): Promise<void> {
+  await db.executeQuery(ahead(query));
 }
 
 /**
@@ -67,7 +71,7 @@ class Connection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>(query: CompiledQuery | AheadQuery): Promise<QueryResult<Row>> {
-    if (!('receive' in query)) {
+    if (!('ahead' in query)) {
       const earlier = this.unanswered.splice(0);
       const answer = this.send(query);
       await Promise.all([...earlier, answer]);
@@ -75,14 +79,14 @@ class Connection implements DatabaseConnection {
       return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
     }
     if (!this.client.pipeline) {
-      query.receive((await this.send(query)).rows);
+      await this.send(query);
       return { rows: [] };
     }
     // Held back until the statements that follow it are ready too, so that they all leave in one packet.
     const { stream } = this.client.connection;
     stream.cork();
     process.nextTick(() => stream.uncork());
-    const answer = this.send(query).then(({ rows }) => query.receive(rows));
+    const answer = this.send(query);
     // The next statement reports a failure. Until then it must not count as unhandled.
     answer.catch(() => undefined);
     this.unanswered.push(answer);
@@ -100,10 +104,8 @@ class Connection implements DatabaseConnection {
   }
 }
 
-const begin = ({ isolationLevel = 'read committed', accessMode }: TransactionSettings): AheadQuery => ({
-  ...CompiledQuery.raw(`begin isolation level ${isolationLevel} ${accessMode ?? ''}`),
-  receive: () => undefined,
-});
+const begin = ({ isolationLevel = 'read committed', accessMode }: TransactionSettings) =>
+  ahead(CompiledQuery.raw(`begin isolation level ${isolationLevel} ${accessMode ?? ''}`));
 const COMMIT = CompiledQuery.raw('commit');
 
 export function createDriver(pool: pg.Pool): Driver {
@@ -113,11 +115,12 @@ export function createDriver(pool: pg.Pool): Driver {
     destroy: () => pool.end(),
     async acquireConnection() {
       const client = await pool.connect();
-      return new Connection(client, (query) =>
-        client
-          .query({ name: nameOf(query), text: query.sql, values: [...query.parameters] })
-          .catch((error: unknown) => dropIfSilent(client, error)),
-      );
+      return new Connection(client, (query) => {
+        const name = nameOf(query);
+        return client
+          .query(name ? { name, text: query.sql } : query.sql, [...query.parameters])
+          .catch((error: unknown) => dropIfSilent(client, error));
+      });
     },
     releaseConnection: async ({ client }: Connection) => client.release(client.connection.stream.destroyed),
     beginTransaction: async (connection, settings) => void (await connection.executeQuery(begin(settings))),

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
+import { defineStatement, type Placeholder } from './statements';
 
 /**
  * A query that has not run yet, with the function that interprets its rows. The rows come back as JSON, which
@@ -17,14 +18,20 @@ export function defineRead<Row, Result>(
   return { query, interpret };
 }
 
-/** Runs reads as one statement: they cost one round trip, and see the database at one moment. */
-export async function readTogether<Results extends unknown[]>(
-  db: Db,
-  ...reads: { [Index in keyof Results]: Read<Results[Index]> }
-): Promise<Results> {
-  const lists = reads.map(({ query }) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`);
-  const { rows } = await sql<{
-    lists: never[][];
-  }>`select json_build_array(${sql.join(lists)}) as lists`.execute(db);
-  return reads.map((read, index) => read.interpret(rows[0]?.lists[index] ?? [])) as Results;
+/** Makes one statement of several reads: they cost one round trip, and see the database at one moment. */
+export function combineReads<Input, Results extends unknown[]>(
+  readsOf: (input: Placeholder<Input>) => readonly [...{ [Index in keyof Results]: Read<Results[Index]> }],
+): (db: Db, input: Input) => Promise<Results> {
+  let reads: readonly Read<unknown>[];
+  const statement = defineStatement((input: Placeholder<Input>) => {
+    reads = readsOf(input);
+    const lists = reads.map(
+      ({ query }) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`,
+    );
+    return sql<{ lists: never[][] }>`select json_build_array(${sql.join(lists)}) as lists`;
+  });
+  return async (db, input) => {
+    const { rows } = await db.executeQuery(statement(input));
+    return reads.map((read, index) => read.interpret(rows[0]?.lists[index] ?? [])) as Results;
+  };
 }

@@ -1,15 +1,15 @@
 import { DAY_MS, ERRORS, plus } from '@school-wallet/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { inTransaction, type Context, type TransactionContext } from '../context';
-import { defineRead, readTogether, type Read } from '../database/reads';
-import { defineRows } from '../database/sql';
+import { combineReads, defineRead } from '../database/reads';
+import { defineRows, type Placeholder } from '../database/statements';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../errors';
 import { Answer, errorAnswer, type Presenter } from '../http/answer';
 
 const KEEP_MS = 7 * DAY_MS;
 
-type KeyRow = Tables['idempotency_keys'];
+export type KeyRow = Selectable<Tables['idempotency_keys']>;
 
 const KEYS = defineRows({ caller: 'text', key: 'text' });
 const ANSWERS = defineRows({
@@ -40,56 +40,46 @@ export interface Claim {
 /** What a repeated request gets. Services pass it back to their route without looking inside. */
 export type Repeat = Answer;
 
-export interface StoredAnswer {
-  fingerprint: string | null;
-  outline: string | null;
-  answer: Answer;
+type KeyRef = Pick<Claim, 'caller' | 'key'>;
+export type StoredAnswer = Omit<KeyRow, 'prune_at'>;
+
+export const claimId = (claim: KeyRef) => `${claim.caller} ${claim.key}`;
+
+function answerIn({ secrets }: Context, { status, body, sealed }: StoredAnswer): Answer {
+  return new Answer(status, sealed && body !== null ? secrets.unseal(body) : body);
 }
 
-export const claimId = (claim: Pick<Claim, 'caller' | 'key'>) => `${claim.caller} ${claim.key}`;
-
 /** The first answer, or `key_reused` if this request asks for something else. */
-export function replay(stored: StoredAnswer, claim: Claim): Repeat {
+export function replay(context: Context, stored: StoredAnswer, claim: Claim): Repeat {
   const same =
     (stored.fingerprint === null || stored.fingerprint === claim.fingerprint) &&
     (stored.outline === null || stored.outline === claim.outline);
-  return same ? stored.answer : errorAnswer(new ApiError('key_reused'));
+  return same ? answerIn(context, stored) : errorAnswer(new ApiError('key_reused'));
 }
 
 /** The answers already stored under these keys, by `claimId`. */
-export function storedAnswers(
-  { secrets }: Context,
-  claims: readonly Pick<Claim, 'caller' | 'key'>[],
-): Read<Map<string, StoredAnswer>> {
-  const query = sql<Omit<Selectable<KeyRow>, 'prune_at'>>`
-    select caller, key, fingerprint, outline, sealed, status, body
-    from ${KEYS.of(claims.map(({ caller, key }) => ({ caller, key })))},
+export function storedAnswers(claims: Placeholder<readonly KeyRef[]>) {
+  const query = sql<StoredAnswer>`
+    select caller, key, fingerprint, outline, sealed, status, body from ${KEYS.of(claims)},
     lateral (
       select fingerprint, outline, sealed, status, body from idempotency_keys
       where caller = given.caller and key = given.key limit 1) as stored`;
-  return defineRead(
-    query,
-    (rows) =>
-      new Map(
-        rows.map((row) => {
-          const text = row.sealed && row.body !== null ? secrets.unseal(row.body) : row.body;
-          return [claimId(row), { ...row, answer: new Answer(row.status, text) }];
-        }),
-      ),
-  );
+  return defineRead(query, (rows) => new Map(rows.map((row) => [claimId(row), row])));
 }
 
-async function findAnswer(context: Context, claim: Pick<Claim, 'caller' | 'key'>) {
-  const [stored] = await readTogether(context.db, storedAnswers(context, [claim]));
+const readStored = combineReads((claims: Placeholder<KeyRef[]>) => [storedAnswers(claims)]);
+
+async function findStored({ db }: Context, claim: KeyRef) {
+  const [stored] = await readStored(db, [claim]);
   return stored.get(claimId(claim));
 }
 
 export async function findReplay(context: Context, claim: Claim): Promise<Repeat | undefined> {
-  const stored = await findAnswer(context, claim);
-  return stored && replay(stored, claim);
+  const stored = await findStored(context, claim);
+  return stored && replay(context, stored, claim);
 }
 
-function toRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answer) {
+export function toKeyRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answer): KeyRow {
   return {
     caller: claim.caller,
     key: claim.key,
@@ -103,11 +93,10 @@ function toRow({ clock, secrets }: Context, claim: Claim, { status, text }: Answ
 }
 
 /**
- * A statement for `Ledger.post`. If another transaction has stored one of these keys meanwhile, it fails,
+ * A statement for `definePosting`. If another transaction has stored one of these keys meanwhile, it fails,
  * which undoes the payments.
  */
-export function storingAnswers(context: Context, answered: readonly { claim: Claim; answer: Answer }[]) {
-  const rows = answered.map(({ claim, answer }) => toRow(context, claim, answer));
+export function storingAnswers(rows: Placeholder<KeyRow[]>) {
   return sql`insert into idempotency_keys (${ANSWERS.names}) select ${ANSWERS.names} from ${ANSWERS.of(rows)}`;
 }
 
@@ -115,7 +104,7 @@ export function storingAnswers(context: Context, answered: readonly { claim: Cla
  * Answers false if the key is taken. If another transaction is taking it just now, this waits for that one to
  * end.
  */
-async function takeKey({ db }: Context, row: Insertable<KeyRow>): Promise<boolean> {
+async function takeKey({ db }: Context, row: Insertable<Tables['idempotency_keys']>): Promise<boolean> {
   const taken = await db
     .insertInto('idempotency_keys')
     .values(row)
@@ -140,7 +129,7 @@ export function runOnce<Result>(
   return inTransaction(context, async (inside) => {
     if (!claim) return work(inside);
     // The row holds the key while the work runs. Nobody else sees it before it has the real answer.
-    if (!(await takeKey(inside, toRow(inside, claim, new Answer(204, null))))) {
+    if (!(await takeKey(inside, toKeyRow(inside, claim, new Answer(204, null))))) {
       return (await findReplay(inside, claim)) ?? new ApiError('unavailable');
     }
     await sql`savepoint attempt`.execute(inside.db);
@@ -153,7 +142,7 @@ export function runOnce<Result>(
     if (result instanceof ApiError && isTemporary(result)) {
       await inside.db.deleteFrom('idempotency_keys').where(thisKey).execute();
     } else {
-      const row = toRow(inside, claim, claim.present(result));
+      const row = toKeyRow(inside, claim, claim.present(result));
       await inside.db.updateTable('idempotency_keys').set(row).where(thisKey).execute();
     }
     return result;
@@ -167,9 +156,9 @@ export function runOnce<Result>(
 export async function settleKey(context: Context, caller: string, key: string): Promise<Answer> {
   const { status, text } = errorAnswer(new ApiError('payment_cancelled'));
   await takeKey(context, { caller, key, status, body: text, prune_at: plus(context.clock.now(), KEEP_MS) });
-  const stored = await findAnswer(context, { caller, key });
+  const stored = await findStored(context, { caller, key });
   if (!stored) throw new ApiError('unavailable');
-  return stored.answer;
+  return answerIn(context, stored);
 }
 
 /** Under a new secret no fingerprint would match, and every repeat would be refused. */
