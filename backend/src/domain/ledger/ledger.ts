@@ -9,7 +9,7 @@ import {
   type Statement,
 } from '../../platform/database/statements';
 import type { Tables } from '../../platform/database/tables';
-import { newReference, timeOrderedId } from '../../platform/random';
+import { namesAt } from '../../platform/random';
 import type { LockedWallets } from './wallet-locks';
 
 type Entry = Omit<Tables['ledger_entries'], 'created_at'>;
@@ -97,11 +97,14 @@ const MOVEMENTS_ALONE = definePosting<undefined>(() => []);
 export class Ledger {
   private readonly transactions: TransactionRow[] = [];
   private readonly entries: Entry[] = [];
+  private readonly names: ReturnType<typeof namesAt>;
 
   constructor(
     private readonly context: TransactionContext,
     private readonly wallets: LockedWallets,
-  ) {}
+  ) {
+    this.names = namesAt(wallets.now);
+  }
 
   /** Answers a Transaction for each side, in order. The locked wallets show the new balances at once. */
   add<const M extends Movement>(
@@ -112,7 +115,7 @@ export class Ledger {
     channel,
     sides,
     outside,
-    reference = newReference(),
+    reference = this.names.newReference(),
     note,
     originalId,
     isPayout = false,
@@ -133,7 +136,7 @@ export class Ledger {
       enter('wallet', wallet.id, change);
       if (outside) enter(outside.type, outside.id, -change);
       const transaction: TransactionRow = {
-        id: timeOrderedId(this.wallets.now),
+        id: this.names.newId(),
         wallet_id: wallet.id,
         type,
         amount_minor: amountMinor,

@@ -13,42 +13,58 @@ export type Wish = Pick<Tables['matters'], 'student_id' | 'merchant_id' | 'amoun
 type Matter = Omit<Tables['matters'], 'day' | 'asked_at' | 'answered_by' | 'answered_at'>;
 type RefusalRecord = Wish & Refusal & Pick<Tables['declines'], 'id' | 'channel'>;
 
-const keyOf = (wish: Wish) => `${wish.student_id} ${wish.merchant_id} ${wish.amount_minor}`;
-
 /** Today's unpaid matters of the students whose wallets are locked, as their purchases open and close them. */
 export class OpenMatters {
   private readonly changed = new Set<Matter>();
   private readonly refusals: (RefusalRecord & { matter_id: string })[] = [];
 
-  private constructor(private readonly open: Map<string, Matter>) {}
+  private constructor(private readonly matters: Matter[]) {}
 
   static read(studentIds: Expression<string[]>, now: Placeholder<Instant>) {
     const query = sql<Matter>`
       select id, student_id, merchant_id, amount_minor, over_limit, times, latest_decline_id, paid, answer
       from matters where student_id = any(${studentIds}) and ${isOpenMatter(now.map(dayOf))}`;
-    return defineRead(query, (rows) => new OpenMatters(new Map(rows.map((row) => [keyOf(row), row]))));
+    return defineRead(query, (rows) => new OpenMatters(rows));
+  }
+
+  private openFor({ student_id, merchant_id, amount_minor }: Wish): Matter | undefined {
+    return this.matters.find(
+      (matter) =>
+        matter.amount_minor === amount_minor &&
+        matter.student_id === student_id &&
+        matter.merchant_id === merchant_id &&
+        !matter.paid,
+    );
   }
 
   hasApproval(wish: Wish): boolean {
-    return this.open.get(keyOf(wish))?.answer === 'allowed';
+    return this.openFor(wish)?.answer === 'allowed';
   }
 
   /** Paying closes the matter, however the purchase came to pass, and uses up its approval. */
   notePaid(wish: Wish): void {
-    const matter = this.open.get(keyOf(wish));
+    const matter = this.openFor(wish);
     if (!matter) return;
     matter.paid = true;
     this.changed.add(matter);
-    this.open.delete(keyOf(wish));
   }
 
   noteRefusal(refusal: RefusalRecord): void {
-    const fresh = { over_limit: false, times: 0, latest_decline_id: refusal.id, paid: false, answer: null };
-    const matter = this.open.get(keyOf(refusal)) ?? { ...refusal, ...fresh };
+    let matter = this.openFor(refusal);
+    if (!matter) {
+      matter = {
+        ...refusal,
+        over_limit: false,
+        times: 0,
+        latest_decline_id: refusal.id,
+        paid: false,
+        answer: null,
+      };
+      this.matters.push(matter);
+    }
     matter.over_limit ||= refusal.reason === 'limit_exceeded';
     matter.times += 1;
     matter.latest_decline_id = refusal.id;
-    this.open.set(keyOf(refusal), matter);
     this.changed.add(matter);
     this.refusals.push({ ...refusal, matter_id: matter.id });
   }

@@ -15,7 +15,7 @@ import {
 import { sql, type Expression } from 'kysely';
 import type { UserCaller } from '../../platform/callers';
 import type { Context, TransactionContext } from '../../platform/context';
-import { combineReads, defineRead } from '../../platform/database/reads';
+import { combineReads, defineListRead } from '../../platform/database/reads';
 import type { Placeholder } from '../../platform/database/statements';
 import { found } from '../../platform/errors';
 import { visibleStudent } from '../account/access';
@@ -60,7 +60,6 @@ export function attemptBy(
   };
 }
 
-/** A list rather than named columns, because every sale reads three of these. */
 type PeriodRow = [
   allowed: 0 | 1,
   own: Sum,
@@ -72,17 +71,23 @@ type PeriodRow = [
 ];
 type Sum = number | null;
 
-type StandingRow = Omit<Wallet, 'id'> &
-  Record<Period, PeriodRow> & {
-    wallet_id: string;
-    full_name: string;
-    school_id: string;
-    version: number | null;
-    blocked: Category[];
-    exempt: Category[] | null;
-    threshold: number | null;
-    warned: boolean | null;
-  };
+type StandingRow = [
+  studentId: string,
+  fullName: string,
+  schoolId: string,
+  walletId: string,
+  balanceMinor: number,
+  currency: Wallet['currency'],
+  status: Wallet['status'],
+  version: number | null,
+  blocked: Category[],
+  exempt: Category[] | null,
+  thresholdMinor: number | null,
+  warned: boolean | null,
+  daily: PeriodRow,
+  weekly: PeriodRow,
+  monthly: PeriodRow,
+];
 
 const perPeriod = (column: (period: Period) => string) => sql.raw(PERIODS.map(column).join(', '));
 // The sums include the period's days still to come. Around midnight, another backend whose clock is slightly ahead
@@ -102,7 +107,7 @@ const EXTRA_SUMS = perPeriod(
 const BOUND_NAMES = perPeriod((period) => `${period}_first, ${period}_last, ${period}_end`);
 const PERIOD_ROWS = perPeriod(
   (period) => `array[allow_${period}::integer, ${period}_minor, default_${period}_minor,
-    ${period}_extra, ${period}_purchases, ${period}_refunds, ${period}_outside]::bigint[] as ${period}`,
+    ${period}_extra, ${period}_purchases, ${period}_refunds, ${period}_outside]::bigint[]`,
 );
 
 const toFacts = ([allowed, own, byDefault, extra, purchases, refunds, outside]: PeriodRow): PeriodFacts => ({
@@ -115,18 +120,33 @@ const toFacts = ([allowed, own, byDefault, extra, purchases, refunds, outside]: 
   outsideMinor: outside ?? 0,
 });
 
-function toStanding(row: StandingRow): Standing {
-  const { wallet_id, owner_id, balance_minor, currency, status } = row;
+function toStanding([
+  id,
+  fullName,
+  schoolId,
+  walletId,
+  balance_minor,
+  currency,
+  status,
+  version,
+  blocked,
+  exempt,
+  thresholdMinor,
+  warned,
+  daily,
+  weekly,
+  monthly,
+]: StandingRow): Standing {
   return {
-    id: owner_id,
-    fullName: row.full_name,
-    schoolId: row.school_id,
-    wallet: { id: wallet_id, owner_id, balance_minor, currency, status },
-    version: row.version ?? 0,
-    blockedCategories: row.blocked,
-    exemptCategories: row.exempt ?? [],
-    lowBalance: { thresholdMinor: row.threshold, warned: row.warned ?? false },
-    periods: forEachPeriod((period) => toFacts(row[period])),
+    id,
+    fullName,
+    schoolId,
+    wallet: { id: walletId, owner_id: id, balance_minor, currency, status },
+    version: version ?? 0,
+    blockedCategories: blocked,
+    exemptCategories: exempt ?? [],
+    lowBalance: { thresholdMinor, warned: warned ?? false },
+    periods: { daily: toFacts(daily), weekly: toFacts(weekly), monthly: toFacts(monthly) },
   };
 }
 
@@ -137,10 +157,11 @@ export function standingsOf(ids: Expression<string[]>, now: Placeholder<Instant>
     return sql`${of.get('firstDay')}::date, ${of.get('lastDay')}::date, ${of.get('resetsAt')}::timestamptz`;
   });
   const query = sql<StandingRow>`
-    select wallets.id as wallet_id, owner_id, balance_minor, currency, wallets.status, full_name, users.school_id,
-      version, exempt_categories as exempt, ${PERIOD_ROWS}, warned_at_credit = credits as warned,
-      case when low.student_id is null then ${sql.lit(DEFAULT_LOW_BALANCE_MINOR)} else threshold_minor end as threshold,
-      array(select category from blocked_categories where student_id = users.id order by category) as blocked
+    select json_build_array(
+      owner_id, full_name, users.school_id, wallets.id, balance_minor, currency, wallets.status, version,
+      array(select category from blocked_categories where student_id = users.id order by category), exempt_categories,
+      case when low.student_id is null then ${sql.lit(DEFAULT_LOW_BALANCE_MINOR)} else threshold_minor end,
+      warned_at_credit = credits, ${PERIOD_ROWS})
     from users
     join wallets on owner_id = users.id
     join school_policies on school_policies.school_id = users.school_id
@@ -152,7 +173,7 @@ export function standingsOf(ids: Expression<string[]>, now: Placeholder<Instant>
     cross join lateral (
       select ${EXTRA_SUMS} from extras where student_id = users.id and lapses_at > ${now} and withdrawn_at is null) extra
     where users.id = any(${ids}) and role = 'student'`;
-  return defineRead(query, (rows) => new Map(rows.map((row) => [row.owner_id, toStanding(row)])));
+  return defineListRead(query, (rows) => new Map(rows.map((row) => [row[0], toStanding(row)])));
 }
 
 export const readStandings = combineReads((input: Placeholder<{ ids: string[]; now: Instant }>) => [

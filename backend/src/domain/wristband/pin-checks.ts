@@ -1,7 +1,7 @@
 import { plainRefusal, type Refusal, type Wristband } from '@school-wallet/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context';
-import { defineRead } from '../../platform/database/reads';
+import { defineListRead } from '../../platform/database/reads';
 import { asJson } from '../../platform/database/sql';
 import { notify } from '../notification/notify';
 import { queueSmsAlerts } from '../notification/sms-alerts';
@@ -17,12 +17,24 @@ interface Band extends Wristband {
   wrong_pins: number;
 }
 
+type BandRow = [
+  serial: string,
+  status: Band['status'],
+  studentId: string,
+  pinHash: string | null,
+  wrongPins: number,
+];
+
+function toBand([serial, status, student_id, pin_hash, wrong_pins]: BandRow): Band {
+  return { serial, status, student_id, pin_hash, wrong_pins };
+}
+
 /** Those of these bands that somebody wears, by serial. */
 export function wornBands(serials: Expression<string[]>) {
-  const query = sql<Band>`
-    select serial, status, student_id, pin_hash, wrong_pins from wristbands
+  const query = sql<BandRow>`
+    select json_build_array(serial, status, student_id, pin_hash, wrong_pins) from wristbands
     where serial = any(${serials}) and student_id is not null`;
-  return defineRead(query, (bands) => new Map(bands.map((band) => [band.serial, band])));
+  return defineListRead(query, (rows) => new Map(rows.map((row) => [row[0], toBand(row)])));
 }
 
 /** The bands presented at tills in one transaction, with the wrong PINs counted against them so far. */

@@ -7,15 +7,23 @@ import { defineStatement, type Placeholder } from './statements';
  * writes times in another form than `Instant`, so they must hold none.
  */
 export interface Read<Result> {
-  query: RawBuilder<unknown>;
+  rows: RawBuilder<unknown>;
   interpret(rows: never[]): Result;
+}
+
+/** For a query whose one column is a `json_build_array`. A list is quicker to write and read than named columns. */
+export function defineListRead<Row extends unknown[], Result>(
+  query: RawBuilder<Row>,
+  interpret: (rows: Row[]) => Result,
+): Read<Result> {
+  return { rows: sql`array(${query})`, interpret };
 }
 
 export function defineRead<Row, Result>(
   query: RawBuilder<Row>,
   interpret: (rows: Row[]) => Result,
 ): Read<Result> {
-  return { query, interpret };
+  return { rows: sql`array(select found from (${query}) found)`, interpret };
 }
 
 /** Makes one statement of several reads: they cost one round trip, and see the database at one moment. */
@@ -25,9 +33,7 @@ export function combineReads<Input, Results extends unknown[]>(
   let reads: readonly Read<unknown>[];
   const statement = defineStatement((input: Placeholder<Input>) => {
     reads = readsOf(input);
-    const lists = reads.map(
-      ({ query }) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`,
-    );
+    const lists = reads.map(({ rows }) => rows);
     return sql<{ lists: never[][] }>`select json_build_array(${sql.join(lists)}) as lists`;
   });
   return async (db, input) => {
