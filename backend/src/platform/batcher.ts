@@ -1,4 +1,4 @@
-const WORTH_A_LANE = 18;
+import { setImmediate } from 'node:timers/promises';
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -14,6 +14,13 @@ interface BatchOptions<Item, Result> {
   maxSize: number;
   /** Whether the members of a batch that failed this way are tried again, each alone. */
   retryAlone?(error: unknown): boolean;
+}
+
+let turnEnding: Promise<void> | undefined;
+
+/** Resolves, for all who ask at once, when this turn of the event loop has read every request that has arrived. */
+export function endOfTurn(): Promise<void> {
+  return (turnEnding ??= setImmediate().then(() => (turnEnding = undefined)));
 }
 
 /**
@@ -39,14 +46,15 @@ export function createBatcher<Item, Result>(
     }
   }
 
-  // Each batch has a fixed cost, so a second one starts beside the first only when enough items are waiting.
-  const laneWanted = () => busyLanes < options.lanes && queue.length > (busyLanes === 0 ? 0 : WORTH_A_LANE);
+  // Each batch has a fixed cost, so another starts beside those running only when it would be as large as they are.
+  const laneWanted = () =>
+    busyLanes < options.lanes && queue.length > 0 && queue.length * busyLanes >= itemsRunning;
 
   function dispatch(): void {
     dispatchDue = false;
     while (laneWanted()) {
       // An even share keeps every lane at work. One large batch would leave the others idle.
-      const share = Math.max(WORTH_A_LANE, Math.ceil((itemsRunning + queue.length) / options.lanes));
+      const share = Math.ceil((itemsRunning + queue.length) / options.lanes);
       const batch = queue.splice(0, Math.min(share, options.maxSize));
       busyLanes += 1;
       itemsRunning += batch.length;
@@ -62,12 +70,11 @@ export function createBatcher<Item, Result>(
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
       if (dispatchDue || !laneWanted()) return;
-      // Waiting for the end of this turn of the event loop lets requests that arrived together share a batch.
       dispatchDue = true;
-      setImmediate(dispatch);
+      void endOfTurn().then(dispatch);
     });
 }
 
 /** For a read that every Home makes about its user: requests that arrive together share its statements. */
 export const shareRead = <Result>(read: (userIds: string[]) => Promise<Result[]>) =>
-  createBatcher({ lanes: 2, maxSize: 50, run: read });
+  createBatcher({ lanes: 1, maxSize: 50, run: read });

@@ -95,6 +95,15 @@ test("another school's merchant, and an unknown or unassigned band, are refused"
     expect((await school.buy({ serial }, 100)).code).toBe('band_not_active');
 });
 
+test('sales in one instant have different ids, and references that a person can read out', async () => {
+  await times(40, () => school.buy(ward, 1));
+  const sales = (await school.historyOf(ward)).filter(({ type }) => type === 'purchase');
+  const references = sales
+    .map(({ reference }) => reference)
+    .filter((text) => /^[A-HJ-NP-Z2-9]{12}$/.test(text));
+  expect([new Set(references).size, new Set(sales.map(({ id }) => id)).size]).toEqual([40, 40]);
+});
+
 test('one key, in turn and at once, is one purchase', async () => {
   const answers = [
     ...(await times(10, () => school.buy(ward, 100, { key: 'k' }))),
