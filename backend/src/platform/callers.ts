@@ -33,6 +33,7 @@ export interface SchoolMerchant extends Merchant {
 export interface TillCaller {
   kind: 'till';
   id: string;
+  keyHash: string;
   merchant: SchoolMerchant;
 }
 

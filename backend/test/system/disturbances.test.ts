@@ -1,4 +1,5 @@
 import { accountApi, authApi, wristbandApi } from '@school-wallet/contract';
+import { staffMerchantApi } from '@school-wallet/contract/staff';
 import pg from 'pg';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { inSignInLine } from '../../src/domain/auth/passwords';
@@ -46,6 +47,18 @@ test("a wallet that stays locked holds up neither another's sale nor one that wa
   expect((await waiting.pop()).status).toBe(200);
   await freeHeld();
   expect((await Promise.all(waiting)).map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+});
+
+test("a sale that is waiting for a wallet stops when its till's key is revoked", async () => {
+  const [held, free] = school.wards;
+  const letGo = await holdWallet(held);
+  const waiting = school.buy(held, 1);
+  await school.buy(free, 1);
+  await school.staff.ok(staffMerchantApi.revokeKey, {
+    params: { id: school.canteen.id, key_id: school.canteen.till_id },
+  });
+  await letGo();
+  expect([(await waiting).status, await school.balanceOf(held)]).toEqual([401, 1000]);
 });
 
 test('a sale passes while other calls hold every one of their connections', async () => {

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { SchoolMerchant, TillCaller, TokenHolder } from '../../platform/callers';
 import type { Context } from '../../platform/context';
-import { defineStatement, type Placeholder } from '../../platform/database/statements';
+import { combineReads, defineListRead } from '../../platform/database/reads';
+import type { Placeholder } from '../../platform/database/statements';
 import { found } from '../../platform/errors';
 import { hashToken, newToken } from '../../platform/random';
 
@@ -52,14 +53,20 @@ export async function revokeTillKey(
   );
 }
 
-const tillsWithKeys = defineStatement(
-  (hashes: Placeholder<string[]>) => sql<TokenHolder<TillCaller>>`
-    select key_hash as hash, json_build_object('kind', 'till', 'id', till_keys.id, 'merchant', merchants) as caller
-    from till_keys join merchants on merchants.id = merchant_id
-    where key_hash = any(${hashes}) and revoked_at is null`,
-);
+type TillRow = [keyHash: string, id: string, merchant: SchoolMerchant];
 
-/** The till behind each key that has not been revoked. */
-export async function findTills({ db }: Context, hashes: string[]) {
-  return (await db.executeQuery(tillsWithKeys(hashes))).rows;
+/** The till behind each key that has not been revoked, by the key's hash. */
+export function tillsWithKeys(hashes: Expression<string[]>) {
+  const query = sql<TillRow>`
+    select json_build_array(key_hash, till_keys.id, merchants) from till_keys join merchants on merchants.id = merchant_id
+    where key_hash = any(${hashes}) and revoked_at is null`;
+  const toTill = ([keyHash, id, merchant]: TillRow): TillCaller => ({ kind: 'till', id, keyHash, merchant });
+  return defineListRead(query, (rows) => new Map(rows.map((row) => [row[0], toTill(row)])));
+}
+
+const readTills = combineReads((hashes: Placeholder<string[]>) => [tillsWithKeys(hashes)]);
+
+export async function findTills({ db }: Context, hashes: string[]): Promise<TokenHolder<TillCaller>[]> {
+  const [tills] = await readTills(db, hashes);
+  return Array.from(tills, ([hash, caller]) => ({ hash, caller }));
 }

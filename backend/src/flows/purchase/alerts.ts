@@ -15,7 +15,7 @@ import { notifyOfRefusals, type RefusalNotice } from '../../domain/notification/
 import { queueSmsAlerts, type SmsAlert } from '../../domain/notification/sms-alerts';
 import { smsName } from '../../domain/notification/sms-text';
 import type { TransactionContext } from '../../platform/context';
-import type { Order } from './order';
+import type { Sale } from './order';
 
 const SHORT_REASONS: Record<RefusalReason, string> = {
   band_not_active: 'the band is not active',
@@ -29,14 +29,14 @@ const SHORT_REASONS: Record<RefusalReason, string> = {
 
 function refusalSentences(
   student: Standing,
-  order: Order,
+  sale: Sale,
   refusal: Refusal,
   { spending, balanceMinor }: PurchaseAttempt,
 ): string[] {
   // Of several limits, the longest is named: it is the last to reset.
   const period = refusal.periods.at(-1);
   const reason = period ? `over the ${period} limit` : SHORT_REASONS[refusal.reason];
-  const purchase = `${formatMoney(order.amountMinor)} at ${smsName(order.merchant.name)}`;
+  const purchase = `${formatMoney(sale.amountMinor)} at ${smsName(sale.merchant.name)}`;
   const refused = `${smsName(student.fullName)}'s ${purchase} was refused: ${reason}.`;
   if (!period) return [refused, `The wallet holds ${formatMoney(balanceMinor)}.`];
   const { remaining_minor, resets_at } = spending[period];
@@ -85,7 +85,7 @@ export class Alerts {
 
   noteRefusal(
     student: Standing,
-    order: Order,
+    sale: Sale,
     refusal: Refusal & { id: string },
     attempt: PurchaseAttempt,
   ): void {
@@ -94,11 +94,11 @@ export class Alerts {
       student_id: student.id,
       name: student.fullName,
       times: earlier + 1,
-      body: `${formatMoney(order.amountMinor)} at ${order.merchant.name}. ${refusal.message}`,
+      body: `${formatMoney(sale.amountMinor)} at ${sale.merchant.name}. ${refusal.message}`,
       subject: { ward_id: student.id, decline_id: refusal.id },
     });
     if (earlier > 0) return;
-    const sentences = refusalSentences(student, order, refusal, attempt);
+    const sentences = refusalSentences(student, sale, refusal, attempt);
     this.texts.push({
       to: { guardiansOf: student.id },
       kind: 'purchase_declined',

@@ -1,65 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import {
-  dayOf,
-  judgePurchase,
-  outsideLimits,
-  PERIODS,
-  type Instant,
-  type PurchaseAttempt,
-} from '@school-wallet/contract';
-import { sql } from 'kysely';
+import { judgePurchase, outsideLimits, PERIODS, type PurchaseAttempt } from '@school-wallet/contract';
 import { definePosting, Ledger } from '../../domain/ledger/ledger';
-import { LOCKED_OWNERS, LockedWallets, lockingFreeWallets } from '../../domain/ledger/wallet-locks';
-import { OpenMatters, type Wish } from '../../domain/limits/open-matters';
+import type { Wish } from '../../domain/limits/open-matters';
 import { addingToSpend, spendChange, type SpendChange } from '../../domain/limits/spend-rows';
-import { attemptBy, standingsOf, type Standing } from '../../domain/limits/standing';
-import { wearersOf } from '../../domain/wristband/bands';
-import { PinChecks, wornBands } from '../../domain/wristband/pin-checks';
+import { attemptBy, type Standing } from '../../domain/limits/standing';
+import type { SchoolMerchant } from '../../platform/callers';
 import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
-import { sendAhead } from '../../platform/database/driver';
-import { combineReads } from '../../platform/database/reads';
-import { defineStatement, type Placeholder } from '../../platform/database/statements';
 import { ApiError, found } from '../../platform/errors';
-import {
-  claimId,
-  replay,
-  storedAnswers,
-  storingAnswers,
-  toKeyRow,
-  type Claim,
-  type KeyRow,
-  type StoredAnswer,
-} from '../../platform/idempotency/keys';
+import { invalidTillKey } from '../../platform/http/authenticate';
+import { claimId, replay, storingAnswers, toKeyRow, type KeyRow } from '../../platform/idempotency/keys';
 import { Alerts } from './alerts';
-import type { Order, Outcome, PaidPurchase } from './order';
-
-interface Batch {
-  serials: string[];
-  studentIds: string[];
-  claims: Claim[];
-  now: Instant;
-}
-
-function toBatch(orders: readonly Order[], now: Instant): Batch {
-  const batch: Batch = { serials: [], studentIds: [], claims: orders.map(({ claim }) => claim), now };
-  for (const { payer } of orders) {
-    if (payer.channel === 'wristband') batch.serials.push(payer.serial);
-    else batch.studentIds.push(payer.studentId);
-  }
-  return batch;
-}
-
-const lockingPayers = defineStatement((batch: Placeholder<Batch>) =>
-  lockingFreeWallets(sql<string[]>`${batch.get('studentIds')}::uuid[] || ${wearersOf(batch.get('serials'))}`),
-);
-
-const readFacts = combineReads((batch: Placeholder<Batch>) => [
-  wornBands(batch.get('serials')),
-  standingsOf(LOCKED_OWNERS, batch.get('now')),
-  OpenMatters.read(LOCKED_OWNERS, batch.get('now')),
-  // Read after the locks are won, so that a repeat sent while its original was running finds that one's answer.
-  storedAnswers(batch.get('claims')),
-]);
+import { lockFacts, type Facts } from './facts';
+import type { Order, Outcome, PaidPurchase, Sale } from './order';
 
 const SALES_POSTING = definePosting<{ spend: SpendChange[]; answers: KeyRow[] }>((sales) => [
   addingToSpend(sales.get('spend')),
@@ -73,80 +25,65 @@ class Checkout {
   private readonly answers: KeyRow[] = [];
   private readonly ledger: Ledger;
 
-  private constructor(
+  constructor(
     private readonly context: TransactionContext,
-    private readonly wallets: LockedWallets,
-    private readonly pins: PinChecks,
-    private readonly standings: ReadonlyMap<string, Standing>,
-    private readonly matters: OpenMatters,
-    private readonly stored: Map<string, StoredAnswer>,
+    private readonly facts: Facts,
   ) {
-    this.ledger = new Ledger(context, wallets);
-  }
-
-  static async open(context: TransactionContext, orders: readonly Order[]): Promise<Checkout> {
-    const batch = toBatch(orders, context.clock.now());
-    await sendAhead(context.db, lockingPayers(batch));
-    const [bands, standings, matters, stored] = await readFacts(context.db, batch);
-    const now = context.clock.now();
-    // Past midnight these are yesterday's figures, so the orders wait for another batch.
-    if (dayOf(now) !== dayOf(batch.now)) standings.clear();
-    // Each standing shares its wallet with the ledger, so a later order sees the balance that an earlier one left.
-    const wallets = new LockedWallets(
-      Array.from(standings.values(), ({ wallet }) => wallet),
-      now,
-    );
-    return new Checkout(context, wallets, new PinChecks(context, bands), standings, matters, stored);
+    this.ledger = new Ledger(context, facts.wallets);
   }
 
   /** Undefined when the payer's wallet is not among those locked. */
   take(order: Order): Outcome | undefined {
-    const { claim, payer } = order;
+    const { tills, stored, pins, standings } = this.facts;
+    const merchant = order.channel === 'app' ? order.merchant : tills.get(order.tillKeyHash)?.merchant;
+    if (!merchant) return invalidTillKey();
+    const { claim } = order;
     const id = claimId(claim);
-    const earlier = this.stored.get(id);
+    const earlier = stored.get(id);
     if (earlier) return replay(this.context, earlier, claim);
 
-    const studentId = payer.channel === 'app' ? payer.studentId : this.pins.studentOf(payer.serial);
-    const student = studentId === undefined ? undefined : this.standings.get(studentId);
+    const studentId = order.channel === 'app' ? order.studentId : pins.studentOf(order.serial);
+    const student = studentId === undefined ? undefined : standings.get(studentId);
     if (studentId !== undefined && !student) return undefined;
-    const outcome = student ? this.decide(order, student) : new ApiError('band_not_active');
+    const outcome = student ? this.decide(order, merchant, student) : new ApiError('band_not_active');
     const answer = toKeyRow(this.context, claim, claim.present(outcome));
-    this.stored.set(id, answer);
+    stored.set(id, answer);
     this.answers.push(answer);
     return outcome;
   }
 
-  private decide(order: Order, student: Standing): PaidPurchase | ApiError {
-    const { payer, merchant, amountMinor } = order;
+  private decide(order: Order, merchant: SchoolMerchant, student: Standing): PaidPurchase | ApiError {
+    const { matters, pins, wallets } = this.facts;
+    const { amountMinor, channel } = order;
+    const sale: Sale = { merchant, amountMinor, channel };
     const wish: Wish = { student_id: student.id, merchant_id: merchant.id, amount_minor: amountMinor };
     const seller = {
       category: merchant.category,
       approved: merchant.approved && merchant.school_id === student.schoolId,
     };
-    const purchase = { amountMinor, merchant: seller, hasApproval: this.matters.hasApproval(wish) };
-    const attempt = attemptBy(student, purchase, this.wallets.now);
+    const purchase = { amountMinor, merchant: seller, hasApproval: matters.hasApproval(wish) };
+    const attempt = attemptBy(student, purchase, wallets.now);
     const verdict =
-      (payer.channel === 'wristband' && this.pins.check(payer.serial, payer.pin, seller)) ||
-      judgePurchase(attempt);
+      (channel === 'wristband' && pins.check(order.serial, order.pin, seller)) || judgePurchase(attempt);
     if (!verdict) {
-      this.matters.notePaid(wish);
-      return this.charge(order, student, attempt);
+      matters.notePaid(wish);
+      return this.charge(sale, student, attempt);
     }
-    const refusal = { ...wish, ...verdict, id: randomUUID(), channel: payer.channel };
-    this.matters.noteRefusal(refusal);
-    this.alerts.noteRefusal(student, order, refusal, attempt);
+    const refusal = { ...wish, ...verdict, id: randomUUID(), channel };
+    matters.noteRefusal(refusal);
+    this.alerts.noteRefusal(student, sale, refusal, attempt);
     const periods = refusal.periods.length > 0 ? refusal.periods : undefined;
     return new ApiError(refusal.reason, refusal.message, { periods, decline_id: refusal.id });
   }
 
   private charge(
-    { payer, merchant, amountMinor }: Order,
+    { merchant, amountMinor, channel }: Sale,
     student: Standing,
     attempt: PurchaseAttempt,
   ): PaidPurchase {
     const [transaction] = this.ledger.add({
       amountMinor,
-      channel: payer.channel,
+      channel,
       outsideLimits: outsideLimits(attempt),
       sides: [{ ownerId: student.id, type: 'purchase', counterparty: merchant.name }],
       outside: { type: 'merchant', id: merchant.id },
@@ -160,9 +97,10 @@ class Checkout {
 
   async write(): Promise<void> {
     await this.ledger.postWith(SALES_POSTING, { spend: this.spend, answers: this.answers });
-    await this.matters.save(this.context, this.wallets.now);
-    await this.alerts.send(this.context, this.wallets.now);
-    await this.pins.save((studentId) => found(this.standings.get(studentId)).fullName);
+    const { matters, pins, standings, wallets } = this.facts;
+    await matters.save(this.context, wallets.now);
+    await this.alerts.send(this.context, wallets.now);
+    await pins.save((studentId) => found(standings.get(studentId)).fullName);
   }
 }
 
@@ -172,7 +110,7 @@ class Checkout {
  */
 export function checkOut(outer: Context, orders: readonly Order[]) {
   return inTransaction(outer, async (context) => {
-    const checkout = await Checkout.open(context, orders);
+    const checkout = new Checkout(context, await lockFacts(context, orders));
     const outcomes = orders.map((order) => checkout.take(order));
     await checkout.write();
     return outcomes;

@@ -3,6 +3,7 @@ import { staffWalletApi } from '@school-wallet/contract/staff';
 import { managedAccount } from '../../domain/account/managed';
 import { confirmPayment } from '../../domain/auth/confirm';
 import { getMerchant } from '../../domain/merchant/merchants';
+import { ApiError } from '../../platform/errors';
 import type { Router } from '../../platform/http/router';
 import { findReplay } from '../../platform/idempotency/keys';
 import { createCheckoutQueue } from './queue';
@@ -11,13 +12,22 @@ import { refundPurchase, reversePurchase } from './returns';
 export function purchaseRoutes(router: Router): void {
   const buy = createCheckoutQueue(router.context);
 
-  router.handle(tillApi.purchase, (_, call) =>
-    buy({
-      claim: router.requiredClaimOf(call, call.caller.id),
-      merchant: call.caller.merchant,
-      amountMinor: call.body.amount_minor,
-      payer: { channel: 'wristband', serial: call.body.serial, pin: call.body.pin },
-    }),
+  router.handle(
+    tillApi.purchase,
+    async (_, call) => {
+      const { caller, body } = call;
+      const outcome = await buy({
+        claim: router.requiredClaimOf(call, caller.id),
+        amountMinor: body.amount_minor,
+        channel: 'wristband',
+        tillKeyHash: caller.keyHash,
+        serial: body.serial,
+        pin: body.pin,
+      });
+      if (outcome instanceof ApiError && outcome.code === 'unauthorised') throw outcome;
+      return outcome;
+    },
+    { gate: 'recalling' },
   );
   router.handle(walletApi.purchase, async (context, call) => {
     const { caller, body } = call;
@@ -29,7 +39,8 @@ export function purchaseRoutes(router: Router): void {
       claim,
       merchant: await getMerchant(context, body.merchant_id),
       amountMinor: body.amount_minor,
-      payer: { channel: 'app', studentId: caller.id },
+      channel: 'app',
+      studentId: caller.id,
     });
   });
 

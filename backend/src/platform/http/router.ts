@@ -25,10 +25,11 @@ type Call<E extends Endpoint> = Received & ParsedInputOf<E> & { caller: CallerWi
 
 type Result<E extends Endpoint> = Promise<ResponseOf<E> | Answer | ApiError>;
 
-/** For a call that takes something other than JSON. */
-interface BodyOptions {
+interface RouteOptions {
   bodyLimit?: number;
+  /** For a call that takes something other than JSON. */
   bodyReader?: BodyReader;
+  gate?: keyof Gate;
 }
 
 export interface RouterHooks {
@@ -63,18 +64,19 @@ export class Router {
   handle<E extends Endpoint>(
     endpoint: E,
     handler: (context: Context, call: Call<E>) => Result<E>,
-    { bodyLimit, bodyReader = readJson }: BodyOptions = {},
+    { bodyLimit, bodyReader = readJson, gate = 'asking' }: RouteOptions = {},
   ): void {
     const { method, path, summary, access, params, query, body, response } = endpoint;
     const inputs = Object.entries({ params, querystring: query, body }).filter(([, schema]) => schema);
     const present = presenterOf(endpoint);
-    const checkCaller = (request: FastifyRequest) => this.hooks.gate(endpoint, request);
+    const { check: checkCaller, errorHandler } = this.hooks.gate[gate](endpoint);
     const parseBody = (request: FastifyRequest, _: unknown, done: () => void) => {
       request.body = readBody(request, endpoint, bodyReader);
       done();
     };
     this.app.route({
       bodyLimit,
+      errorHandler,
       method,
       url: path,
       compress: method === 'GET' ? undefined : false,
