@@ -32,3 +32,9 @@ test('people who open Home at the same moment each get what they would get alone
   ]);
   expect(await times(5, () => Promise.all(people.map(homeOf)))).toEqual(Array(5).fill(alone));
 });
+
+test('a bad cursor is refused, also for a payer who has nothing to list', async () => {
+  const { guardian } = await backend.school();
+  const answer = await guardian.call(topUpApi.list, { query: { undismissed: 'true', cursor: 'next' } });
+  expect(answer.code).toBe('invalid_request');
+});

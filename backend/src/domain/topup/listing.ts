@@ -36,7 +36,7 @@ export function createTopUpListing(context: Context) {
 
   return async (payerId: string, { open, undismissed, cursor }: Filter): Promise<Page<TopUp>> => {
     const onlyNews = open || undismissed;
-    if (onlyNews && !(await hasUndismissed(payerId))) return wholeList([]);
+    if (onlyNews && cursor === undefined && !(await hasUndismissed(payerId))) return wholeList([]);
 
     const now = context.clock.now();
     let wanted = topUpsOf(context, payerId);
