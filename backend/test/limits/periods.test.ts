@@ -1,6 +1,10 @@
-import { limitApi } from '@school-wallet/contract';
-import { expect, test } from 'vitest';
+import { limitApi, tillApi } from '@school-wallet/contract';
+import { expect, test, vi } from 'vitest';
+import { createCheckoutQueue } from '../../src/flows/purchase/queue';
+import { presenterOf } from '../../src/platform/http/answer';
+import { hashToken } from '../../src/platform/random';
 import { useBackend } from '../support/backend';
+import { PIN } from '../support/school';
 
 const backend = useBackend();
 
@@ -29,6 +33,22 @@ test('with GHS 8 of a daily 10 spent, 5 is refused in words, and exactly 2 passe
     'passes',
     'limit_exceeded',
   ]);
+});
+
+test("a sale whose figures were read just before midnight is judged by the new day's", async () => {
+  const { school, buy } = await startAt('2027-03-03T23:59:59.999Z', { daily_minor: 1000 });
+  await buy(1000);
+  const midnight = '2027-03-04T00:00:00.000Z';
+  const clock = { now: vi.fn(() => midnight).mockReturnValueOnce(backend.now()) };
+  const outcome = await createCheckoutQueue({ ...backend.context, clock })({
+    claim: { caller: school.canteen.till_id, key: 'at-midnight', present: presenterOf(tillApi.purchase) },
+    amountMinor: 600,
+    channel: 'wristband',
+    tillKeyHash: hashToken(school.canteen.terminal_key),
+    serial: school.ward.serial,
+    pin: PIN,
+  });
+  expect(outcome).toMatchObject({ amount_minor: 600, created_at: midnight });
 });
 
 test('Sunday belongs to the week that began on Monday', async () => {
