@@ -23,7 +23,11 @@ describe.each(['revokeKey', 'replaceKey'])(
       ['a sale with no Idempotency-Key', 100, { key: null }],
     ])('%s', async (_, amount, options) => {
       await school.staff.ok(staffMerchantApi[change], { params });
-      expect((await school.buy(school.ward, amount, options)).status).toBe(401);
+      const { status, body } = await school.buy(school.ward, amount, options);
+      expect([status, body.error.message]).toEqual([
+        401,
+        'This till key is not valid. Ask the school for one.',
+      ]);
       expect(await school.balanceOf(school.ward)).toBe(4900);
       expect(await backend.sql`select key from idempotency_keys where caller = ${params.key_id}`).toEqual([
         { key: 'first' },

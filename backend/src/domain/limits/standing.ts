@@ -1,7 +1,6 @@
 import {
   computeSpending,
   DEFAULT_LOW_BALANCE_MINOR,
-  forEachPeriod,
   PERIODS,
   periodsAt,
   type Category,

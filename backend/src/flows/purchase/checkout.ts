@@ -7,7 +7,6 @@ import { attemptBy, type Standing } from '../../domain/limits/standing';
 import type { SchoolMerchant } from '../../platform/callers';
 import { inTransaction, type Context, type TransactionContext } from '../../platform/context';
 import { ApiError, found } from '../../platform/errors';
-import { invalidTillKey } from '../../platform/http/authenticate';
 import { claimId, replay, storingAnswers, toKeyRow, type KeyRow } from '../../platform/idempotency/keys';
 import { Alerts } from './alerts';
 import { lockFacts, type Facts } from './facts';
@@ -36,7 +35,7 @@ class Checkout {
   take(order: Order): Outcome | undefined {
     const { tills, stored, pins, standings } = this.facts;
     const merchant = order.channel === 'app' ? order.merchant : tills.get(order.tillKeyHash)?.merchant;
-    if (!merchant) return invalidTillKey();
+    if (!merchant) return new ApiError('unauthorised');
     const { claim } = order;
     const id = claimId(claim);
     const earlier = stored.get(id);

@@ -24,6 +24,7 @@ export function purchaseRoutes(router: Router): void {
         serial: body.serial,
         pin: body.pin,
       });
+      // Thrown, so that the gate forgets the key.
       if (outcome instanceof ApiError && outcome.code === 'unauthorised') throw outcome;
       return outcome;
     },

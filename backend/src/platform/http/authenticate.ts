@@ -40,13 +40,13 @@ const KIND_NEEDED = {
   push: 'push',
 };
 
-export const invalidTillKey = () =>
-  new ApiError('unauthorised', 'This till key is not valid. Ask the school for one.');
-
 /** Throws a 401 or 403 unless this caller may make this call. */
 export function admit({ access, duringSetup }: Endpoint, caller: Caller | undefined): Caller {
   if (access === 'public' || caller?.kind !== KIND_NEEDED[access]) {
-    throw access === 'till' ? invalidTillKey() : new ApiError('unauthorised');
+    throw new ApiError(
+      'unauthorised',
+      access === 'till' ? 'This till key is not valid. Ask the school for one.' : undefined,
+    );
   }
   if (caller.kind === 'user' && caller.mustChangePassword && !duringSetup)
     throw new ApiError('password_change_required');

@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, type Endpoint } from '@school-wallet/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { endOfTurn } from '../batcher';
 import type { Caller } from '../callers';
 import { isDatabaseAway } from '../database/failures';
@@ -23,20 +23,19 @@ export interface CallerLookups {
   sessionOwnerOf(token: string): Promise<string | undefined>;
 }
 
-/** Counts a request, and sets its `caller`. Throws a 401, 403 or 429. */
-type Check = (request: FastifyRequest) => Promise<void>;
+interface RouteGuard extends Pick<RouteOptions, 'errorHandler'> {
+  /** Counts a request, and sets its `caller`. Throws a 401, 403 or 429. */
+  check: (request: FastifyRequest) => Promise<void>;
+}
 
 export interface Gate {
   /** Looks the token up on every call. */
-  asking(endpoint: Endpoint): { check: Check; errorHandler?: undefined };
+  asking(endpoint: Endpoint): RouteGuard;
   /**
    * Takes the caller from the token's last call, which spares a round trip. It is only for a handler that looks the
    * token up again along with its own reads, and throws a 401 if it has been revoked.
    */
-  recalling(endpoint: Endpoint): {
-    check: Check;
-    errorHandler: (error: Error, request: FastifyRequest) => Promise<never>;
-  };
+  recalling(endpoint: Endpoint): RouteGuard;
 }
 
 function tokenOf({ access, tokenInBody }: Endpoint, { headers, body }: FastifyRequest): string | undefined {
@@ -58,42 +57,49 @@ export async function createGate(
   app.decorateRequest('caller');
   app.decorateRequest('countedAs', '');
 
-  const checkBy =
-    (identify: Identify, endpoint: Endpoint): Check =>
-    async (request) => {
-      const isPublic = endpoint.access === 'public';
-      const token = tokenOf(endpoint, request);
-      const caller = token && !isPublic ? await identify(endpoint, token) : undefined;
-      // A phone whose access token has lapsed must get its 401 and be able to refresh, however busy its address is.
-      request.countedAs = caller?.id ?? (token && (await lookups.sessionOwnerOf(token))) ?? '';
-      const count = await (request.countedAs ? countCaller : countAddress)(request);
-      if (!count.isAllowed && count.isExceeded)
-        throw new ApiError('rate_limited', undefined, { retry_after_s: count.ttlInSeconds });
-      if (!isPublic) request.caller = admit(endpoint, caller);
+  async function check(endpoint: Endpoint, request: FastifyRequest, identify: Identify): Promise<void> {
+    const isPublic = endpoint.access === 'public';
+    const token = tokenOf(endpoint, request);
+    const caller = token && !isPublic ? await identify(endpoint, token) : undefined;
+    // A phone whose access token has lapsed must get its 401 and be able to refresh, however busy its address is.
+    request.countedAs = caller?.id ?? (token && (await lookups.sessionOwnerOf(token))) ?? '';
+    const count = await (request.countedAs ? countCaller : countAddress)(request);
+    if (!count.isAllowed && count.isExceeded)
+      throw new ApiError('rate_limited', undefined, { retry_after_s: count.ttlInSeconds });
+    if (!isPublic) request.caller = admit(endpoint, caller);
+  }
+
+  function recalling(endpoint: Endpoint): RouteGuard {
+    const known = new Map<string, Caller>();
+    async function lookUp(token: string) {
+      const caller = await lookups.identify(endpoint, token);
+      if (caller) known.set(token, caller);
+      else known.delete(token);
+      return caller;
+    }
+    async function recall(_: Endpoint, token: string) {
+      // Requests that go on together pass each later step one after another, while its code is in the CPU's cache.
+      await endOfTurn();
+      return known.get(token) ?? lookUp(token);
+    }
+    return {
+      check: (request) => check(endpoint, request, recall),
+      // Whatever else is wrong with its call, a revoked token is told only that, and is forgotten.
+      errorHandler(error, request, reply) {
+        const token = tokenOf(endpoint, request);
+        if (!token || !request.countedAs || isDatabaseAway(error)) throw error;
+        lookUp(token)
+          .then((caller) => admit(endpoint, caller))
+          .then(
+            () => void reply.send(error),
+            (refusal: unknown) => void reply.send(refusal),
+          );
+      },
     };
+  }
 
   return {
-    asking: (endpoint) => ({ check: checkBy(lookups.identify, endpoint) }),
-    recalling(endpoint) {
-      const known = new Map<string, Caller>();
-      async function lookUp(token: string) {
-        const caller = await lookups.identify(endpoint, token);
-        if (caller) known.set(token, caller);
-        else known.delete(token);
-        return caller;
-      }
-      async function recall(_: Endpoint, token: string) {
-        // Requests that go on together pass each later step one after another, while its code is in the CPU's cache.
-        await endOfTurn();
-        return known.get(token) ?? lookUp(token);
-      }
-      // Whatever else is wrong with its call, a revoked token is told only that, and is forgotten.
-      async function errorHandler(error: Error, request: FastifyRequest): Promise<never> {
-        const token = tokenOf(endpoint, request);
-        if (token && request.countedAs && !isDatabaseAway(error)) admit(endpoint, await lookUp(token));
-        throw error;
-      }
-      return { check: checkBy(recall, endpoint), errorHandler };
-    },
+    asking: (endpoint) => ({ check: (request) => check(endpoint, request, lookups.identify) }),
+    recalling,
   };
 }
