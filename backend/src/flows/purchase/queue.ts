@@ -21,6 +21,7 @@ export function createCheckoutQueue(context: Context): (order: Order) => Promise
     lanes: 3,
     maxSize: 100,
     run: (orders: Order[]) => checkOut(forSales(context), orders),
+    groupOf: (order) => (order.channel === 'app' ? order.studentId : order.serial),
     retryAlone: (error) => !isDatabaseAway(error),
   });
   return async (order) => {
