@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { staffMerchantApi } from '@school-wallet/contract/staff';
-import { beforeEach, describe, expect, test } from 'vitest';
-import { useBackend } from '../support/backend';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { times, useBackend } from '../support/backend';
 
 const RATE = 100;
 const backend = useBackend({ RATE_LIMIT_PER_MINUTE: String(RATE) });
@@ -48,9 +50,22 @@ test("a sale is judged by its merchant's name, category and approval as they are
   expect((await school.buy(school.ward, 100)).code).toBe('merchant_not_approved');
 });
 
-// It uses up this address's rate, so it comes last.
 test("whoever kept a replaced key cannot use up the till's rate", async () => {
   const { key } = await school.staff.ok(staffMerchantApi.replaceKey, { params });
-  for (let sent = 0; sent <= RATE; sent += 1) await school.buy(school.ward, 1);
+  // Each is counted when its headers arrive, and the old key is not found out before its body does.
+  const headers = {
+    authorization: `Bearer ${school.canteen.terminal_key}`,
+    expect: '100-continue',
+    'content-length': 2,
+    'content-type': 'application/json',
+  };
+  await times(RATE + 1, () => {
+    const call = request(`${backend.url}/terminal/purchases`, { method: 'POST', headers }).on(
+      'error',
+      () => {},
+    );
+    onTestFinished(() => call.destroy());
+    return once(call, 'continue');
+  });
   expect((await school.buy(school.ward, 1, { till: { terminal_key: key } })).status).toBe(200);
 });

@@ -12,10 +12,7 @@ export const bearerIn = (authorization = '') => /^Bearer +(\S+)$/i.exec(authoriz
 
 type FindHolders = (context: Context, tokenHashes: string[]) => Promise<TokenHolder<Caller>[]>;
 
-/**
- * Every request looks its token up afresh, so a revoked one stops at once. Requests that arrive together
- * share one query.
- */
+/** Asks the database every time, so a revoked token stops at once. Requests that arrive together share one query. */
 function createLookup(context: Context, find: FindHolders) {
   return createBatcher({
     lanes: 1,

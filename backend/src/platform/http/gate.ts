@@ -10,7 +10,7 @@ import { admit, bearerIn, type Identify } from './authenticate';
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | undefined;
-    /** The till, account or staff member whose rate this request counts toward. */
+    /** The till key, account or staff member whose rate this request counts toward. */
     countedAs: string;
   }
 }
@@ -32,8 +32,8 @@ export interface Gate {
   /** Looks the token up on every call. */
   asking(endpoint: Endpoint): RouteGuard;
   /**
-   * Takes the caller from the token's last call, which spares a round trip. It is only for a handler that looks the
-   * token up again along with its own reads, and throws a 401 if it has been revoked.
+   * Takes the caller from an earlier call, which spares a round trip, so its details may be days old. It is only for
+   * a handler that looks the token up again along with its own reads, and throws a 401 if it has been revoked.
    */
   recalling(endpoint: Endpoint): RouteGuard;
 }
@@ -43,6 +43,9 @@ function tokenOf({ access, tokenInBody }: Endpoint, { headers, body }: FastifyRe
   const token = (Object(body) as Record<string, unknown>)[tokenInBody];
   return typeof token === 'string' ? token : undefined;
 }
+
+/** A till is counted by its key, so that whoever kept a replaced key cannot use up the new one's rate. */
+const counterOf = (caller: Caller) => (caller.kind === 'till' ? caller.keyHash : caller.id);
 
 /** A whole school can share one address, so only calls without a token are counted by address. */
 export async function createGate(
@@ -62,7 +65,8 @@ export async function createGate(
     const token = tokenOf(endpoint, request);
     const caller = token && !isPublic ? await identify(endpoint, token) : undefined;
     // A phone whose access token has lapsed must get its 401 and be able to refresh, however busy its address is.
-    request.countedAs = caller?.id ?? (token && (await lookups.sessionOwnerOf(token))) ?? '';
+    request.countedAs =
+      (caller && counterOf(caller)) ?? (token && (await lookups.sessionOwnerOf(token))) ?? '';
     const count = await (request.countedAs ? countCaller : countAddress)(request);
     if (!count.isAllowed && count.isExceeded)
       throw new ApiError('rate_limited', undefined, { retry_after_s: count.ttlInSeconds });
@@ -78,7 +82,7 @@ export async function createGate(
       return caller;
     }
     async function recall(_: Endpoint, token: string) {
-      // Requests that go on together pass each later step one after another, while its code is in the CPU's cache.
+      // Only for speed: requests that go on together take each later step in a row, which suits the CPU's cache.
       await endOfTurn();
       return known.get(token) ?? lookUp(token);
     }
