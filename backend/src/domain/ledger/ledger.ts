@@ -67,7 +67,7 @@ interface Posted<Other> {
 }
 
 /**
- * The statement that writes movements, with other owners' writes as parts of it. The database refuses entries that
+ * The statement that writes movements, with other domains' writes as parts of it. The database refuses entries that
  * do not add up to zero, and a balance below zero.
  */
 export function definePosting<Other>(alongside: (other: Placeholder<Other>) => Expression<unknown>[]) {
@@ -158,10 +158,12 @@ export class Ledger {
     });
   }
 
+  /** Writes the movements added so far. */
   post(): Promise<void> {
     return this.postWith(MOVEMENTS_ALONE, undefined);
   }
 
+  /** The same, in one statement with the other writes of a `definePosting`. */
   postWith<Other>(posting: Statement<Posted<Other>>, other: Other): Promise<void> {
     const [transactions, entries] = [this.transactions.splice(0), this.entries.splice(0)];
     return sendAhead(this.context.db, posting({ transactions, entries, now: this.wallets.now, other }));

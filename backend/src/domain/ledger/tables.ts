@@ -6,7 +6,7 @@ declare module '../../platform/database/tables' {
     wallets: {
       id: Generated<string>;
       owner_id: string;
-      /** Typed as read-only, so that only `Ledger.post` can change it. */
+      /** Typed as read-only, so that only `Ledger` can change it. */
       balance_minor: GeneratedAlways<number>;
       /** A counter that goes up whenever money comes in. */
       credits: GeneratedAlways<number>;

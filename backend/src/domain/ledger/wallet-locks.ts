@@ -15,10 +15,6 @@ export class LockedWallets {
     this.byOwner = new Map(wallets.map((wallet) => [wallet.owner_id, wallet]));
   }
 
-  has(ownerId: string): boolean {
-    return this.byOwner.has(ownerId);
-  }
-
   of(ownerId: string): Wallet {
     return found(this.byOwner.get(ownerId));
   }

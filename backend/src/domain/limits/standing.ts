@@ -155,6 +155,7 @@ export function standingsOf(ids: Expression<string[]>, now: Placeholder<Instant>
     const of = now.map(periodsAt).get(period);
     return sql`${of.get('firstDay')}::date, ${of.get('lastDay')}::date, ${of.get('resetsAt')}::timestamptz`;
   });
+  // The values are in the order of `StandingRow`.
   const query = sql<StandingRow>`
     select json_build_array(
       owner_id, full_name, users.school_id, wallets.id, balance_minor, currency, wallets.status, version,

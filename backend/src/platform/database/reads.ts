@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
-import { defineStatement, type Placeholder } from './statements';
+import { defineStatement, wholeInput, type Placeholder } from './statements';
 
 /**
  * A query that has not run yet, with the function that interprets its rows. The rows come back as JSON, which
@@ -30,12 +30,11 @@ export function defineRead<Row, Result>(
 export function combineReads<Input, Results extends unknown[]>(
   readsOf: (input: Placeholder<Input>) => readonly [...{ [Index in keyof Results]: Read<Results[Index]> }],
 ): (db: Db, input: Input) => Promise<Results> {
-  let reads: readonly Read<unknown>[];
-  const statement = defineStatement((input: Placeholder<Input>) => {
-    reads = readsOf(input);
-    const lists = reads.map(({ rows }) => rows);
-    return sql<{ lists: never[][] }>`select json_build_array(${sql.join(lists)}) as lists`;
-  });
+  const reads: readonly Read<unknown>[] = readsOf(wholeInput());
+  const lists = sql.join(reads.map(({ rows }) => rows));
+  const statement = defineStatement(
+    () => sql<{ lists: never[][] }>`select json_build_array(${lists}) as lists`,
+  );
   return async (db, input) => {
     const { rows } = await db.executeQuery(statement(input));
     return reads.map((read, index) => read.interpret(rows[0]?.lists[index] ?? [])) as Results;

@@ -1,5 +1,6 @@
 // Building a query's text costs more than sending it. The statements behind every sale and every Home are therefore
-// built once, when their module loads, with placeholders where their values go.
+// built once, when their module loads, with placeholders where their values go. Any other value, such as the time,
+// would be fixed for good.
 import { DummyDriver, Kysely, sql, type CompiledQuery, type Expression, type RawBuilder } from 'kysely';
 import { postgresDialect } from './dialect';
 
@@ -27,10 +28,12 @@ export type Statement<Input, Row = unknown> = (input: Input) => CompiledQuery<Ro
 
 const UNCONNECTED = new Kysely({ dialect: postgresDialect(new DummyDriver()) });
 
+export const wholeInput = <Input>() => new Placeholder((input) => input as Input);
+
 export function defineStatement<Input, Row>(
   write: (input: Placeholder<Input>) => RawBuilder<Row>,
 ): Statement<Input, Row> {
-  const compiled = write(new Placeholder((input) => input as Input)).compile(UNCONNECTED);
+  const compiled = write(wholeInput()).compile(UNCONNECTED);
   return (input) => ({
     sql: compiled.sql,
     query: compiled.query,
