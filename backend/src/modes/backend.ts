@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { createContext, type Context } from '../platform/context';
@@ -47,12 +48,19 @@ function trackFollowUps(context: Context): () => Promise<void> {
 }
 
 /**
- * Node closes only the connections that are idle when it starts to stop. The sweep closes the rest as they
- * finish.
+ * Answers a function that stops the server. Node closes only the connections that are between two requests when it
+ * starts to stop. The sweep closes the rest as they finish, and those that have never sent a byte.
  */
-async function closeServer(app: FastifyInstance): Promise<void> {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
-  await app.close().finally(() => clearInterval(sweep));
+function closerOf(app: FastifyInstance): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+  return async () => {
+    const sweep = setInterval(() => {
+      app.server.closeIdleConnections();
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    }, 100);
+    await app.close().finally(() => clearInterval(sweep));
+  };
 }
 
 export async function startBackend(settings: Settings, parts: BackendParts): Promise<Backend> {
@@ -78,8 +86,9 @@ export async function startBackend(settings: Settings, parts: BackendParts): Pro
     routes: [parts.extend, ...ROUTES],
   });
   const followUpsDone = trackFollowUps(context);
+  const closeServer = closerOf(app);
   const stop = async () => {
-    await closeServer(app);
+    await closeServer();
     // Payment requests on their way to a network get a moment to arrive. Polling later settles any that are cut
     // off.
     await Promise.race([followUpsDone(), sleep(FOLLOW_UP_GRACE_MS, undefined, { ref: false })]);

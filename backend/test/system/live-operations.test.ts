@@ -1,3 +1,4 @@
+import { connect } from 'node:net';
 import { rmSync } from 'node:fs';
 import { authApi } from '@school-wallet/contract';
 import { staffSessionApi } from '@school-wallet/contract/staff';
@@ -123,7 +124,8 @@ describe('a running server', () => {
     expect(metrics).toContain('school_wallet_sms_waiting 0');
   });
 
-  test('on SIGTERM it finishes the request in flight and exits 0', async () => {
+  test('on SIGTERM it finishes the request in flight, waits for no unused connection, and exits 0', async () => {
+    connect(Number(new URL(server.url).port), '127.0.0.1').resume();
     const blocker = new pg.Client(env.DATABASE_URL);
     await blocker.connect();
     await blocker.query('begin; lock table staff');
