@@ -1,7 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { staffReportApi } from '@school-wallet/contract/staff';
 import { parse } from 'csv-parse/sync';
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { csvHeading } from '../../src/reports/csv';
 import { CSV_FILES } from '../../src/reports/statement-csv';
 import { eventually, useBackend } from '../support/backend';
 
@@ -10,8 +11,6 @@ const query = { from: '2027-03-01', to: '2027-03-01' };
 let school;
 beforeAll(async () => void (school = await backend.school()));
 afterEach(() => vi.restoreAllMocks());
-// After a cancelled download, fetch opens a spare connection that the server would wait for.
-afterAll(() => backend.app.server.closeAllConnections());
 
 it.each([
   ['sales', 'purchase', 4500],
@@ -36,7 +35,9 @@ it.each([
 });
 
 describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
-  const piece = () => randomBytes(100_000).toString('base64');
+  // Noise fills the connection's buffers even as gzip. It begins as a real file does, because the compressor
+  // takes some openings for data that is compressed already.
+  const piece = csvHeading(['Noise']) + createHash('shake128', { outputLength: 100_000 }).digest('base64');
 
   const loggedErrors = () => backend.context.log.error.mock.calls.map(([, message]) => message);
 
@@ -53,7 +54,7 @@ describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
     let fail;
     const failure = new Promise((resolve) => (fail = resolve));
     const response = await download(async function* () {
-      yield piece();
+      yield piece;
       throw await failure;
     });
     fail(new Error('The database went away'));
@@ -65,7 +66,7 @@ describe.each(['gzip', 'identity'])('a file sent as %s', (encoding) => {
     let [made, ended] = [0, false];
     const response = await download(async function* () {
       try {
-        for (; made < 1000; made += 1) yield piece();
+        for (; made < 1000; made += 1) yield piece;
       } finally {
         ended = true;
       }

@@ -19,6 +19,7 @@ const ticketDraft = {
 };
 const momoNumber = { network: 'mtn', msisdn: WAITING_NUMBER, label: 'Mine' };
 
+let limitsSaved = 0;
 let refusals = 0;
 
 /** A purchase over today's limit. Each has another amount, and so is a matter of its own. */
@@ -175,7 +176,7 @@ export const EXAMPLES = {
   'PUT /wards/:id/limits': ({ guardian, wards }) => ({
     as: guardian,
     params: { id: wards[1].id },
-    body: { daily_minor: 1000 + Math.floor(Math.random() * 1e5), weekly_minor: null },
+    body: { daily_minor: 50_000 + (limitsSaved += 1), weekly_minor: null },
   }),
   'GET /wards/:id/limits/history': ofWard(),
   'GET /wards/:id/spend-days': ofWard(),
