@@ -74,6 +74,22 @@ test("Allow after the other guardian's no says who, and goes ahead only when ask
   expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body.despite_no)).toEqual([false, true]);
 });
 
+test('Allow on an old screen says that the other guardian withdrew it, and can leave it so', async () => {
+  server.on(`POST ${ALLOW}`, ({ body }) => {
+    if (body.seen_state === 'withdrawn') return allowing();
+    becomes(withdrawn);
+    return refusal('already_answered', {}, 'Yaw Mensah has withdrawn an earlier approval of this.');
+  });
+  await open('WardDetail', asked);
+  await press(`Allow ${PURCHASE}`);
+  await screen.findByText(/has withdrawn an earlier approval/);
+  await press('Leave it at no');
+  await wait(2);
+  await press(`Allow again ${PURCHASE}`);
+  await screen.findByText('Allowed. Kofi can pay now.');
+  expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body.seen_state)).toEqual(['asked', 'withdrawn']);
+});
+
 test("a no that meets the other guardian's Allow says so, and can withdraw it", async () => {
   server.on(`POST ${WARD}/declines/${asked.id}/refuse`, () => becomes(allowed));
   server.on(`DELETE ${ALLOW}`, () => becomes(withdrawn));

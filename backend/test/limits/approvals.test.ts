@@ -131,6 +131,33 @@ test('an approval can be withdrawn and given again, and lapses at midnight', asy
   expect([await states({ folded: 'true' }), await buy(1500)]).toEqual([['unused'], 'limit_exceeded']);
 });
 
+test.each([
+  ['Withdraw', (refusal) => otherGuardian.ok(limitApi.withdrawApproval, refusal)],
+  ['limit of zero', () => otherGuardian.ok(limitApi.save, about(ward, { daily_minor: 0 }))],
+])("Allow on an old screen does not undo the other guardian's %s unseen", async (_, withdraw) => {
+  const refusal = await refused(1500);
+  await allow(refusal, otherGuardian);
+  await withdraw(refusal);
+  const message = `${otherGuardian.full_name} has withdrawn an earlier approval of this.`;
+  expect(await allow(refusal, guardian, { seen_state: 'refused' })).toMatchObject({
+    status: 409,
+    body: { error: { code: 'already_answered', message } },
+  });
+  expect(await buy(1500)).toBe('limit_exceeded');
+});
+
+test.each([
+  ['who saw that', () => [guardian, { seen_state: 'withdrawn' }]],
+  ['who allows anyway', () => [guardian, { seen_state: 'refused', despite_no: true }]],
+  ['who withdrew it', () => [otherGuardian, { seen_state: 'refused' }]],
+])('a withdrawn approval is given again by a guardian %s', async (_, allowing) => {
+  const refusal = await refused(1500);
+  await allow(refusal);
+  await otherGuardian.ok(limitApi.withdrawApproval, refusal);
+  await allow(refusal, ...allowing());
+  expect(await buy(1500)).toBe('passes');
+});
+
 test('an Allow that 0.1.0 gave as an extra is withdrawn as an extra, and is no approval', async () => {
   const refusal = await refused(1500);
   await guardian.ok(limitApi.grantExtra, about(ward, { period: 'daily', amount_minor: 500 }));

@@ -147,7 +147,11 @@ export const limitApi = defineEndpoints({
     path: '/wards/:id/declines/:decline_id/allow',
     summary: 'Approve that merchant and amount once, outside the limits, until midnight',
     params: byDecline,
-    body: z.object({ despite_no: z.boolean().optional() }),
+    body: z.object({
+      despite_no: z.boolean().optional(),
+      /** The state that the screen showed. Another guardian's Withdraw since then counts as their No. */
+      seen_state: decline.shape.state.optional(),
+    }),
     response: z.object({
       spending,
       decline,

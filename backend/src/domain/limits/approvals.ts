@@ -1,5 +1,13 @@
 // Asking about a purchase that a limit refused, and the guardians' answers to it.
-import { dayOf, formatMoney, periodsAt, type Decline, type RefusalReason } from '@school-wallet/contract';
+import {
+  dayOf,
+  formatMoney,
+  periodsAt,
+  type Decline,
+  type limitApi,
+  type ParsedInputOf,
+  type RefusalReason,
+} from '@school-wallet/contract';
 import type { UserCaller } from '../../platform/callers';
 import type { TransactionContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -89,19 +97,27 @@ async function giveAnswer(
   return decline;
 }
 
+/** An earlier answer that a guardian must hear of before overruling it. */
+function objectionTo({ state, answered_by_name }: Decline, seenState = state): string | undefined {
+  const who = answered_by_name ?? 'Another guardian';
+  if (state === 'denied') return `${who} has already said no to this.`;
+  return state === 'withdrawn' && seenState !== state
+    ? `${who} has withdrawn an earlier approval of this.`
+    : undefined;
+}
+
 /** Approves that one purchase. A second call, by anyone, gives nothing more. */
 export async function allowDecline(
   context: TransactionContext,
   guardian: Guardian,
   ref: DeclineRef,
-  { despite_no = false } = {},
+  { despite_no, seen_state }: ParsedInputOf<typeof limitApi.allowDecline>['body'] = {},
 ) {
   const matter = await lockMatter(context, guardian, ref);
   const { state, answered_by, answered_by_name } = matter.decline;
-  if (state === 'denied' && answered_by !== guardian.id && !despite_no) {
-    const message = `${answered_by_name ?? 'Another guardian'} has already said no to this.`;
-    throw new ApiError('already_answered', message, { answered_by_name });
-  }
+  const objection = objectionTo(matter.decline, seen_state);
+  if (objection && answered_by !== guardian.id && !despite_no)
+    throw new ApiError('already_answered', objection, { answered_by_name });
   const decline =
     state === 'allowed' ? matter.decline : await giveAnswer(context, guardian, matter, 'allowed');
   return {

@@ -18,7 +18,7 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
   const name = useWardName(ward);
   const online = useOnline();
   const isAfterWrite = useIsAfterWrite();
-  const allow = useAllowDecline(ward, id);
+  const allow = useAllowDecline(ward, decline);
   const refuse = useRefuseRequest(ward, id);
   const withdraw = useWithdrawApproval(ward, id);
   const short = amount_minor - ward.wallet.balance_minor;

@@ -53,7 +53,7 @@ function useMatterChange<Input = void>(
   });
 }
 
-export function useAllowDecline(ward: Ward, declineId: string) {
+export function useAllowDecline(ward: Ward, shown: Decline) {
   const navigation = useNavigation();
   const name = useWardName(ward);
 
@@ -82,7 +82,8 @@ export function useAllowDecline(ward: Ward, declineId: string) {
   }
 
   const allow = useMatterChange(ward.id, {
-    send: (body: { despite_no: boolean }) => limitCalls.allowDecline(ward.id, declineId, body),
+    send: (body: { despite_no: boolean }) =>
+      limitCalls.allowDecline(ward.id, shown.id, { ...body, seen_state: shown.state }),
     onChanged: (decline) => void tellOutcome(decline),
     onError: (error) => {
       if (hasCode(error, 'already_answered')) void offerToOverrule(error.message);
