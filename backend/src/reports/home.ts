@@ -87,6 +87,7 @@ async function listWards(context: Context, guardianIds: string[]): Promise<Ward[
     const standing = found(standings.get(row.id));
     const refusals = refusalsOf(standing);
     const request = refusals.find(({ state }) => state === 'asked');
+    // Copied by name, because a spread is slow on Node 20.
     return {
       id: row.id,
       account_id: row.account_id,

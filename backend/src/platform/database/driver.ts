@@ -18,6 +18,7 @@ interface AheadQuery extends CompiledQuery {
   ahead: true;
 }
 
+/** Copies by name, because every sale comes this way and a spread is slow on Node 20. */
 const ahead = ({ sql, parameters, query, queryId }: CompiledQuery): AheadQuery => ({
   sql,
   parameters,

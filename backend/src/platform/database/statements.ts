@@ -34,6 +34,7 @@ export function defineStatement<Input, Row>(
   write: (input: Placeholder<Input>) => RawBuilder<Row>,
 ): Statement<Input, Row> {
   const compiled = write(wholeInput()).compile(UNCONNECTED);
+  // Copied by name, because a spread is slow on Node 20.
   return (input) => ({
     sql: compiled.sql,
     query: compiled.query,
