@@ -1,8 +1,8 @@
-import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { createContext, type Context } from '../platform/context';
 import type { Database } from '../platform/database/database';
+import { closerOf } from '../platform/http/closing';
 import type { Router } from '../platform/http/router';
 import { createServer, type ServerOptions } from '../platform/http/server';
 import { JobRunner, type Job } from '../platform/jobs';
@@ -44,22 +44,6 @@ function trackFollowUps(context: Context): () => Promise<void> {
     });
   return async () => {
     while (running.size > 0) await Promise.allSettled(running);
-  };
-}
-
-/**
- * Answers a function that stops the server. Node closes only the connections that are between two requests when it
- * starts to stop. The sweep closes the rest as they finish, and those that have never sent a byte.
- */
-function closerOf(app: FastifyInstance): () => Promise<void> {
-  const sockets = new Set<Socket>();
-  app.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
-  return async () => {
-    const sweep = setInterval(() => {
-      app.server.closeIdleConnections();
-      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
-    }, 100);
-    await app.close().finally(() => clearInterval(sweep));
   };
 }
 
