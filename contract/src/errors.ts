@@ -81,6 +81,7 @@ const errorDetails = z.looseObject({
   tries_left: z.int().optional(),
   periods: z.array(z.string()).optional(),
   decline_id: z.string().optional(),
+  answered_at: z.string().nullish(),
 });
 export type ErrorDetails = z.infer<typeof errorDetails>;
 

@@ -1,15 +1,15 @@
 // A refused purchase, from the refusal to its answer, as each person's screens show it.
 import { screen } from '@testing-library/react-native';
 import { goTo, press, type } from './support/app';
-import { pick } from './support/forms';
+import { pick, tap } from './support/forms';
 import { decline, openAsStudent, openWard, serveWard, WARD, wardWith } from './support/limits';
 import { notification, page, student } from './support/samples';
 import { refusal, server } from './support/server';
-import { wait } from './support/weak-signal';
+import { wait, weakSignalTo } from './support/weak-signal';
 
 const ALLOW = `${WARD}/declines/${decline().id}/allow`;
 const PURCHASE = "Kofi's GHS 5.00 at Canteen";
-const answered = { answered_by_name: 'Yaw Mensah', can_ask: false };
+const answered = { answered_by_name: 'Yaw Mensah', answered_at: '2027-03-01T09:00:00.000Z', can_ask: false };
 const asked = decline({ state: 'asked', can_ask: false });
 const allowed = decline({ ...answered, state: 'allowed', can_allow: false, still_refused_by: null });
 const withdrawn = decline({ ...answered, state: 'withdrawn' });
@@ -62,7 +62,7 @@ test("Allow after the other guardian's no says who, and goes ahead only when ask
   server.on(`POST ${ALLOW}`, ({ body }) => {
     if (body.despite_no) return allowing();
     becomes(denied);
-    return refusal('already_answered', {}, 'Yaw Mensah has already said no to this.');
+    return refusal('already_answered', answered, 'Yaw Mensah has already said no to this.');
   });
   await open(null, asked);
   await press(`Allow ${PURCHASE}`);
@@ -71,23 +71,48 @@ test("Allow after the other guardian's no says who, and goes ahead only when ask
   expect(screen.queryByText('Needs you', { includeHiddenElements: true })).toBeNull();
   await press('Allow anyway');
   await screen.findByText('Allowed. Kofi can pay now.');
-  expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body.despite_no)).toEqual([false, true]);
+  expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body)).toEqual([
+    { despite_no: false, seen_answered_at: null },
+    { despite_no: true, seen_answered_at: denied.answered_at },
+  ]);
 });
 
-test('Allow on an old screen says that the other guardian withdrew it, and can leave it so', async () => {
-  server.on(`POST ${ALLOW}`, ({ body }) => {
-    if (body.seen_state === 'withdrawn') return allowing();
-    becomes(withdrawn);
-    return refusal('already_answered', {}, 'Yaw Mensah has withdrawn an earlier approval of this.');
+describe('an Allow on Home whose reply is lost', () => {
+  let signal;
+  beforeEach(async () => {
+    await open(null, asked);
+    signal = weakSignalTo(`POST ${ALLOW}`, () => allowing());
+    signal.loses = 'reply';
+    await press(`Allow ${PURCHASE}`);
+    await wait(2);
   });
-  await open('WardDetail', asked);
-  await press(`Allow ${PURCHASE}`);
-  await screen.findByText(/has withdrawn an earlier approval/);
-  await press('Leave it at no');
-  await wait(2);
-  await press(`Allow again ${PURCHASE}`);
-  await screen.findByText('Allowed. Kofi can pay now.');
-  expect(server.requests(`POST ${ALLOW}`).map(({ body }) => body.seen_state)).toEqual(['asked', 'withdrawn']);
+
+  test('is confirmed later, though its row has gone by then', async () => {
+    expect(screen.queryByText('Needs you')).toBeNull();
+    signal.mend();
+    await wait(10);
+    expect(screen.getByText('Allowed. Kofi can pay now.')).toBeOnTheScreen();
+  });
+
+  test('is no longer asked about after logout', async () => {
+    await goTo('Tabs', { screen: 'Profile' });
+    await tap('Log out');
+    await tap('Log out');
+    await wait(1);
+    const timesAsked = () => server.requests('POST /payments/settle').length;
+    const before = timesAsked();
+    signal.mend();
+    await wait(30);
+    expect([timesAsked(), screen.queryByText(/^Allowed/)]).toEqual([before, null]);
+  });
+
+  test('and which is withdrawn meanwhile, is not called allowed', async () => {
+    becomes(withdrawn);
+    signal.mend();
+    await wait(10);
+    expect(screen.getByText('Approval withdrawn by Yaw Mensah.')).toBeOnTheScreen();
+    expect(screen.queryByText(/can pay now/)).toBeNull();
+  });
 });
 
 test("a no that meets the other guardian's Allow says so, and can withdraw it", async () => {
@@ -98,6 +123,13 @@ test("a no that meets the other guardian's Allow says so, and can withdraw it", 
   await screen.findByText('Yaw Mensah has already allowed it');
   await press('Withdraw it');
   expect(await screen.findByText('Approval withdrawn.')).toBeOnTheScreen();
+});
+
+test('a no that comes after a Withdraw does not claim to have been passed on', async () => {
+  server.on(`POST ${WARD}/declines/${asked.id}/refuse`, () => becomes(withdrawn));
+  await open(null, asked);
+  await press(`No to ${PURCHASE}`);
+  expect(await screen.findByText('Approval withdrawn by Yaw Mensah.')).toBeOnTheScreen();
 });
 
 test('an approval is withdrawn and given again, though no refresh arrives between', async () => {
@@ -112,6 +144,9 @@ test('an approval is withdrawn and given again, though no refresh arrives betwee
   await wait(1);
   await press(`Allow again ${PURCHASE}`);
   expect(await screen.findByText('Allowed by Yaw Mensah')).toBeOnTheScreen();
+  expect(server.requests(`POST ${ALLOW}`)).toMatchObject([
+    { body: { seen_answered_at: withdrawn.answered_at } },
+  ]);
 });
 
 test('Allow on an old Home says that the purchase is paid, and the request goes', async () => {

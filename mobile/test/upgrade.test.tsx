@@ -72,6 +72,7 @@ const EXPECTED = {
       times: 1,
       state: 'refused',
       answered_by_name: null,
+      answered_at: null,
       still_refused_by: 'limit_exceeded',
       can_ask: true,
     })),

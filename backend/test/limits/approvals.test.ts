@@ -134,28 +134,35 @@ test('an approval can be withdrawn and given again, and lapses at midnight', asy
 test.each([
   ['Withdraw', (refusal) => otherGuardian.ok(limitApi.withdrawApproval, refusal)],
   ['limit of zero', () => otherGuardian.ok(limitApi.save, about(ward, { daily_minor: 0 }))],
-])("Allow on an old screen does not undo the other guardian's %s unseen", async (_, withdraw) => {
-  const refusal = await refused(1500);
-  await allow(refusal, otherGuardian);
-  await withdraw(refusal);
-  const message = `${otherGuardian.full_name} has withdrawn an earlier approval of this.`;
-  expect(await allow(refusal, guardian, { seen_state: 'refused' })).toMatchObject({
-    status: 409,
-    body: { error: { code: 'already_answered', message } },
-  });
-  expect(await buy(1500)).toBe('limit_exceeded');
-});
+])(
+  "Allow on an old screen undoes the other guardian's %s only once it has been seen",
+  async (_, withdraw) => {
+    const refusal = await refused(1500);
+    await allow(refusal, otherGuardian);
+    await withdraw(refusal);
+    const { status, body } = await allow(refusal, guardian, { seen_answered_at: null });
+    expect([status, body.error?.message, await buy(1500)]).toEqual([
+      409,
+      `${otherGuardian.full_name} has withdrawn an earlier approval of this.`,
+      'limit_exceeded',
+    ]);
+    await allow(refusal, guardian, { seen_answered_at: body.error.details.answered_at });
+    expect(await buy(1500)).toBe('passes');
+  },
+);
 
-test.each([
-  ['who saw that', () => [guardian, { seen_state: 'withdrawn' }]],
-  ['who allows anyway', () => [guardian, { seen_state: 'refused', despite_no: true }]],
-  ['who withdrew it', () => [otherGuardian, { seen_state: 'refused' }]],
-])('a withdrawn approval is given again by a guardian %s', async (_, allowing) => {
+test('allowing anyway overrules the answer that was seen, and not a later one', async () => {
   const refusal = await refused(1500);
-  await allow(refusal);
-  await otherGuardian.ok(limitApi.withdrawApproval, refusal);
-  await allow(refusal, ...allowing());
-  expect(await buy(1500)).toBe('passes');
+  const allowAndWithdraw = async () => {
+    backend.advance(1);
+    await allow(refusal, otherGuardian);
+    return otherGuardian.ok(limitApi.withdrawApproval, refusal);
+  };
+  const anyway = { despite_no: true, seen_answered_at: (await allowAndWithdraw()).answered_at };
+  await allowAndWithdraw();
+  expect((await allow(refusal, guardian, anyway)).code).toBe('already_answered');
+  // A guardian needs no telling of what they did themselves.
+  expect((await allow(refusal, otherGuardian, anyway)).body.decline.state).toBe('allowed');
 });
 
 test('an Allow that 0.1.0 gave as an extra is withdrawn as an extra, and is no approval', async () => {

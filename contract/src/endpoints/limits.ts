@@ -149,8 +149,8 @@ export const limitApi = defineEndpoints({
     params: byDecline,
     body: z.object({
       despite_no: z.boolean().optional(),
-      /** The state that the screen showed. Another guardian's Withdraw since then counts as their No. */
-      seen_state: decline.shape.state.optional(),
+      /** The `answered_at` that the guardian saw. Another guardian's later No or Withdraw is never overruled. */
+      seen_answered_at: decline.shape.answered_at.optional(),
     }),
     response: z.object({
       spending,

@@ -99,8 +99,9 @@ export const decline = z.object({
   times: z.int(),
   /** When its day ends, a matter that is `asked` becomes `unanswered`, and one that is `allowed` becomes `unused`. */
   state: z.enum(['refused', 'asked', 'allowed', 'denied', 'withdrawn', 'paid', 'unanswered', 'unused']),
-  /** Who last allowed, denied or withdrew it. */
+  /** Who last allowed, denied or withdrew it, and when. */
   answered_by_name: z.string().nullable(),
+  answered_at: instant.nullable(),
   /** For today's unpaid matter, what would stop the purchase now. Null if it would pass, and for any other matter. */
   still_refused_by: refusalReason.nullable(),
   /** Refused today by a limit, and neither allowed nor paid. */

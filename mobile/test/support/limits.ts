@@ -53,6 +53,7 @@ export const decline = (changes = {}) => ({
   times: 1,
   state: 'refused',
   answered_by_name: null,
+  answered_at: null,
   still_refused_by: 'limit_exceeded',
   can_ask: true,
   can_allow: true,

@@ -97,27 +97,26 @@ async function giveAnswer(
   return decline;
 }
 
-/** An earlier answer that a guardian must hear of before overruling it. */
-function objectionTo({ state, answered_by_name }: Decline, seenState = state): string | undefined {
-  const who = answered_by_name ?? 'Another guardian';
-  if (state === 'denied') return `${who} has already said no to this.`;
-  return state === 'withdrawn' && seenState !== state
-    ? `${who} has withdrawn an earlier approval of this.`
-    : undefined;
-}
+const OBJECTIONS: Partial<Record<Decline['state'], string>> = {
+  denied: 'has already said no to this',
+  withdrawn: 'has withdrawn an earlier approval of this',
+};
 
 /** Approves that one purchase. A second call, by anyone, gives nothing more. */
 export async function allowDecline(
   context: TransactionContext,
   guardian: Guardian,
   ref: DeclineRef,
-  { despite_no, seen_state }: ParsedInputOf<typeof limitApi.allowDecline>['body'] = {},
+  { despite_no, seen_answered_at }: ParsedInputOf<typeof limitApi.allowDecline>['body'] = {},
 ) {
   const matter = await lockMatter(context, guardian, ref);
-  const { state, answered_by, answered_by_name } = matter.decline;
-  const objection = objectionTo(matter.decline, seen_state);
-  if (objection && answered_by !== guardian.id && !despite_no)
-    throw new ApiError('already_answered', objection, { answered_by_name });
+  const { state, answered_by, answered_by_name, answered_at } = matter.decline;
+  const objection = answered_by === guardian.id ? undefined : OBJECTIONS[state];
+  const isUnseen = seen_answered_at !== undefined && seen_answered_at !== answered_at;
+  if (objection && (isUnseen || (state === 'denied' && !despite_no))) {
+    const message = `${answered_by_name ?? 'Another guardian'} ${objection}.`;
+    throw new ApiError('already_answered', message, { answered_by_name, answered_at });
+  }
   const decline =
     state === 'allowed' ? matter.decline : await giveAnswer(context, guardian, matter, 'allowed');
   return {

@@ -27,7 +27,8 @@ const selectDeclines = ({ db }: Context) =>
     .leftJoin('users', 'users.id', 'answered_by')
     .select(['declines.id', 'reason', 'message', 'periods', 'channel', 'declines.created_at', 'matter_id'])
     .select(['matters.amount_minor', 'matters.merchant_id', 'day', 'over_limit', 'times', 'paid', 'asked_at'])
-    .select(['answer', 'answered_by', 'users.full_name as answered_by_name', BAND_WORKS.as('band_works')])
+    .select(['answer', 'answered_by', 'answered_at', 'users.full_name as answered_by_name'])
+    .select(BAND_WORKS.as('band_works'))
     .select(['merchants.name as merchant', 'category', 'approved', 'merchants.school_id']);
 
 const declinesOf = (context: Context, { standing }: StandingNow) =>

@@ -18,7 +18,7 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
   const name = useWardName(ward);
   const online = useOnline();
   const isAfterWrite = useIsAfterWrite();
-  const allow = useAllowDecline(ward, decline);
+  const allow = useAllowDecline(ward, id);
   const refuse = useRefuseRequest(ward, id);
   const withdraw = useWithdrawApproval(ward, id);
   const short = amount_minor - ward.wallet.balance_minor;
@@ -53,7 +53,9 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
             accessibilityLabel={`${allowLabel} ${purchase}`}
             variant={state === 'asked' ? 'primary' : 'secondary'}
             loading={allow.isPending}
-            onPress={() => allow.mutate({ despite_no: state === 'denied' })}
+            onPress={() =>
+              allow.mutate({ despite_no: state === 'denied', seen_answered_at: decline.answered_at })
+            }
           />
         )}
         {state === 'asked' && (

@@ -1,6 +1,7 @@
-import { inPlainWords, type Decline } from '@school-wallet/contract';
+import type { Decline } from '@school-wallet/contract';
 import type { IconName } from '@/components/common';
 import type { Tone } from '@/constants/theme';
+import { describeState } from '@/services/matter-state';
 import { describeObstacle, type Standing } from '@/services/obstacles';
 import { listed } from './wording';
 
@@ -20,20 +21,20 @@ export const lapsed = (decline: Decline): Decline => ({
 
 type Look = { label?: string; icon: IconName; tone: Tone };
 
-export function lookOfMatter({ state, answered_by_name, still_refused_by }: Decline): Look {
-  const who = answered_by_name ?? 'a guardian';
-  const looks: Record<Decline['state'], Look> = {
-    refused: { icon: 'x', tone: still_refused_by ? 'danger' : 'neutral' },
-    asked: { label: 'Asked, waiting for an answer', icon: 'clock', tone: 'warning' },
-    allowed: { label: `Allowed by ${who}`, icon: 'check', tone: still_refused_by ? 'warning' : 'success' },
-    denied: { label: `Asked, and ${who} said no`, icon: 'x', tone: 'neutral' },
-    withdrawn: { label: `Approval withdrawn by ${who}`, icon: 'rotate-ccw', tone: 'neutral' },
-    paid: { label: 'Paid afterwards', icon: 'check', tone: 'success' },
-    unanswered: { label: 'Asked, but not answered that day', icon: 'clock', tone: 'neutral' },
-    unused: { label: 'Allowed, but not bought that day', icon: 'clock', tone: 'neutral' },
+export function lookOfMatter(decline: Decline): Look {
+  const { state, still_refused_by } = decline;
+  if (state === 'refused') return { icon: 'x', tone: still_refused_by ? 'danger' : 'neutral' };
+  const looks: Record<typeof state, Look> = {
+    asked: { icon: 'clock', tone: 'warning' },
+    allowed: { icon: 'check', tone: still_refused_by ? 'warning' : 'success' },
+    denied: { icon: 'x', tone: 'neutral' },
+    withdrawn: { icon: 'rotate-ccw', tone: 'neutral' },
+    paid: { icon: 'check', tone: 'success' },
+    unanswered: { icon: 'clock', tone: 'neutral' },
+    unused: { icon: 'clock', tone: 'neutral' },
   };
   // A newer server may have more states than this version knows.
-  return looks[state] ?? { label: inPlainWords(state), icon: 'info', tone: 'neutral' };
+  return { label: describeState(decline), ...(looks[state] ?? { icon: 'info', tone: 'neutral' }) };
 }
 
 export function describeReason(decline: Decline, standing?: Standing | null): string {

@@ -1,5 +1,6 @@
 import { useMutation, useMutationState, type MutationMeta } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Credentials } from '@/api/credentials';
 import { Unanswered, type Replay } from '@/api/write-once';
 import { useConnection } from '@/store/connection';
 import { RETRY_MS } from './reads';
@@ -7,18 +8,20 @@ import { RETRY_MS } from './reads';
 const WRITES = ['write'];
 const DOUBLE_TAP_MS = 500;
 
-/** While an outcome is not known, asks for it every few seconds and as soon as the connection returns. */
+/** Asks every few seconds and as soon as the connection returns. Answers a function that stops it. */
+function keepAsking(ask: () => unknown): () => void {
+  const askIfOnline = () => useConnection.getState().online && ask();
+  const timer = setInterval(askIfOnline, RETRY_MS);
+  const unsubscribe = useConnection.subscribe((_now, before) => before.online || askIfOnline());
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
 export function useKeepAsking(isUnknown: boolean, ask: () => unknown): void {
-  const askIfOnline = useEffectEvent(() => useConnection.getState().online && ask());
-  useEffect(() => {
-    if (!isUnknown) return;
-    const timer = setInterval(() => askIfOnline(), RETRY_MS);
-    const unsubscribe = useConnection.subscribe((_now, before) => before.online || askIfOnline());
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [isUnknown]);
+  const askNow = useEffectEvent(ask);
+  useEffect(() => (isUnknown ? keepAsking(() => askNow()) : undefined), [isUnknown]);
 }
 
 interface Callbacks {
@@ -27,10 +30,15 @@ interface Callbacks {
 }
 
 interface Write<Answer, Input> {
+  /** Must answer with the server's body as it came, because that is what settling a lost answer gives. */
   send: (input: Input) => Promise<Answer>;
+  /** Brings an answer that was learnt late up to date. */
+  freshen?: (answer: Answer) => Promise<Answer>;
   onSuccess?: (answer: Answer, input: Input) => void;
   onError?: Callbacks['onError'];
   meta?: MutationMeta;
+  /** For a write whose control a refresh can remove. A lost answer is then asked for until the session ends. */
+  outlivesControl?: boolean;
 }
 
 interface Try<Input> {
@@ -43,7 +51,14 @@ interface Try<Input> {
  * useMutation for what a user changes on the server. It ignores a tap while it is sending. When the answer is lost it
  * goes on asking, and then ends as if the answer had come, so that no error stays over a change that was made.
  */
-export function useWrite<Answer, Input = void>({ send, onSuccess, onError, meta }: Write<Answer, Input>) {
+export function useWrite<Answer, Input = void>({
+  send,
+  freshen,
+  onSuccess,
+  onError,
+  meta,
+  outlivesControl,
+}: Write<Answer, Input>) {
   // Refs, because state would change one render too late.
   const isSending = useRef(false);
   const latest = useRef<Try<Input>>(null);
@@ -51,9 +66,14 @@ export function useWrite<Answer, Input = void>({ send, onSuccess, onError, meta 
     mutationKey: WRITES,
     meta,
     mutationFn: ({ input, replay }: Try<Input>) =>
-      (replay ? (replay() as Promise<Answer>) : send(input)).finally(() => (isSending.current = false)),
+      (replay ? (replay() as Promise<Answer>).then(freshen) : send(input)).finally(
+        () => (isSending.current = false),
+      ),
     onSuccess: (answer, { input }) => onSuccess?.(answer, input),
-    onError: (failure) => onError?.(failure),
+    onError: (failure, attempt) => {
+      if (failure instanceof Unanswered) askUntilKnown(failure, attempt);
+      onError?.(failure);
+    },
   });
 
   function start(attempt: Try<Input>) {
@@ -63,11 +83,17 @@ export function useWrite<Answer, Input = void>({ send, onSuccess, onError, meta 
     mutate(attempt, attempt.callbacks);
   }
 
-  const unanswered = error instanceof Unanswered ? error : undefined;
-  useKeepAsking(unanswered !== undefined, async () => {
-    const replay = await unanswered?.learn();
-    if (replay && latest.current === variables) start({ ...variables, replay });
-  });
+  function askUntilKnown({ learn }: Unanswered, attempt: Try<Input>) {
+    const session = Credentials.current;
+    const isAwaited = () => latest.current === attempt && Credentials.current === session;
+    const stop = keepAsking(async () => {
+      if (!isAwaited()) return stop();
+      const replay = await learn();
+      if (replay && isAwaited()) start({ ...attempt, replay });
+    });
+  }
+
+  useEffect(() => (outlivesControl ? undefined : () => void (latest.current = null)), [outlivesControl]);
 
   return {
     mutate: (input: Input, callbacks?: Callbacks) => start({ input, callbacks }),
@@ -75,7 +101,10 @@ export function useWrite<Answer, Input = void>({ send, onSuccess, onError, meta 
     isPending,
     isSuccess,
     error,
-    reset,
+    reset() {
+      latest.current = null;
+      reset();
+    },
   };
 }
 

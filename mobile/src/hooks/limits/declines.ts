@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Decline, Me, Page, Ward } from '@school-wallet/contract';
+import type { Decline, Instant, limitApi, Me, Page, Ward } from '@school-wallet/contract';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import type { BodyOf } from '@/api/client';
 import { hasCode, messageOf } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
 import { queryKeys } from '@/api/query-keys';
@@ -8,6 +9,7 @@ import { haptics } from '@/device/haptics';
 import { useWardName } from '@/hooks/account/wallets';
 import { usePagedRead } from '@/hooks/common/reads';
 import { useWrite } from '@/hooks/common/writes';
+import { describeState } from '@/services/matter-state';
 import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
@@ -18,8 +20,19 @@ export const useDeclines = (id: string) =>
 /** A toast, because the refresh after a write can take the matter's card off the screen. */
 const showError = (error: Error) => toast(messageOf(error), 'error');
 
+/** For a matter that someone else has moved on since. */
+const showState = (decline: Decline) => toast(`${describeState(decline)}.`, 'news');
+
+async function asItIsNow(studentId: string, earlier: Decline): Promise<Decline> {
+  const now = await limitCalls.declines(studentId).catch(() => undefined);
+  return now?.items.find(({ matter_id }) => matter_id === earlier.matter_id) ?? earlier;
+}
+
+type MatterAnswer = Decline | { decline: Decline };
+const declineIn = (answer: MatterAnswer) => ('decline' in answer ? answer.decline : answer);
+
 interface MatterChange<Input> {
-  send: (input: Input) => Promise<Decline>;
+  send: (input: Input) => Promise<MatterAnswer>;
   onChanged?: (decline: Decline) => void;
   onError?: (error: Error) => void;
 }
@@ -32,7 +45,10 @@ function useMatterChange<Input = void>(
   const queryClient = useQueryClient();
   return useWrite({
     send,
-    onSuccess: (changed) => {
+    freshen: (late) => asItIsNow(studentId, declineIn(late)),
+    outlivesControl: true,
+    onSuccess: (answer) => {
+      const changed = declineIn(answer);
       const update = (declines: Decline[]) =>
         declines.map((decline) => (decline.matter_id === changed.matter_id ? changed : decline));
       queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
@@ -53,11 +69,12 @@ function useMatterChange<Input = void>(
   });
 }
 
-export function useAllowDecline(ward: Ward, shown: Decline) {
+export function useAllowDecline(ward: Ward, declineId: string) {
   const navigation = useNavigation();
   const name = useWardName(ward);
 
   async function tellOutcome(decline: Decline) {
+    if (decline.state !== 'allowed') return showState(decline);
     haptics.success();
     const obstacle = decline.still_refused_by;
     if (!obstacle) return toast(`Allowed. ${name} can pay now.`);
@@ -71,22 +88,21 @@ export function useAllowDecline(ward: Ward, shown: Decline) {
     if (agreed) navigation.dispatch(remedy.open);
   }
 
-  async function offerToOverrule(whoSaidNo: string) {
+  async function offerToOverrule(whoSaidNo: string, answeredAt?: Instant | null) {
     const agreed = await confirm({
       title: 'The answer was no',
       message: whoSaidNo,
       confirmLabel: 'Allow anyway',
       cancelLabel: 'Leave it at no',
     });
-    if (agreed) allow.mutate({ despite_no: true });
+    if (agreed) allow.mutate({ despite_no: true, seen_answered_at: answeredAt });
   }
 
   const allow = useMatterChange(ward.id, {
-    send: (body: { despite_no: boolean }) =>
-      limitCalls.allowDecline(ward.id, shown.id, { ...body, seen_state: shown.state }),
+    send: (body: BodyOf<typeof limitApi.allowDecline>) => limitCalls.allowDecline(ward.id, declineId, body),
     onChanged: (decline) => void tellOutcome(decline),
     onError: (error) => {
-      if (hasCode(error, 'already_answered')) void offerToOverrule(error.message);
+      if (hasCode(error, 'already_answered')) void offerToOverrule(error.message, error.details.answered_at);
       else showError(error);
     },
   });
@@ -97,8 +113,10 @@ export function useRefuseRequest(ward: Ward, declineId: string) {
   const withdraw = useWithdrawApproval(ward, declineId);
   const name = useWardName(ward);
 
-  async function tellOutcome({ state, answered_by_name }: Decline) {
-    if (state !== 'allowed') return toast(`We told ${name} the answer is no.`);
+  async function tellOutcome(decline: Decline) {
+    const { state, answered_by_name } = decline;
+    if (state === 'denied') return toast(`We told ${name} the answer is no.`);
+    if (state !== 'allowed') return showState(decline);
     const agreed = await confirm({
       title: `${answered_by_name ?? 'Another guardian'} has already allowed it`,
       message: `It stays allowed unless you withdraw that before ${name} pays.`,
@@ -117,7 +135,8 @@ export function useRefuseRequest(ward: Ward, declineId: string) {
 export const useWithdrawApproval = (ward: Ward, declineId: string) =>
   useMatterChange(ward.id, {
     send: () => limitCalls.withdrawApproval(ward.id, declineId),
-    onChanged: () => toast('Approval withdrawn.'),
+    onChanged: (decline) =>
+      decline.state === 'withdrawn' ? toast('Approval withdrawn.') : showState(decline),
   });
 
 export const useAskToAllow = (studentId: string, declineId: string) =>

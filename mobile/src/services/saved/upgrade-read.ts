@@ -74,6 +74,7 @@ const decline = adding<Decline>(({ id, reason, can_allow, allowed_by_name, reque
   times: 1,
   state: allowed_by_name ? 'allowed' : request_status ? REQUEST_STATES[request_status] : 'refused',
   answered_by_name: allowed_by_name,
+  answered_at: null,
   still_refused_by: allowed_by_name ? null : reason,
   can_ask: can_allow && !request_status,
 }));
