@@ -30,8 +30,8 @@ export const limitCalls = {
   withdrawExtra: (id: string, extra_id: string) => call(limitApi.withdrawExtra, { params: { id, extra_id } }),
   declines: (id: string, cursor?: string) =>
     call(limitApi.declines, { params: { id }, query: { cursor, folded: 'true' } }),
-  allowDecline: (id: string, decline_id: string, body: BodyOf<typeof limitApi.allowDecline>) =>
-    call(limitApi.allowDecline, { params: { id, decline_id }, body }),
+  allowDecline: async (id: string, decline_id: string, body: BodyOf<typeof limitApi.allowDecline>) =>
+    (await call(limitApi.allowDecline, { params: { id, decline_id }, body })).decline,
   withdrawApproval: (id: string, decline_id: string) =>
     call(limitApi.withdrawApproval, { params: { id, decline_id } }),
   askToAllow: (id: string, decline_id: string) => call(limitApi.askToAllow, { params: { id, decline_id } }),

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 export interface Banner {
   /** A banner replaces an earlier one with the same id. */
   id: string;
-  type: 'success' | 'error' | 'news';
+  type: 'success' | 'error' | 'info' | 'news';
   title: string;
   body?: string;
   onPress?: () => void;
@@ -24,6 +24,6 @@ export function showBanner(banner: Banner): void {
 }
 
 /** A short message that fades by itself. What the user must act on belongs in a Notice instead. */
-export function toast(title: string, type: Banner['type'] = 'success'): void {
-  showBanner({ id: 'last action', type, title });
+export function toast(title: string, type: Exclude<Banner['type'], 'news'> = 'success', body?: string): void {
+  showBanner({ id: 'last action', type, title, body });
 }

@@ -17,6 +17,7 @@ const BAR_HEIGHT = 64;
 const LOOKS = {
   success: { name: 'check', tone: 'success' },
   error: { name: 'alert-circle', tone: 'danger' },
+  info: { name: 'info', tone: 'info' },
   news: { name: 'bell', tone: 'info' },
 } as const;
 

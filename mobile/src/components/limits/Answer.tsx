@@ -14,13 +14,13 @@ const ALLOW_LABELS: Partial<Record<Decline['state'], string>> = {
 
 /** A guardian's one-tap answer to a purchase that a limit refused today, or the way to take it back. */
 export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
-  const { id, state, amount_minor, merchant, still_refused_by } = decline;
+  const { state, answered_at, amount_minor, merchant, still_refused_by } = decline;
   const name = useWardName(ward);
   const online = useOnline();
   const isAfterWrite = useIsAfterWrite();
-  const allow = useAllowDecline(ward, id);
-  const refuse = useRefuseRequest(ward, id);
-  const withdraw = useWithdrawApproval(ward, id);
+  const allow = useAllowDecline(ward, decline);
+  const refuse = useRefuseRequest(ward, decline);
+  const withdraw = useWithdrawApproval(ward, decline);
   const short = amount_minor - ward.wallet.balance_minor;
   const purchase = `${name}'s ${formatMoney(amount_minor)} at ${merchant}`;
   const allowLabel = ALLOW_LABELS[state] ?? 'Allow';
@@ -53,9 +53,7 @@ export function Answer({ ward, decline }: { ward: Ward; decline: Decline }) {
             accessibilityLabel={`${allowLabel} ${purchase}`}
             variant={state === 'asked' ? 'primary' : 'secondary'}
             loading={allow.isPending}
-            onPress={() =>
-              allow.mutate({ despite_no: state === 'denied', seen_answered_at: decline.answered_at })
-            }
+            onPress={() => allow.mutate({ despite_no: state === 'denied', seen_answered_at: answered_at })}
           />
         )}
         {state === 'asked' && (

@@ -63,14 +63,14 @@ export function DeclineCard({ studentId, decline: asRead, ward, standing = ward 
       )}
       {ward && (decline.can_allow || isAllowed) && <Answer ward={ward} decline={decline} />}
       {!isGuardian && decline.can_ask && decline.still_refused_by && (
-        <Ask studentId={studentId} declineId={id} />
+        <Ask studentId={studentId} decline={decline} />
       )}
     </Card>
   );
 }
 
-function Ask({ studentId, declineId }: { studentId: string; declineId: string }) {
-  const ask = useAskToAllow(studentId, declineId);
+function Ask({ studentId, decline }: { studentId: string; decline: Decline }) {
+  const ask = useAskToAllow(studentId, decline);
   return (
     <WriteButton
       compact

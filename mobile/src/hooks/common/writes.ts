@@ -1,6 +1,5 @@
 import { useMutation, useMutationState, type MutationMeta } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Credentials } from '@/api/credentials';
 import { Unanswered, type Replay } from '@/api/write-once';
 import { useConnection } from '@/store/connection';
 import { RETRY_MS } from './reads';
@@ -9,7 +8,7 @@ const WRITES = ['write'];
 const DOUBLE_TAP_MS = 500;
 
 /** Asks every few seconds and as soon as the connection returns. Answers a function that stops it. */
-function keepAsking(ask: () => unknown): () => void {
+export function keepAsking(ask: () => unknown): () => void {
   const askIfOnline = () => useConnection.getState().online && ask();
   const timer = setInterval(askIfOnline, RETRY_MS);
   const unsubscribe = useConnection.subscribe((_now, before) => before.online || askIfOnline());
@@ -32,13 +31,9 @@ interface Callbacks {
 interface Write<Answer, Input> {
   /** Must answer with the server's body as it came, because that is what settling a lost answer gives. */
   send: (input: Input) => Promise<Answer>;
-  /** Brings an answer that was learnt late up to date. */
-  freshen?: (answer: Answer) => Promise<Answer>;
   onSuccess?: (answer: Answer, input: Input) => void;
   onError?: Callbacks['onError'];
   meta?: MutationMeta;
-  /** For a write whose control a refresh can remove. A lost answer is then asked for until the session ends. */
-  outlivesControl?: boolean;
 }
 
 interface Try<Input> {
@@ -51,14 +46,7 @@ interface Try<Input> {
  * useMutation for what a user changes on the server. It ignores a tap while it is sending. When the answer is lost it
  * goes on asking, and then ends as if the answer had come, so that no error stays over a change that was made.
  */
-export function useWrite<Answer, Input = void>({
-  send,
-  freshen,
-  onSuccess,
-  onError,
-  meta,
-  outlivesControl,
-}: Write<Answer, Input>) {
+export function useWrite<Answer, Input = void>({ send, onSuccess, onError, meta }: Write<Answer, Input>) {
   // Refs, because state would change one render too late.
   const isSending = useRef(false);
   const latest = useRef<Try<Input>>(null);
@@ -66,14 +54,9 @@ export function useWrite<Answer, Input = void>({
     mutationKey: WRITES,
     meta,
     mutationFn: ({ input, replay }: Try<Input>) =>
-      (replay ? (replay() as Promise<Answer>).then(freshen) : send(input)).finally(
-        () => (isSending.current = false),
-      ),
+      (replay ? (replay() as Promise<Answer>) : send(input)).finally(() => (isSending.current = false)),
     onSuccess: (answer, { input }) => onSuccess?.(answer, input),
-    onError: (failure, attempt) => {
-      if (failure instanceof Unanswered) askUntilKnown(failure, attempt);
-      onError?.(failure);
-    },
+    onError: (failure) => onError?.(failure),
   });
 
   function start(attempt: Try<Input>) {
@@ -83,17 +66,11 @@ export function useWrite<Answer, Input = void>({
     mutate(attempt, attempt.callbacks);
   }
 
-  function askUntilKnown({ learn }: Unanswered, attempt: Try<Input>) {
-    const session = Credentials.current;
-    const isAwaited = () => latest.current === attempt && Credentials.current === session;
-    const stop = keepAsking(async () => {
-      if (!isAwaited()) return stop();
-      const replay = await learn();
-      if (replay && isAwaited()) start({ ...attempt, replay });
-    });
-  }
-
-  useEffect(() => (outlivesControl ? undefined : () => void (latest.current = null)), [outlivesControl]);
+  const unanswered = error instanceof Unanswered ? error : undefined;
+  useKeepAsking(unanswered !== undefined, async () => {
+    const replay = await unanswered?.learn();
+    if (replay && latest.current === variables) start({ ...variables, replay });
+  });
 
   return {
     mutate: (input: Input, callbacks?: Callbacks) => start({ input, callbacks }),
@@ -101,10 +78,7 @@ export function useWrite<Answer, Input = void>({
     isPending,
     isSuccess,
     error,
-    reset() {
-      latest.current = null;
-      reset();
-    },
+    reset,
   };
 }
 

@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Decline, Instant, limitApi, Me, Page, Ward } from '@school-wallet/contract';
+import {
+  formatMoney,
+  type Decline,
+  type Instant,
+  type limitApi,
+  type Me,
+  type Page,
+  type Ward,
+} from '@school-wallet/contract';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { BodyOf } from '@/api/client';
 import { hasCode, messageOf } from '@/api/errors';
@@ -13,6 +21,7 @@ import { describeState } from '@/services/matter-state';
 import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
 import { toast } from '@/store/toast';
+import { takeStep } from './lost-steps';
 
 export const useDeclines = (id: string) =>
   usePagedRead(queryKeys.declines(id), (cursor) => limitCalls.declines(id, cursor));
@@ -20,19 +29,11 @@ export const useDeclines = (id: string) =>
 /** A toast, because the refresh after a write can take the matter's card off the screen. */
 const showError = (error: Error) => toast(messageOf(error), 'error');
 
-/** For a matter that someone else has moved on since. */
-const showState = (decline: Decline) => toast(`${describeState(decline)}.`, 'news');
-
-async function asItIsNow(studentId: string, earlier: Decline): Promise<Decline> {
-  const now = await limitCalls.declines(studentId).catch(() => undefined);
-  return now?.items.find(({ matter_id }) => matter_id === earlier.matter_id) ?? earlier;
-}
-
-type MatterAnswer = Decline | { decline: Decline };
-const declineIn = (answer: MatterAnswer) => ('decline' in answer ? answer.decline : answer);
+const showState = (decline: Decline) =>
+  toast(describeState(decline), 'info', `${formatMoney(decline.amount_minor)} at ${decline.merchant}`);
 
 interface MatterChange<Input> {
-  send: (input: Input) => Promise<MatterAnswer>;
+  send: (input: Input) => Promise<Decline>;
   onChanged?: (decline: Decline) => void;
   onError?: (error: Error) => void;
 }
@@ -40,36 +41,46 @@ interface MatterChange<Input> {
 /** Any step in a matter. Its new state is put in every read that holds it, so that no two screens disagree. */
 function useMatterChange<Input = void>(
   studentId: string,
+  shown: Decline,
   { send, onChanged, onError = showError }: MatterChange<Input>,
 ) {
   const queryClient = useQueryClient();
+
+  function putInReads(changed: Decline) {
+    const update = (declines: Decline[]) =>
+      declines.map((decline) => (decline.matter_id === changed.matter_id ? changed : decline));
+    queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
+      wards?.map((ward) => ({ ...ward, refusals_today: update(ward.refusals_today) })),
+    );
+    queryClient.setQueryData<Me>(
+      queryKeys.me,
+      (me) => me?.refusals_today && { ...me, refusals_today: update(me.refusals_today) },
+    );
+    queryClient.setQueryData<InfiniteData<Page<Decline>>>(
+      queryKeys.declines(studentId),
+      (list) =>
+        list && { ...list, pages: list.pages.map((page) => ({ ...page, items: update(page.items) })) },
+    );
+  }
+
+  function onLearnt(now: Decline, failure?: Error) {
+    putInReads(now);
+    if (failure && now.state === shown.state) showError(failure);
+    else showState(now);
+  }
+
   return useWrite({
-    send,
-    freshen: (late) => asItIsNow(studentId, declineIn(late)),
-    outlivesControl: true,
-    onSuccess: (answer) => {
-      const changed = declineIn(answer);
-      const update = (declines: Decline[]) =>
-        declines.map((decline) => (decline.matter_id === changed.matter_id ? changed : decline));
-      queryClient.setQueryData<Ward[]>(queryKeys.wards, (wards) =>
-        wards?.map((ward) => ({ ...ward, refusals_today: update(ward.refusals_today) })),
-      );
-      queryClient.setQueryData<Me>(
-        queryKeys.me,
-        (me) => me?.refusals_today && { ...me, refusals_today: update(me.refusals_today) },
-      );
-      queryClient.setQueryData<InfiniteData<Page<Decline>>>(
-        queryKeys.declines(studentId),
-        (list) =>
-          list && { ...list, pages: list.pages.map((page) => ({ ...page, items: update(page.items) })) },
-      );
+    send: (input: Input) =>
+      takeStep({ studentId, matterId: shown.matter_id, send: () => send(input), onLearnt }),
+    onSuccess: (changed) => {
+      putInReads(changed);
       onChanged?.(changed);
     },
     onError,
   });
 }
 
-export function useAllowDecline(ward: Ward, declineId: string) {
+export function useAllowDecline(ward: Ward, shown: Decline) {
   const navigation = useNavigation();
   const name = useWardName(ward);
 
@@ -98,8 +109,8 @@ export function useAllowDecline(ward: Ward, declineId: string) {
     if (agreed) allow.mutate({ despite_no: true, seen_answered_at: answeredAt });
   }
 
-  const allow = useMatterChange(ward.id, {
-    send: (body: BodyOf<typeof limitApi.allowDecline>) => limitCalls.allowDecline(ward.id, declineId, body),
+  const allow = useMatterChange(ward.id, shown, {
+    send: (body: BodyOf<typeof limitApi.allowDecline>) => limitCalls.allowDecline(ward.id, shown.id, body),
     onChanged: (decline) => void tellOutcome(decline),
     onError: (error) => {
       if (hasCode(error, 'already_answered')) void offerToOverrule(error.message, error.details.answered_at);
@@ -109,8 +120,8 @@ export function useAllowDecline(ward: Ward, declineId: string) {
   return allow;
 }
 
-export function useRefuseRequest(ward: Ward, declineId: string) {
-  const withdraw = useWithdrawApproval(ward, declineId);
+export function useRefuseRequest(ward: Ward, shown: Decline) {
+  const withdraw = useWithdrawApproval(ward, shown);
   const name = useWardName(ward);
 
   async function tellOutcome(decline: Decline) {
@@ -126,18 +137,18 @@ export function useRefuseRequest(ward: Ward, declineId: string) {
     if (agreed) withdraw.mutate();
   }
 
-  return useMatterChange(ward.id, {
-    send: () => limitCalls.refuseRequest(ward.id, declineId),
+  return useMatterChange(ward.id, shown, {
+    send: () => limitCalls.refuseRequest(ward.id, shown.id),
     onChanged: (decline) => void tellOutcome(decline),
   });
 }
 
-export const useWithdrawApproval = (ward: Ward, declineId: string) =>
-  useMatterChange(ward.id, {
-    send: () => limitCalls.withdrawApproval(ward.id, declineId),
+export const useWithdrawApproval = (ward: Ward, shown: Decline) =>
+  useMatterChange(ward.id, shown, {
+    send: () => limitCalls.withdrawApproval(ward.id, shown.id),
     onChanged: (decline) =>
       decline.state === 'withdrawn' ? toast('Approval withdrawn.') : showState(decline),
   });
 
-export const useAskToAllow = (studentId: string, declineId: string) =>
-  useMatterChange(studentId, { send: () => limitCalls.askToAllow(studentId, declineId) });
+export const useAskToAllow = (studentId: string, shown: Decline) =>
+  useMatterChange(studentId, shown, { send: () => limitCalls.askToAllow(studentId, shown.id) });
