@@ -96,6 +96,13 @@ describe('an Allow on Home whose reply is lost', () => {
     expect(told()).toBe('Allowed by Yaw Mensah');
   });
 
+  test('still names what stops the purchase', async () => {
+    becomes({ ...allowed, still_refused_by: 'wallet_frozen' });
+    signal.mend();
+    await wait(10);
+    expect(told()).toBe('Allowed by Yaw Mensah, but it cannot be paid yet. The wallet is frozen.');
+  });
+
   test('says nothing after logout', async () => {
     await goTo('Tabs', { screen: 'Profile' });
     await tap('Log out');

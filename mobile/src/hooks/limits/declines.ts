@@ -29,8 +29,12 @@ export const useDeclines = (id: string) =>
 /** A toast, because the refresh after a write can take the matter's card off the screen. */
 const showError = (error: Error) => toast(messageOf(error), 'error');
 
-const showState = (decline: Decline) =>
-  toast(describeState(decline), 'info', `${formatMoney(decline.amount_minor)} at ${decline.merchant}`);
+function showState(decline: Decline) {
+  const { state, still_refused_by, amount_minor, merchant } = decline;
+  const obstacle = state === 'allowed' && still_refused_by;
+  const but = obstacle ? `, but it cannot be paid yet. ${describeObstacle(obstacle, amount_minor)}` : '';
+  toast(describeState(decline) + but, 'info', `${formatMoney(amount_minor)} at ${merchant}`);
+}
 
 interface MatterChange<Input> {
   send: (input: Input) => Promise<Decline>;
