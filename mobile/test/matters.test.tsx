@@ -136,6 +136,36 @@ test('Withdraw tapped again after a lost reply is sent again, since it may have 
   expect(signal.timesApplied).toBe(2);
 });
 
+test('a Withdraw that never arrived is reported with its purchase', async () => {
+  await open('WardDetail', allowed);
+  await wait(1);
+  const signal = weakSignalTo(`DELETE ${ALLOW}`, () => withdrawn);
+  signal.loses = 'request';
+  await press(`Withdraw the approval of ${PURCHASE}`);
+  await goTo('Tabs', { screen: 'Profile' });
+  signal.mend();
+  await wait(10);
+  expect(screen.getByText('That did not go through. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('GHS 5.00 at Canteen')).toBeOnTheScreen();
+});
+
+test('a second Allow, tapped while the first hangs and is then lost, gets an answer of its own', async () => {
+  await open('WardDetail', asked);
+  await wait(1);
+  let lose;
+  server.on(`POST ${ALLOW}`, () => new Promise((resolve) => (lose = resolve)).then(noAnswer));
+  await press(`Allow ${PURCHASE}`);
+  await goTo('Tabs', { screen: 'Home' });
+  await press(`Allow ${PURCHASE}`);
+  server.on(`POST ${ALLOW}`, refusal('already_answered', answered));
+  server.on('POST /payments/settle', () => {
+    server.on('POST /payments/settle', { status: 200, body: allowing() });
+    return noAnswer();
+  });
+  lose();
+  expect(await screen.findByText('The answer was no')).toBeOnTheScreen();
+});
+
 test('a No that never arrived is not brought up after an Allow that did', async () => {
   server.on(`POST ${ALLOW}`, () => allowing());
   await open(null, asked);

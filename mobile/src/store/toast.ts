@@ -24,6 +24,6 @@ export function showBanner(banner: Banner): void {
 }
 
 /** A short message that fades by itself. What the user must act on belongs in a Notice instead. */
-export function toast(title: string, type: Exclude<Banner['type'], 'news'> = 'success', body?: string): void {
-  showBanner({ id: 'last action', type, title, body });
+export function toast(title: string, type: 'success' | 'error' = 'success'): void {
+  showBanner({ id: 'last action', type, title });
 }

@@ -33,7 +33,7 @@ export function DeclineCard({ studentId, decline: asRead, ward, standing = ward 
   const largeText = useLargeText();
   const today = dayOf(asRead.created_at) === dayOf(useServerNow());
   const decline = today ? asRead : lapsed(asRead);
-  const { id, merchant, amount_minor, created_at, times } = decline;
+  const { merchant, amount_minor, created_at, times } = decline;
   const when = today ? `Today, ${formatTime(created_at)}` : formatInAccra(created_at, 'D MMM, HH:mm');
   const { label, icon, tone } = lookOfMatter(decline);
   const outlook = today && describeOutlook(decline, standing);

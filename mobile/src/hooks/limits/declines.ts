@@ -20,7 +20,7 @@ import { useWrite } from '@/hooks/common/writes';
 import { describeState } from '@/services/matter-state';
 import { describeObstacle, remedyFor } from '@/services/obstacles';
 import { confirm } from '@/store/dialog';
-import { toast } from '@/store/toast';
+import { showBanner, toast, type Banner } from '@/store/toast';
 import { takeStep } from './lost-steps';
 
 export const useDeclines = (id: string) =>
@@ -29,11 +29,15 @@ export const useDeclines = (id: string) =>
 /** A toast, because the refresh after a write can take the matter's card off the screen. */
 const showError = (error: Error) => toast(messageOf(error), 'error');
 
+/** For what may come long after the tap, and so has to name its purchase. */
+const tellAbout = ({ matter_id, amount_minor, merchant }: Decline, type: Banner['type'], title: string) =>
+  showBanner({ id: matter_id, type, title, body: `${formatMoney(amount_minor)} at ${merchant}` });
+
 function showState(decline: Decline) {
-  const { state, still_refused_by, amount_minor, merchant } = decline;
+  const { state, still_refused_by, amount_minor } = decline;
   const obstacle = state === 'allowed' && still_refused_by;
   const but = obstacle ? `, but it cannot be paid yet. ${describeObstacle(obstacle, amount_minor)}` : '';
-  toast(describeState(decline) + but, 'info', `${formatMoney(amount_minor)} at ${merchant}`);
+  tellAbout(decline, 'info', describeState(decline) + but);
 }
 
 interface MatterChange<Input> {
@@ -67,9 +71,9 @@ function useMatterChange<Input = void>(
     );
   }
 
-  function onLearnt(now: Decline, failure?: Error) {
+  function onLearnt(now: Decline, wasDone: boolean) {
     putInReads(now);
-    if (failure && now.state === shown.state) showError(failure);
+    if (!wasDone && now.state === shown.state) tellAbout(now, 'error', 'That did not go through. Try again.');
     else showState(now);
   }
 

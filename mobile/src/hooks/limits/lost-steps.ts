@@ -11,8 +11,7 @@ interface Step<Answer> {
   studentId: string;
   matterId: string;
   send: () => Promise<Answer>;
-  /** `failure` is why the step did nothing, if it did. */
-  onLearnt: (now: Decline, failure?: Error) => void;
+  onLearnt: (now: Decline, wasDone: boolean) => void;
 }
 
 const lostSteps = new Map<string, { session: Credentials | null; lost: Unanswered }>();
@@ -23,10 +22,10 @@ function lostStepIn(matterId: string): Unanswered | undefined {
 }
 
 /** Undefined while the server cannot be asked. */
-async function settle({ learn }: Unanswered): Promise<{ failure?: Error } | undefined> {
+async function settle({ learn }: Unanswered): Promise<{ wasDone: boolean } | undefined> {
   return (await learn())?.().then(
-    () => ({}),
-    (failure: Error) => ({ failure }),
+    () => ({ wasDone: true }),
+    () => ({ wasDone: false }),
   );
 }
 
@@ -39,7 +38,7 @@ function followUp(lost: Unanswered, { studentId, matterId, onLearnt }: Step<unkn
     if (!matters || lostStepIn(matterId) !== lost) return;
     lostSteps.delete(matterId);
     const now = matters.items.find(({ matter_id }) => matter_id === matterId);
-    if (now) onLearnt(now, outcome.failure);
+    if (now) onLearnt(now, outcome.wasDone);
   });
 }
 
@@ -47,7 +46,7 @@ function followUp(lost: Unanswered, { studentId, matterId, onLearnt }: Step<unkn
 const plain = ({ code, message }: Unanswered) => new ApiError(code, message);
 
 /** An earlier lost step is settled first, so this one gets an answer of its own. A repeat does no harm. */
-export async function takeStep<Answer>(step: Step<Answer>): Promise<Answer> {
+async function sendAfresh<Answer>(step: Step<Answer>): Promise<Answer> {
   const earlier = lostStepIn(step.matterId);
   if (earlier && !(await settle(earlier))) throw plain(earlier);
   lostSteps.delete(step.matterId);
@@ -58,4 +57,17 @@ export async function takeStep<Answer>(step: Step<Answer>): Promise<Answer> {
     followUp(error, step);
     throw plain(error);
   }
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Steps take turns, because one that is still on its way may yet be lost. */
+export function takeStep<Answer>(step: Step<Answer>): Promise<Answer> {
+  const session = Credentials.current;
+  const turn = lastTurn.then(() => {
+    session?.assertCurrent();
+    return sendAfresh(step);
+  });
+  lastTurn = turn.catch(() => undefined);
+  return turn;
 }
