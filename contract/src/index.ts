@@ -19,6 +19,7 @@ export * from './rules/pay-once';
 export * from './rules/phones';
 export * from './rules/spending';
 export * from './rules/time';
+export * from './rules/turns';
 export * from './rules/verdict';
 export * from './rules/vocabulary';
 export type * from './schemas/accounts';

@@ -123,12 +123,17 @@ describe('an Allow on Home whose reply is lost', () => {
   });
 });
 
-test('Withdraw tapped again after a lost reply is sent again, since it may have been allowed again', async () => {
+async function withdrawLosing(part) {
   await open('WardDetail', allowed);
   await wait(1);
   const signal = weakSignalTo(`DELETE ${ALLOW}`, () => withdrawn);
-  signal.loses = 'reply';
+  signal.loses = part;
   await press(`Withdraw the approval of ${PURCHASE}`);
+  return signal;
+}
+
+test('Withdraw tapped again after a lost reply is sent again, since it may have been allowed again', async () => {
+  const signal = await withdrawLosing('reply');
   await wait(2);
   signal.mend();
   await press(`Withdraw the approval of ${PURCHASE}`);
@@ -137,11 +142,7 @@ test('Withdraw tapped again after a lost reply is sent again, since it may have 
 });
 
 test('a Withdraw that never arrived is reported with its purchase', async () => {
-  await open('WardDetail', allowed);
-  await wait(1);
-  const signal = weakSignalTo(`DELETE ${ALLOW}`, () => withdrawn);
-  signal.loses = 'request';
-  await press(`Withdraw the approval of ${PURCHASE}`);
+  const signal = await withdrawLosing('request');
   await goTo('Tabs', { screen: 'Profile' });
   signal.mend();
   await wait(10);
@@ -177,7 +178,7 @@ test('a No that never arrived is not brought up after an Allow that did', async 
   await press(`Allow ${PURCHASE}`);
   await screen.findByText('Allowed. Kofi can pay now.');
   await wait(10);
-  expect(screen.queryByText(/did not reach us|^Allowed by/)).toBeNull();
+  expect(screen.queryByText(/did not (reach us|go through)|^Allowed by/)).toBeNull();
 });
 
 test("a no that meets the other guardian's Allow says so, and can withdraw it", async () => {

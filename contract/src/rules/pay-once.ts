@@ -1,6 +1,7 @@
 // How the app, the till and the console make a payment at most once: save a key, send under it, learn the outcome,
 // and only then start another. A request that gets no answer is never sent again under a new key. Its key is
 // "settled" instead: the server repeats its first answer, or cancels the key if the request never arrived.
+import { createTurns } from './turns';
 
 /** What is saved before sending. `note` says what the payment is for, and must hold no password or PIN. */
 export interface Attempt<Note> {
@@ -33,7 +34,8 @@ export interface Payer<Note> {
 }
 
 export class PayOnce<Note> {
-  private queue: Promise<unknown> = Promise.resolve();
+  /** Steps must not overlap, because settling a payment that is still on its way would cancel it. */
+  private readonly inTurn = createTurns();
 
   constructor(private readonly payer: Payer<Note>) {}
 
@@ -81,13 +83,6 @@ export class PayOnce<Note> {
   /** Call this once a person has been shown a known outcome. From then on, a payment is meant as a new one. */
   acknowledge(key: string): Promise<void> {
     return this.inTurn(() => this.forget(key));
-  }
-
-  /** Steps must not overlap, because settling a payment that is still on its way would cancel it. */
-  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(step);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 
   private async deliver(

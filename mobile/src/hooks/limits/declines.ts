@@ -93,7 +93,6 @@ export function useAllowDecline(ward: Ward, shown: Decline) {
   const name = useWardName(ward);
 
   async function tellOutcome(decline: Decline) {
-    if (decline.state !== 'allowed') return showState(decline);
     haptics.success();
     const obstacle = decline.still_refused_by;
     if (!obstacle) return toast(`Allowed. ${name} can pay now.`);

@@ -1,6 +1,6 @@
 // A step in a matter whose reply is lost. Home may remove its card meanwhile, and another guardian may move the matter
 // on. So it is followed up apart from any screen, and what is reported is the matter as it then stands.
-import type { Decline } from '@school-wallet/contract';
+import { createTurns, type Decline } from '@school-wallet/contract';
 import { Credentials } from '@/api/credentials';
 import { ApiError } from '@/api/errors';
 import { limitCalls } from '@/api/limits';
@@ -59,15 +59,13 @@ async function sendAfresh<Answer>(step: Step<Answer>): Promise<Answer> {
   }
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 /** Steps take turns, because one that is still on its way may yet be lost. */
 export function takeStep<Answer>(step: Step<Answer>): Promise<Answer> {
   const session = Credentials.current;
-  const turn = lastTurn.then(() => {
+  return inTurn(() => {
     session?.assertCurrent();
     return sendAfresh(step);
   });
-  lastTurn = turn.catch(() => undefined);
-  return turn;
 }

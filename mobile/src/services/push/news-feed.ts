@@ -1,6 +1,6 @@
 // The phone's push token and its cursor. The open app and the background task both read news through here, one at
 // a time, so nothing is shown twice or missed.
-import type { Notification } from '@school-wallet/contract';
+import { createTurns, type Notification } from '@school-wallet/contract';
 import { Credentials } from '@/api/credentials';
 import { hasCode, signedOut } from '@/api/errors';
 import { pushCalls } from '@/api/notifications';
@@ -14,17 +14,15 @@ type Show = (news: Notification[], userId: string) => Promise<boolean> | boolean
 const ignore = () => {};
 
 /** Ending the feed starts a new queue, which is how work in the old one knows to drop its answer. */
-let queue: { last: Promise<unknown> } = { last: Promise.resolve() };
+let queue = createTurns();
 
 function inTurn<Result>(work: (assertOpen: () => void) => Promise<Result>): Promise<Result> {
   const own = queue;
-  const turn = own.last.then(() =>
+  return own(() =>
     work(() => {
       if (queue !== own) throw signedOut();
     }),
   );
-  own.last = turn.catch(ignore);
-  return turn;
 }
 
 /** The signed-in account's push token, which is fetched if the phone has none. */
@@ -60,7 +58,7 @@ const deliver = (show: Show) =>
   });
 
 function end(): Promise<void> {
-  queue = { last: Promise.resolve() };
+  queue = createTurns();
   return inTurn(async () => {
     const feed = await saved.newsFeed.read();
     await saved.newsFeed.remove();
